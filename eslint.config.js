@@ -1,0 +1,76 @@
+import expo from "eslint-config-expo/flat.js";
+import { defineConfig, globalIgnores } from "eslint/config";
+import typescript from "typescript-eslint";
+
+// A folder of the app may import only from those after it.
+const APP_LAYERS = [
+  ["app"],
+  ["screens"],
+  ["components"],
+  ["hooks"],
+  ["stores"],
+  ["services"],
+  ["utils", "constants", "types"],
+];
+const TESTS = ["**/*.test.{ts,tsx}", "e2e/**"];
+const inApp = (folders) => folders.map((folder) => `./apps/mobile/src/${folder}`);
+
+export default defineConfig(
+  globalIgnores(["**/dist", "**/.cache", "**/.expo", "test-results", "playwright-report"]),
+  expo,
+  typescript.configs.recommended,
+  {
+    settings: {
+      react: { version: "19.2" },
+      "import/resolver": {
+        typescript: {
+          project: ["tsconfig.json", "apps/mobile/tsconfig.json"],
+          noWarnOnMultipleProjects: true,
+        },
+      },
+    },
+    rules: {
+      "@typescript-eslint/no-unused-vars": ["error", { ignoreRestSiblings: true }],
+      "import/no-cycle": ["error", { ignoreExternal: true }],
+      // The compiler checks these, and the plugin would parse every dependency to repeat it.
+      "import/namespace": "off",
+      "import/no-named-as-default": "off",
+      "import/no-named-as-default-member": "off",
+    },
+  },
+  {
+    files: ["apps/mobile/src/**"],
+    ignores: TESTS,
+    rules: {
+      "import/no-restricted-paths": [
+        "error",
+        {
+          zones: APP_LAYERS.slice(1).map((layer, index) => ({
+            target: inApp(layer),
+            from: inApp(APP_LAYERS.slice(0, index + 1).flat()),
+            message: "Imports run only down the layers; see docs/architecture.md.",
+          })),
+        },
+      ],
+    },
+  },
+  {
+    files: ["apps/mobile/src/services/**", "packages/core/**"],
+    ignores: TESTS,
+    rules: { "no-restricted-imports": ["error", "react"] },
+  },
+  {
+    files: [
+      "apps/mobile/*.js",
+      "**/*.cjs",
+      "apps/mobile/**/*.test.{ts,tsx}",
+      "apps/mobile/test*/**",
+    ],
+    rules: { "@typescript-eslint/no-require-imports": "off" },
+  },
+  {
+    // Playwright's fixtures take a callback that is named `use`, and may need nothing.
+    files: ["e2e/**"],
+    rules: { "react-hooks/rules-of-hooks": "off", "no-empty-pattern": "off" },
+  },
+);

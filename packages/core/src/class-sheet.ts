@@ -1,0 +1,26 @@
+import type { Instant } from "./days";
+import { progressId, untouchedProgress } from "./progress";
+import type { Progress, SheetAssignment } from "./schemas";
+import { PRACTISING_NOW_MS } from "./teaching";
+
+/** One student's activities on a class sheet, in order, with the untouched ones filled in. */
+export function activitiesOnSheet(
+  assignments: readonly SheetAssignment[],
+  studentId: string,
+  findProgress: (id: string) => Progress | undefined,
+): Progress[] {
+  return assignments
+    .filter((assignment) => assignment.studentIds.includes(studentId))
+    .flatMap((assignment) =>
+      assignment.activities.map(
+        (activity) =>
+          findProgress(progressId(assignment.id, studentId, activity.activityType)) ??
+          untouchedProgress(assignment, studentId, activity),
+      ),
+    );
+}
+
+export function isPractisingNow(lastAnswerAt: string | null, now: Instant): boolean {
+  if (lastAnswerAt === null) return false;
+  return new Date(now).getTime() - Date.parse(lastAnswerAt) < PRACTISING_NOW_MS;
+}

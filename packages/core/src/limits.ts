@@ -1,0 +1,10 @@
+export const MAX_ID_LENGTH = 100;
+export const MAX_LOGIN_ID_LENGTH = 100;
+export const MAX_PASSWORD_LENGTH = 200;
+export const MAX_ANSWER_LENGTH = 500;
+export const MAX_COMMENT_LENGTH = 2000;
+export const MAX_ATTEMPTS_PER_BATCH = 500;
+export const MAX_AUDIO_BYTES = 5 * 1024 * 1024;
+export const MAX_AUDIO_MS = 25_000;
+export const DEFAULT_PAGE_SIZE = 50;
+export const MAX_PAGE_SIZE = 200;

@@ -1,0 +1,16 @@
+export function roundedPercent(part: number, whole: number): number {
+  return whole === 0 ? 0 : Math.round((part * 100) / whole);
+}
+
+/** Rounded down, so that 100 means finished. Null when there is nothing to do. */
+export function completionPercent(done: number, total: number): number | null {
+  return total === 0 ? null : Math.floor((done * 100) / total);
+}
+
+export function sumOf<T>(items: readonly T[], valueOf: (item: T) => number): number {
+  return items.reduce((sum, item) => sum + valueOf(item), 0);
+}
+
+export function roundedMean(scores: readonly number[]): number | null {
+  return scores.length === 0 ? null : Math.round(sumOf(scores, (score) => score) / scores.length);
+}

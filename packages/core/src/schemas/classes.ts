@@ -1,0 +1,82 @@
+import { z } from "zod";
+import { assignmentSchema } from "./assignments";
+import {
+  activityTypeSchema,
+  daySchema,
+  idSchema,
+  instantSchema,
+  pageQuerySchema,
+  scoreSchema,
+} from "./common";
+import { progressSchema } from "./progress";
+import { quotedItemSchema } from "./textbooks";
+
+export const sheetAssignmentSchema = assignmentSchema.extend({
+  activities: z.array(z.object({ activityType: activityTypeSchema, itemsTotal: z.int() })),
+  studentIds: z.array(idSchema).describe("The enrolled students who have this assignment."),
+});
+export type SheetAssignment = z.infer<typeof sheetAssignmentSchema>;
+
+/**
+ * `GET /classes/:id/progress`: what a class's figures are worked out from. In the overdue scope,
+ * `studentIds` holds only those who still see the assignment on Today.
+ */
+export const classSheetSchema = z.object({
+  assignments: z.array(sheetAssignmentSchema),
+  progress: z.array(progressSchema).describe("Started activities only."),
+});
+export type ClassSheet = z.infer<typeof classSheetSchema>;
+
+export const classStudentSchema = z.object({
+  id: idSchema,
+  displayName: z.string(),
+  completion: scoreSchema.nullable(),
+  overdueAssignmentIds: z.array(idSchema),
+  lastAnswerAt: instantSchema.nullable().describe("In this class, practice included."),
+});
+export type ClassStudent = z.infer<typeof classStudentSchema>;
+
+/** An entry of `GET /classes`. */
+export const classOverviewSchema = z.object({
+  id: idSchema,
+  name: z.string(),
+  day: daySchema.describe("The academy's date that the figures are for."),
+  completion: scoreSchema.nullable(),
+  students: z.array(classStudentSchema),
+  today: classSheetSchema,
+});
+export type ClassOverview = z.infer<typeof classOverviewSchema>;
+
+export const scopeQuerySchema = z.object({
+  scope: idSchema.default("today").describe("`today`, `overdue` or an assignment's id."),
+});
+
+/** An entry of `GET /classes/:id/missed`, worst first. Only counted answers are included. */
+export const missedItemSchema = z.object({
+  activityType: activityTypeSchema,
+  item: quotedItemSchema,
+  answeredCount: z.int(),
+  wrongCount: z.int(),
+  wrongAnswers: z.array(z.object({ answer: z.string(), studentIds: z.array(idSchema) })),
+});
+export type MissedItem = z.infer<typeof missedItemSchema>;
+
+/** `GET /classes/:id/activity` */
+export const feedQuerySchema = scopeQuerySchema.extend(pageQuerySchema.shape);
+
+/** The feed runs from the latest arrival back. */
+export const feedEntrySchema = z.object({
+  id: idSchema,
+  kind: z.enum(["answer", "finished", "recording"]),
+  studentId: idSchema,
+  assignmentId: idSchema,
+  activityType: activityTypeSchema,
+  item: quotedItemSchema,
+  answer: z.string(),
+  correct: z.boolean(),
+  score: scoreSchema.describe("The activity's score when finished, otherwise the item's."),
+  practice: z.boolean(),
+  doneAt: instantSchema,
+  receivedAt: instantSchema,
+});
+export type FeedEntry = z.infer<typeof feedEntrySchema>;

@@ -1,0 +1,10 @@
+export * from "./accounts";
+export * from "./assignments";
+export * from "./attempts";
+export * from "./classes";
+export * from "./common";
+export type * from "./live";
+export * from "./progress";
+export * from "./recordings";
+export * from "./reports";
+export * from "./textbooks";

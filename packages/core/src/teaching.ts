@@ -1,0 +1,29 @@
+export const ACTIVITY_TYPES = [
+  "vocab",
+  "fillBlank",
+  "dictation",
+  "composition",
+  "speaking",
+] as const;
+export type ActivityType = (typeof ACTIVITY_TYPES)[number];
+
+export const VOCAB_KNEW = "knew";
+export const VOCAB_UNKNOWN = "unknown";
+
+export const DICTATION_PASS_SCORE = 90;
+export const DICTATION_PLAYS = 3;
+
+export const SPEAKING_PASS_SCORE = 70;
+export const SPEAKING_TAKES = 5;
+export const TAKE_LIMIT_MS = 20_000;
+
+/** Speaking takes under the pass score that put a sentence first among the hard ones. */
+export const HARD_SENTENCE_FAILED_TAKES = 3;
+
+export const NEEDS_HELP_WRONG_STREAK = 4;
+export const NEEDS_HELP_UNDER_SCORE = 50;
+export const PRACTISING_NOW_MS = 2 * 60_000;
+
+export function itemKindOf(activityType: ActivityType): "word" | "sentence" {
+  return activityType === "vocab" ? "word" : "sentence";
+}
