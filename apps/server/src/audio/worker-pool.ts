@@ -1,0 +1,83 @@
+import { pathToFileURL } from "node:url";
+import { createRequire } from "node:module";
+import workerpool from "workerpool";
+import { isBundled, packagePath } from "../package-path";
+
+const TASK_TIMEOUT_MS = 60_000;
+const IDLE_MS = 30 * 60_000;
+
+export class PoolBusy extends Error {}
+
+type Tasks = Record<string, (...args: never[]) => unknown>;
+
+export interface WorkerPool<T extends Tasks> {
+  /** Rejects with `PoolBusy` when the queue is full. */
+  run<Name extends keyof T & string>(
+    name: Name,
+    ...args: Parameters<T[Name]>
+  ): Promise<Awaited<ReturnType<T[Name]>>>;
+  isFull(): boolean;
+  close(): Promise<void>;
+}
+
+interface PoolOptions {
+  /** The worker's source, as `[folder, name]` under the server's `src`. */
+  worker: [folder: string, name: `${string}-worker`];
+  size: number;
+  maxQueued: number;
+}
+
+/**
+ * Workers are processes, not threads, so a crash in native code cannot take the server with it.
+ * They start on first use and end after a long idle spell, which gives their memory back.
+ */
+export function createWorkerPool<T extends Tasks>(options: PoolOptions): WorkerPool<T> {
+  const { script, loader } = locate(options.worker);
+  const pool = workerpool.pool(script, {
+    workerType: "process",
+    maxWorkers: options.size,
+    forkOpts: { execArgv: ["--no-warnings", ...loader], serialization: "advanced" },
+  });
+  let unfinished = 0;
+  const isFull = () => unfinished >= options.size + options.maxQueued;
+  const idleTimer = setTimeout(() => unfinished === 0 && pool.terminate(), IDLE_MS).unref();
+  let closed = false;
+
+  return {
+    isFull,
+
+    async run(name, ...args) {
+      if (isFull()) throw new PoolBusy();
+      unfinished++;
+      try {
+        // A worker that died while idle is noticed only when given a task, and all may have died.
+        for (let retries = options.size; ; retries--) {
+          if (closed) throw new PoolBusy();
+          try {
+            return await pool.exec(name, args).timeout(TASK_TIMEOUT_MS);
+          } catch (error) {
+            if (!(error instanceof workerpool.TerminateError) || retries === 0) throw error;
+          }
+        }
+      } finally {
+        unfinished--;
+        idleTimer.refresh();
+      }
+    },
+
+    async close() {
+      closed = true;
+      clearTimeout(idleTimer);
+      await pool.terminate(true);
+    },
+  };
+}
+
+function locate([folder, name]: PoolOptions["worker"]) {
+  if (isBundled) return { script: packagePath("dist", `${name}.js`), loader: [] };
+  const tsx = pathToFileURL(createRequire(import.meta.url).resolve("tsx")).href;
+  return {
+    script: packagePath("apps/server/src", folder, `${name}.ts`),
+    loader: ["--import", tsx],
+  };
+}

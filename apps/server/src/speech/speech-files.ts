@@ -1,0 +1,9 @@
+import { packagePath } from "../package-path";
+
+/** `npm run build:speech` puts these in place. */
+export const speechFiles = {
+  encoder: packagePath("dist/speech/moonshine-encoder.onnx"),
+  decoder: packagePath("dist/speech/moonshine-decoder.onnx"),
+  detector: packagePath("dist/speech/silero-vad.onnx"),
+  synthesiser: packagePath("dist/speech/flite.wasm"),
+};
