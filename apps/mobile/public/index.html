@@ -1,0 +1,45 @@
+<!doctype html>
+<html lang="en">
+  <head>
+    <meta charset="utf-8" />
+    <meta
+      name="viewport"
+      content="width=device-width, initial-scale=1, viewport-fit=cover, interactive-widget=resizes-content"
+    />
+    <meta name="color-scheme" content="light dark" />
+    <title>%WEB_TITLE%</title>
+    <style>
+      html,
+      body,
+      #root {
+        height: 100%;
+      }
+      body {
+        overflow: hidden;
+      }
+      #root {
+        display: flex;
+      }
+      #root :focus-visible {
+        outline: 2px solid var(--info);
+        outline-offset: 2px;
+      }
+      #root input:focus-visible,
+      #root textarea:focus-visible,
+      #root [role="dialog"]:focus-visible,
+      #root [role="alertdialog"]:focus-visible {
+        outline: none;
+      }
+      @media (prefers-reduced-motion: reduce) {
+        * {
+          animation: none !important;
+          transition: none !important;
+        }
+      }
+    </style>
+  </head>
+  <body>
+    <noscript>English Homework needs JavaScript.</noscript>
+    <div id="root"></div>
+  </body>
+</html>

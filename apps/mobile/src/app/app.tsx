@@ -1,0 +1,51 @@
+import * as SplashScreen from "expo-splash-screen";
+import { useEffect } from "react";
+import { useColorScheme } from "react-native";
+import { SafeAreaProvider } from "react-native-safe-area-context";
+import { ToastHost } from "@/components/shared/toast-host";
+import { KeyboardProvider } from "@/components/ui/keyboard";
+import { SessionContext } from "@/hooks/use-session";
+import { SignInScreen } from "@/screens/sign-in-screen";
+import { watchConnectivity } from "@/services/connectivity";
+import { startSessions, useSessionStore } from "@/stores/session-store";
+import { useThemeStore } from "@/stores/theme-store";
+import { features } from "./features";
+import { GestureRoot } from "./gesture-root";
+import { Navigation } from "./navigation";
+import { ThemeProvider } from "./theme-provider";
+
+void SplashScreen.preventAutoHideAsync();
+
+export function App() {
+  const ready = useSessionStore((state) => state.ready);
+  const session = useSessionStore((state) => state.session);
+  const choice = useThemeStore((state) => state.choice);
+  const systemScheme = useColorScheme() === "dark" ? "dark" : "light";
+  const chosenScheme = choice === "system" ? systemScheme : choice;
+
+  useEffect(() => watchConnectivity(), []);
+  useEffect(() => startSessions(features), []);
+  useEffect(() => {
+    if (ready) SplashScreen.hide();
+  }, [ready]);
+
+  if (!ready) return null;
+  return (
+    <GestureRoot>
+      <SafeAreaProvider>
+        <KeyboardProvider>
+          <ThemeProvider scheme={session ? chosenScheme : "dark"}>
+            {session ? (
+              <SessionContext key={session.user.id} value={session}>
+                <Navigation role={session.user.role} />
+              </SessionContext>
+            ) : (
+              <SignInScreen />
+            )}
+            <ToastHost />
+          </ThemeProvider>
+        </KeyboardProvider>
+      </SafeAreaProvider>
+    </GestureRoot>
+  );
+}

@@ -1,0 +1,8 @@
+import type { Role } from "@english-homework/core";
+import type { LinkingOptions } from "@react-navigation/native";
+import type { StackParams } from "@/types/navigation";
+
+/** Only the web build has addresses. */
+export function useLinking(_role: Role): LinkingOptions<StackParams> | undefined {
+  return undefined;
+}

@@ -1,0 +1,88 @@
+import type { Role } from "@english-homework/core";
+import { createBottomTabNavigator, type BottomTabBarProps } from "@react-navigation/bottom-tabs";
+import { DefaultTheme, NavigationContainer } from "@react-navigation/native";
+import { createNativeStackNavigator } from "@react-navigation/native-stack";
+import { View } from "react-native";
+import { Portal } from "react-native-paper";
+import { enableScreens } from "react-native-screens";
+import { PAGE_ID } from "@/constants/page";
+import { common } from "@/constants/wording/common";
+import { useColors, useScheme } from "@/hooks/use-theme";
+import { AssignScreen } from "@/screens/assign-screen";
+import { AssignmentScreen } from "@/screens/assignment-screen";
+import { ClassScreen } from "@/screens/class-screen";
+import { ClassesScreen } from "@/screens/classes-screen";
+import { PlayerScreen } from "@/screens/player-screen";
+import { RecordingsScreen } from "@/screens/recordings-screen";
+import { ResultScreen } from "@/screens/result-screen";
+import { ReviewScreen } from "@/screens/review-screen";
+import { SettingsScreen } from "@/screens/settings-screen";
+import { StudentReportScreen } from "@/screens/student-report-screen";
+import { TodayScreen } from "@/screens/today-screen";
+import type { StackParams, TabParams } from "@/types/navigation";
+import { useLinking } from "./linking";
+import { TabBar } from "./tab-bar";
+
+// Off by default on the web, where hidden tabs would stay within the keyboard's reach.
+enableScreens();
+
+const Stack = createNativeStackNavigator<StackParams>();
+const Tabs = createBottomTabNavigator<TabParams>();
+
+const NO_HEADER = { headerShown: false };
+const DOCUMENT_TITLE = { formatter: () => common.appName };
+const renderTabBar = (props: BottomTabBarProps) => <TabBar {...props} />;
+
+function StudentTabs() {
+  return (
+    <Tabs.Navigator screenOptions={NO_HEADER} tabBar={renderTabBar}>
+      <Tabs.Screen name="Today" component={TodayScreen} />
+      <Tabs.Screen name="Recordings" component={RecordingsScreen} />
+      <Tabs.Screen name="Settings" component={SettingsScreen} />
+    </Tabs.Navigator>
+  );
+}
+
+function TeacherTabs() {
+  return (
+    <Tabs.Navigator screenOptions={NO_HEADER} tabBar={renderTabBar}>
+      <Tabs.Screen name="Classes" component={ClassesScreen} />
+      <Tabs.Screen name="Review" component={ReviewScreen} />
+      <Tabs.Screen name="Assign" component={AssignScreen} />
+      <Tabs.Screen name="Settings" component={SettingsScreen} />
+    </Tabs.Navigator>
+  );
+}
+
+export function Navigation({ role }: { role: Role }) {
+  const { background, foreground, border } = useColors();
+  const theme = {
+    ...DefaultTheme,
+    dark: useScheme() === "dark",
+    colors: { ...DefaultTheme.colors, background, card: background, text: foreground, border },
+  };
+  return (
+    <NavigationContainer theme={theme} linking={useLinking(role)} documentTitle={DOCUMENT_TITLE}>
+      <Portal.Host>
+        <View id={PAGE_ID} className="flex-1">
+          <Stack.Navigator screenOptions={NO_HEADER}>
+            {role === "student" ? (
+              <>
+                <Stack.Screen name="Tabs" component={StudentTabs} />
+                <Stack.Screen name="Assignment" component={AssignmentScreen} />
+                <Stack.Screen name="Player" component={PlayerScreen} />
+                <Stack.Screen name="Result" component={ResultScreen} />
+              </>
+            ) : (
+              <>
+                <Stack.Screen name="Tabs" component={TeacherTabs} />
+                <Stack.Screen name="Class" component={ClassScreen} />
+                <Stack.Screen name="StudentReport" component={StudentReportScreen} />
+              </>
+            )}
+          </Stack.Navigator>
+        </View>
+      </Portal.Host>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,27 @@
+import type { ReactNode } from "react";
+import type { Fetched } from "@/hooks/use-fetched";
+import { FailureBanner, FailureState } from "./failure-state";
+import { LoadingState } from "./loading-state";
+
+interface FetchedViewProps<T> {
+  fetched: Pick<Fetched<T>, "data" | "error" | "refresh" | "refreshing">;
+  children: (data: T) => ReactNode;
+}
+
+/** Shows fetched data, or the spinner, failure or No access that stands in for it. */
+export function FetchedView<T>({ fetched, children }: FetchedViewProps<T>) {
+  const { data, error, refresh, refreshing } = fetched;
+  if (data === undefined) {
+    return error ? (
+      <FailureState error={error} onRetry={refresh} retrying={refreshing} />
+    ) : (
+      <LoadingState />
+    );
+  }
+  return (
+    <>
+      {error && <FailureBanner error={error} onRetry={refresh} />}
+      {children(data)}
+    </>
+  );
+}

@@ -1,0 +1,36 @@
+import type { Segment } from "@english-homework/core";
+import { Platform } from "react-native";
+import { Span, Text, type TextProps } from "@/components/ui/text";
+import { common } from "@/constants/wording/common";
+
+interface MarkedTextProps extends TextProps {
+  segments: readonly Segment[];
+  /** Missed words are red and underlined. Extra ones, which cost nothing, are struck through. */
+  mark?: "missed" | "extra";
+}
+
+export function MarkedText({ segments, mark = "missed", ...props }: MarkedTextProps) {
+  const sentence = segments.map(({ text }) => text).join("");
+  const marked = segments.filter((segment) => segment.marked).map(({ text }) => text);
+  const spoken =
+    marked.length > 0 && Platform.OS !== "web" ? common.markedWords(sentence, marked) : undefined;
+  return (
+    <Text accessibilityLabel={spoken} {...props}>
+      {segments.map(({ text, marked }, index) =>
+        marked ? (
+          <Span
+            key={index}
+            // The role that browsers read out as highlighted. React Native's types lack it.
+            {...(Platform.OS === "web" && { role: "mark" as "none" })}
+            tone={mark === "missed" ? "danger" : "secondary"}
+            className={mark === "missed" ? "underline" : "line-through"}
+          >
+            {text}
+          </Span>
+        ) : (
+          text
+        ),
+      )}
+    </Text>
+  );
+}

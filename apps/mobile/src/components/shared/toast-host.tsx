@@ -1,0 +1,37 @@
+import { View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { Icon } from "@/components/ui/icon";
+import { Text } from "@/components/ui/text";
+import { useToastStore, type ToastTone } from "@/stores/toast-store";
+import type { IconName } from "@/types/icon";
+
+const ICONS: Record<ToastTone, IconName> = {
+  done: "checkmark-circle",
+  danger: "alert-circle",
+  info: "information-circle",
+};
+
+/** Clears the tab bar or a screen's footer. */
+const LIFT = 88;
+
+export function ToastHost() {
+  const toast = useToastStore((state) => state.toast);
+  const { bottom } = useSafeAreaInsets();
+  return (
+    <View
+      role="status"
+      pointerEvents="none"
+      className="absolute inset-x-4 items-center"
+      style={{ bottom: bottom + LIFT }}
+    >
+      {toast && (
+        <View className="max-w-full flex-row items-center gap-2 rounded-2xl border border-outline bg-chip px-4 py-3">
+          <Icon name={ICONS[toast.tone]} tone={toast.tone} />
+          <Text variant="label" className="shrink">
+            {toast.message}
+          </Text>
+        </View>
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,63 @@
+import { View } from "react-native";
+import Svg, { Circle } from "react-native-svg";
+import type { Meaning } from "@/constants/theme";
+import { common } from "@/constants/wording/common";
+import { useColors } from "@/hooks/use-theme";
+import { RingArc } from "./ring-arc";
+import { Text } from "./text";
+
+interface ProgressRingProps {
+  /** 0–100, or null where there is nothing to measure. */
+  percent: number | null;
+  /** What is measured, for screen readers. */
+  label: string;
+  /** Shown in the centre in place of the percentage. */
+  text?: string;
+  tone?: Meaning;
+  size?: number;
+  testID?: string;
+}
+
+export function ProgressRing({
+  percent,
+  label,
+  text = common.percent(percent),
+  tone,
+  size = 72,
+  testID,
+}: ProgressRingProps) {
+  const colors = useColors();
+  const strokeWidth = Math.round(size / 10);
+  const circle = { cx: size / 2, cy: size / 2, r: (size - strokeWidth) / 2, strokeWidth };
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={`${label}: ${text}`}
+      testID={testID}
+      className="items-center justify-center"
+      style={{ width: size, height: size }}
+    >
+      <View className="absolute inset-0 -rotate-90">
+        <Svg width={size} height={size}>
+          <Circle {...circle} fill="none" stroke={colors.track} />
+          {percent ? (
+            <RingArc
+              {...circle}
+              fraction={percent / 100}
+              stroke={colors[tone ?? (percent === 100 ? "done" : "accent")]}
+            />
+          ) : null}
+        </Svg>
+      </View>
+      {/* The figure has to fit the ring, so it follows the ring's size and not the text setting. */}
+      <Text
+        weight="bold"
+        allowFontScaling={false}
+        style={{ fontSize: Math.max(12, Math.round(size * 0.23)), lineHeight: size * 0.4 }}
+      >
+        {text}
+      </Text>
+    </View>
+  );
+}

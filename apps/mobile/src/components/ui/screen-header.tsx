@@ -1,0 +1,87 @@
+import { useNavigation } from "@react-navigation/native";
+import type { ReactNode } from "react";
+import { Platform, View } from "react-native";
+import { common } from "@/constants/wording/common";
+import { IconButton } from "./icon-button";
+import { Text } from "./text";
+
+interface ScreenHeaderProps {
+  title: string;
+  subtitle?: string;
+  /** At the right of the subtitle, or of the title where there is none. */
+  pill?: ReactNode;
+  /** True goes back one screen. */
+  back?: boolean | (() => void);
+  /** IconButtons at the right of the title. */
+  actions?: ReactNode;
+  /** Adds a refresh button on the web, where there is no pull to refresh. */
+  onRefresh?: () => void;
+  refreshing?: boolean;
+}
+
+export function ScreenHeader({
+  title,
+  subtitle,
+  pill,
+  back,
+  actions,
+  onRefresh,
+  refreshing,
+}: ScreenHeaderProps) {
+  const navigation = useNavigation();
+  const refreshButton = Platform.OS === "web" && onRefresh && (
+    <IconButton
+      icon="refresh-outline"
+      label={common.refresh}
+      onPress={onRefresh}
+      busy={refreshing}
+    />
+  );
+  return (
+    <View className="pt-3">
+      <View className="min-h-touch flex-row items-center">
+        {back && (
+          <IconButton
+            icon="chevron-back"
+            size={24}
+            tone="default"
+            label={common.back}
+            onPress={back === true ? () => navigation.goBack() : back}
+            className="-ml-3.5 -mr-1"
+          />
+        )}
+        <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-2">
+          <Text
+            variant={title.length > LONG_TITLE ? "heading" : "title"}
+            heading={1}
+            className="max-w-full"
+          >
+            {title}
+          </Text>
+          {!subtitle && pill}
+        </View>
+        {(actions || refreshButton) && (
+          <View className="-mr-3.5 flex-row">
+            {actions}
+            {refreshButton}
+          </View>
+        )}
+      </View>
+      {subtitle ? (
+        // As tall as a pressable pill, so that the line never jumps.
+        <View
+          pointerEvents="box-none"
+          className="-mb-2.5 -mt-2 min-h-touch flex-row flex-wrap content-center items-center justify-between gap-x-2"
+        >
+          <Text variant="caption" className="max-w-full py-2">
+            {subtitle}
+          </Text>
+          {pill}
+        </View>
+      ) : null}
+    </View>
+  );
+}
+
+/** Beyond this many characters a title is set smaller, or it would fill a small phone. */
+const LONG_TITLE = 18;

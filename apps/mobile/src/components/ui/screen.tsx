@@ -1,0 +1,75 @@
+import { BottomTabBarHeightContext } from "@react-navigation/bottom-tabs";
+import { use, type ReactNode } from "react";
+import { RefreshControl, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { useColors } from "@/hooks/use-theme";
+import { FormScrollView, KeyboardStickyView } from "./keyboard";
+
+interface ScreenProps {
+  children: ReactNode;
+  /** Stays put above the content. */
+  header?: ReactNode;
+  /** Stays put beneath the content, and above the keyboard. */
+  footer?: ReactNode;
+  /** Uses a tablet's or desktop's width in place of one column. */
+  wide?: boolean;
+  /** False where the content brings its own list. */
+  scroll?: boolean;
+  onRefresh?: () => void;
+  refreshing?: boolean;
+}
+
+/** The frame of every screen: safe areas, a centred column with 16 padding, and 12 between children. */
+export function Screen({
+  children,
+  header,
+  footer,
+  wide,
+  scroll = true,
+  onRefresh,
+  refreshing = false,
+}: ScreenProps) {
+  const colors = useColors();
+  const insets = useSafeAreaInsets();
+  const aboveTabBar = use(BottomTabBarHeightContext) !== undefined;
+  const bottomInset = aboveTabBar ? 0 : insets.bottom;
+  const column = `w-full self-center px-4 ${wide ? "max-w-wide" : "max-w-column"}`;
+  return (
+    <View
+      role="main"
+      className="flex-1 bg-background"
+      style={{
+        paddingTop: insets.top,
+        paddingLeft: insets.left,
+        paddingRight: insets.right,
+        paddingBottom: bottomInset,
+      }}
+    >
+      {header && <View className={column}>{header}</View>}
+      {scroll ? (
+        <FormScrollView
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={{ flexGrow: 1 }}
+          refreshControl={
+            onRefresh && (
+              <RefreshControl
+                refreshing={refreshing}
+                onRefresh={onRefresh}
+                tintColor={colors.secondary}
+              />
+            )
+          }
+        >
+          <View className={`grow gap-3 pb-6 pt-1 ${column}`}>{children}</View>
+        </FormScrollView>
+      ) : (
+        <View className={`flex-1 gap-3 ${column}`}>{children}</View>
+      )}
+      {footer && (
+        <KeyboardStickyView offset={{ opened: bottomInset }}>
+          <View className={`gap-2 bg-background py-3 ${column}`}>{footer}</View>
+        </KeyboardStickyView>
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,18 @@
+import { ActivityIndicator } from "react-native";
+import { INK_TOKENS, type Ink } from "@/constants/theme";
+import { common } from "@/constants/wording/common";
+import { useColors } from "@/hooks/use-theme";
+
+interface SpinnerProps {
+  size?: "small" | "large";
+  tone?: Ink;
+  label?: string;
+}
+
+export function Spinner({
+  size = "small",
+  tone = "secondary",
+  label = common.loading,
+}: SpinnerProps) {
+  return <ActivityIndicator size={size} color={useColors()[INK_TOKENS[tone]]} aria-label={label} />;
+}

@@ -1,0 +1,3 @@
+/** How long a call may take before the app offers a retry. */
+export const REQUEST_TIMEOUT_MS = 15_000;
+export const TOAST_MS = 4000;

@@ -1,0 +1,5 @@
+export const audio = {
+  listen: "Listen",
+  stop: "Stop",
+  failed: "The sound didn't play. Check your connection and try again.",
+};

@@ -1,0 +1,33 @@
+import { createAudioPlayer, type AudioPlayer } from "expo-audio";
+import { enterPlaybackMode } from "@/services/audio-mode";
+import type { Sound } from "@/types/audio";
+
+export function startSound(uri: string, onEnd: () => void): Sound {
+  let player: AudioPlayer | undefined;
+  let stopped = false;
+
+  async function start() {
+    await enterPlaybackMode();
+    if (stopped) return;
+    // iOS would otherwise end the session just after this sound, and with it a take begun since.
+    const opened = (player = createAudioPlayer(uri, { keepAudioSessionActive: true }));
+    await new Promise<void>((resolve, reject) => {
+      opened.addListener("playbackStatusUpdate", (status) => {
+        if (status.error) reject(new Error(status.error));
+        else if (status.isLoaded) resolve();
+        if (status.didJustFinish) onEnd();
+      });
+      opened.play();
+    });
+  }
+
+  return {
+    started: start(),
+    stop() {
+      stopped = true;
+      player?.pause();
+      player?.remove();
+      player?.release();
+    },
+  };
+}

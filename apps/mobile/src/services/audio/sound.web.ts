@@ -1,0 +1,9 @@
+import type { Sound } from "@/types/audio";
+
+// expo-audio's web player reports every sound as loaded and drops play()'s refusal, so a broken
+// clip would cost a dictation play.
+export function startSound(uri: string, onEnd: () => void): Sound {
+  const audio = new Audio(uri);
+  audio.onended = onEnd;
+  return { started: audio.play(), stop: () => audio.pause() };
+}

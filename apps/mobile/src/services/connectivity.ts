@@ -1,0 +1,80 @@
+import NetInfo from "@react-native-community/netinfo";
+import axios from "axios";
+import { createStore } from "zustand/vanilla";
+import { backOffMs } from "@/utils/back-off";
+import type { Unsubscribe } from "@/utils/signal";
+import { onForeground } from "./foreground";
+import { serverUrl } from "./server-address";
+
+const HEALTH_URL = `${serverUrl}/health`;
+const PROBE_TIMEOUT_MS = 8000;
+const FIRST_PROBE_MS = 2000;
+const SLOWEST_PROBE_MS = 15_000;
+
+// Left alone, NetInfo pings Google.
+NetInfo.configure({
+  reachabilityUrl: HEALTH_URL,
+  reachabilityShouldRun: () => false,
+  useNativeReachability: false,
+});
+
+/** Online means that our server answers. NetInfo only says when to ask it again. */
+export const connectivity = createStore(() => ({ online: true }));
+
+export const isOnline = (): boolean => connectivity.getState().online;
+
+/** Fires when the server answers again after it could not be reached. */
+export function onReconnect(listener: () => void): Unsubscribe {
+  return connectivity.subscribe((now, before) => {
+    if (now.online && !before.online) listener();
+  });
+}
+
+let answers = 0;
+
+export function noteServerAnswered(): void {
+  answers += 1;
+  if (!isOnline()) connectivity.setState({ online: true });
+}
+
+export function noteServerUnreachable(): void {
+  if (isOnline()) connectivity.setState({ online: false });
+}
+
+/** Asks the server whether it is there. */
+export async function probeServer(): Promise<void> {
+  const answersBefore = answers;
+  try {
+    await axios.get(HEALTH_URL, { timeout: PROBE_TIMEOUT_MS });
+    noteServerAnswered();
+  } catch {
+    if (answers === answersBefore) noteServerUnreachable();
+  }
+}
+
+/** Keeps `connectivity` true to the facts until stopped. */
+export function watchConnectivity(): Unsubscribe {
+  let timer: ReturnType<typeof setTimeout> | undefined;
+  const probeWhileOffline = (failures = 0) => {
+    clearTimeout(timer);
+    if (isOnline()) return;
+    timer = setTimeout(
+      () => {
+        void probeServer();
+        probeWhileOffline(failures + 1);
+      },
+      backOffMs(failures, FIRST_PROBE_MS, SLOWEST_PROBE_MS),
+    );
+  };
+  const probeIfInDoubt = (connected: boolean | null) => {
+    if (connected === false || !isOnline()) void probeServer();
+  };
+  const stops = [
+    connectivity.subscribe(() => probeWhileOffline()),
+    NetInfo.addEventListener(({ isConnected }) => probeIfInDoubt(isConnected)),
+    onForeground(() => probeIfInDoubt(null)),
+    () => clearTimeout(timer),
+  ];
+  probeWhileOffline();
+  return () => stops.forEach((stop) => stop());
+}

@@ -1,0 +1,10 @@
+import { AppState } from "react-native";
+import type { Unsubscribe } from "@/utils/signal";
+
+/** Fires when the app, or its browser tab, comes back into view. */
+export function onForeground(listener: () => void): Unsubscribe {
+  const subscription = AppState.addEventListener("change", (state) => {
+    if (state === "active") listener();
+  });
+  return () => subscription.remove();
+}

@@ -1,0 +1,63 @@
+import type { Session } from "@english-homework/core";
+import { ApiError, toApiError } from "../api/api-error";
+import { send } from "../api/http";
+import { readSignIn, withSignInLock, writeSignIn } from "./saved-sign-in";
+import { tokenStorage } from "./token-storage";
+
+export type EndReason = "expired" | "inactive";
+
+export interface AccessToken {
+  current(): string;
+  /** Replaces a token that the server turned down. All who meet the same one share one refresh. */
+  renew(rejected: string): Promise<void>;
+}
+
+export function createAccessToken(
+  signIn: Session,
+  closed: AbortSignal,
+  onRefused: (reason: EndReason) => void,
+): AccessToken {
+  let { accessToken } = signIn;
+  let renewal: Promise<void> | undefined;
+
+  function end(reason: EndReason): never {
+    if (!closed.aborted) onRefused(reason);
+    throw new ApiError("dropped");
+  }
+
+  async function refresh(): Promise<void> {
+    // Another tab may have moved the refresh token on, or signed someone else in.
+    const saved = await readSignIn();
+    if (saved?.user.id !== signIn.user.id) end("expired");
+    try {
+      const data = { refreshToken: saved.refreshToken };
+      const reply = await send<Session>({
+        method: "POST",
+        url: "/auth/refresh",
+        data,
+        signal: closed,
+      });
+      await writeSignIn(reply.data);
+      accessToken = reply.data.accessToken;
+    } catch (error) {
+      const { kind, status, code } = toApiError(error);
+      if (code && (status === 401 || status === 403)) {
+        await tokenStorage.clear();
+        end(status === 403 ? "inactive" : "expired");
+      }
+      // Whatever else befell the refresh says nothing about the request that waits for it.
+      throw kind === "refused" || kind === "noAccess"
+        ? new ApiError("retryable")
+        : toApiError(error);
+    }
+  }
+
+  return {
+    current: () => accessToken,
+    async renew(rejected) {
+      if (rejected !== accessToken) return;
+      renewal ??= withSignInLock(refresh).finally(() => (renewal = undefined));
+      await renewal;
+    },
+  };
+}

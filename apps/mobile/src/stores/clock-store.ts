@@ -1,0 +1,45 @@
+import { academyDay, type Day } from "@english-homework/core";
+import { create } from "zustand";
+import { onForeground } from "@/services/foreground";
+import type { Feature } from "@/services/session/user-session";
+import type { Unsubscribe } from "@/utils/signal";
+import { useSessionStore } from "./session-store";
+
+const MINUTE_MS = 60_000;
+
+interface Clock {
+  /** Up to a minute old. Stamp new records with `Date.now()`. */
+  now: number;
+  /** The date at the academy. */
+  today: Day;
+  timeZone: string;
+}
+
+function readClock(timeZone: string): Clock {
+  const now = Date.now();
+  return { now, today: academyDay(now, timeZone), timeZone };
+}
+
+/** The app's one timer. Select `today` alone to redraw only at the academy's midnight. */
+export const useClockStore = create<Clock>(() => readClock("UTC"));
+
+export function onNewDay(listener: () => void): Unsubscribe {
+  return useClockStore.subscribe((clock, before) => {
+    if (clock.today !== before.today) listener();
+  });
+}
+
+export const clockFeature: Feature = {
+  start(session) {
+    let timer: ReturnType<typeof setTimeout> | undefined;
+    function tick() {
+      const { timeZone } = useSessionStore.getState().profile ?? session.user;
+      clearTimeout(timer);
+      timer = setTimeout(tick, MINUTE_MS - (Date.now() % MINUTE_MS));
+      useClockStore.setState(readClock(timeZone));
+    }
+    tick();
+    session.onClose(onForeground(tick));
+    session.onClose(() => clearTimeout(timer));
+  },
+};

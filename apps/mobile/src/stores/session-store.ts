@@ -1,0 +1,145 @@
+import type { Credentials, Profile, Role, Session } from "@english-homework/core";
+import { create } from "zustand";
+import { fetchProfile, logIn, logOut, postDeletionRequest } from "@/services/api/account-api";
+import type { EndReason } from "@/services/session/access-token";
+import {
+  forgetSignIn,
+  readSignIn,
+  saveProfile,
+  withSignInLock,
+  writeSignIn,
+} from "@/services/session/saved-sign-in";
+import { tokenStorage } from "@/services/session/token-storage";
+import {
+  createUserSession,
+  type Feature,
+  type SessionControls,
+  type UserSession,
+} from "@/services/session/user-session";
+import type { Unsubscribe } from "@/utils/signal";
+import { loadUserStores } from "./user-store";
+
+/** Sign-out waits no longer than this for queued work to go out. */
+const LAST_SEND_MS = 8000;
+
+interface SessionState {
+  /** False until the saved sign-in has been looked for. */
+  ready: boolean;
+  session: UserSession | null;
+  /** Follows changes on the server, unlike `session.user`. */
+  profile: Profile | null;
+  /** Why the last sign-in ended, if not by choice. */
+  ended: EndReason | null;
+}
+
+const SIGNED_OUT = { session: null, profile: null, ended: null };
+
+export const useSessionStore = create<SessionState>(() => ({ ready: false, ...SIGNED_OUT }));
+
+let features: Record<Role, Feature[]> = { student: [], teacher: [] };
+let opened: SessionControls | undefined;
+
+/** For store actions. Take it once, at the start, and keep to that one across every await. */
+export function currentSession(): UserSession {
+  if (!opened) throw new Error("Nobody is signed in");
+  return opened.session;
+}
+
+function closeSession(ended: EndReason | null = null) {
+  const closing = opened;
+  opened = undefined;
+  useSessionStore.setState({ ...SIGNED_OUT, ready: true, ended });
+  closing?.close();
+}
+
+/** One feature's fault must not stop the others, nor lock the user in or out. */
+async function eachFeature({ user }: UserSession, task: (feature: Feature) => unknown) {
+  const results = await Promise.allSettled(
+    features[user.role].map(async (feature) => task(feature)),
+  );
+  for (const result of results) if (result.status === "rejected") console.warn(result.reason);
+}
+
+async function openSession(signIn: Session) {
+  if (opened) closeSession();
+  const controls = createUserSession(signIn, closeSession);
+  const { session } = controls;
+  opened = controls;
+  await loadUserStores(session);
+  if (!session.closed.aborted) await eachFeature(session, (feature) => feature.start(session));
+  if (session.closed.aborted) return;
+  useSessionStore.setState({ ready: true, session, profile: signIn.user, ended: null });
+  session.live.onConnect(
+    () =>
+      void fetchProfile(session.api)
+        .then(setProfile)
+        .catch(() => {}),
+  );
+  controls.connect();
+}
+
+async function setProfile(profile: Profile) {
+  const shown = useSessionStore.getState().profile;
+  if (shown?.id !== profile.id || JSON.stringify(shown) === JSON.stringify(profile)) return;
+  useSessionStore.setState({ profile });
+  await saveProfile(profile);
+}
+
+async function followSavedSignIn() {
+  const saved = await readSignIn().catch(() => null);
+  if (!saved) closeSession(useSessionStore.getState().ended);
+  else if (saved.user.id !== opened?.session.user.id) await openSession(saved);
+}
+
+/** Opens the saved sign-in without the network, and follows what other tabs do to it. */
+export function startSessions(featuresByRole: Record<Role, Feature[]>): Unsubscribe {
+  features = featuresByRole;
+  void followSavedSignIn();
+  const stop = tokenStorage.onChangeElsewhere(() => void followSavedSignIn());
+  return () => {
+    stop();
+    closeSession();
+    useSessionStore.setState({ ready: false });
+  };
+}
+
+export async function signIn(credentials: Credentials): Promise<void> {
+  const reply = await logIn(credentials);
+  await withSignInLock(() => writeSignIn(reply));
+  await openSession(reply);
+}
+
+/** Tries to send what is queued, and returns how many items are still unsent. */
+export async function sendBeforeSignOut(session: UserSession): Promise<number> {
+  await new Promise<void>((resolve) => {
+    const timer = setTimeout(resolve, LAST_SEND_MS);
+    void eachFeature(session, (feature) => feature.flush?.(session)).then(() => {
+      clearTimeout(timer);
+      resolve();
+    });
+  });
+  const counts = await Promise.all(
+    features[session.user.role].map((feature) => feature.countUnsent?.(session) ?? 0),
+  );
+  return counts.reduce((sum, count) => sum + count, 0);
+}
+
+/** Ends the session, revokes its tokens and removes the user's data from the device. */
+export async function signOut(session: UserSession): Promise<void> {
+  // An expired sign-in keeps its queue, even if it expired on the way out.
+  if (session !== opened?.session) return;
+  opened.close();
+  try {
+    const forgotten = await forgetSignIn(session.user.id);
+    // Offline, the token is gone from the device and lapses on the server.
+    if (forgotten) logOut(forgotten.refreshToken).catch(() => {});
+    await eachFeature(session, (feature) => feature.wipe?.(session));
+    await session.storage.wipe();
+  } finally {
+    if (session === opened?.session) closeSession();
+  }
+}
+
+export async function requestDeletion(session: UserSession): Promise<void> {
+  await setProfile(await postDeletionRequest(session.api));
+}

@@ -1,0 +1,25 @@
+import type { ClassStudent, Day, Progress, SheetAssignment } from "@english-homework/core";
+
+/** `today`, `overdue` or an assignment's id. */
+export type Scope = string;
+
+/** A set of assignments, with each student's activities on them. */
+export interface Figures {
+  assignments: SheetAssignment[];
+  /** By student id. A student who has none of the assignments has no entry. */
+  activities: Partial<Record<string, Progress[]>>;
+}
+
+/** The server's `completion` is left out: it is worked out from the figures, which move. */
+export type RosterStudent = Omit<ClassStudent, "completion">;
+
+export interface LiveClass {
+  id: string;
+  name: string;
+  day: Day;
+  students: RosterStudent[];
+  today: Figures;
+}
+
+/** `live` holds only while every room is joined and the figures were fetched after joining. */
+export type LinkStatus = "live" | "reconnecting" | "stale";

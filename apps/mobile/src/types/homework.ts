@@ -1,0 +1,32 @@
+import type {
+  ActivityType,
+  Attempt,
+  HomeworkDetail,
+  Sentence,
+  Verdict,
+  VocabWord,
+} from "@english-homework/core";
+
+export type Item = Sentence | VocabWord;
+export type HomeworkItems = Pick<HomeworkDetail, "sentences" | "words">;
+
+export interface ActivityKey {
+  assignmentId: string;
+  activityType: ActivityType;
+}
+
+/** Where the student is in the player. */
+export interface PlayerPlace extends ActivityKey {
+  /** Given for practice, which leaves the recorded score as it is. */
+  practiceItemIds?: string[];
+}
+
+/** An answer that the server has not acknowledged, with the score that the app gave it. */
+export interface UnsentAnswer extends Verdict {
+  attempt: Attempt;
+}
+
+/** An answer that the server rejected for good. */
+export interface SetAsideAnswer extends UnsentAnswer {
+  reason: string;
+}

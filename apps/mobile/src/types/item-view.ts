@@ -1,0 +1,26 @@
+import type { Attempt } from "@english-homework/core";
+
+/** What is kept of an unfinished item across a restart. */
+export interface ItemDraft {
+  /** Dictation plays used. */
+  plays?: number;
+  /** What is in the answer fields. */
+  typed?: string[];
+}
+
+export type GivenItemAnswer = Pick<Attempt, "answer" | "recognisedText" | "takes">;
+
+/** What the player gives the view of one item. The view is mounted anew for each turn. */
+export interface ItemViewProps<Item> {
+  assignmentId: string;
+  item: Item;
+  /** Practice leaves the recorded score as it is. */
+  practice: boolean;
+  draft: ItemDraft;
+  saveDraft: (patch: ItemDraft) => Promise<void>;
+  /** True once the answer is on disk. A second call makes no second attempt. */
+  save: (given: GivenItemAnswer) => Promise<boolean>;
+  next: () => void;
+  /** Moves on and leaves the item not done. */
+  skip: () => void;
+}

@@ -1,0 +1,37 @@
+import type { ActivityType } from "@english-homework/core";
+import type { BottomTabScreenProps } from "@react-navigation/bottom-tabs";
+import type { CompositeScreenProps, NavigatorScreenParams } from "@react-navigation/native";
+import type { NativeStackScreenProps } from "@react-navigation/native-stack";
+
+export type TabParams = {
+  Today: undefined;
+  Recordings: undefined;
+  Classes: undefined;
+  Review: undefined;
+  Assign: { classId?: string } | undefined;
+  Settings: undefined;
+};
+
+export type StackParams = {
+  Tabs: NavigatorScreenParams<TabParams> | undefined;
+  Assignment: { assignmentId: string };
+  Player: { assignmentId: string; activityType: ActivityType; practiceItemIds?: string[] };
+  Result: { assignmentId: string; activityType: ActivityType };
+  Class: { classId: string };
+  StudentReport: { studentId: string };
+};
+
+export type StackProps<Name extends keyof StackParams> = NativeStackScreenProps<StackParams, Name>;
+
+export type TabProps<Name extends keyof TabParams> = CompositeScreenProps<
+  BottomTabScreenProps<TabParams, Name>,
+  NativeStackScreenProps<StackParams>
+>;
+
+declare global {
+  // eslint-disable-next-line @typescript-eslint/no-namespace -- how useNavigation learns the routes
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type
+    interface RootParamList extends StackParams {}
+  }
+}

@@ -1,0 +1,71 @@
+import {
+  activitiesOnSheet,
+  newerProgress,
+  type ClassOverview,
+  type ClassSheet,
+  type ProgressEvent,
+} from "@english-homework/core";
+import type { Figures, LiveClass, RosterStudent } from "@/types/classes";
+
+// Whatever an event leaves unchanged keeps its identity, so that only the changed rows redraw.
+
+export function figuresOf({ assignments, progress }: ClassSheet): Figures {
+  const started = new Map(progress.map((row) => [row.id, row]));
+  const studentIds = new Set(assignments.flatMap((assignment) => assignment.studentIds));
+  const entries = [...studentIds].map(
+    (id) => [id, activitiesOnSheet(assignments, id, (rowId) => started.get(rowId))] as const,
+  );
+  return { assignments, activities: Object.fromEntries(entries) };
+}
+
+export function liveClassOf({ id, name, day, students, today }: ClassOverview): LiveClass {
+  return {
+    id,
+    name,
+    day,
+    students: students.map(({ completion, ...student }) => student),
+    today: figuresOf(today),
+  };
+}
+
+/** Like `map`, but gives the same array back when no item changed. */
+function mapChanged<Item>(items: Item[], change: (item: Item) => Item): Item[] {
+  const changed = items.map(change);
+  return changed.some((item, index) => item !== items[index]) ? changed : items;
+}
+
+export function figuresAfter(figures: Figures, event: ProgressEvent): Figures {
+  const { classId, answeredAt, assignmentDone, results, ...arrived } = event;
+  const known = figures.activities[arrived.studentId];
+  const rows =
+    known &&
+    mapChanged(known, (row) => (row.id === arrived.id ? newerProgress(row, arrived) : row));
+  if (rows === known) return figures;
+  return { ...figures, activities: { ...figures.activities, [arrived.studentId]: rows } };
+}
+
+function studentAfter(student: RosterStudent, event: ProgressEvent): RosterStudent {
+  if (student.id !== event.studentId) return student;
+  const isLatest = event.answeredAt > (student.lastAnswerAt ?? "");
+  const overdueAssignmentIds = student.overdueAssignmentIds.filter(
+    (id) => !(event.assignmentDone && id === event.assignmentId),
+  );
+  if (!isLatest && overdueAssignmentIds.length === student.overdueAssignmentIds.length)
+    return student;
+  return {
+    ...student,
+    overdueAssignmentIds,
+    lastAnswerAt: isLatest ? event.answeredAt : student.lastAnswerAt,
+  };
+}
+
+export function classesAfter(classes: LiveClass[], event: ProgressEvent): LiveClass[] {
+  return mapChanged(classes, (known) => {
+    if (known.id !== event.classId) return known;
+    const students = mapChanged(known.students, (student) => studentAfter(student, event));
+    const today = figuresAfter(known.today, event);
+    return students === known.students && today === known.today
+      ? known
+      : { ...known, students, today };
+  });
+}
