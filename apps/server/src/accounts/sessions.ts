@@ -1,0 +1,124 @@
+import { createHash, randomBytes, randomUUID } from "node:crypto";
+import type { Profile, Session } from "@english-homework/core";
+import type { Context } from "../context";
+import type { Database } from "../db/database";
+import { prepared } from "../db/prepared";
+import { writeTransaction } from "../db/transactions";
+import { ApiError, unauthorised } from "../http/errors";
+import { recordChange } from "../live/changes";
+import { sessionIdOf, signAccessToken } from "./access-tokens";
+import { isActive, selectAccounts, toProfile } from "./profiles";
+
+/** A session ends after this long without a refresh. */
+const IDLE_SESSION_MS = 60 * 86_400_000;
+
+export const accountInactive = () =>
+  new ApiError(403, "account_inactive", "Account inactive, contact your academy");
+
+const hashOf = (refreshToken: string) => createHash("sha256").update(refreshToken).digest("hex");
+const expiryFrom = (now: Date) => new Date(now.getTime() + IDLE_SESSION_MS).toISOString();
+
+function selectSessions(db: Database) {
+  return selectAccounts(db)
+    .innerJoin("sessions", "sessions.userId", "users.id")
+    .select(["sessions.id as sessionId", "sessions.expiresAt"]);
+}
+
+const findSession = prepared<{ id: string }>()((db, slot) =>
+  selectSessions(db).where("sessions.id", "=", slot("id")),
+);
+
+/** Reads the session, account and academy afresh, so that a change applies to the next request. */
+export async function authenticate(
+  context: Context,
+  accessToken: string,
+): Promise<{ user: Profile; sessionId: string }> {
+  const id = await sessionIdOf(context, accessToken);
+  const session = id && (await findSession(context.db, { id })).rows[0];
+  if (!session || !isActive(session) || session.expiresAt <= context.now().toISOString()) {
+    throw unauthorised();
+  }
+  return { user: toProfile(session), sessionId: session.sessionId };
+}
+
+/** Those of the sessions that `authenticate` would still let in. */
+export async function validSessionIds({ db, now }: Context, ids: string[]): Promise<Set<string>> {
+  const sessions = await selectSessions(db)
+    .where("sessions.id", "in", ids)
+    .where("sessions.expiresAt", ">", now().toISOString())
+    .execute();
+  return new Set(sessions.filter(isActive).map((session) => session.sessionId));
+}
+
+/** `passwordHash`, when given, must still be the user's: a reset during sign-in wins. */
+export async function startSession(
+  context: Context,
+  user: Profile,
+  passwordHash?: string,
+): Promise<Session> {
+  const id = randomUUID();
+  const refreshToken = randomBytes(32).toString("base64url");
+  const now = context.now();
+  await writeTransaction(context.db, async (trx) => {
+    const current = await trx
+      .selectFrom("users")
+      .select("passwordHash")
+      .where("id", "=", user.id)
+      .forShare()
+      .executeTakeFirstOrThrow();
+    if (passwordHash && passwordHash !== current.passwordHash) throw unauthorised();
+    await trx
+      .deleteFrom("sessions")
+      .where("userId", "=", user.id)
+      .where("expiresAt", "<=", now.toISOString())
+      .execute();
+    await trx
+      .insertInto("sessions")
+      .values({
+        id,
+        userId: user.id,
+        refreshTokenHash: hashOf(refreshToken),
+        expiresAt: expiryFrom(now),
+      })
+      .execute();
+  });
+  return { accessToken: await signAccessToken(context, id), refreshToken, user };
+}
+
+/** The refresh token stays the same, so a refresh whose reply was lost can be repeated. */
+export async function refreshSession(context: Context, refreshToken: string): Promise<Session> {
+  const now = context.now();
+  const session = await selectSessions(context.db)
+    .where("sessions.refreshTokenHash", "=", hashOf(refreshToken))
+    .where("sessions.expiresAt", ">", now.toISOString())
+    .executeTakeFirst();
+  if (!session) throw unauthorised();
+  if (!isActive(session)) throw accountInactive();
+  await context.db
+    .updateTable("sessions")
+    .set({ expiresAt: expiryFrom(now) })
+    .where("id", "=", session.sessionId)
+    .execute();
+  const accessToken = await signAccessToken(context, session.sessionId);
+  return { accessToken, refreshToken, user: toProfile(session) };
+}
+
+export function endSession(db: Database, refreshToken: string): Promise<void> {
+  return deleteSessions(db, "refreshTokenHash", hashOf(refreshToken));
+}
+
+/** Signs the user out everywhere, open sockets included. */
+export function revokeSessions(db: Database, userId: string): Promise<void> {
+  return deleteSessions(db, "userId", userId);
+}
+
+function deleteSessions(db: Database, column: "userId" | "refreshTokenHash", value: string) {
+  return writeTransaction(db, async (trx) => {
+    const ended = await trx
+      .deleteFrom("sessions")
+      .where(column, "=", value)
+      .returning("userId")
+      .execute();
+    await recordChange(trx, [ended[0]?.userId ?? null]);
+  });
+}

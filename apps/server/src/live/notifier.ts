@@ -1,0 +1,37 @@
+import { EventEmitter } from "node:events";
+import type { ServerEvents } from "@english-homework/core";
+
+export interface Audience {
+  userIds?: string[];
+  /** Reaches the class's current teacher, on the sockets that joined it. */
+  classId?: string | undefined;
+}
+
+export interface LiveMessage {
+  rooms: string[];
+  event: keyof ServerEvents;
+  payload: Parameters<ServerEvents[keyof ServerEvents]>;
+}
+
+export const userRoom = (userId: string) => `user:${userId}`;
+export const CLASS_ROOM_PREFIX = "class:";
+export const classRoom = (classId: string) => CLASS_ROOM_PREFIX + classId;
+
+/** How the rest of the server reaches sockets. In a process that has none, nobody listens. */
+export class LiveNotifier extends EventEmitter<{ message: [LiveMessage]; changes: [] }> {
+  /** Call it after the commit. */
+  send<Event extends keyof ServerEvents>(
+    { userIds = [], classId }: Audience,
+    event: Event,
+    ...payload: Parameters<ServerEvents[Event]>
+  ): void {
+    const rooms = [...userIds.map(userRoom), ...(classId ? [classRoom(classId)] : [])];
+    // To Socket.IO, no rooms would mean everyone.
+    if (rooms.length > 0) this.emit("message", { rooms, event, payload });
+  }
+
+  /** Delivers committed changes to this process's sockets now, ahead of the next poll. */
+  deliverChanges(): void {
+    this.emit("changes");
+  }
+}

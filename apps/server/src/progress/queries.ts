@@ -1,0 +1,111 @@
+import type { Day, StudentProgress } from "@english-homework/core";
+import type { Insertable } from "kysely";
+import type { Database } from "../db/database";
+import { prepared } from "../db/prepared";
+import { flag, type AttemptsTable, type ProgressTable } from "../db/tables";
+
+export interface HomeworkKey {
+  assignmentId: string;
+  studentId: string;
+}
+
+/** Whoever changes a student's progress holds their homework row, so two phones take turns. */
+export const lockHomework = prepared<HomeworkKey>()((db, slot) =>
+  db
+    .selectFrom("homework")
+    .innerJoin("assignments", "assignments.id", "homework.assignmentId")
+    .innerJoin("enrolments", (join) =>
+      join
+        .onRef("enrolments.classId", "=", "homework.classId")
+        .onRef("enrolments.studentId", "=", "homework.studentId"),
+    )
+    .select([
+      "homework.dueDate",
+      "homework.finishedOn",
+      "assignments.withdrawnAt",
+      "enrolments.leftAt",
+    ])
+    .where("homework.assignmentId", "=", slot("assignmentId"))
+    .where("homework.studentId", "=", slot("studentId"))
+    .forNoKeyUpdate("homework"),
+);
+
+export const findProgress = prepared<HomeworkKey>()((db, slot) =>
+  db
+    .selectFrom("progress")
+    .selectAll()
+    .where("assignmentId", "=", slot("assignmentId"))
+    .where("studentId", "=", slot("studentId")),
+);
+
+export const findAttempt = prepared<{ id: string; studentId: string }>()((db, slot) =>
+  db
+    .selectFrom("attempts")
+    .select("id")
+    .where("id", "=", slot("id"))
+    .where("studentId", "=", slot("studentId")),
+);
+
+type NewAttempt = Required<Omit<Insertable<AttemptsTable>, "seq">>;
+
+/** Affects no row when the student has already sent that id. */
+export const insertAttempt = prepared<NewAttempt>()((db, slot) =>
+  db
+    .insertInto("attempts")
+    .values({
+      id: slot("id"),
+      studentId: slot("studentId"),
+      classId: slot("classId"),
+      assignmentId: slot("assignmentId"),
+      activityType: slot("activityType"),
+      itemId: slot("itemId"),
+      answer: slot("answer"),
+      takes: slot("takes"),
+      correct: slot("correct"),
+      score: slot("score"),
+      counted: slot("counted"),
+      failedTakes: slot("failedTakes"),
+      finishedScore: slot("finishedScore"),
+      createdAt: slot("createdAt"),
+      receivedAt: slot("receivedAt"),
+    })
+    .onConflict((conflict) => conflict.columns(["id", "studentId"]).doNothing()),
+);
+
+const upsertProgress = prepared<ProgressTable>()((db, slot) => {
+  const changing = {
+    itemsDone: slot("itemsDone"),
+    score: slot("score"),
+    status: slot("status"),
+    results: slot("results"),
+    wrongStreak: slot("wrongStreak"),
+    late: slot("late"),
+    revision: slot("revision"),
+    updatedAt: slot("updatedAt"),
+  };
+  return db
+    .insertInto("progress")
+    .values({
+      assignmentId: slot("assignmentId"),
+      studentId: slot("studentId"),
+      activityType: slot("activityType"),
+      itemsTotal: slot("itemsTotal"),
+      ...changing,
+    })
+    .onConflict((conflict) =>
+      conflict.columns(["assignmentId", "studentId", "activityType"]).doUpdateSet(changing),
+    );
+});
+
+export async function saveProgress(trx: Database, row: StudentProgress): Promise<void> {
+  await upsertProgress(trx, { ...row, late: flag(row.late), results: JSON.stringify(row.results) });
+}
+
+export async function markFinished(trx: Database, key: HomeworkKey, dueDate: Day, finishedOn: Day) {
+  await trx
+    .updateTable("homework")
+    .set({ finishedOn, shownUntil: finishedOn > dueDate ? finishedOn : dueDate })
+    .where("assignmentId", "=", key.assignmentId)
+    .where("studentId", "=", key.studentId)
+    .execute();
+}

@@ -1,0 +1,138 @@
+import {
+  applyAnswer,
+  clampAnswerTime,
+  finishedOn,
+  isCounted,
+  itemKindOf,
+  scoreAnswer,
+  scoreSpeaking,
+  takesOf,
+  VOCAB_KNEW,
+  VOCAB_UNKNOWN,
+  type ActivityType,
+  type Attempt,
+  type AttemptOutcome,
+  type Day,
+  type ProgressEvent,
+  type QuotedItem,
+  type StudentProgress,
+} from "@english-homework/core";
+import type { Actor } from "../accounts/profiles";
+import type { AnswerKey } from "../assignments/answer-keys";
+import type { Database } from "../db/database";
+import { flag } from "../db/tables";
+import { findProgress, insertAttempt, lockHomework, markFinished, saveProgress } from "./queries";
+import { toStudentProgress, withUntouched } from "./rows";
+
+export const REASONS = {
+  malformed: "This answer could not be read.",
+  notAssigned: "This homework is not assigned to you.",
+  unknownItem: "This question is not part of the homework.",
+  withdrawn: "Your teacher withdrew this homework.",
+  left: "You are no longer in this class.",
+};
+
+export function rejected(id: string, reason: string): AttemptOutcome {
+  return { id, status: "rejected", reason };
+}
+
+interface Standing {
+  dueDate: Day;
+  finishedOn: Day | null;
+  withdrawnAt: string | null;
+  leftAt: string | null;
+}
+
+/** One student's work on one assignment, locked for the length of a transaction. */
+export class Worksheet {
+  private readonly changed = new Set<StudentProgress["id"]>();
+  private readonly answeredAt = new Map<ActivityType, string>();
+
+  private constructor(
+    private readonly trx: Database,
+    private readonly student: Actor,
+    private readonly key: AnswerKey,
+    private readonly standing: Standing,
+    private activities: StudentProgress[],
+  ) {}
+
+  /** Undefined when the student was never given the assignment. */
+  static async open(trx: Database, student: Actor, key: AnswerKey) {
+    const ids = { assignmentId: key.id, studentId: student.id };
+    const [standing] = (await lockHomework(trx, ids)).rows;
+    if (!standing) return undefined;
+    // Read apart from the lock: a join would show the rows from before any wait for it.
+    const started = (await findProgress(trx, ids)).rows.map(toStudentProgress);
+    return new Worksheet(trx, student, key, standing, withUntouched(key, student.id, started));
+  }
+
+  /** Whether the class's teacher still sees this work. */
+  get isInClassFigures(): boolean {
+    return this.standing.leftAt === null && this.standing.withdrawnAt === null;
+  }
+
+  async record(attempt: Attempt, receivedAt: string): Promise<AttemptOutcome> {
+    const { id, activityType, itemId } = attempt;
+    const { dueDate, withdrawnAt, leftAt } = this.standing;
+    const before = this.activities.find((row) => row.activityType === activityType);
+    const item = this.key.items.get(itemId);
+    const createdAt = clampAnswerTime(attempt.createdAt, this.key.createdAt, receivedAt);
+    if (!before || item?.kind !== itemKindOf(activityType)) {
+      return rejected(id, REASONS.unknownItem);
+    }
+    if (activityType === "vocab" && ![VOCAB_KNEW, VOCAB_UNKNOWN].includes(attempt.answer)) {
+      return rejected(id, REASONS.malformed);
+    }
+    if (withdrawnAt !== null && createdAt > withdrawnAt) return rejected(id, REASONS.withdrawn);
+    if (leftAt !== null && createdAt > leftAt) return rejected(id, REASONS.left);
+
+    const marked = mark(item, attempt);
+    const deadline = { dueDate, timeZone: this.student.timeZone };
+    const after = applyAnswer(before, { ...marked, itemId, createdAt }, deadline);
+    const { numAffectedRows: stored } = await insertAttempt(this.trx, {
+      ...marked,
+      id,
+      studentId: this.student.id,
+      classId: this.key.classId,
+      assignmentId: this.key.id,
+      activityType,
+      itemId,
+      correct: flag(marked.correct),
+      counted: flag(isCounted(before, itemId)),
+      finishedScore: after === before ? null : after.score,
+      createdAt,
+      receivedAt,
+    });
+    // A duplicate is announced too: the server that stored it may have died before it could.
+    this.answeredAt.set(activityType, createdAt);
+    if (!stored) return { id, status: "duplicate" };
+    if (after !== before) this.changed.add(after.id);
+    this.activities = this.activities.map((row) => (row === before ? after : row));
+    return { id, status: "accepted" };
+  }
+
+  /** Writes what changed, and returns one event for each activity that was answered. */
+  async save(): Promise<ProgressEvent[]> {
+    const { trx, student, key, standing, activities } = this;
+    for (const row of activities) if (this.changed.has(row.id)) await saveProgress(trx, row);
+    const day = finishedOn(activities, student.timeZone);
+    if (day !== null && standing.finishedOn === null) {
+      const ids = { assignmentId: key.id, studentId: student.id };
+      await markFinished(trx, ids, standing.dueDate, day);
+    }
+    return activities.flatMap((row) => {
+      const answeredAt = this.answeredAt.get(row.activityType);
+      if (!answeredAt) return [];
+      return { ...row, classId: key.classId, answeredAt, assignmentDone: day !== null };
+    });
+  }
+}
+
+function mark(item: QuotedItem, attempt: Attempt) {
+  if (attempt.activityType !== "speaking") {
+    return { ...scoreAnswer(item, attempt), answer: attempt.answer, takes: null, failedTakes: 0 };
+  }
+  const takes = takesOf(attempt);
+  const { bestTakeIndex, ...verdict } = scoreSpeaking(item.english, takes);
+  return { ...verdict, answer: takes[bestTakeIndex] ?? "", takes: JSON.stringify(takes) };
+}

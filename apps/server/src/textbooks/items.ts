@@ -1,0 +1,30 @@
+import type { QuotedItem } from "@english-homework/core";
+import { chunksOf } from "../db/chunks";
+import type { Database } from "../db/database";
+import type { ItemsTable } from "../db/tables";
+
+export async function loadItems(db: Database, ids: string[]): Promise<Map<string, ItemsTable>> {
+  const items = new Map<string, ItemsTable>();
+  for (const chunk of chunksOf([...new Set(ids)])) {
+    const rows = await db.selectFrom("items").selectAll().where("id", "in", chunk).execute();
+    for (const row of rows) items.set(row.id, row);
+  }
+  return items;
+}
+
+export function toQuotedItem(item: ItemsTable): QuotedItem {
+  const { id, english, translation } = item;
+  return { id, english, translation, blankWordIndexes: JSON.parse(item.blankWordIndexes) };
+}
+
+/** Adds to each row the item that its `itemId` names. */
+export async function withQuotedItems<Row extends { itemId: string }>(db: Database, rows: Row[]) {
+  const items = await loadItems(
+    db,
+    rows.map((row) => row.itemId),
+  );
+  return rows.flatMap((row) => {
+    const item = items.get(row.itemId);
+    return item ? [{ ...row, item: toQuotedItem(item) }] : [];
+  });
+}
