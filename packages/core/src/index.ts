@@ -4,6 +4,7 @@ export * from "./limits";
 export * from "./percent";
 export * from "./progress";
 export * from "./scoring";
+export * from "./spreadsheet";
 export * from "./teaching";
 export * from "./text/align";
 export * from "./text/blanks";
