@@ -3,6 +3,8 @@ module.exports = (api) => {
   return {
     presets: [["babel-preset-expo", { jsxImportSource: "nativewind" }], "nativewind/babel"],
     // Bundles only the parts of Paper that are imported.
-    env: { production: { plugins: ["react-native-paper/babel"] } },
+    plugins: ["react-native-paper/babel"],
+    // Jest runs CommonJS, where a lazy import has to become a require.
+    env: { test: { plugins: ["@babel/plugin-transform-dynamic-import"] } },
   };
 };

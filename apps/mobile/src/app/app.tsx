@@ -7,6 +7,7 @@ import { KeyboardProvider } from "@/components/ui/keyboard";
 import { SessionContext } from "@/hooks/use-session";
 import { SignInScreen } from "@/screens/sign-in-screen";
 import { watchConnectivity } from "@/services/connectivity";
+import { keepShellOffline } from "@/services/offline-shell";
 import { startSessions, useSessionStore } from "@/stores/session-store";
 import { useThemeStore } from "@/stores/theme-store";
 import { features } from "./features";
@@ -23,6 +24,7 @@ export function App() {
   const systemScheme = useColorScheme() === "dark" ? "dark" : "light";
   const chosenScheme = choice === "system" ? systemScheme : choice;
 
+  useEffect(() => keepShellOffline(), []);
   useEffect(() => watchConnectivity(), []);
   useEffect(() => startSessions(features), []);
   useEffect(() => {

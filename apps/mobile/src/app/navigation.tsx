@@ -2,7 +2,7 @@ import type { Role } from "@english-homework/core";
 import { createBottomTabNavigator, type BottomTabBarProps } from "@react-navigation/bottom-tabs";
 import { DefaultTheme, NavigationContainer } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
-import { View } from "react-native";
+import { Platform, View } from "react-native";
 import { Portal } from "react-native-paper";
 import { enableScreens } from "react-native-screens";
 import { PAGE_ID } from "@/constants/page";
@@ -24,7 +24,7 @@ import { useLinking } from "./linking";
 import { TabBar } from "./tab-bar";
 
 // Off by default on the web, where hidden tabs would stay within the keyboard's reach.
-enableScreens();
+if (Platform.OS === "web") enableScreens();
 
 const Stack = createNativeStackNavigator<StackParams>();
 const Tabs = createBottomTabNavigator<TabParams>();

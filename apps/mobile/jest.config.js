@@ -1,0 +1,25 @@
+const TRANSFORMED = [
+  "react-native",
+  "@react-native",
+  "expo",
+  "@expo",
+  "@react-navigation",
+  "standard-navigation",
+  "nativewind",
+  "uuid",
+];
+
+const project = (platform) => ({
+  preset: `jest-expo/${platform}`,
+  displayName: platform,
+  resolver: "react-native-worklets/jest/resolver",
+  transformIgnorePatterns: [
+    `/node_modules/(?!(${TRANSFORMED.join("|")}))`,
+    "/node_modules/react-native-reanimated/plugin/",
+    "/node_modules/@react-native/babel-preset/",
+  ],
+  moduleNameMapper: { "^@/(.*)$": "<rootDir>/src/$1" },
+  setupFilesAfterEnv: ["<rootDir>/src/testing/set-up.ts"],
+});
+
+module.exports = { projects: [project("ios"), project("android")], testTimeout: 60_000 };

@@ -1,0 +1,32 @@
+import "react-native-gesture-handler/jestSetup";
+import axios from "axios";
+import { setMaxListeners } from "node:events";
+import { appState } from "./doubles/app-state";
+import { asyncStorage } from "./doubles/async-storage";
+import { network } from "./doubles/net-info";
+import { keychain } from "./doubles/secure-store";
+import { server } from "./stand-in-server";
+
+jest.mock("@react-native-async-storage/async-storage", () => require("./doubles/async-storage"));
+jest.mock("@react-native-community/netinfo", () => require("./doubles/net-info"));
+jest.mock("expo-audio", () => require("./doubles/expo-audio"));
+jest.mock("expo-secure-store", () => require("./doubles/secure-store"));
+jest.mock("expo-crypto", () => ({
+  getRandomBytes: (count: number) => new Uint8Array(require("node:crypto").randomBytes(count)),
+}));
+jest.mock("socket.io-client", () => require("./stand-in-socket"));
+jest.mock("react-native-keyboard-controller", () =>
+  require("react-native-keyboard-controller/jest"),
+);
+jest.mock(
+  "react-native-safe-area-context",
+  () => require("react-native-safe-area-context/jest/mock").default,
+);
+
+axios.defaults.adapter = server.adapter;
+// Node, unlike a phone, warns when a session has more than ten clean-ups.
+setMaxListeners(100);
+
+beforeEach(() => {
+  for (const double of [server, asyncStorage, keychain, network, appState]) double.reset();
+});

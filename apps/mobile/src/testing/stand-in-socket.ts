@@ -1,0 +1,62 @@
+import { EventEmitter } from "node:events";
+import { server } from "./stand-in-server";
+
+type Auth = (reply: (credentials: { token: string }) => void) => void;
+
+/** The part of socket.io-client's Socket that the app uses, fed by the stand-in's emitter. */
+class StandInSocket {
+  connected = false;
+  /** As in the library, false once the server has refused or closed the socket. */
+  active = false;
+  private readonly events = new EventEmitter().setMaxListeners(0);
+
+  constructor(private readonly auth: Auth) {}
+
+  private readonly hear = (event: string, ...payload: unknown[]) =>
+    this.events.emit(event, ...payload);
+  private readonly drop = () => this.close("io server disconnect");
+
+  private open(token: string) {
+    if (!this.active || this.connected) return;
+    if (!server.isReachable()) return this.hear("connect_error", new Error("websocket error"));
+    if (!server.userOf(token)) {
+      this.active = false;
+      return this.hear("connect_error", new Error("unauthorised"));
+    }
+    this.connected = true;
+    server.emitter.on("event", this.hear).on("drop", this.drop);
+    this.hear("connect");
+  }
+
+  private close(reason: string) {
+    const wasConnected = this.connected;
+    this.connected = this.active = false;
+    server.emitter.off("event", this.hear).off("drop", this.drop);
+    if (wasConnected) this.hear("disconnect", reason);
+  }
+
+  connect() {
+    this.active = true;
+    this.auth(({ token }) => void Promise.resolve().then(() => this.open(token)));
+  }
+
+  disconnect() {
+    this.close("io client disconnect");
+  }
+
+  on(event: string, listener: () => void) {
+    this.events.on(event, listener);
+  }
+
+  off(event?: string, listener?: () => void) {
+    if (event && listener) this.events.off(event, listener);
+    else this.events.removeAllListeners();
+    return this;
+  }
+
+  timeout() {
+    return { emitWithAck: async () => ({ ok: true }) };
+  }
+}
+
+export const io = (_url: string, { auth }: { auth: Auth }) => new StandInSocket(auth);
