@@ -1,16 +1,45 @@
 import type { ExpoConfig } from "expo/config";
 
 const APP_ID = process.env.APP_ID ?? "org.englishhomework.app";
+const BLACK = "#000000";
 
 const config: ExpoConfig = {
   name: "English Homework",
   slug: "english-homework",
   version: "0.1.0",
   platforms: ["ios", "android", "web"],
+  icon: "./assets/icon.png",
   userInterfaceStyle: "automatic",
   ios: { bundleIdentifier: APP_ID, supportsTablet: true },
-  android: { package: APP_ID },
-  web: { output: "single" },
+  android: {
+    package: APP_ID,
+    adaptiveIcon: { foregroundImage: "./assets/adaptive-icon.png", backgroundColor: BLACK },
+    // A child's answers and recordings stay out of cloud backups.
+    allowBackup: false,
+    // Expo's template and file module ask for these, and the app uses none of them.
+    blockedPermissions: [
+      "android.permission.READ_EXTERNAL_STORAGE",
+      "android.permission.WRITE_EXTERNAL_STORAGE",
+      "android.permission.SYSTEM_ALERT_WINDOW",
+    ],
+  },
+  web: { output: "single", favicon: "./assets/favicon.png" },
+  plugins: [
+    [
+      "expo-audio",
+      {
+        microphonePermission:
+          "The microphone is used only to score the sentences you read aloud, and to record those you choose to send to your teacher.",
+        enableBackgroundPlayback: false,
+        enableBackgroundRecording: false,
+      },
+    ],
+    ["expo-secure-store", { faceIDPermission: false }],
+    [
+      "expo-splash-screen",
+      { image: "./assets/splash.png", imageWidth: 120, backgroundColor: BLACK },
+    ],
+  ],
   experiments: { reactCompiler: true },
 };
 

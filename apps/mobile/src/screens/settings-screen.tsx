@@ -1,4 +1,5 @@
 import { DeletionRow } from "@/components/settings/deletion-row";
+import { MicrophoneRow } from "@/components/settings/microphone-row";
 import { SignOutRow } from "@/components/settings/sign-out-row";
 import { ThemeRows } from "@/components/settings/theme-rows";
 import { Row, RowGroup } from "@/components/ui/row-group";
@@ -21,6 +22,9 @@ export function SettingsScreen() {
       <RowGroup title={settings.account}>
         <Row icon="person-outline" label={settings.id} value={loginId} />
         <Row icon="school-outline" label={settings.academy} value={academyName} />
+      </RowGroup>
+      <RowGroup title={settings.device}>
+        <MicrophoneRow />
       </RowGroup>
       <ThemeRows />
       <RowGroup title={settings.leaving}>

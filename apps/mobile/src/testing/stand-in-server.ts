@@ -82,6 +82,14 @@ export const server = {
   emitter: new EventEmitter().setMaxListeners(0),
   /** Adds or replaces a route, such as `GET /assignments/:id`. The handler may be async. */
   route: (pattern: string, handler: Handler) => void routes.set(pattern, handler),
+  /** Keeps a route's requests waiting until the returned function is called. */
+  hold(pattern: string) {
+    const handler = routes.get(pattern)!;
+    let release = () => {};
+    const released = new Promise<void>((resolve) => (release = resolve));
+    routes.set(pattern, (request) => released.then(() => handler(request)));
+    return release;
+  },
   /** Fails every request, or those whose line starts with `only`, until `recover`. */
   failWith(kind: Failure, only = "") {
     failure = { kind, only };

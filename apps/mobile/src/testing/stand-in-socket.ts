@@ -21,6 +21,7 @@ class StandInSocket {
     if (!server.isReachable()) return this.hear("connect_error", new Error("websocket error"));
     if (!server.userOf(token)) {
       this.active = false;
+      server.emitter.emit("refused");
       return this.hear("connect_error", new Error("unauthorised"));
     }
     this.connected = true;
