@@ -30,7 +30,7 @@ class ImmediateDriver extends SqliteDriver {
 /** A transaction here holds the whole database, so PostgreSQL's row locks are left out. */
 class LocklessCompiler extends SqliteQueryCompiler {
   protected override visitSelectModifier(node: SelectModifierNode): void {
-    if (!node.modifier?.startsWith("For")) super.visitSelectModifier(node);
+    if (!/^(For|SkipLocked)/.test(node.modifier ?? "")) super.visitSelectModifier(node);
   }
 }
 

@@ -1,4 +1,5 @@
-import type { QuotedItem } from "@english-homework/core";
+import { createHash } from "node:crypto";
+import type { QuotedItem, Sentence, VocabWord } from "@english-homework/core";
 import { chunksOf } from "../db/chunks";
 import type { Database } from "../db/database";
 import type { ItemsTable } from "../db/tables";
@@ -27,4 +28,18 @@ export async function withQuotedItems<Row extends { itemId: string }>(db: Databa
     const item = items.get(row.itemId);
     return item ? [{ ...row, item: toQuotedItem(item) }] : [];
   });
+}
+
+function audioPathOf({ id, kind, audioKey }: ItemsTable): string {
+  const version = audioKey && createHash("sha256").update(audioKey).digest("hex").slice(0, 12);
+  return `/${kind}s/${id}/audio${version ? `?v=${version}` : ""}`;
+}
+
+export function toSentence(item: ItemsTable): Sentence {
+  return { ...toQuotedItem(item), unitId: item.unitId, audioPath: audioPathOf(item) };
+}
+
+export function toVocabWord(item: ItemsTable): VocabWord {
+  const { id, unitId, english: term, translation: meaning } = item;
+  return { id, unitId, term, meaning, audioPath: audioPathOf(item) };
 }

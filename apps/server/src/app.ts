@@ -1,0 +1,85 @@
+import { constants } from "node:zlib";
+import compress from "@fastify/compress";
+import rateLimit from "@fastify/rate-limit";
+import Fastify, { type FastifyInstance, type onRouteHookHandler } from "fastify";
+import { serializerCompiler, validatorCompiler } from "fastify-type-provider-zod";
+import { accountRoutes } from "./accounts/routes";
+import { assignmentRoutes } from "./assignments/routes";
+import { classRoutes } from "./classes/routes";
+import type { Context } from "./context";
+import { requireAuthentication } from "./http/authentication";
+import { replyWithError } from "./http/error-handler";
+import { ApiError, notFound } from "./http/errors";
+import { loggingOptions, type LogStream } from "./http/logging";
+import { describeRoutes } from "./http/open-api";
+import type { Routes } from "./http/routes";
+import { sendSecurityHeaders } from "./http/security-headers";
+import { serviceRoutes } from "./http/service-routes";
+import { webAppRoutes } from "./http/web-app";
+import { attachLiveLink } from "./live/live-link";
+import { progressRoutes } from "./progress/routes";
+import { reportRoutes } from "./reports/routes";
+import { textbookRoutes } from "./textbooks/routes";
+
+const ROUTES: Routes[] = [
+  serviceRoutes,
+  accountRoutes,
+  textbookRoutes,
+  assignmentRoutes,
+  progressRoutes,
+  classRoutes,
+  reportRoutes,
+  webAppRoutes,
+];
+
+const MAX_BODY_BYTES = 64 * 1024;
+/** The longest that a request may take to arrive whole, a recording on a bad link included. */
+const REQUEST_TIMEOUT_MS = 120_000;
+
+export interface AppOptions {
+  /** Takes the log in place of standard output. */
+  logStream?: LogStream | undefined;
+  /** Sees each route as it is added. */
+  onRoute?: onRouteHookHandler | undefined;
+}
+
+export async function buildApp(
+  context: Context,
+  { logStream, onRoute }: AppOptions = {},
+): Promise<FastifyInstance> {
+  const { settings } = context;
+  const app = Fastify({
+    ...loggingOptions(settings, logStream),
+    trustProxy: settings.trustProxy ?? false,
+    bodyLimit: MAX_BODY_BYTES,
+    requestTimeout: REQUEST_TIMEOUT_MS,
+    routerOptions: { maxParamLength: 500 },
+    frameworkErrors: replyWithError,
+    return503OnClosing: false,
+  });
+  if (onRoute) app.addHook("onRoute", onRoute);
+  app.setValidatorCompiler(validatorCompiler);
+  app.setSerializerCompiler(serializerCompiler);
+  app.setErrorHandler(replyWithError);
+  app.setNotFoundHandler((_, reply) => reply.send(notFound()));
+
+  sendSecurityHeaders(app);
+  requireAuthentication(app, context);
+  await app.register(rateLimit, {
+    max: settings.requestsPerMinute,
+    timeWindow: 60_000,
+    cache: 20_000,
+    keyGenerator: (request) => request.user?.id ?? request.ip,
+    errorResponseBuilder: () => new ApiError(429, "too_many_requests", "Too many requests"),
+  });
+  await app.register(compress, {
+    threshold: 8 * 1024,
+    encodings: ["br", "gzip"],
+    brotliOptions: { params: { [constants.BROTLI_PARAM_QUALITY]: 2 } },
+    globalDecompression: false,
+  });
+  await describeRoutes(app);
+  for (const routes of ROUTES) await app.register(routes, { context });
+  await attachLiveLink(app, context);
+  return app;
+}

@@ -1,0 +1,25 @@
+import type { ClassSheet } from "@english-homework/core";
+import { joinProgress } from "../assignments/homework";
+import { activitiesOf, toAssignment } from "../assignments/rows";
+import type { Database } from "../db/database";
+import { groupBy } from "../db/group-by";
+import { SUMMARY_COLUMNS, toProgress } from "../progress/rows";
+import { selectAssignmentsIn, selectHomeworkIn, type Scope } from "./scope";
+
+export async function loadClassSheet(db: Database, scope: Scope): Promise<ClassSheet> {
+  const homework = selectHomeworkIn(db, scope);
+  const [assignments, given, started] = await Promise.all([
+    selectAssignmentsIn(db, scope).selectAll().orderBy("dueDate").orderBy("createdAt").execute(),
+    homework.select(["homework.assignmentId", "homework.studentId"]).execute(),
+    joinProgress(homework).select(SUMMARY_COLUMNS).execute(),
+  ]);
+  const givenTo = groupBy(given, (row) => row.assignmentId);
+  return {
+    assignments: assignments.map((row) => ({
+      ...toAssignment(row),
+      activities: activitiesOf(row),
+      studentIds: givenTo.get(row.id)?.map(({ studentId }) => studentId) ?? [],
+    })),
+    progress: started.map(toProgress),
+  };
+}

@@ -1,0 +1,133 @@
+import { SPEAKING_PASS_SCORE, type FeedEntry, type PageQuery } from "@english-homework/core";
+import { sql } from "kysely";
+import type { Database } from "../db/database";
+import { badRequest } from "../http/errors";
+import { withQuotedItems } from "../textbooks/items";
+import { selectHomeworkIn, type Scope } from "./scope";
+
+const ANSWER_ID = /^answer:(\d{1,15})$/;
+const NO_SEQ = Number.MAX_SAFE_INTEGER;
+
+/** A place in the feed. At one instant, recordings come before answers. */
+interface Place {
+  receivedAt: string;
+  seq: number;
+  recordingId: string;
+}
+
+type Entry = Omit<FeedEntry, "item"> & { itemId: string };
+
+/** Answers, finished activities and recordings, from the latest arrival back. */
+export async function listFeed(db: Database, scope: Scope, page: PageQuery): Promise<FeedEntry[]> {
+  const [before, given] = await Promise.all([
+    page.before ? placeOf(db, scope, page.before) : undefined,
+    selectHomeworkIn(db, scope).select("homework.assignmentId").distinct().execute(),
+  ]);
+  if (given.length === 0) return [];
+  const source = {
+    db,
+    scope,
+    before,
+    limit: page.limit,
+    ids: given.map((row) => row.assignmentId),
+  };
+  const entries = (await Promise.all([loadRecordings(source), loadAnswers(source)])).flat();
+  // The sort is stable, so entries of one instant keep the order that they were loaded in.
+  entries.sort((a, b) => Date.parse(b.receivedAt) - Date.parse(a.receivedAt));
+  return withQuotedItems(db, entries.slice(0, page.limit));
+}
+
+async function placeOf(db: Database, { classIds }: Scope, entryId: string): Promise<Place> {
+  const unknown = () => badRequest("`before` is not an entry of this feed");
+  const seq = Number(ANSWER_ID.exec(entryId)?.[1]);
+  if (seq) {
+    const { receivedAt } = await db
+      .selectFrom("attempts")
+      .select("receivedAt")
+      .where("seq", "=", seq)
+      .where("classId", "in", classIds)
+      .executeTakeFirstOrThrow(unknown);
+    return { receivedAt, seq, recordingId: "" };
+  }
+  const { createdAt } = await db
+    .selectFrom("recordings")
+    .select("createdAt")
+    .where("id", "=", entryId)
+    .where("classId", "in", classIds)
+    .executeTakeFirstOrThrow(unknown);
+  return { receivedAt: createdAt, seq: NO_SEQ, recordingId: entryId };
+}
+
+interface Source {
+  db: Database;
+  scope: Scope;
+  ids: string[];
+  before: Place | undefined;
+  limit: number;
+}
+
+/** Whether a row of `table` belongs to a student in the scope, looked up row by row. */
+function isInScope({ db, scope }: Source, table: "attempts" | "recordings") {
+  const match = selectHomeworkIn(db, scope)
+    .select("homework.studentId")
+    .where("homework.assignmentId", "=", sql.ref<string>(`${table}.assignmentId`))
+    .where("homework.studentId", "=", sql.ref<string>(`${table}.studentId`));
+  return sql<boolean>`${match} is not null`;
+}
+
+async function loadAnswers(source: Source): Promise<Entry[]> {
+  const { db, ids, before, limit } = source;
+  const rows = await db
+    .selectFrom("attempts")
+    .selectAll()
+    .where("assignmentId", "in", ids)
+    .where(isInScope(source, "attempts"))
+    .where(({ eb, and, refTuple, tuple }) =>
+      before
+        ? eb(refTuple("receivedAt", "seq"), "<", tuple(before.receivedAt, before.seq))
+        : and([]),
+    )
+    .orderBy("receivedAt", "desc")
+    .orderBy("seq", "desc")
+    .limit(limit)
+    .execute();
+  return rows.map((row) => ({
+    ...row,
+    id: `answer:${row.seq}`,
+    kind: row.finishedScore === null ? "answer" : "finished",
+    correct: row.correct === 1,
+    score: row.finishedScore ?? row.score,
+    practice: row.counted === 0 && row.finishedScore === null,
+    doneAt: row.createdAt,
+  }));
+}
+
+async function loadRecordings(source: Source): Promise<Entry[]> {
+  const { db, ids, before, limit } = source;
+  const rows = await db
+    .selectFrom("recordings")
+    .select(["id", "studentId", "assignmentId", "sentenceId", "autoScore", "createdAt"])
+    .where("assignmentId", "in", ids)
+    .where(isInScope(source, "recordings"))
+    .where(({ eb, and, refTuple, tuple }) =>
+      before
+        ? eb(refTuple("createdAt", "id"), "<", tuple(before.receivedAt, before.recordingId))
+        : and([]),
+    )
+    .orderBy("createdAt", "desc")
+    .orderBy("id", "desc")
+    .limit(limit)
+    .execute();
+  return rows.map((row) => ({
+    ...row,
+    kind: "recording",
+    activityType: "speaking",
+    itemId: row.sentenceId,
+    answer: "",
+    correct: row.autoScore >= SPEAKING_PASS_SCORE,
+    score: row.autoScore,
+    practice: false,
+    doneAt: row.createdAt,
+    receivedAt: row.createdAt,
+  }));
+}

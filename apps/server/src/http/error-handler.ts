@@ -1,0 +1,22 @@
+import { STATUS_CODES } from "node:http";
+import type { FastifyError, FastifyReply, FastifyRequest } from "fastify";
+import { ApiError } from "./errors";
+
+const MAX_MESSAGE_LENGTH = 500;
+
+function toApiError(error: FastifyError): ApiError | undefined {
+  if (error instanceof ApiError) return error;
+  const { statusCode = 500 } = error;
+  if (statusCode < 400 || statusCode >= 500) return undefined;
+  const code = (STATUS_CODES[statusCode] ?? "refused").toLowerCase().replaceAll(" ", "_");
+  return new ApiError(statusCode, code, error.message.slice(0, MAX_MESSAGE_LENGTH));
+}
+
+export function replyWithError(error: FastifyError, request: FastifyRequest, reply: FastifyReply) {
+  const refusal = toApiError(error);
+  if (!refusal) request.log.error({ err: error }, "request failed");
+  const { statusCode, code, message, retryAfterSeconds } =
+    refusal ?? new ApiError(500, "server_error", "Something went wrong on the server");
+  if (retryAfterSeconds !== undefined) reply.header("retry-after", retryAfterSeconds);
+  void reply.code(statusCode).type("application/json").send(JSON.stringify({ code, message }));
+}

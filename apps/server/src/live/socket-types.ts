@@ -1,0 +1,15 @@
+import type { ClientEvents, Profile, ServerEvents } from "@english-homework/core";
+import type { Server, Socket } from "socket.io";
+import type { LiveMessage } from "./notifier";
+
+interface PeerEvents {
+  messages: (messages: LiveMessage[]) => void;
+}
+
+interface SocketData {
+  user: Pick<Profile, "id" | "role">;
+  sessionId: string;
+}
+
+export type LiveServer = Server<ClientEvents, ServerEvents, PeerEvents, SocketData>;
+export type LiveSocket = Socket<ClientEvents, ServerEvents, PeerEvents, SocketData>;

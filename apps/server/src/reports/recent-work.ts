@@ -1,0 +1,93 @@
+import {
+  academyDay,
+  HARD_SENTENCE_FAILED_TAKES,
+  roundedMean,
+  type HardSentence,
+  type TrendPoint,
+  type WrongItem,
+} from "@english-homework/core";
+import type { Database } from "../db/database";
+import { groupBy } from "../db/group-by";
+import { withQuotedItems } from "../textbooks/items";
+
+/** The report looks this far back, so that its cost doesn't grow with the years. */
+export const REPORT_DAYS = 180;
+const MAX_WRONG_ITEMS = 30;
+const MAX_HARD_SENTENCES = 10;
+
+export function recentAttempts(db: Database, studentId: string, classIds: string[], now: Date) {
+  const since = new Date(now.getTime() - REPORT_DAYS * 86_400_000).toISOString();
+  return db
+    .selectFrom("attempts")
+    .where("studentId", "=", studentId)
+    .where("classId", "in", classIds)
+    .where("createdAt", ">=", since);
+}
+
+type RecentAttempts = ReturnType<typeof recentAttempts>;
+
+/** Counted answers only, latest first. */
+export async function listWrongItems(db: Database, recent: RecentAttempts): Promise<WrongItem[]> {
+  const rows = await recent
+    .select(["id", "assignmentId", "activityType", "itemId", "answer", "score", "createdAt"])
+    .where("counted", "=", 1)
+    .where("correct", "=", 0)
+    .orderBy("createdAt", "desc")
+    .orderBy("seq", "desc")
+    .limit(MAX_WRONG_ITEMS)
+    .execute();
+  return withQuotedItems(
+    db,
+    rows.map((row) => ({ ...row, flagged: row.activityType === "composition" })),
+  );
+}
+
+/** Practice counts here. A sentence that was always perfect is not hard. */
+export async function listHardSentences(
+  db: Database,
+  recent: RecentAttempts,
+): Promise<HardSentence[]> {
+  const sentences = await recent
+    .select(({ fn }) => [
+      "itemId",
+      fn.sum<number>("score").as("scoreSum"),
+      fn.countAll<number>().as("count"),
+      fn.sum<number>("failedTakes").as("failedTakes"),
+    ])
+    .where("activityType", "in", ["speaking", "dictation"])
+    .groupBy("itemId")
+    .orderBy("itemId")
+    .execute();
+  const hardest = sentences
+    .map(({ itemId, scoreSum, count, failedTakes }) => ({
+      itemId,
+      failedTakes,
+      average: scoreSum / count,
+      keptFailing: failedTakes >= HARD_SENTENCE_FAILED_TAKES,
+    }))
+    .filter(({ keptFailing, average }) => keptFailing || average < 100)
+    .sort((a, b) => Number(b.keptFailing) - Number(a.keptFailing) || a.average - b.average)
+    .slice(0, MAX_HARD_SENTENCES);
+  return (await withQuotedItems(db, hardest)).map(({ item, average, failedTakes }) => ({
+    sentenceId: item.id,
+    english: item.english,
+    averageScore: Math.round(average),
+    failedTakes,
+  }));
+}
+
+/** For each day on which activities were finished, the mean of their scores. */
+export async function loadTrend(recent: RecentAttempts, timeZone: string): Promise<TrendPoint[]> {
+  const finished = await recent
+    .select(["createdAt", "finishedScore"])
+    .where("finishedScore", "is not", null)
+    .$narrowType<{ finishedScore: number }>()
+    .orderBy("createdAt")
+    .execute();
+  return [...groupBy(finished, (row) => academyDay(row.createdAt, timeZone))].map(
+    ([date, rows]) => ({
+      date,
+      score: roundedMean(rows.map((row) => row.finishedScore)) ?? 0,
+    }),
+  );
+}

@@ -1,0 +1,49 @@
+import type { FastifyInstance } from "fastify";
+import { buildApp, type AppOptions } from "./app";
+import { openContext, type Context, type ContextOptions } from "./context";
+import type { Settings } from "./settings";
+
+const DRAIN_LIMIT_MS = 10_000;
+
+export interface RunningServer {
+  url: string;
+  app: FastifyInstance;
+  context: Context;
+  /** Stops listening, lets requests under way finish, then closes the database. */
+  close(): Promise<void>;
+}
+
+export async function startServer(
+  settings: Settings,
+  options: ContextOptions & AppOptions = {},
+): Promise<RunningServer> {
+  const context = await openContext(settings, options);
+  let app: FastifyInstance | undefined;
+  try {
+    app = await buildApp(context, options);
+    const drain = drainerFor(app);
+    const url = await app.listen({ port: settings.port, host: settings.host });
+    let closing: Promise<void> | undefined;
+    return { url, app, context, close: () => (closing ??= drain().finally(context.close)) };
+  } catch (error) {
+    await app?.close();
+    await context.close();
+    throw error;
+  }
+}
+
+/** Node would wait for every kept-alive connection, however idle. Only requests are waited for. */
+function drainerFor(app: FastifyInstance): () => Promise<void> {
+  let underWay = 0;
+  app.server.on("request", (_, response) => {
+    underWay += 1;
+    response.once("close", () => (underWay -= 1));
+  });
+  return async () => {
+    const deadline = Date.now() + DRAIN_LIMIT_MS;
+    const watch = setInterval(() => {
+      if (underWay === 0 || Date.now() > deadline) app.server.closeAllConnections();
+    }, 20);
+    await app.close().finally(() => clearInterval(watch));
+  };
+}
