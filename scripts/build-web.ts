@@ -37,6 +37,6 @@ const kilobytes = (bytes: number) => `${Math.round(bytes / 1000)} kB`;
 console.log(
   `First load: ${kilobytes(total("br"))} with Brotli, ${kilobytes(total("gz"))} with gzip`,
 );
-if (total("br") > FIRST_LOAD_BYTES) {
+if (total("gz") > FIRST_LOAD_BYTES) {
   throw new Error(`The first load is over its budget of ${kilobytes(FIRST_LOAD_BYTES)}`);
 }

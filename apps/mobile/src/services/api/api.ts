@@ -24,9 +24,7 @@ const isUnauthorised = (error: unknown) => error instanceof ApiError && error.st
 /** Once `closed` aborts, nothing more is sent and no reply gets through. */
 export function createApi(token: AccessToken, closed: AbortSignal): Api {
   async function sendWith<T>(accessToken: string, config: AxiosRequestConfig) {
-    // Without this type, axios labels a phone's FormData as URL-encoded and Android refuses it.
-    const type = config.data instanceof FormData && { "Content-Type": "multipart/form-data" };
-    const headers = { Authorization: `Bearer ${accessToken}`, ...type };
+    const headers = { Authorization: `Bearer ${accessToken}` };
     return send<T>({ ...config, headers, signal: closed }).finally(() => {
       if (closed.aborted) throw new ApiError("dropped");
     });
