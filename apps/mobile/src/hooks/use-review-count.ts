@@ -1,4 +1,4 @@
+import { useRecordingsStore } from "@/stores/recordings-store";
+
 /** The number on the teacher's Review tab. */
-export function useReviewCount(): number {
-  return 0;
-}
+export const useReviewCount = (): number => useRecordingsStore((state) => state.submitted);

@@ -1,7 +1,45 @@
+import { RecordingCard } from "@/components/recordings/recording-card";
+import { ShowMore } from "@/components/recordings/show-more";
+import { UnsentCard } from "@/components/recordings/unsent-card";
+import { EmptyState } from "@/components/shared/empty-state";
+import { FetchedView } from "@/components/shared/fetched-view";
 import { Screen } from "@/components/ui/screen";
 import { ScreenHeader } from "@/components/ui/screen-header";
-import type { TabProps } from "@/types/navigation";
+import { recordings as wording } from "@/constants/wording/recordings";
+import { useNewComments } from "@/hooks/use-new-comments";
+import { useRecordingList } from "@/hooks/use-recording-list";
+import { useUnsentRecordings } from "@/hooks/use-unsent-recordings";
 
-export function RecordingsScreen(_props: TabProps<"Recordings">) {
-  return <Screen header={<ScreenHeader title="Recordings" />}>{null}</Screen>;
+export function RecordingsScreen() {
+  const list = useRecordingList();
+  const newIds = useNewComments();
+  // The server can have a recording whose reply was lost.
+  const unsent = useUnsentRecordings().filter(
+    ({ id }) => !list.data?.recordings.some((sent) => sent.id === id),
+  );
+  const refresh = { onRefresh: list.refresh, refreshing: list.refreshing };
+  const isNew = ({ id }: { id: string }) => newIds.includes(id);
+
+  return (
+    <Screen header={<ScreenHeader title={wording.title} {...refresh} />} {...refresh}>
+      {unsent.map((entry) => (
+        <UnsentCard key={entry.id} entry={entry} />
+      ))}
+      <FetchedView fetched={list}>
+        {({ recordings, hasMore }) => (
+          <>
+            {recordings.length + unsent.length === 0 && (
+              <EmptyState icon="mic-outline" {...wording.empty} />
+            )}
+            {[...recordings.filter(isNew), ...recordings.filter((entry) => !isNew(entry))].map(
+              (recording) => (
+                <RecordingCard key={recording.id} recording={recording} isNew={isNew(recording)} />
+              ),
+            )}
+            {hasMore && <ShowMore />}
+          </>
+        )}
+      </FetchedView>
+    </Screen>
+  );
 }

@@ -1,7 +1,37 @@
+import { ReviewCard } from "@/components/recordings/review-card";
+import { ShowMore } from "@/components/recordings/show-more";
+import { EmptyState } from "@/components/shared/empty-state";
+import { FetchedView } from "@/components/shared/fetched-view";
 import { Screen } from "@/components/ui/screen";
 import { ScreenHeader } from "@/components/ui/screen-header";
-import type { TabProps } from "@/types/navigation";
+import { review } from "@/constants/wording/recordings";
+import { useRecordingList } from "@/hooks/use-recording-list";
+import { useReviewCount } from "@/hooks/use-review-count";
 
-export function ReviewScreen(_props: TabProps<"Review">) {
-  return <Screen header={<ScreenHeader title="Review" />}>{null}</Screen>;
+export function ReviewScreen() {
+  const list = useRecordingList();
+  const waiting = useReviewCount();
+  const refresh = { onRefresh: list.refresh, refreshing: list.refreshing };
+  const subtitle = waiting > 0 ? review.waiting(waiting) : undefined;
+
+  return (
+    <Screen
+      header={<ScreenHeader title={review.title} subtitle={subtitle} {...refresh} />}
+      {...refresh}
+    >
+      <FetchedView fetched={list}>
+        {({ recordings, hasMore }) => (
+          <>
+            {recordings.length === 0 && !hasMore && (
+              <EmptyState icon="checkmark-done" tone="done" {...review.empty} />
+            )}
+            {recordings.map((recording) => (
+              <ReviewCard key={recording.id} recording={recording} />
+            ))}
+            {hasMore && <ShowMore />}
+          </>
+        )}
+      </FetchedView>
+    </Screen>
+  );
 }

@@ -8,3 +8,11 @@ export function onForeground(listener: () => void): Unsubscribe {
   });
   return () => subscription.remove();
 }
+
+/** Fires when the app is hidden or, on iOS, interrupted by a call. */
+export function onLeavingForeground(listener: () => void): Unsubscribe {
+  const subscription = AppState.addEventListener("change", (state) => {
+    if (state !== "active") listener();
+  });
+  return () => subscription.remove();
+}

@@ -1,4 +1,5 @@
 import type { Attempt } from "@english-homework/core";
+import type { Take } from "./speaking";
 
 /** What is kept of an unfinished item across a restart. */
 export interface ItemDraft {
@@ -6,6 +7,8 @@ export interface ItemDraft {
   plays?: number;
   /** What is in the answer fields. */
   typed?: string[];
+  /** Speaking takes so far. */
+  takes?: Take[];
 }
 
 export type GivenItemAnswer = Pick<Attempt, "answer" | "recognisedText" | "takes">;

@@ -2,36 +2,33 @@ import { SPEAKING_PASS_SCORE, SPEAKING_TAKES } from "@english-homework/core";
 
 export const speaking = {
   instruction: "Read this aloud",
-  listen: "Listen",
-  listenLabel: "Listen to the model sentence",
-  stopListening: "Stop",
   record: "Record",
   recordAgain: "Record again",
   starting: "Getting ready…",
   stop: "Stop recording",
   scoring: "Checking…",
-  needsConnection: "Needs connection",
   noTakesLeft: "No takes left",
   speakNow: "Speak now",
   secondsLeft: (seconds: number) => `${seconds} s left`,
   takesUsed: (used: number) => `${used} of ${SPEAKING_TAKES} takes used`,
   hint: `You have ${SPEAKING_TAKES} takes, and your best one counts.`,
-  skip: "Skip for now",
+  skip: "Skip",
+  next: "Next",
 
   take: (number: number) => `Take ${number}`,
-  takeWithScore: (number: number, score: number) => `Take ${number}, score ${score}`,
   takes: "Your takes",
   best: "Best",
   passed: "Well read",
   notPassed: "Not quite",
-  passMark: `${SPEAKING_PASS_SCORE} or more passes`,
   score: (score: number) => `Score ${score}`,
-  heard: "We heard",
-  missedWords: "Practise the marked words.",
+  heard: (number: number) => `In take ${number} we heard`,
+  advice: `Practise the underlined words. ${SPEAKING_PASS_SCORE} or more passes.`,
   playTake: (number: number) => `Play take ${number}`,
   submit: "Submit to teacher",
-  submitTake: (number: number) => `Submit to teacher: take ${number}`,
-  submitted: "Submitted to teacher",
+  submitChoice: (number: number) =>
+    `Sends take ${number} for your teacher to hear. Your score is sent either way.`,
+  submitted: (number: number) => `Take ${number} is with your teacher.`,
+  submitFailed: "This take couldn't be saved for sending. Try again.",
 
   /** Why a take was not counted. */
   uncounted: {
@@ -74,5 +71,3 @@ export const speaking = {
     ],
   },
 } as const;
-
-export type UncountedReason = keyof typeof speaking.uncounted;

@@ -1,11 +1,18 @@
+import type { Recorded } from "@/types/speaking";
+
+const WEBM = { mimeType: "audio/webm", extension: ".webm" };
+/** For older Safari. */
+const MP4 = { mimeType: "audio/mp4", extension: ".m4a" };
+
 /**
  * Uses MediaRecorder itself. expo-audio's wrapper reports no failure, never settles once the
  * microphone is unplugged, and keeps it open unless a recording reaches its end.
  */
-export async function record(whileRecording: () => Promise<void>): Promise<string> {
+export async function record(whileRecording: () => Promise<void>): Promise<Recorded> {
   const stream = await navigator.mediaDevices.getUserMedia({ audio: true });
   try {
-    const recorder = new MediaRecorder(stream, { audioBitsPerSecond: 64_000 });
+    const { mimeType, extension } = MediaRecorder.isTypeSupported(WEBM.mimeType) ? WEBM : MP4;
+    const recorder = new MediaRecorder(stream, { mimeType, audioBitsPerSecond: 64_000 });
     const recorded = new Promise<Blob>((resolve) => {
       recorder.ondataavailable = ({ data }) => resolve(data);
     });
@@ -15,12 +22,12 @@ export async function record(whileRecording: () => Promise<void>): Promise<strin
     recorder.start();
     await Promise.race([whileRecording(), endedBySystem]);
     recorder.stop();
-    return URL.createObjectURL(await recorded);
+    return { uri: URL.createObjectURL(await recorded), extension };
   } finally {
     for (const track of stream.getTracks()) track.stop();
   }
 }
 
-export function dropRecorded(uri: string): void {
+export async function dropRecorded(uri: string): Promise<void> {
   URL.revokeObjectURL(uri);
 }

@@ -1,7 +1,8 @@
 import { AudioModule, RecordingPresets, type AudioRecorder } from "expo-audio";
 import { File } from "expo-file-system";
 import { Platform } from "react-native";
-import { enterPlaybackMode, enterRecordingMode } from "./audio-mode";
+import { enterPlaybackMode, enterRecordingMode } from "@/services/audio-mode";
+import type { Recorded } from "@/types/speaking";
 
 const { android, ios, extension, sampleRate } = RecordingPresets.HIGH_QUALITY;
 
@@ -15,10 +16,10 @@ const OPTIONS = {
 };
 
 /**
- * Records from the moment `whileRecording` is called until it settles, and gives the temporary
- * file's uri. However it ends, the microphone is released and recording mode is left.
+ * Records from the moment `whileRecording` is called until it settles. However it ends, the
+ * microphone is released and recording mode is left.
  */
-export async function record(whileRecording: () => Promise<void>): Promise<string> {
+export async function record(whileRecording: () => Promise<void>): Promise<Recorded> {
   let recorder: AudioRecorder | undefined;
   try {
     await enterRecordingMode();
@@ -28,9 +29,10 @@ export async function record(whileRecording: () => Promise<void>): Promise<strin
     recorder.record();
     await Promise.race([whileRecording(), endedBySystem(recorder)]);
     await recorder.stop();
-    return recorder.uri;
+    if (!recorder.uri) throw new Error("The recorder wrote no file");
+    return { uri: recorder.uri, extension };
   } catch (error) {
-    if (recorder?.uri) dropRecorded(recorder.uri);
+    if (recorder?.uri) await dropRecorded(recorder.uri);
     throw error;
   } finally {
     recorder?.release();
@@ -46,7 +48,7 @@ function endedBySystem(recorder: AudioRecorder): Promise<never> {
   });
 }
 
-export function dropRecorded(uri: string): void {
+export async function dropRecorded(uri: string): Promise<void> {
   const file = new File(uri);
   if (file.exists) file.delete();
 }

@@ -1,0 +1,72 @@
+import { MAX_COMMENT_LENGTH, type Recording } from "@english-homework/core";
+import { useState } from "react";
+import { View } from "react-native";
+import { Button } from "@/components/ui/button";
+import { Card } from "@/components/ui/card";
+import { IconTile } from "@/components/ui/icon-tile";
+import { Span, Text } from "@/components/ui/text";
+import { TextField } from "@/components/ui/text-field";
+import { classColor } from "@/constants/theme";
+import { review } from "@/constants/wording/recordings";
+import { useSession } from "@/hooks/use-session";
+import { failureMessage } from "@/services/api/api-error";
+import { fetchPlaybackUrl } from "@/services/recordings/recordings-api";
+import {
+  dropCommentDrafts,
+  setCommentDraft,
+  useCommentDraftStore,
+} from "@/stores/comment-draft-store";
+import { recordingsOf } from "@/stores/recordings-store";
+import { showToast } from "@/stores/toast-store";
+import { RecordingSummary } from "./recording-summary";
+
+export function ReviewCard({ recording }: { recording: Recording }) {
+  const { id, studentName, className, classId } = recording;
+  const session = useSession();
+  const comment = useCommentDraftStore((state) => state.comments[id] ?? "");
+  const [saving, setSaving] = useState(false);
+  const [error, setError] = useState<string>();
+
+  async function markReviewed() {
+    setSaving(true);
+    setError(undefined);
+    try {
+      await recordingsOf(session).review(id, comment);
+      dropCommentDrafts((draftId) => draftId === id);
+      showToast(review.done(studentName));
+    } catch (failure) {
+      setError(review.notSaved(failureMessage(failure)));
+    }
+    setSaving(false);
+  }
+
+  return (
+    <Card edge={classColor(classId)} className="gap-3" testID="recording">
+      <View className="flex-row items-center gap-2">
+        <IconTile icon="mic-outline" color={classColor(classId)} />
+        <Text variant="label" weight="semibold" heading={2} className="flex-1">
+          {studentName}
+          <Span weight="regular" tone="secondary">{` · ${className}`}</Span>
+        </Text>
+      </View>
+      <RecordingSummary recording={recording} source={() => fetchPlaybackUrl(session.api, id)} />
+      <TextField
+        label={review.comment(studentName)}
+        placeholder={review.commentHint}
+        value={comment}
+        onChangeText={(text) => setCommentDraft(id, text)}
+        maxLength={MAX_COMMENT_LENGTH}
+        readOnly={saving}
+        error={error}
+        multiline
+      />
+      <Button
+        compact
+        icon="checkmark"
+        label={review.markReviewed}
+        onPress={() => void markReviewed()}
+        busy={saving}
+      />
+    </Card>
+  );
+}

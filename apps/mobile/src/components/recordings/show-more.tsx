@@ -1,0 +1,26 @@
+import { useState } from "react";
+import { Button } from "@/components/ui/button";
+import { recordings } from "@/constants/wording/recordings";
+import { useSession } from "@/hooks/use-session";
+import { recordingsOf } from "@/stores/recordings-store";
+import { showFailure } from "@/stores/toast-store";
+
+export function ShowMore() {
+  const { showMore } = recordingsOf(useSession());
+  const [loading, setLoading] = useState(false);
+
+  async function load() {
+    setLoading(true);
+    await showMore().catch(showFailure);
+    setLoading(false);
+  }
+
+  return (
+    <Button
+      variant="secondary"
+      label={recordings.showMore}
+      onPress={() => void load()}
+      busy={loading}
+    />
+  );
+}

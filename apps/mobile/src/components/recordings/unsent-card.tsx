@@ -1,0 +1,68 @@
+import { useState } from "react";
+import { View } from "react-native";
+import { Button } from "@/components/ui/button";
+import { Card } from "@/components/ui/card";
+import { ConfirmDialog } from "@/components/ui/confirm-dialog";
+import { Text } from "@/components/ui/text";
+import { common } from "@/constants/wording/common";
+import { recordings } from "@/constants/wording/recordings";
+import { useDelivery } from "@/hooks/use-delivery";
+import { useSession } from "@/hooks/use-session";
+import { useColors } from "@/hooks/use-theme";
+import { takeAudioUri } from "@/services/speaking/take-audio";
+import { recordingQueueOf } from "@/stores/recording-queue-store";
+import { showFailure } from "@/stores/toast-store";
+import type { QueuedRecording } from "@/types/recordings";
+import { DeliveryPill } from "./delivery-pill";
+import { RecordingSummary } from "./recording-summary";
+
+function SetAsideActions({ entry }: { entry: QueuedRecording }) {
+  const { retry, discard } = recordingQueueOf(useSession());
+  const [confirming, setConfirming] = useState(false);
+  return (
+    <View className="flex-row flex-wrap gap-2">
+      <Button
+        compact
+        variant="secondary"
+        label={common.retry}
+        onPress={() => void retry(entry).catch(showFailure)}
+        className="grow"
+      />
+      <Button
+        compact
+        variant="danger"
+        label={recordings.remove}
+        onPress={() => setConfirming(true)}
+        className="grow"
+      />
+      <ConfirmDialog
+        {...recordings.confirmRemove}
+        visible={confirming}
+        confirmLabel={recordings.remove}
+        onConfirm={() => void discard(entry).catch(showFailure)}
+        onCancel={() => setConfirming(false)}
+      />
+    </View>
+  );
+}
+
+export function UnsentCard({ entry }: { entry: QueuedRecording }) {
+  const userId = useSession().user.id;
+  const colors = useColors();
+  const delivery = useDelivery(entry.id);
+  return (
+    <Card
+      edge={entry.refusal ? colors.danger : colors.warning}
+      className="gap-3"
+      testID="recording"
+    >
+      <RecordingSummary recording={entry} source={() => takeAudioUri(userId, entry.audioName)}>
+        {delivery && <DeliveryPill {...delivery} />}
+      </RecordingSummary>
+      <Text variant="caption" tone={entry.refusal ? "danger" : undefined}>
+        {entry.refusal ?? recordings.waiting}
+      </Text>
+      {entry.refusal && <SetAsideActions entry={entry} />}
+    </Card>
+  );
+}

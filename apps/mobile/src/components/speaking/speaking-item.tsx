@@ -1,0 +1,109 @@
+import {
+  markMissedWords,
+  scoreSpeaking,
+  SPEAKING_TAKES,
+  type Sentence,
+} from "@english-homework/core";
+import { useState } from "react";
+import { View } from "react-native";
+import { ClipButton } from "@/components/audio/clip-button";
+import { ItemFrame } from "@/components/player/item-frame";
+import { MarkedText } from "@/components/shared/marked-text";
+import { Banner } from "@/components/ui/banner";
+import { Button } from "@/components/ui/button";
+import { Card } from "@/components/ui/card";
+import { Text } from "@/components/ui/text";
+import { speaking } from "@/constants/wording/speaking";
+import { useMicrophone } from "@/hooks/use-microphone";
+import { useSpeakingTurn } from "@/hooks/use-speaking-turn";
+import type { ItemViewProps } from "@/types/item-view";
+import { MicrophoneNeeded } from "./microphone-needed";
+import { RecordButton } from "./record-button";
+import { SubmitTake } from "./submit-take";
+import { TakeList } from "./take-list";
+import { TakeResult } from "./take-result";
+import { TakeStatus } from "./take-status";
+
+export function SpeakingItem(props: ItemViewProps<Sentence>) {
+  const { assignmentId, item, skip } = props;
+  const { takes, recorder, finish } = useSpeakingTurn(props);
+  const microphone = useMicrophone();
+  // A choice lasts until the next take.
+  const [choice, setChoice] = useState<{ index: number; among: number }>();
+
+  const chosenIndex = choice?.among === takes.length ? choice.index : undefined;
+  const { bestTakeIndex } = scoreSpeaking(
+    item.english,
+    takes.map((take) => take.recognisedText),
+  );
+  const shownIndex = chosenIndex ?? takes.length - 1;
+  const submitIndex = chosenIndex ?? bestTakeIndex;
+  const shown = takes[shownIndex];
+  const toSubmit = takes[submitIndex];
+  const busy = recorder.phase !== null;
+  const takesLeft = takes.length < SPEAKING_TAKES;
+  const blockedBy =
+    takesLeft && (microphone === "denied" || microphone === "unavailable") ? microphone : null;
+  const heard = shown && !busy ? [shown.recognisedText] : [];
+
+  const footer = (
+    <>
+      {recorder.uncounted && !blockedBy && (
+        <Banner message={speaking.uncounted[recorder.uncounted]} />
+      )}
+      {!blockedBy && (
+        <TakeStatus recording={recorder.phase === "recording"} takesUsed={takes.length} />
+      )}
+      <View className="flex-row flex-wrap gap-2">
+        {!blockedBy && (
+          <RecordButton {...recorder} takesUsed={takes.length} allowed={microphone === "granted"} />
+        )}
+        <Button
+          variant={takesLeft ? "secondary" : "primary"}
+          label={shown ? speaking.next : speaking.skip}
+          onPress={shown ? finish : skip}
+          disabled={busy}
+          className="grow"
+        />
+      </View>
+    </>
+  );
+
+  return (
+    <ItemFrame footer={footer}>
+      <Card className="gap-2">
+        <Text variant="caption">{speaking.instruction}</Text>
+        <MarkedText
+          variant="display"
+          testID="sentence"
+          segments={markMissedWords(item, "speaking", heard)}
+        />
+        <Text tone="secondary">{item.translation}</Text>
+        <View className="mt-1 items-start">
+          <ClipButton item={item} disabled={busy} />
+        </View>
+      </Card>
+      {blockedBy && <MicrophoneNeeded status={blockedBy} />}
+      {shown && toSubmit && (
+        <>
+          <TakeResult english={item.english} take={shown} number={shownIndex + 1} />
+          <TakeList
+            english={item.english}
+            takes={takes}
+            bestIndex={bestTakeIndex}
+            chosenIndex={submitIndex}
+            onChoose={(index) => setChoice({ index, among: takes.length })}
+            disabled={busy}
+          />
+          <SubmitTake
+            assignmentId={assignmentId}
+            sentence={item}
+            take={toSubmit}
+            number={submitIndex + 1}
+            disabled={busy}
+          />
+        </>
+      )}
+    </ItemFrame>
+  );
+}

@@ -1,0 +1,16 @@
+import { useRecordingQueueStore } from "@/stores/recording-queue-store";
+import { useRecordingsStore } from "@/stores/recordings-store";
+import type { Delivery } from "@/types/recordings";
+import { useOnline } from "./use-connection";
+
+/** How far a take has got on its way to the teacher. Undefined if it was never submitted. */
+export function useDelivery(takeId: string): Delivery | undefined {
+  const online = useOnline();
+  const sent = useRecordingsStore((state) => state.sentIds.includes(takeId));
+  const queued = useRecordingQueueStore((state) => state.entries.find(({ id }) => id === takeId));
+  const stalled = useRecordingQueueStore((state) => state.stalled);
+  if (sent) return { status: "submitted" };
+  if (!queued) return undefined;
+  const { refusal } = queued;
+  return { status: refusal || stalled || !online ? "notSent" : "sending", refusal };
+}

@@ -1,0 +1,54 @@
+import { scoreSpeaking, scoreTake, SPEAKING_TAKES, type Sentence } from "@english-homework/core";
+import { useEffect, useRef } from "react";
+import { haptics } from "@/services/haptics";
+import { removeTakeAudio, takeAudioPrefix } from "@/services/speaking/take-audio";
+import { requestMicrophoneOnce } from "@/stores/microphone-store";
+import { showFailure } from "@/stores/toast-store";
+import type { ItemViewProps } from "@/types/item-view";
+import type { Take } from "@/types/speaking";
+import { useSession } from "./use-session";
+import { useTakeRecorder } from "./use-take-recorder";
+
+/** The rules of one speaking item: five takes, and one attempt that lists them all. */
+export function useSpeakingTurn({
+  assignmentId,
+  item,
+  practice,
+  draft,
+  saveDraft,
+  save,
+  next,
+}: ItemViewProps<Sentence>) {
+  const userId = useSession().user.id;
+  const audioPrefix = takeAudioPrefix(assignmentId, item.id, practice);
+  const takes = draft.takes ?? [];
+  const saved = useRef(false);
+
+  useEffect(() => {
+    void requestMicrophoneOnce();
+    return () => {
+      // An unsaved item keeps its takes for the student's return.
+      if (saved.current) removeTakeAudio(userId, audioPrefix).catch(console.warn);
+    };
+  }, [userId, audioPrefix]);
+
+  async function saveAttempt(all: Take[]) {
+    const texts = all.map((take) => take.recognisedText);
+    const best = texts[scoreSpeaking(item.english, texts).bestTakeIndex] ?? "";
+    saved.current = await save({ answer: best, recognisedText: best, takes: texts });
+    return saved.current;
+  }
+
+  const recorder = useTakeRecorder(item.id, audioPrefix, async (take) => {
+    const all = [...takes, take];
+    await saveDraft({ takes: all }).catch(showFailure);
+    haptics[scoreTake(item.english, take.recognisedText).correct ? "success" : "error"]();
+    if (all.length >= SPEAKING_TAKES) await saveAttempt(all);
+  });
+
+  async function finish() {
+    if (await saveAttempt(takes)) next();
+  }
+
+  return { takes, recorder, finish: () => void finish() };
+}

@@ -1,0 +1,29 @@
+import { MAX_ANSWER_LENGTH, type Recognition } from "@english-homework/core";
+import { REQUEST_TIMEOUT_MS } from "@/constants/timing";
+import type { Api } from "@/services/api/api";
+import { toApiError } from "@/services/api/api-error";
+
+/** What the server heard, or "" for no speech. A busy server is asked again while time allows. */
+export async function recognise(
+  api: Api,
+  sentenceId: string,
+  audio: Blob,
+  abandoned: AbortSignal,
+): Promise<string> {
+  const form = new FormData();
+  form.append("sentenceId", sentenceId);
+  form.append("audio", audio);
+  const giveUpAt = Date.now() + REQUEST_TIMEOUT_MS;
+  for (;;) {
+    try {
+      const { recognisedText } = await api.post<Recognition>("/speech/score", form);
+      // A longer text would have the whole attempt rejected.
+      return recognisedText.trim().slice(0, MAX_ANSWER_LENGTH);
+    } catch (error) {
+      const { retryAfterMs } = toApiError(error);
+      if (!retryAfterMs || Date.now() + retryAfterMs > giveUpAt) throw error;
+      await new Promise((resolve) => setTimeout(resolve, retryAfterMs));
+      if (abandoned.aborted) throw error;
+    }
+  }
+}

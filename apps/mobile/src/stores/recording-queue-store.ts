@@ -1,0 +1,72 @@
+import type { Recording } from "@english-homework/core";
+import { create } from "zustand";
+import { openRecordingQueue } from "@/services/recordings/recording-queue";
+import { createFlusher } from "@/services/sending/flusher";
+import { perSession } from "@/services/session/per-session";
+import type { QueuedRecording } from "@/types/recordings";
+import { recordingsOf } from "./recordings-store";
+
+interface RecordingQueueState {
+  entries: QueuedRecording[];
+  /** Whether the last try at sending failed. */
+  stalled: boolean;
+}
+
+const EMPTY: RecordingQueueState = { entries: [], stalled: false };
+
+/** Mirrors the queue on disk. */
+export const useRecordingQueueStore = create(() => EMPTY);
+
+export const recordingQueueOf = perSession((session) => {
+  const queue = openRecordingQueue(session);
+
+  function set(change: Partial<RecordingQueueState>) {
+    if (!session.closed.aborted) useRecordingQueueStore.setState(change);
+  }
+
+  const reload = async () => set({ entries: await queue.list() });
+
+  function noteSent(recording: Recording) {
+    recordingsOf(session).noteSent(recording);
+    set({
+      entries: useRecordingQueueStore.getState().entries.filter(({ id }) => id !== recording.id),
+    });
+  }
+
+  const { flush, stop } = createFlusher({
+    lockName: `recording-queue/${session.user.id}`,
+    async send() {
+      try {
+        await queue.send(noteSent);
+        set({ stalled: false });
+      } catch (error) {
+        set({ stalled: true });
+        throw error;
+      } finally {
+        await reload();
+      }
+    },
+  });
+
+  session.onClose(() => {
+    stop();
+    useRecordingQueueStore.setState(EMPTY);
+  });
+
+  /** Resolves once the change is on disk, and sends afterwards. */
+  const thenSend =
+    (change: (entry: QueuedRecording) => Promise<void>) => async (entry: QueuedRecording) => {
+      await change(entry);
+      await reload();
+      void flush();
+    };
+
+  return {
+    reload,
+    flush,
+    sweep: queue.sweep,
+    submit: thenSend(queue.add),
+    retry: thenSend(queue.retry),
+    discard: thenSend(queue.remove),
+  };
+});

@@ -1,0 +1,15 @@
+import type { RecordingFields, RecordingStatus } from "@english-homework/core";
+
+/** A take that was submitted and has not reached the server. */
+export interface QueuedRecording extends Required<RecordingFields> {
+  english: string;
+  audioName: string;
+  createdAt: string;
+  /** Why it was set aside. It is not sent again unless the student asks. */
+  refusal?: string;
+}
+
+export interface Delivery {
+  status: RecordingStatus | "sending" | "notSent";
+  refusal?: string;
+}
