@@ -1,7 +1,31 @@
+import { ClassView } from "@/components/class/class-view";
+import { ClassesPlaceholder } from "@/components/classes/with-classes";
+import { NoAccessState } from "@/components/shared/failure-state";
 import { Screen } from "@/components/ui/screen";
 import { ScreenHeader } from "@/components/ui/screen-header";
+import { classView } from "@/constants/wording/classes";
+import { useClassesStore } from "@/stores/classes-store";
 import type { StackProps } from "@/types/navigation";
 
-export function ClassScreen(_props: StackProps<"Class">) {
-  return <Screen header={<ScreenHeader title="Class" back />}>{null}</Screen>;
+export function ClassScreen({ route, navigation }: StackProps<"Class">) {
+  const { classId, scope = "today" } = route.params;
+  const liveClass = useClassesStore((state) => state.classes?.find((each) => each.id === classId));
+  // The cache may simply be older than the class.
+  const fetched = useClassesStore((state) => state.catchUps > 0);
+
+  if (liveClass) {
+    return (
+      <ClassView
+        key={classId}
+        liveClass={liveClass}
+        scope={scope}
+        onScope={(chosen) => navigation.setParams({ scope: chosen })}
+      />
+    );
+  }
+  return (
+    <Screen wide header={<ScreenHeader back title={classView.title} />}>
+      {fetched ? <NoAccessState /> : <ClassesPlaceholder />}
+    </Screen>
+  );
 }

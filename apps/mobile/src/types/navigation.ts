@@ -17,7 +17,7 @@ export type StackParams = {
   Assignment: { assignmentId: string };
   Player: { assignmentId: string; activityType: ActivityType; practiceItemIds?: string[] };
   Result: { assignmentId: string; activityType: ActivityType };
-  Class: { classId: string };
+  Class: { classId: string; scope?: string };
   StudentReport: { studentId: string };
 };
 

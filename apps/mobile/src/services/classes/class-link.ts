@@ -1,5 +1,6 @@
 import type { ClassOverview, ProgressEvent } from "@english-homework/core";
 import type { LinkStatus, LiveClass } from "@/types/classes";
+import { backOffMs } from "@/utils/back-off";
 import { classesAfter, liveClassOf } from "@/utils/classes/figures";
 import { createLiveCopy } from "./live-copy";
 
@@ -32,7 +33,7 @@ export function createClassLink({ cached, fetchClasses, join, report }: ClassLin
   let status: LinkStatus = "stale";
   let latestRun = 0;
   let catchUps = 0;
-  let retryMs = FIRST_RETRY_MS;
+  let failures = 0;
   let retryTimer: ReturnType<typeof setTimeout> | undefined;
   let staleTimer: ReturnType<typeof setTimeout> | undefined;
 
@@ -57,8 +58,7 @@ export function createClassLink({ cached, fetchClasses, join, report }: ClassLin
 
   function retryLater() {
     doubt();
-    retryTimer = setTimeout(catchUp, retryMs);
-    retryMs = Math.min(retryMs * 2, LONGEST_RETRY_MS);
+    retryTimer = setTimeout(catchUp, backOffMs(failures++, FIRST_RETRY_MS, LONGEST_RETRY_MS));
   }
 
   async function catchUp(): Promise<void> {
@@ -83,7 +83,7 @@ export function createClassLink({ cached, fetchClasses, join, report }: ClassLin
     report({ asOf: Date.now(), failure: undefined, catchUps: ++catchUps });
     if (!connected) return;
     if (classIds().some((id) => !admitted[asked.indexOf(id)])) return retryLater();
-    retryMs = FIRST_RETRY_MS;
+    failures = 0;
     setStatus("live");
   }
 

@@ -9,13 +9,20 @@ interface LiveCopyOptions<Data> {
   load: () => Promise<Data>;
   after: (data: Data, event: ProgressEvent) => Data;
   show: (data: Data) => void;
+  onFetched?: () => void;
 }
 
 /**
  * Fetched data that events keep current. A reply may be older than the events heard while it was on
  * its way, so those are laid over it again; whatever came earlier, the reply already holds.
  */
-export function createLiveCopy<Data>({ cached, load, after, show }: LiveCopyOptions<Data>) {
+export function createLiveCopy<Data>({
+  cached,
+  load,
+  after,
+  show,
+  onFetched,
+}: LiveCopyOptions<Data>) {
   let data = cached;
   let heardSinceAsking: ProgressEvent[] | undefined;
   const showSoon = throttle(BATCH_MS, () => data && show(data));
@@ -39,6 +46,7 @@ export function createLiveCopy<Data>({ cached, load, after, show }: LiveCopyOpti
         if (heardSinceAsking !== heard) return;
         data = heard.reduce(after, reply);
         show(data);
+        onFetched?.();
       } catch (error) {
         if (heardSinceAsking === heard) throw error;
       } finally {

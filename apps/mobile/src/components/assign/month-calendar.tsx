@@ -1,0 +1,109 @@
+import type { Day } from "@english-homework/core";
+import { format } from "date-fns/format";
+import { View } from "react-native";
+import Calendar from "react-native-calendars/src/calendar";
+import type { DateData } from "react-native-calendars";
+import { IconButton } from "@/components/ui/icon-button";
+import { Text } from "@/components/ui/text";
+import { Touchable } from "@/components/ui/touchable";
+import { calendar } from "@/constants/wording/assign";
+import { useClockStore } from "@/stores/clock-store";
+import { formatDay } from "@/utils/dates";
+
+// The library's own header and days are too small to tap, are not labelled for the web, and take
+// "today" from the device's zone. It keeps the month and lays out the weeks.
+
+interface MonthHeaderProps {
+  month: { getFullYear(): number; getMonth(): number };
+  addMonth: (count: number) => void;
+}
+
+function MonthHeader({ month, addMonth }: MonthHeaderProps) {
+  return (
+    <View>
+      <View className="flex-row items-center">
+        <IconButton
+          icon="chevron-back"
+          label={calendar.previousMonth}
+          onPress={() => addMonth(-1)}
+        />
+        <Text variant="cardTitle" aria-live="polite" className="flex-1 text-center">
+          {format(new Date(month.getFullYear(), month.getMonth()), "MMMM yyyy")}
+        </Text>
+        <IconButton icon="chevron-forward" label={calendar.nextMonth} onPress={() => addMonth(1)} />
+      </View>
+      <View aria-hidden className="flex-row py-1">
+        {calendar.weekdays.map((weekday) => (
+          <Text
+            key={weekday}
+            variant="small"
+            maxFontSizeMultiplier={1.3}
+            className="flex-1 text-center"
+          >
+            {weekday}
+          </Text>
+        ))}
+      </View>
+    </View>
+  );
+}
+
+interface DayCellProps {
+  date?: DateData;
+  marking?: { selected?: boolean };
+  onPress?: (date?: DateData) => void;
+}
+
+function DayCell({ date, marking, onPress }: DayCellProps) {
+  const today = useClockStore((clock) => clock.today);
+  if (!date) return null;
+  const selected = marking?.selected === true;
+  const isToday = date.dateString === today;
+  const name = formatDay(date.dateString);
+  return (
+    <Touchable
+      role="radio"
+      aria-checked={selected}
+      aria-label={isToday ? calendar.today(name) : name}
+      onPress={() => onPress?.(date)}
+      className="min-h-touch w-full items-center justify-center rounded-full"
+    >
+      <View
+        className={`h-9 w-9 items-center justify-center rounded-full ${selected ? "bg-accent" : isToday ? "border border-outline" : ""}`}
+      >
+        <Text
+          variant="label"
+          maxFontSizeMultiplier={1.5}
+          weight={selected || isToday ? "bold" : "medium"}
+          tone={selected ? "onBright" : date.dateString < today ? "secondary" : "default"}
+        >
+          {date.day}
+        </Text>
+      </View>
+    </Touchable>
+  );
+}
+
+const THEME = { calendarBackground: "transparent", weekVerticalMargin: 0 };
+const NO_PADDING = { paddingLeft: 0, paddingRight: 0 };
+
+export interface DayPickerProps {
+  value: Day;
+  onChange: (day: Day) => void;
+}
+
+export function MonthCalendar({ value, onChange }: DayPickerProps) {
+  return (
+    <Calendar
+      current={value}
+      firstDay={1}
+      hideExtraDays
+      markedDates={{ [value]: { selected: true } }}
+      onDayPress={(date) => onChange(date.dateString)}
+      customHeader={MonthHeader}
+      dayComponent={DayCell}
+      theme={THEME}
+      style={NO_PADDING}
+    />
+  );
+}

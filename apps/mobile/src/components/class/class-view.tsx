@@ -1,0 +1,109 @@
+import { useState } from "react";
+import { LinkPill } from "@/components/classes/link-pill";
+import { OlderDayBanner } from "@/components/classes/older-day-banner";
+import { FetchedView } from "@/components/shared/fetched-view";
+import { Screen } from "@/components/ui/screen";
+import { ScreenHeader } from "@/components/ui/screen-header";
+import { useScopeFigures } from "@/hooks/use-scope-figures";
+import { refreshClasses, useClassesStore } from "@/stores/classes-store";
+import type { Figures, LiveClass, Scope } from "@/types/classes";
+import { nameScope } from "@/utils/classes/scope-names";
+import { hasWork, standingsOf, summaryOf } from "@/utils/classes/standing";
+import { ActivityFeed } from "./activity-feed";
+import { ClassOptions } from "./class-options";
+import { ClassPanels, usePanelChoice } from "./class-panels";
+import { EmptyScope } from "./empty-scope";
+import { MostMissed } from "./most-missed";
+import { ScopeSheet } from "./scope-sheet";
+import { ScopeSummary } from "./scope-summary";
+import { StudentList, type Arrangement } from "./student-list";
+
+interface ClassViewProps {
+  liveClass: LiveClass;
+  scope: Scope;
+  onScope: (scope: Scope) => void;
+}
+
+const whoHasWhat = ({ assignments }: Figures) =>
+  String(assignments.map((each) => [each.id, each.studentIds]));
+
+export function ClassView({ liveClass, scope, onScope }: ClassViewProps) {
+  const { id: classId, name, students } = liveClass;
+  const figures = useScopeFigures(liveClass, scope);
+  const refreshing = useClassesStore((state) => state.refreshing);
+  const [arrangement, setArrangement] = useState<Arrangement>({ sort: "leastDone" });
+  const [choosingScope, setChoosingScope] = useState(false);
+  const panelChoice = usePanelChoice();
+
+  const { title, detail } = nameScope(scope, figures.data?.assignments);
+  const everyone = figures.data ? standingsOf(students, figures.data) : [];
+  // Today lists the whole class. Other scopes list only those whom they concern.
+  const standings = scope === "today" ? everyone : everyone.filter(hasWork);
+  const summary = summaryOf(standings);
+
+  const header = (
+    <ScreenHeader
+      back
+      title={name}
+      pill={<LinkPill staleSince={figures.staleSince} />}
+      actions={
+        <ClassOptions
+          liveClass={liveClass}
+          figures={figures.data}
+          scopeTitle={title}
+          onWithdrawn={(id) => id === scope && onScope("today")}
+        />
+      }
+    />
+  );
+  return (
+    <Screen wide header={header} onRefresh={refreshClasses} refreshing={refreshing}>
+      <OlderDayBanner />
+      <ScopeSummary
+        classId={classId}
+        title={title}
+        detail={detail}
+        summary={summary}
+        filter={arrangement.filter}
+        onChooseScope={() => setChoosingScope(true)}
+        onFilter={(filter) => {
+          setArrangement({ ...arrangement, filter });
+          panelChoice.onChoose("students");
+        }}
+      />
+      <FetchedView fetched={figures}>
+        {(shown) =>
+          summary.assigned === 0 ? (
+            <EmptyScope liveClass={liveClass} scope={scope} />
+          ) : (
+            <ClassPanels
+              key={scope}
+              choice={panelChoice}
+              students={
+                <StudentList
+                  standings={standings}
+                  assignments={shown.assignments}
+                  arrangement={arrangement}
+                  onArrange={setArrangement}
+                />
+              }
+              missed={<MostMissed classId={classId} scope={scope} />}
+              activity={<ActivityFeed key={whoHasWhat(shown)} classId={classId} scope={scope} />}
+            />
+          )
+        }
+      </FetchedView>
+      {choosingScope && (
+        <ScopeSheet
+          classId={classId}
+          scope={scope}
+          onClose={() => setChoosingScope(false)}
+          onChoose={(chosen) => {
+            setArrangement({ sort: arrangement.sort });
+            onScope(chosen);
+          }}
+        />
+      )}
+    </Screen>
+  );
+}

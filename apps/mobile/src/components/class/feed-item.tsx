@@ -1,0 +1,53 @@
+import { memo } from "react";
+import { View } from "react-native";
+import { Icon } from "@/components/ui/icon";
+import { Text } from "@/components/ui/text";
+import { TINTS } from "@/components/ui/tones";
+import { feed } from "@/constants/wording/classes";
+import { useClockStore } from "@/stores/clock-store";
+import { describeFeedRow } from "@/utils/classes/describe-feed-row";
+import { wasDoneOffline, type FeedRow } from "@/utils/classes/feed-rows";
+import { formatAgo, formatMoment } from "@/utils/dates";
+
+interface FeedItemProps {
+  row: FeedRow;
+  studentName: string | undefined;
+}
+
+// An entry never changes, though each reply brings a new copy of it.
+const isSame = (a: FeedItemProps, b: FeedItemProps) =>
+  a.row[0].id === b.row[0].id && a.row.length === b.row.length && a.studentName === b.studentName;
+
+export const FeedItem = memo(function FeedItem({ row, studentName }: FeedItemProps) {
+  const { now, timeZone } = useClockStore();
+  const [latest] = row;
+  const { icon, tone, what, detail } = describeFeedRow(row);
+  return (
+    <View
+      role="listitem"
+      testID="feed-item"
+      className="flex-row gap-3 border-b border-border py-2.5"
+    >
+      <View className={`mt-0.5 h-7 w-7 items-center justify-center rounded-lg ${TINTS[tone]}`}>
+        <Icon name={icon} size={16} tone={tone} />
+      </View>
+      <View className="flex-1 gap-0.5">
+        <View className="flex-row items-baseline gap-2">
+          <Text variant="label" weight="semibold" className="flex-1">
+            {studentName}
+          </Text>
+          <Text variant="small">{formatAgo(latest.receivedAt, now, timeZone)}</Text>
+        </View>
+        <Text variant="caption" tone="default">
+          {what}
+        </Text>
+        {detail ? <Text variant="caption">{detail}</Text> : null}
+        {wasDoneOffline(latest) && (
+          <Text variant="caption" tone="info">
+            {feed.doneAt(formatMoment(latest.doneAt, now, timeZone))}
+          </Text>
+        )}
+      </View>
+    </View>
+  );
+}, isSame);

@@ -1,0 +1,57 @@
+import type { MissedItem } from "@english-homework/core";
+import { useState } from "react";
+import { View } from "react-native";
+import { Button } from "@/components/ui/button";
+import { Card } from "@/components/ui/card";
+import { Pill } from "@/components/ui/pill";
+import { Text } from "@/components/ui/text";
+import { missed } from "@/constants/wording/classes";
+import type { StudentNames } from "@/hooks/use-student-names";
+import { quoteAnswer } from "@/utils/classes/quote-answer";
+import { ActivityHeading, ModelAnswer } from "./quoted-item";
+
+const FIRST_ANSWERS = 4;
+
+export function MissedCard({ entry, names }: { entry: MissedItem; names: StudentNames }) {
+  const { activityType, item, answeredCount, wrongCount, wrongAnswers } = entry;
+  const [expanded, setExpanded] = useState(false);
+  const shown = expanded ? wrongAnswers : wrongAnswers.slice(0, FIRST_ANSWERS);
+  const flagged = activityType === "composition";
+  return (
+    <Card testID="missed-item" className="gap-2">
+      <ActivityHeading activityType={activityType}>
+        {flagged ? (
+          <Pill tone="warning" icon="flag" label={missed.flagged(wrongCount, answeredCount)} />
+        ) : (
+          <Pill tone="danger" label={missed.wrong(wrongCount, answeredCount)} />
+        )}
+      </ActivityHeading>
+      <ModelAnswer
+        activityType={activityType}
+        item={item}
+        given={shown.map(({ answer }) => answer)}
+      />
+      <View className="gap-1.5">
+        {shown.map(({ answer, studentIds }) => (
+          <View key={answer} className="flex-row flex-wrap justify-between gap-x-4">
+            <Text variant="caption" tone="default" className="max-w-full">
+              {quoteAnswer(activityType, answer)}
+            </Text>
+            <Text variant="caption" className="max-w-full">
+              {studentIds.flatMap((id) => names[id] ?? []).join(", ")}
+            </Text>
+          </View>
+        ))}
+      </View>
+      {shown.length < wrongAnswers.length && (
+        <Button
+          compact
+          variant="plain"
+          label={missed.moreAnswers(wrongAnswers.length - shown.length)}
+          onPress={() => setExpanded(true)}
+          className="-my-3 self-start"
+        />
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,59 @@
+import { memo, useDeferredValue, useState } from "react";
+import { View } from "react-native";
+import { EmptyState } from "@/components/shared/empty-state";
+import { FetchedView } from "@/components/shared/fetched-view";
+import { Button } from "@/components/ui/button";
+import { classView, missed } from "@/constants/wording/classes";
+import { useLiveFetched } from "@/hooks/use-live-fetched";
+import { useStudentNames } from "@/hooks/use-student-names";
+import { fetchMissed } from "@/services/classes/teacher-api";
+import type { Scope } from "@/types/classes";
+import { MissedCard } from "./missed-card";
+
+const CARDS_AT_A_TIME = 8;
+
+export const MostMissed = memo(function MostMissed({
+  classId,
+  scope,
+}: {
+  classId: string;
+  scope: Scope;
+}) {
+  const names = useStudentNames(classId);
+  const [shownCount, setShownCount] = useState(CARDS_AT_A_TIME);
+  // Deferred, so that drawing a reply never holds up the students' rows.
+  const fetched = useDeferredValue(
+    useLiveFetched(scope, { classId }, (api) => fetchMissed(api, classId, scope)),
+  );
+  return (
+    <View className="gap-3">
+      <FetchedView fetched={fetched}>
+        {(entries) => (
+          <>
+            {entries.length === 0 && (
+              <EmptyState
+                icon="sparkles-outline"
+                title={missed.empty}
+                message={missed.emptyAdvice}
+              />
+            )}
+            {entries.slice(0, shownCount).map((entry) => (
+              <MissedCard
+                key={`${entry.activityType} ${entry.item.id}`}
+                entry={entry}
+                names={names}
+              />
+            ))}
+            {entries.length > shownCount && (
+              <Button
+                variant="plain"
+                label={classView.showMore}
+                onPress={() => setShownCount(shownCount + CARDS_AT_A_TIME)}
+              />
+            )}
+          </>
+        )}
+      </FetchedView>
+    </View>
+  );
+});

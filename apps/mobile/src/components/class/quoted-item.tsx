@@ -1,0 +1,52 @@
+import { markMissedWords, type ActivityType, type QuotedItem } from "@english-homework/core";
+import type { ReactNode } from "react";
+import { View } from "react-native";
+import { MarkedText } from "@/components/shared/marked-text";
+import { Icon } from "@/components/ui/icon";
+import { Span, Text } from "@/components/ui/text";
+import { activityIcons } from "@/constants/activity-icons";
+import { activityNames } from "@/constants/wording/common";
+
+export function ActivityHeading({
+  activityType,
+  children,
+}: {
+  activityType: ActivityType;
+  children: ReactNode;
+}) {
+  return (
+    <View className="flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1">
+      <View className="flex-row items-center gap-2">
+        <Icon name={activityIcons[activityType]} size={16} tone="secondary" />
+        <Text variant="caption">{activityNames[activityType]}</Text>
+      </View>
+      {children}
+    </View>
+  );
+}
+
+interface ModelAnswerProps {
+  activityType: ActivityType;
+  item: QuotedItem;
+  /** The words that any of these answers missed are marked. */
+  given: string[];
+}
+
+export function ModelAnswer({ activityType, item, given }: ModelAnswerProps) {
+  if (activityType === "vocab") {
+    return (
+      <Text variant="cardTitle">
+        {item.english}{" "}
+        <Span tone="secondary" weight="regular">
+          {item.translation}
+        </Span>
+      </Text>
+    );
+  }
+  return (
+    <View>
+      <MarkedText variant="cardTitle" segments={markMissedWords(item, activityType, given)} />
+      {activityType === "composition" && <Text variant="caption">{item.translation}</Text>}
+    </View>
+  );
+}

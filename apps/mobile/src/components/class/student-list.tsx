@@ -1,0 +1,116 @@
+import type { ProgressStatus } from "@english-homework/core";
+import { setStringAsync } from "expo-clipboard";
+import { useState } from "react";
+import { View } from "react-native";
+import { EmptyState } from "@/components/shared/empty-state";
+import { Button } from "@/components/ui/button";
+import { IconButton } from "@/components/ui/icon-button";
+import { Pill } from "@/components/ui/pill";
+import { MenuSheet } from "@/components/ui/sheet";
+import { roster } from "@/constants/wording/classes";
+import { useHeldOrder } from "@/hooks/use-held-order";
+import { showToast } from "@/stores/toast-store";
+import type { Figures } from "@/types/classes";
+import { hasWork, unfinishedNames, type Standing } from "@/utils/classes/standing";
+import { sortStudents, STUDENT_SORTS, type StudentSort } from "@/utils/classes/student-order";
+import { ActivityKey } from "./activity-bar";
+import { StudentRow } from "./student-row";
+
+export interface Arrangement {
+  sort: StudentSort;
+  filter?: ProgressStatus;
+}
+
+interface StudentListProps {
+  standings: Standing[];
+  assignments: Figures["assignments"];
+  arrangement: Arrangement;
+  onArrange: (arrangement: Arrangement) => void;
+}
+
+async function copyNames(names: string[]) {
+  const copied = await setStringAsync(names.join(", ")).catch(() => false);
+  if (copied) showToast(roster.copied(names.length));
+  else showToast(roster.copyFailed, "danger");
+}
+
+export function StudentList({ standings, assignments, arrangement, onArrange }: StudentListProps) {
+  const { sort, filter } = arrangement;
+  const [choosingSort, setChoosingSort] = useState(false);
+  const sorted = sortStudents(standings, sort);
+  const wanted = filter ? sorted.filter((each) => hasWork(each) && each.status === filter) : sorted;
+  const { rows, outOfOrder, sortAgain } = useHeldOrder(
+    wanted,
+    standings,
+    `${sort} ${filter} ${assignments.map((assignment) => assignment.id)}`,
+  );
+  const unfinished = unfinishedNames(sorted);
+
+  return (
+    <View>
+      <View className="-mt-2 flex-row flex-wrap items-center justify-between gap-x-2">
+        {/* Of one width in both states, so that no row moves when the offer appears. */}
+        <View className="min-w-40 flex-row items-center">
+          {outOfOrder ? (
+            <>
+              <IconButton
+                icon="swap-vertical"
+                size={16}
+                label={roster.sortBy}
+                onPress={() => setChoosingSort(true)}
+                className="-ml-4"
+              />
+              <Pill tone="info" label={roster.sortAgain} onPress={sortAgain} />
+            </>
+          ) : (
+            <Button
+              compact
+              variant="plain"
+              icon="swap-vertical"
+              label={roster.sorts[sort]}
+              onPress={() => setChoosingSort(true)}
+            />
+          )}
+        </View>
+        <Button
+          compact
+          variant="plain"
+          icon="copy-outline"
+          label={roster.copy}
+          disabled={unfinished.length === 0}
+          onPress={() => void copyNames(unfinished)}
+        />
+      </View>
+      {rows.length === 0 ? (
+        <EmptyState
+          icon="funnel-outline"
+          title={roster.nobody}
+          message={roster.nobodyAdvice}
+          action={{ label: roster.showEveryone, onPress: () => onArrange({ sort }) }}
+        />
+      ) : (
+        <>
+          <ActivityKey assignments={assignments} />
+          <View role="list">
+            {rows.map((standing) => (
+              <StudentRow key={standing.student.id} standing={standing} />
+            ))}
+          </View>
+        </>
+      )}
+      <MenuSheet
+        visible={choosingSort}
+        title={roster.sortBy}
+        onClose={() => setChoosingSort(false)}
+        items={STUDENT_SORTS.map((each) => ({
+          label: roster.sorts[each],
+          selected: each === sort,
+          onPress: () => {
+            sortAgain();
+            onArrange({ filter, sort: each });
+          },
+        }))}
+      />
+    </View>
+  );
+}

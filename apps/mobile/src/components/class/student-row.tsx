@@ -1,0 +1,66 @@
+import { useNavigation } from "@react-navigation/native";
+import { memo } from "react";
+import { View } from "react-native";
+import { ChangeFlash } from "@/components/classes/change-flash";
+import { PractisingDot } from "@/components/classes/practising-dot";
+import { Icon } from "@/components/ui/icon";
+import { Pill } from "@/components/ui/pill";
+import { Text } from "@/components/ui/text";
+import { Touchable } from "@/components/ui/touchable";
+import { marks, roster } from "@/constants/wording/classes";
+import { common } from "@/constants/wording/common";
+import { useClockStore } from "@/stores/clock-store";
+import { describeLastWork } from "@/utils/classes/last-work";
+import { hasWork, type Standing } from "@/utils/classes/standing";
+import { ActivityBar } from "./activity-bar";
+
+/** Apart from its row, so that the clock's tick redraws this line alone. */
+function LastWork({ standing }: { standing: Standing }) {
+  const { now, timeZone } = useClockStore();
+  return (
+    <Text variant="caption" className="flex-1">
+      {describeLastWork(standing, now, timeZone)}
+    </Text>
+  );
+}
+
+export const StudentRow = memo(function StudentRow({ standing }: { standing: Standing }) {
+  const { student, activities, completion, status, latestScore, late, stuckOn } = standing;
+  const { id: studentId, displayName, lastAnswerAt } = student;
+  const navigation = useNavigation();
+  const overdue = student.overdueAssignmentIds.length;
+  return (
+    <View role="listitem" testID="student-row" className="border-b border-border">
+      <View className="-mx-2">
+        <ChangeFlash standing={standing} />
+        <Touchable
+          onPress={() => navigation.navigate("StudentReport", { studentId })}
+          className="gap-1.5 rounded-xl px-2 py-2.5"
+        >
+          <View className="flex-row items-start gap-2">
+            <View className="flex-1 flex-row flex-wrap items-center gap-x-1.5 gap-y-1">
+              <Text variant="cardTitle" className="max-w-full">
+                {displayName}
+              </Text>
+              <PractisingDot lastAnswerAt={lastAnswerAt} />
+              {status === "done" && (
+                <Icon name="checkmark-circle" size={17} tone="done" label={marks.finished} />
+              )}
+              {stuckOn && <Pill tone="danger" label={marks.needsHelp} />}
+              {late && <Pill tone="warning" label={marks.late} />}
+              {overdue > 0 && <Pill tone="warning" label={marks.overdue(overdue)} />}
+            </View>
+            <Text weight="bold" className="tabular-nums">
+              {common.percent(completion)}
+            </Text>
+          </View>
+          {hasWork(standing) && <ActivityBar activities={activities} />}
+          <View className="flex-row items-start gap-3">
+            <LastWork standing={standing} />
+            {latestScore !== null && <Text variant="caption">{roster.score(latestScore)}</Text>}
+          </View>
+        </Touchable>
+      </View>
+    </View>
+  );
+});

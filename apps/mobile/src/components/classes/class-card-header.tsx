@@ -1,0 +1,82 @@
+import { useNavigation } from "@react-navigation/native";
+import { View } from "react-native";
+import { Button } from "@/components/ui/button";
+import { Icon } from "@/components/ui/icon";
+import { ProgressRing } from "@/components/ui/progress-ring";
+import { Text } from "@/components/ui/text";
+import { Touchable } from "@/components/ui/touchable";
+import type { Tone } from "@/constants/theme";
+import { dotted, home } from "@/constants/wording/classes";
+import { useOpenAssign } from "@/hooks/use-open-assign";
+import type { LiveClass } from "@/types/classes";
+import type { IconName } from "@/types/icon";
+import type { ClassSummary } from "@/utils/classes/standing";
+
+/** Counts a mark of the rows below, and so explains its icon. */
+function Tally({ icon, tone, label }: { icon: IconName; tone: Tone; label: string }) {
+  return (
+    <View className="max-w-full flex-row items-center gap-1">
+      <Icon name={icon} size={14} tone={tone} />
+      <Text variant="small" weight="medium" tone={tone} className="shrink">
+        {label}
+      </Text>
+    </View>
+  );
+}
+
+function describe({ assigned, counts }: ClassSummary, enrolled: number): string {
+  if (enrolled === 0) return home.noStudents;
+  if (assigned === 0) return dotted(home.nothingDue, home.students(enrolled));
+  return home.finished(counts.done, assigned);
+}
+
+export function ClassCardHeader({
+  liveClass,
+  summary,
+}: {
+  liveClass: LiveClass;
+  summary: ClassSummary;
+}) {
+  const { id: classId, name, students } = liveClass;
+  const navigation = useNavigation();
+  const openAssign = useOpenAssign(classId);
+  const { completion, needingHelp } = summary;
+  const withOverdue = students.filter((student) => student.overdueAssignmentIds.length > 0).length;
+  const offersAssign = completion === null && students.length > 0;
+  return (
+    <View className="flex-row flex-wrap items-center justify-end">
+      <Touchable
+        onPress={() => navigation.navigate("Class", { classId })}
+        className="grow basis-48 flex-row items-center gap-3.5 rounded-2xl p-4"
+      >
+        <ProgressRing percent={completion} size={56} label={home.completion(name)} />
+        <View className="flex-1 gap-0.5">
+          <Text variant="section">{name}</Text>
+          <Text variant="caption">{describe(summary, students.length)}</Text>
+          <View className="flex-row flex-wrap gap-x-3">
+            {completion === 100 && (
+              <Tally icon="checkmark-circle" tone="done" label={home.everyoneDone} />
+            )}
+            {needingHelp > 0 && (
+              <Tally icon="help-buoy-outline" tone="danger" label={home.needingHelp(needingHelp)} />
+            )}
+            {withOverdue > 0 && (
+              <Tally icon="time-outline" tone="warning" label={home.withOverdue(withOverdue)} />
+            )}
+          </View>
+        </View>
+        {!offersAssign && <Icon name="chevron-forward" size={20} tone="secondary" />}
+      </Touchable>
+      {offersAssign && (
+        <Button
+          compact
+          variant="secondary"
+          label={home.assign}
+          accessibilityLabel={home.assignTo(name)}
+          onPress={openAssign}
+          className="my-2 mr-4"
+        />
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,61 @@
+import { memo, useState } from "react";
+import { View } from "react-native";
+import { Card } from "@/components/ui/card";
+import { Icon } from "@/components/ui/icon";
+import { Text } from "@/components/ui/text";
+import { Touchable } from "@/components/ui/touchable";
+import { classColor } from "@/constants/theme";
+import { home } from "@/constants/wording/classes";
+import { useHeldOrder } from "@/hooks/use-held-order";
+import type { LiveClass } from "@/types/classes";
+import { standingsOf, summaryOf } from "@/utils/classes/standing";
+import { sortStudents } from "@/utils/classes/student-order";
+import { ClassCardHeader } from "./class-card-header";
+import { StudentLine } from "./student-line";
+
+const FIRST_ROWS = 8;
+
+interface ClassCardProps {
+  liveClass: LiveClass;
+  /** When it changes, the rows are sorted again. */
+  visit: string;
+}
+
+export const ClassCard = memo(function ClassCard({ liveClass, visit }: ClassCardProps) {
+  const { id, students, today } = liveClass;
+  const [expanded, setExpanded] = useState(false);
+  const standings = standingsOf(students, today);
+  const summary = summaryOf(standings);
+  const arrangement = `${visit} ${today.assignments.map((assignment) => assignment.id)}`;
+  const { rows } = useHeldOrder(sortStudents(standings, "leastDone"), standings, arrangement);
+  // The button would take more room than a row or two behind it.
+  const isLong = rows.length > FIRST_ROWS + 2;
+  const shown = isLong && !expanded ? rows.slice(0, FIRST_ROWS) : rows;
+
+  return (
+    <Card edge={classColor(id)} padded={false} testID="class-card">
+      <ClassCardHeader liveClass={liveClass} summary={summary} />
+      {summary.assigned > 0 && (
+        <>
+          <View role="list" className={`-mt-1.5 px-2 ${isLong ? "" : "pb-3"}`}>
+            {shown.map((standing) => (
+              <StudentLine key={standing.student.id} standing={standing} />
+            ))}
+          </View>
+          {isLong && (
+            <Touchable
+              aria-expanded={expanded}
+              onPress={() => setExpanded(!expanded)}
+              className="mt-2 min-h-touch flex-row items-center justify-center gap-1 rounded-b-2xl border-t border-border"
+            >
+              <Text variant="label" tone="secondary">
+                {expanded ? home.showFewer : home.showAll(rows.length)}
+              </Text>
+              <Icon name={expanded ? "chevron-up" : "chevron-down"} size={16} tone="secondary" />
+            </Touchable>
+          )}
+        </>
+      )}
+    </Card>
+  );
+});

@@ -1,0 +1,31 @@
+import { useIsFocused } from "@react-navigation/native";
+import { View } from "react-native";
+import { useColumns } from "@/hooks/use-columns";
+import { useClassesStore } from "@/stores/classes-store";
+import { ClassCard } from "./class-card";
+
+/** Cards of different heights, dealt into as many columns as fit. */
+export function ClassGrid() {
+  const classes = useClassesStore((state) => state.classes) ?? [];
+  const columnCount = useColumns(Math.min(3, Math.max(2, classes.length)));
+  // Rows hold their place while the teacher watches, and are sorted on a return or a refresh.
+  const focused = useIsFocused();
+  const refreshing = useClassesStore((state) => state.refreshing);
+  return (
+    <View className="flex-row items-start gap-3">
+      {Array.from({ length: columnCount }, (_, column) => (
+        <View key={column} className="flex-1 gap-3">
+          {classes
+            .filter((_, index) => index % columnCount === column)
+            .map((liveClass) => (
+              <ClassCard
+                key={liveClass.id}
+                liveClass={liveClass}
+                visit={`${focused} ${refreshing}`}
+              />
+            ))}
+        </View>
+      ))}
+    </View>
+  );
+}

@@ -1,0 +1,40 @@
+import { memo } from "react";
+import { View } from "react-native";
+import { Icon } from "@/components/ui/icon";
+import { ProgressBar } from "@/components/ui/progress-bar";
+import { Text } from "@/components/ui/text";
+import { marks } from "@/constants/wording/classes";
+import { common } from "@/constants/wording/common";
+import type { Standing } from "@/utils/classes/standing";
+import { ChangeFlash } from "./change-flash";
+import { PractisingDot } from "./practising-dot";
+
+export const StudentLine = memo(function StudentLine({ standing }: { standing: Standing }) {
+  const { student, completion, stuckOn } = standing;
+  const overdue = student.overdueAssignmentIds.length;
+  return (
+    <View
+      role="listitem"
+      testID="student-line"
+      className="min-h-8 flex-row items-center gap-2 px-2 py-1"
+    >
+      <ChangeFlash standing={standing} />
+      <View className="w-[46%] flex-row items-center gap-1.5">
+        <Text variant="label" numberOfLines={2} className="shrink">
+          {student.displayName}
+        </Text>
+        <PractisingDot lastAnswerAt={student.lastAnswerAt} />
+        {stuckOn && (
+          <Icon name="help-buoy-outline" size={15} tone="danger" label={marks.needsHelp} />
+        )}
+        {overdue > 0 && (
+          <Icon name="time-outline" size={15} tone="warning" label={marks.overdue(overdue)} />
+        )}
+      </View>
+      <ProgressBar value={completion ?? 0} className="flex-1" />
+      <Text variant="label" weight="bold" className="min-w-11 text-right tabular-nums">
+        {common.percent(completion)}
+      </Text>
+    </View>
+  );
+});

@@ -1,0 +1,40 @@
+import {
+  HARD_SENTENCE_FAILED_TAKES,
+  SPEAKING_PASS_SCORE,
+  type HardSentence,
+} from "@english-homework/core";
+import { View } from "react-native";
+import { Pill } from "@/components/ui/pill";
+import { Text } from "@/components/ui/text";
+import { report } from "@/constants/wording/report";
+import { ReportSection } from "./report-section";
+
+export function HardSentences({ sentences }: { sentences: HardSentence[] }) {
+  return (
+    <ReportSection title={report.hardSentences} empty={report.noHardSentences}>
+      {sentences.map(({ sentenceId, english, averageScore, failedTakes }) => (
+        <View
+          key={sentenceId}
+          testID="hard-sentence"
+          className="flex-row flex-wrap items-center gap-x-3 gap-y-1 px-4 py-3"
+        >
+          <View className="grow basis-40">
+            <Text weight="medium">{english}</Text>
+            {failedTakes > 0 && (
+              <Text
+                variant="caption"
+                tone={failedTakes >= HARD_SENTENCE_FAILED_TAKES ? "danger" : "secondary"}
+              >
+                {report.failedTakes(failedTakes)}
+              </Text>
+            )}
+          </View>
+          <Pill
+            tone={averageScore < SPEAKING_PASS_SCORE ? "danger" : "warning"}
+            label={report.average(averageScore)}
+          />
+        </View>
+      ))}
+    </ReportSection>
+  );
+}

@@ -1,0 +1,51 @@
+import type { StudentReport } from "@english-homework/core";
+import type { ComponentProps } from "react";
+import { View } from "react-native";
+import { report as wording } from "@/constants/wording/report";
+import { useColumns } from "@/hooks/use-columns";
+import { AssignmentScores } from "./assignment-scores";
+import { HardSentences } from "./hard-sentences";
+import { ScoreTrend } from "./score-trend";
+import { WrongItems } from "./wrong-items";
+
+interface ReportBodyProps {
+  report: StudentReport;
+  more: ComponentProps<typeof AssignmentScores>["more"];
+}
+
+export function ReportBody({ report, more }: ReportBodyProps) {
+  const wide = useColumns(2) > 1;
+  const flagged = report.wrongItems.filter((item) => item.flagged);
+  const trend = <ScoreTrend points={report.trend} />;
+  const scores = <AssignmentScores assignments={report.assignments} more={more} />;
+  const toTeach = (
+    <>
+      <HardSentences sentences={report.hardSentences} />
+      <WrongItems
+        title={wording.wrongItems}
+        items={report.wrongItems.filter((item) => !item.flagged)}
+      />
+      {flagged.length > 0 && (
+        <WrongItems title={wording.flagged} note={wording.flaggedAdvice} items={flagged} />
+      )}
+    </>
+  );
+  if (!wide) {
+    return (
+      <>
+        {trend}
+        {toTeach}
+        {scores}
+      </>
+    );
+  }
+  return (
+    <View className="flex-row items-start gap-6">
+      <View className="flex-1 gap-3">
+        {trend}
+        {scores}
+      </View>
+      <View className="flex-1 gap-3">{toTeach}</View>
+    </View>
+  );
+}

@@ -1,0 +1,46 @@
+import { roundedMean, type TrendPoint } from "@english-homework/core";
+import { View } from "react-native";
+import { LazyPart } from "@/components/shared/lazy-part";
+import { Text } from "@/components/ui/text";
+import { report } from "@/constants/wording/report";
+import { formatDayRange } from "@/utils/classes/day-range";
+import { ReportSection } from "./report-section";
+
+const loadChart = () => import("./trend-chart");
+
+export function ScoreTrend({ points }: { points: TrendPoint[] }) {
+  const [first] = points;
+  const last = points.at(-1);
+  const average = roundedMean(points.map((point) => point.score));
+  const days = first && last ? formatDayRange(first.date, last.date) : [];
+  return (
+    <ReportSection title={report.trend} empty={report.noTrend}>
+      {last && average !== null && (
+        <View className="gap-3 p-4">
+          <Text variant="label">{report.trendSummary(last.score, average)}</Text>
+          <LazyPart load={loadChart}>
+            {({ TrendChart }) => (
+              <View
+                accessible
+                role="img"
+                aria-label={report.trendLabel(points.length, days)}
+                className="gap-1"
+              >
+                <TrendChart points={points} />
+                <View
+                  className={`flex-row pl-8 ${days.length > 1 ? "justify-between" : "justify-center"}`}
+                >
+                  {days.map((day) => (
+                    <Text key={day} variant="small">
+                      {day}
+                    </Text>
+                  ))}
+                </View>
+              </View>
+            )}
+          </LazyPart>
+        </View>
+      )}
+    </ReportSection>
+  );
+}

@@ -1,0 +1,61 @@
+import type { WrongItem } from "@english-homework/core";
+import { useState } from "react";
+import { View } from "react-native";
+import { ActivityHeading, ModelAnswer } from "@/components/class/quoted-item";
+import { Button } from "@/components/ui/button";
+import { Text } from "@/components/ui/text";
+import { classView, dotted, roster } from "@/constants/wording/classes";
+import { report } from "@/constants/wording/report";
+import { useClockStore } from "@/stores/clock-store";
+import { quoteAnswer } from "@/utils/classes/quote-answer";
+import { formatAgo } from "@/utils/dates";
+import { ReportSection } from "./report-section";
+
+const FIRST_ITEMS = 5;
+
+function WrongAnswer({ wrong }: { wrong: WrongItem }) {
+  const { activityType, item, answer, score, createdAt } = wrong;
+  const { now, timeZone } = useClockStore();
+  return (
+    <View testID="wrong-item" className="gap-1 px-4 py-3">
+      <ActivityHeading activityType={activityType}>
+        <Text variant="caption">
+          {dotted(
+            activityType !== "vocab" && roster.score(score),
+            formatAgo(createdAt, now, timeZone),
+          )}
+        </Text>
+      </ActivityHeading>
+      <ModelAnswer activityType={activityType} item={item} given={[answer]} />
+      <Text variant="label" weight="regular">
+        {quoteAnswer(activityType, answer)}
+      </Text>
+    </View>
+  );
+}
+
+interface WrongItemsProps {
+  title: string;
+  note?: string;
+  items: WrongItem[];
+}
+
+export function WrongItems({ items, ...section }: WrongItemsProps) {
+  const [expanded, setExpanded] = useState(false);
+  const shown = expanded ? items : items.slice(0, FIRST_ITEMS);
+  return (
+    <ReportSection empty={report.noWrongItems} {...section}>
+      {shown.map((wrong) => (
+        <WrongAnswer key={wrong.id} wrong={wrong} />
+      ))}
+      {shown.length < items.length && (
+        <Button
+          variant="plain"
+          compact
+          label={classView.showMore}
+          onPress={() => setExpanded(true)}
+        />
+      )}
+    </ReportSection>
+  );
+}

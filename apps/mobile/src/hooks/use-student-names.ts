@@ -1,0 +1,14 @@
+import { useShallow } from "zustand/react/shallow";
+import { useClassesStore } from "@/stores/classes-store";
+
+export type StudentNames = Partial<Record<string, string>>;
+
+/** By student id. It changes with the roster only, not with each answer. */
+export function useStudentNames(classId: string): StudentNames {
+  return useClassesStore(
+    useShallow(({ classes }) => {
+      const students = classes?.find((each) => each.id === classId)?.students ?? [];
+      return Object.fromEntries(students.map((student) => [student.id, student.displayName]));
+    }),
+  );
+}

@@ -1,0 +1,45 @@
+import { ACTIVITY_TYPES, EXCEL_CSV, totalsOf } from "@english-homework/core";
+import { stringify } from "csv-stringify/browser/esm/sync";
+import { exported } from "@/constants/wording/classes";
+import { activityNames } from "@/constants/wording/common";
+import type { Figures, RosterStudent } from "@/types/classes";
+import { standingsOf } from "./standing";
+import { sortStudents } from "./student-order";
+
+/** One line for each student and assignment, with a score for each finished activity. */
+export function classCsv(students: RosterStudent[], figures: Figures): string {
+  const types = ACTIVITY_TYPES.filter((type) =>
+    figures.assignments.some((assignment) => assignment.activityTypes.includes(type)),
+  );
+  const lines = sortStudents(standingsOf(students, figures), "name").flatMap(
+    ({ student, activities }) =>
+      figures.assignments.flatMap(({ id, title, textbookTitle, dueDate }) => {
+        const rows = activities.filter((row) => row.assignmentId === id);
+        if (rows.length === 0) return [];
+        const { status, itemsDone, itemsTotal, completion, late } = totalsOf(rows);
+        const scores = types.map((type) => rows.find((row) => row.activityType === type)?.score);
+        const work = [
+          exported.statuses[status],
+          itemsDone,
+          itemsTotal,
+          completion,
+          late ? exported.yes : exported.no,
+        ];
+        return [[student.displayName, title, textbookTitle, dueDate, ...work, ...scores]];
+      }),
+  );
+  const header = [...exported.columns, ...types.map((type) => exported.score(activityNames[type]))];
+  return stringify([header, ...lines], {
+    ...EXCEL_CSV,
+    record_delimiter: "windows",
+    quoted_string: true,
+  });
+}
+
+const MOST_NAME_CHARACTERS = 60;
+
+/** Keeps only the characters that every file system and file address takes. */
+export function csvFileName(...parts: string[]): string {
+  const words = parts.join(" ").match(/[\p{L}\p{M}\p{N}]+/gu) ?? [];
+  return `${[...words.join("-")].slice(0, MOST_NAME_CHARACTERS).join("")}.csv`;
+}
