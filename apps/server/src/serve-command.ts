@@ -1,0 +1,24 @@
+import { Command } from "commander";
+import type { RunningServer } from "./server";
+import { readSettings } from "./settings";
+
+/** Ctrl-C or a service manager's stop lets the requests under way finish. */
+export function closeOnSignal(server: RunningServer): void {
+  for (const signal of ["SIGINT", "SIGTERM"]) process.once(signal, () => void server.close());
+}
+
+export function serveCommand(): Command {
+  return new Command("serve")
+    .description("serve your academy's data: API, live link and web app on one port")
+    .addHelpText(
+      "after",
+      "\nSettings come from the environment: PORT (4000), HOST (127.0.0.1), DATA_DIR (./data)," +
+        "\nDATABASE_URL and S3_*.\n\nExample:\n  DATA_DIR=/srv/homework english-homework serve",
+    )
+    .action(async () => {
+      const settings = readSettings();
+      // Loaded here, so that admin commands start without the web framework.
+      const { startServer } = await import("./server");
+      closeOnSignal(await startServer(settings));
+    });
+}

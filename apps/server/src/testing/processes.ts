@@ -1,0 +1,66 @@
+import { execFile, spawn } from "node:child_process";
+import { once } from "node:events";
+import { createServer, type AddressInfo } from "node:net";
+import { setTimeout } from "node:timers/promises";
+import { promisify } from "node:util";
+import { packagePath } from "../package-path";
+
+type Env = Record<string, string>;
+
+const START_LIMIT_MS = 90_000;
+
+/** The command from source, or with `BUILT=1` the build, as benchmarks need. */
+function commandLine(args: string[]): string[] {
+  if (process.env.BUILT) return [packagePath("dist/cli.js"), ...args];
+  return ["--import", "tsx", packagePath("apps/server/src/cli.ts"), ...args];
+}
+
+const optionsFor = (env: Env) => ({ cwd: packagePath(), env: { ...process.env, ...env } });
+
+/** Runs `english-homework` to its end, and rejects if it fails. */
+export function runCommand(args: string[], env: Env) {
+  return promisify(execFile)(process.execPath, commandLine(args), optionsFor(env));
+}
+
+export async function freePort(): Promise<string> {
+  const probe = createServer().listen(0, "127.0.0.1");
+  await once(probe, "listening");
+  const { port } = probe.address() as AddressInfo;
+  await once(probe.close(), "close");
+  return String(port);
+}
+
+export async function untilHealthy(url: string, hasExited: () => boolean): Promise<void> {
+  const deadline = Date.now() + START_LIMIT_MS;
+  while (!(await fetch(`${url}/health`).catch(() => undefined))?.ok) {
+    if (hasExited() || Date.now() > deadline) throw new Error(`Nothing started at ${url}`);
+    await setTimeout(50);
+  }
+}
+
+export type ServerProcess = Awaited<ReturnType<typeof spawnServer>>;
+
+/** `english-homework serve` in a process of its own, on a free port unless `PORT` is given. */
+export async function spawnServer(env: Env, args = ["serve"]) {
+  const port = env.PORT ?? (await freePort());
+  const url = `http://127.0.0.1:${port}`;
+  const child = spawn(process.execPath, commandLine(args), {
+    ...optionsFor({ LOG_LEVEL: "error", ...env, PORT: port }),
+    stdio: ["ignore", "ignore", "inherit"],
+  });
+  const exited = once(child, "exit");
+  const killChild = () => child.kill("SIGKILL");
+  process.once("exit", killChild);
+  child.once("exit", () => process.off("exit", killChild));
+
+  await untilHealthy(url, () => child.exitCode !== null);
+  return {
+    url,
+    port,
+    pid: child.pid,
+    async stop(signal: NodeJS.Signals = "SIGTERM") {
+      child.kill(signal);
+      await exited;
+    },
+  };
+}
