@@ -20,5 +20,5 @@ export function usePlayback(key: string, source: SoundSource, onStart?: () => vo
       // The status says "failed".
       () => {},
     );
-  return { status, active, play, toggle: active ? playback.stop : play };
+  return { status, active, toggle: active ? playback.stop : play };
 }

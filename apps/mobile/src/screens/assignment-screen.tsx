@@ -1,7 +1,11 @@
-import { Screen } from "@/components/ui/screen";
-import { ScreenHeader } from "@/components/ui/screen-header";
+import { AssignmentDetail } from "@/components/assignment/assignment-detail";
+import { HomeworkGate } from "@/components/assignment/homework-gate";
 import type { StackProps } from "@/types/navigation";
 
-export function AssignmentScreen(_props: StackProps<"Assignment">) {
-  return <Screen header={<ScreenHeader title="Assignment" back />}>{null}</Screen>;
+export function AssignmentScreen({ route }: StackProps<"Assignment">) {
+  return (
+    <HomeworkGate assignmentId={route.params.assignmentId}>
+      {(homework) => <AssignmentDetail homework={homework} />}
+    </HomeworkGate>
+  );
 }

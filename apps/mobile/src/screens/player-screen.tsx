@@ -1,7 +1,28 @@
-import { Screen } from "@/components/ui/screen";
-import { ScreenHeader } from "@/components/ui/screen-header";
+import type { StudentProgress } from "@english-homework/core";
+import { ActivityGate } from "@/components/assignment/homework-gate";
+import { ActivityPlayer } from "@/components/player/activity-player";
+import { player } from "@/constants/wording/player";
+import { runKeyOf } from "@/stores/draft-store";
+import { showToast } from "@/stores/toast-store";
 import type { StackProps } from "@/types/navigation";
 
-export function PlayerScreen(_props: StackProps<"Player">) {
-  return <Screen header={<ScreenHeader title="Player" back />}>{null}</Screen>;
+export function PlayerScreen({ route, navigation }: StackProps<"Player">) {
+  const place = route.params;
+  const { assignmentId, activityType } = place;
+
+  function end({ status, results }: StudentProgress) {
+    if (status !== "done") return navigation.popTo("Assignment", { assignmentId });
+    if (place.practiceItemIds) {
+      showToast(
+        player.practiceOver(results.filter(({ correct }) => correct).length, results.length),
+      );
+    }
+    navigation.replace("Result", { assignmentId, activityType });
+  }
+
+  return (
+    <ActivityGate assignmentId={assignmentId} activityType={activityType}>
+      {(open) => <ActivityPlayer key={runKeyOf(place)} place={place} {...open} onEnd={end} />}
+    </ActivityGate>
+  );
 }

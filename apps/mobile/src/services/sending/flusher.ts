@@ -1,5 +1,15 @@
+import { backOffMs } from "@/utils/back-off";
+import { toApiError } from "../api/api-error";
+import { withLock } from "../locks";
+
 const FIRST_RETRY_MS = 1000;
-const LONGEST_RETRY_MS = 30_000;
+const SLOWEST_RETRY_MS = 30_000;
+
+interface FlusherOptions {
+  send: () => Promise<void>;
+  /** Browser tabs that give the same name take turns. */
+  lockName?: string;
+}
 
 export interface Flusher {
   /** Settles after a run that began later than this call. Never rejects. */
@@ -8,28 +18,23 @@ export interface Flusher {
 }
 
 /** Runs `send` one at a time, and again after a growing pause for as long as it throws. */
-export function createFlusher(send: () => Promise<void>): Flusher {
+export function createFlusher({ send, lockName }: FlusherOptions): Flusher {
   let last = Promise.resolve();
   let next: Promise<void> | undefined;
   let failures = 0;
   let retry: ReturnType<typeof setTimeout> | undefined;
   let stopped = false;
 
-  function retryLater() {
-    const pause = Math.min(FIRST_RETRY_MS * 2 ** failures++, LONGEST_RETRY_MS);
-    // The spread keeps a whole class from returning to the server in one instant.
-    retry = setTimeout(flush, pause * (0.75 + Math.random() / 2));
-  }
-
   async function run() {
     next = undefined;
     clearTimeout(retry);
     if (stopped) return;
     try {
-      await send();
+      await (lockName ? withLock(lockName, send) : send());
       failures = 0;
-    } catch {
-      if (!stopped) retryLater();
+    } catch (error) {
+      const pause = backOffMs(failures++, FIRST_RETRY_MS, SLOWEST_RETRY_MS);
+      if (!stopped) retry = setTimeout(flush, Math.max(pause, toApiError(error).retryAfterMs ?? 0));
     }
   }
 

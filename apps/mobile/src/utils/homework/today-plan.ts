@@ -10,7 +10,7 @@ import {
 } from "@english-homework/core";
 
 export interface TodayPlan extends Record<TodaySection, Homework[]> {
-  /** Of the work due today alone. */
+  /** Of the work due today, or of the overdue work on a day with none due. */
   totals: Totals;
   /** Overdue assignments that are not finished. */
   overdueCount: number;
@@ -40,7 +40,9 @@ export function planToday(list: readonly Homework[], day: Day, timeZone: string)
     today,
     overdue,
     upcoming: within("upcoming"),
-    totals: totalsOf(today.flatMap((homework) => homework.activities)),
+    totals: totalsOf(
+      (today.length > 0 ? today : overdue).flatMap((homework) => homework.activities),
+    ),
     overdueCount: overdue.filter((homework) => !isFinished(homework)).length,
   };
 }

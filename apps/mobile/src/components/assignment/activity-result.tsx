@@ -1,0 +1,108 @@
+import { View } from "react-native";
+import { ClipButton } from "@/components/audio/clip-button";
+import { EmptyState } from "@/components/shared/empty-state";
+import { ContinueButton } from "@/components/today/continue-button";
+import { SyncPill } from "@/components/today/sync-pill";
+import { Button } from "@/components/ui/button";
+import { Card } from "@/components/ui/card";
+import { ProgressRing } from "@/components/ui/progress-ring";
+import { Row, RowGroup } from "@/components/ui/row-group";
+import { Screen } from "@/components/ui/screen";
+import { ScreenHeader } from "@/components/ui/screen-header";
+import { SectionTitle } from "@/components/ui/section-title";
+import { Text } from "@/components/ui/text";
+import { activityNames } from "@/constants/wording/common";
+import { result } from "@/constants/wording/player";
+import { useNextActivity } from "@/hooks/use-today";
+import type { Item, PlayerPlace } from "@/types/homework";
+import { englishOf, translationOf } from "@/utils/homework/item-queue";
+import type { OpenActivity } from "./homework-gate";
+
+function ScoreCard({ score, right, total }: { score: number; right: number; total: number }) {
+  return (
+    <Card className="items-center gap-1 py-6">
+      <ProgressRing percent={score} text={String(score)} label={result.score} size={120} />
+      <Text variant="heading" className="mt-3 text-center">
+        {result.praise(score)}
+      </Text>
+      <Text variant="caption" className="text-center">
+        {result.rightOf(right, total)}
+      </Text>
+    </Card>
+  );
+}
+
+function WrongItems({ items, onPractise }: { items: Item[]; onPractise: () => void }) {
+  return (
+    <View role="region" aria-label={result.wrongItems} className="gap-3">
+      <SectionTitle title={result.wrongItems} />
+      <RowGroup>
+        {items.map((item) => (
+          <Row
+            key={item.id}
+            label={englishOf(item)}
+            detail={translationOf(item)}
+            trailing={<ClipButton item={item} iconOnly />}
+          />
+        ))}
+      </RowGroup>
+      <Button icon="repeat" label={result.practiseWrong} onPress={onPractise} />
+      <Text variant="caption" className="text-center">
+        {result.scoreStays}
+      </Text>
+    </View>
+  );
+}
+
+interface ActivityResultProps extends OpenActivity {
+  onPlay: (place: PlayerPlace) => void;
+  onLeave: () => void;
+}
+
+export function ActivityResult({
+  homework,
+  activity,
+  items,
+  onPlay,
+  onLeave,
+}: ActivityResultProps) {
+  const { assignmentId, activityType, score, results, itemsTotal } = activity;
+  const next = useNextActivity([homework]);
+  const wrong = items.filter(({ id }) =>
+    results.some(({ itemId, correct }) => itemId === id && !correct),
+  );
+  const practise = () =>
+    onPlay({ assignmentId, activityType, practiceItemIds: wrong.map(({ id }) => id) });
+
+  return (
+    <Screen
+      header={
+        <ScreenHeader
+          back={onLeave}
+          title={result.title}
+          subtitle={`${activityNames[activityType]} · ${homework.title}`}
+          pill={<SyncPill />}
+        />
+      }
+      footer={
+        <>
+          {next && <ContinueButton activity={next} onOpen={onPlay} />}
+          <Button variant="secondary" label={result.backToHomework} onPress={onLeave} />
+        </>
+      }
+    >
+      {score === null ? (
+        <EmptyState
+          icon="hourglass-outline"
+          title={result.unfinished}
+          message={result.unfinishedNote}
+        />
+      ) : (
+        <>
+          <ScoreCard score={score} right={itemsTotal - wrong.length} total={itemsTotal} />
+          {wrong.length > 0 && <WrongItems items={wrong} onPractise={practise} />}
+        </>
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,57 @@
+import type { StudentProgress } from "@english-homework/core";
+import { useNavigation } from "@react-navigation/native";
+import { View } from "react-native";
+import { STATUS_LOOKS } from "@/components/today/activity-marks";
+import { Card } from "@/components/ui/card";
+import { Icon } from "@/components/ui/icon";
+import { Text } from "@/components/ui/text";
+import { TINTS } from "@/components/ui/tones";
+import { Touchable } from "@/components/ui/touchable";
+import { activityIcons } from "@/constants/activity-icons";
+import { activityNames } from "@/constants/wording/common";
+import { assignment } from "@/constants/wording/player";
+import { card, statusNames } from "@/constants/wording/today";
+
+/** Opens the player: for the items that are left, or for practice once the activity is done. */
+export function ActivityRow({ activity }: { activity: StudentProgress }) {
+  const { assignmentId, activityType, status, itemsDone, itemsTotal, score, results } = activity;
+  const navigation = useNavigation();
+  const name = activityNames[activityType];
+  const { tone } = STATUS_LOOKS[status];
+  const key = { assignmentId, activityType };
+  const place =
+    status === "done" ? { ...key, practiceItemIds: results.map(({ itemId }) => itemId) } : key;
+
+  return (
+    <Card padded={false} className="flex-row" testID={`activity-${activityType}`}>
+      <Touchable
+        onPress={() => navigation.navigate("Player", place)}
+        className="flex-1 flex-row items-center gap-3 rounded-2xl p-4"
+      >
+        <View className={`rounded-xl p-2.5 ${status === "notStarted" ? "bg-border" : TINTS[tone]}`}>
+          <Icon name={activityIcons[activityType]} size={22} tone={tone} />
+        </View>
+        <View className="flex-1">
+          <Text variant="cardTitle">{name}</Text>
+          <View className="flex-row flex-wrap gap-x-1">
+            <Text variant="caption">{card.fraction(itemsDone, itemsTotal)} ·</Text>
+            <Text variant="caption" weight="semibold" tone={tone}>
+              {statusNames[status]}
+            </Text>
+          </View>
+        </View>
+        {score === null && <Icon name="chevron-forward" size={18} tone="secondary" />}
+      </Touchable>
+      {score !== null && (
+        <Touchable
+          aria-label={assignment.seeResult(name, score)}
+          onPress={() => navigation.navigate("Result", key)}
+          className="my-3 min-w-20 items-center justify-center border-l border-border px-3"
+        >
+          <Text variant="heading">{score}</Text>
+          <Text variant="small">{assignment.score}</Text>
+        </Touchable>
+      )}
+    </Card>
+  );
+}

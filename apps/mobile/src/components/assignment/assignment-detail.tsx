@@ -1,0 +1,70 @@
+import { totalsOf, type Homework } from "@english-homework/core";
+import { useNavigation } from "@react-navigation/native";
+import { View } from "react-native";
+import { FailureBanner, NoAccessState } from "@/components/shared/failure-state";
+import { ContinueButton } from "@/components/today/continue-button";
+import { DuePill } from "@/components/today/due-pill";
+import { Banner } from "@/components/ui/banner";
+import { Card } from "@/components/ui/card";
+import { ProgressRing } from "@/components/ui/progress-ring";
+import { Screen } from "@/components/ui/screen";
+import { ScreenHeader } from "@/components/ui/screen-header";
+import { SectionTitle } from "@/components/ui/section-title";
+import { Text } from "@/components/ui/text";
+import { assignment } from "@/constants/wording/player";
+import { card, today } from "@/constants/wording/today";
+import { useHomeworkItems } from "@/hooks/use-homework-items";
+import { useNextActivity } from "@/hooks/use-today";
+import { formatDay } from "@/utils/dates";
+import { ActivityRow } from "./activity-row";
+import { StandIn } from "./homework-gate";
+
+export function AssignmentDetail({ homework }: { homework: Homework }) {
+  const { id, title, textbookTitle, className, dueDate, activities } = homework;
+  const navigation = useNavigation();
+  const { error, refresh } = useHomeworkItems(id);
+  const next = useNextActivity([homework]);
+  const { itemsDone, itemsTotal, completion } = totalsOf(activities);
+
+  if (error?.kind === "noAccess") {
+    return (
+      <StandIn>
+        <NoAccessState />
+      </StandIn>
+    );
+  }
+  return (
+    <Screen
+      header={
+        <ScreenHeader
+          back
+          title={title}
+          subtitle={`${textbookTitle} · ${className}`}
+          pill={<DuePill homework={homework} />}
+        />
+      }
+      footer={
+        next && (
+          <ContinueButton activity={next} onOpen={(key) => navigation.navigate("Player", key)} />
+        )
+      }
+    >
+      {error?.kind === "offline" ? (
+        <Banner icon="cloud-offline-outline" message={assignment.needsDownload} />
+      ) : (
+        error && <FailureBanner error={error} onRetry={refresh} />
+      )}
+      <Card className="flex-row items-center gap-4">
+        <ProgressRing percent={completion} label={today.ring} />
+        <View className="flex-1 gap-0.5">
+          <Text variant="heading">{today.doneOf(itemsDone, itemsTotal)}</Text>
+          <Text variant="caption">{card.due(formatDay(dueDate))}</Text>
+        </View>
+      </Card>
+      <SectionTitle title={assignment.activities} />
+      {activities.map((activity) => (
+        <ActivityRow key={activity.id} activity={activity} />
+      ))}
+    </Screen>
+  );
+}

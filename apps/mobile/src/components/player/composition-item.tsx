@@ -1,0 +1,27 @@
+import type { Sentence } from "@english-homework/core";
+import { Card } from "@/components/ui/card";
+import { Text } from "@/components/ui/text";
+import { player } from "@/constants/wording/player";
+import { useTypedAnswer } from "@/hooks/use-typed-answer";
+import type { ItemViewProps } from "@/types/item-view";
+import { SentenceField } from "./sentence-field";
+import { TypedFrame } from "./typed-frame";
+
+export function CompositionItem(props: ItemViewProps<Sentence>) {
+  const typing = useTypedAnswer(props);
+  return (
+    <TypedFrame
+      activityType="composition"
+      item={props.item}
+      task={player.compositionTask}
+      typing={typing}
+    >
+      <Card>
+        <Text variant="heading" weight="semibold" testID="prompt">
+          {props.item.translation}
+        </Text>
+      </Card>
+      <SentenceField typing={typing} />
+    </TypedFrame>
+  );
+}

@@ -1,0 +1,76 @@
+import { blankSpans, MAX_ANSWER_LENGTH, normalise, type Sentence } from "@english-homework/core";
+import { useEffect, useEffectEvent, useRef } from "react";
+import { View, type TextInput } from "react-native";
+import { ClipButton } from "@/components/audio/clip-button";
+import { Card } from "@/components/ui/card";
+import { Text } from "@/components/ui/text";
+import { player } from "@/constants/wording/player";
+import { useClip } from "@/hooks/use-clip";
+import { useTypedAnswer } from "@/hooks/use-typed-answer";
+import { playback } from "@/services/audio/playback";
+import type { ItemViewProps } from "@/types/item-view";
+import { layOutBlanks } from "@/utils/homework/blank-layout";
+import { answerInputProps } from "./answer-input";
+import { BlankField } from "./blank-field";
+import { TypedFrame } from "./typed-frame";
+
+function usePlayOnOpening(item: Sentence) {
+  const { soundKey, source } = useClip(item);
+  // A browser refuses sound until the page is touched. That is no error: Listen still works.
+  const play = useEffectEvent(() => void playback.play(soundKey, source).catch(playback.stop));
+  useEffect(() => play(), []);
+}
+
+export function FillBlankItem(props: ItemViewProps<Sentence>) {
+  const { item } = props;
+  const blankCount = blankSpans(item).length;
+  const typing = useTypedAnswer(props, blankCount);
+  const inputs = useRef<(TextInput | null)[]>([]);
+  const checked = typing.checked !== undefined;
+  usePlayOnOpening(item);
+
+  function renderBlank(index: number, expected: string) {
+    const value = typing.fields[index] ?? "";
+    const movesOn = !checked && index < blankCount - 1;
+    const mark = normalise(value) === normalise(expected) ? "right" : "wrong";
+    return (
+      <BlankField
+        key={`blank ${index}`}
+        {...answerInputProps(movesOn ? () => inputs.current[index + 1]?.focus() : typing.enter)}
+        ref={(input) => void (inputs.current[index] = input)}
+        aria-label={player.blank(index + 1)}
+        value={value}
+        onChangeText={(text) => typing.type(index, text)}
+        // The blanks are sent as one answer, with a separator after each.
+        maxLength={Math.floor(MAX_ANSWER_LENGTH / blankCount) - 1}
+        mark={checked ? mark : undefined}
+        enterKeyHint={movesOn ? "next" : "go"}
+        autoFocus={index === 0}
+      />
+    );
+  }
+
+  return (
+    <TypedFrame activityType="fillBlank" item={item} task={player.fillBlankTask} typing={typing}>
+      <Card className="gap-3">
+        <View testID="prompt" className="flex-row flex-wrap items-center gap-x-1.5 gap-y-2">
+          {layOutBlanks(item).map((group, position) => (
+            <View key={position} className="max-w-full flex-row items-center gap-0.5">
+              {group.map(({ text, blank }, index) =>
+                blank === undefined ? (
+                  <Text key={index} variant="heading" weight="semibold" className="shrink">
+                    {text}
+                  </Text>
+                ) : (
+                  renderBlank(blank, text)
+                ),
+              )}
+            </View>
+          ))}
+        </View>
+        <Text tone="secondary">{item.translation}</Text>
+      </Card>
+      <ClipButton item={item} />
+    </TypedFrame>
+  );
+}

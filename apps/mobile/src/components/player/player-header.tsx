@@ -1,0 +1,56 @@
+import type { Progress } from "@english-homework/core";
+import { useNavigation } from "@react-navigation/native";
+import { View } from "react-native";
+import { Banner } from "@/components/ui/banner";
+import { IconButton } from "@/components/ui/icon-button";
+import { Pill } from "@/components/ui/pill";
+import { ProgressBar } from "@/components/ui/progress-bar";
+import { Text } from "@/components/ui/text";
+import { activityNames, common } from "@/constants/wording/common";
+import { player } from "@/constants/wording/player";
+import { sync } from "@/constants/wording/today";
+import { useOnline } from "@/hooks/use-connection";
+
+interface PlayerHeaderProps {
+  progress: Progress;
+  position: number;
+  practice: boolean;
+  saveFailed: boolean;
+}
+
+/** Lower than other screens' headers, to leave room for a keyboard. */
+export function PlayerHeader({ progress, position, practice, saveFailed }: PlayerHeaderProps) {
+  const navigation = useNavigation();
+  const online = useOnline();
+  const { activityType, itemsDone, itemsTotal } = progress;
+  return (
+    <View className="gap-1 pb-3 pt-1">
+      <View className="flex-row items-center gap-2">
+        <IconButton
+          icon="chevron-back"
+          size={24}
+          tone="default"
+          label={common.back}
+          onPress={() => navigation.goBack()}
+          className="-ml-3.5 -mr-3"
+        />
+        <View className="flex-1 flex-row flex-wrap items-center gap-x-2">
+          <Text variant="section" heading={1}>
+            {activityNames[activityType]}
+          </Text>
+          {practice && <Pill tone="info" label={player.practice} />}
+          {!online && <Pill tone="warning" icon="cloud-offline-outline" label={sync.offline} />}
+        </View>
+        <Text variant="label" weight="bold" testID="position">
+          {player.position(Math.min(position, itemsTotal), itemsTotal)}
+        </Text>
+      </View>
+      <ProgressBar value={itemsDone} max={itemsTotal} label={player.progress} />
+      {saveFailed && (
+        <View className="pt-2">
+          <Banner tone="danger" message={player.notSaved} />
+        </View>
+      )}
+    </View>
+  );
+}

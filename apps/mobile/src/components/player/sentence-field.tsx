@@ -1,0 +1,22 @@
+import { MAX_ANSWER_LENGTH } from "@english-homework/core";
+import { TextField } from "@/components/ui/text-field";
+import { player } from "@/constants/wording/player";
+import type { TypedAnswer } from "@/hooks/use-typed-answer";
+import { answerInputProps } from "./answer-input";
+
+export function SentenceField({ typing }: { typing: TypedAnswer }) {
+  return (
+    <TextField
+      {...answerInputProps(typing.enter)}
+      label={player.answer}
+      placeholder={player.typeHere}
+      value={typing.fields[0]}
+      onChangeText={(text) => typing.type(0, text)}
+      maxLength={MAX_ANSWER_LENGTH}
+      caretHidden={typing.checked !== undefined}
+      enterKeyHint="go"
+      multiline
+      autoFocus
+    />
+  );
+}

@@ -1,0 +1,92 @@
+import {
+  differsOnlyInPunctuation,
+  markExtraWords,
+  markMissedWords,
+  scoreAnswer,
+  type ActivityType,
+  type Sentence,
+} from "@english-homework/core";
+import type { ReactNode } from "react";
+import { MarkedText } from "@/components/shared/marked-text";
+import { Button } from "@/components/ui/button";
+import { Text } from "@/components/ui/text";
+import { feedback, player } from "@/constants/wording/player";
+import { useSettled } from "@/hooks/use-settled";
+import type { TypedAnswer } from "@/hooks/use-typed-answer";
+import { Feedback, FeedbackLine } from "./feedback";
+import { ItemFrame } from "./item-frame";
+
+interface TypedFrameProps {
+  activityType: ActivityType;
+  item: Sentence;
+  task: string;
+  typing: TypedAnswer;
+  children: ReactNode;
+}
+
+interface TypedFeedbackProps extends Pick<TypedFrameProps, "activityType" | "item"> {
+  answer: string;
+  onNext: () => void;
+}
+
+function compositionNote(reference: string, answer: string) {
+  if (answer.trim() === "") return undefined;
+  return differsOnlyInPunctuation(reference, answer)
+    ? feedback.checkPunctuation
+    : feedback.teacherWillSee;
+}
+
+function TypedFeedback({ activityType, item, answer, onNext }: TypedFeedbackProps) {
+  const verdict = scoreAnswer(item, { activityType, answer });
+  const flagged = activityType === "composition" && !verdict.correct;
+  const written = activityType === "fillBlank" ? [] : markExtraWords(item.english, answer);
+  return (
+    <Feedback
+      {...verdict}
+      note={flagged ? compositionNote(item.english, answer) : undefined}
+      onNext={onNext}
+    >
+      <FeedbackLine label={feedback.modelAnswer}>
+        <MarkedText
+          variant="section"
+          weight="semibold"
+          testID="model-answer"
+          segments={markMissedWords(item, activityType, [answer])}
+        />
+      </FeedbackLine>
+      {written.some((segment) => segment.marked) && (
+        <FeedbackLine label={feedback.youWrote}>
+          <MarkedText mark="extra" segments={written} />
+        </FeedbackLine>
+      )}
+    </Feedback>
+  );
+}
+
+/** What the three typed activities share: the task, Check, a way out for the stuck, and feedback. */
+export function TypedFrame({ task, typing, children, ...subject }: TypedFrameProps) {
+  const settled = useSettled();
+  const { checked, empty, check, next } = typing;
+  const footer =
+    checked !== undefined ? (
+      <TypedFeedback {...subject} answer={checked} onNext={next} />
+    ) : (
+      <Button label={player.check} onPress={check} disabled={empty} />
+    );
+  return (
+    <ItemFrame footer={footer}>
+      <Text tone="secondary">{task}</Text>
+      {children}
+      {checked === undefined && empty && (
+        <Button
+          variant="plain"
+          compact
+          label={player.giveUp}
+          onPress={check}
+          disabled={!settled}
+          className="self-center"
+        />
+      )}
+    </ItemFrame>
+  );
+}

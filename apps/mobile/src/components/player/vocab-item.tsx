@@ -1,0 +1,66 @@
+import { scoreVocab, VOCAB_KNEW, VOCAB_UNKNOWN, type VocabWord } from "@english-homework/core";
+import { useState } from "react";
+import { View } from "react-native";
+import { ClipButton } from "@/components/audio/clip-button";
+import { Button } from "@/components/ui/button";
+import { Text } from "@/components/ui/text";
+import { feedback, player } from "@/constants/wording/player";
+import { useSettled } from "@/hooks/use-settled";
+import type { ItemViewProps } from "@/types/item-view";
+import { Feedback, FeedbackLine } from "./feedback";
+import { FlipCard } from "./flip-card";
+import { ItemFrame } from "./item-frame";
+
+export function VocabItem({ item, save, next }: ItemViewProps<VocabWord>) {
+  const settled = useSettled();
+  const [flipped, setFlipped] = useState(false);
+  const [given, setGiven] = useState<string>();
+
+  async function respond(answer: string) {
+    if (await save({ answer })) setGiven((first) => first ?? answer);
+  }
+
+  const choice = { disabled: !settled, className: "grow basis-32 web:transition-opacity" };
+  const footer = given ? (
+    // No score: only a word's first response earns one.
+    <Feedback
+      correct={scoreVocab(given).correct}
+      note={given === VOCAB_UNKNOWN ? feedback.comesBack : undefined}
+      onNext={next}
+    >
+      <FeedbackLine label={item.term}>
+        <Text variant="section" weight="semibold" testID="model-answer">
+          {item.meaning}
+        </Text>
+      </FeedbackLine>
+    </Feedback>
+  ) : (
+    <View className="flex-row flex-wrap gap-2">
+      <Button
+        {...choice}
+        variant="secondary"
+        icon="close"
+        label={player.unknown}
+        onPress={() => void respond(VOCAB_UNKNOWN)}
+      />
+      <Button
+        {...choice}
+        icon="checkmark"
+        label={player.knew}
+        onPress={() => void respond(VOCAB_KNEW)}
+      />
+    </View>
+  );
+
+  return (
+    <ItemFrame footer={footer}>
+      <Text tone="secondary">{player.vocabTask}</Text>
+      <FlipCard
+        face={flipped ? item.meaning : item.term}
+        hint={flipped ? player.showWord : player.showMeaning}
+        onFlip={() => setFlipped(!flipped)}
+      />
+      <ClipButton item={item} />
+    </ItemFrame>
+  );
+}

@@ -1,0 +1,95 @@
+import { totalsOf, type Homework } from "@english-homework/core";
+import { useNavigation } from "@react-navigation/native";
+import { View } from "react-native";
+import { Card } from "@/components/ui/card";
+import { Icon } from "@/components/ui/icon";
+import { IconTile } from "@/components/ui/icon-tile";
+import { ProgressBar } from "@/components/ui/progress-bar";
+import { Span, Text } from "@/components/ui/text";
+import { classColor } from "@/constants/theme";
+import { common } from "@/constants/wording/common";
+import { card } from "@/constants/wording/today";
+import { useColors } from "@/hooks/use-theme";
+import { haptics } from "@/services/haptics";
+import { useClockStore } from "@/stores/clock-store";
+import { useDownloadStore } from "@/stores/homework-store";
+import { formatShortDay } from "@/utils/dates";
+import { ActivityMarks } from "./activity-marks";
+import { DuePill } from "./due-pill";
+
+function Note({
+  icon,
+  text,
+}: {
+  icon: "cloud-download-outline" | "calendar-outline";
+  text: string;
+}) {
+  return (
+    <View className="flex-row items-center gap-1">
+      <Icon name={icon} size={14} tone="secondary" />
+      <Text variant="small">{text}</Text>
+    </View>
+  );
+}
+
+function DownloadNote({ id }: { id: string }) {
+  const complete = useDownloadStore((state) => state.complete.has(id));
+  const underWay = useDownloadStore((state) => state.underWay.has(id));
+  if (complete) return null;
+  return (
+    <Note icon="cloud-download-outline" text={underWay ? card.downloading : card.notDownloaded} />
+  );
+}
+
+export function HomeworkCard({ homework }: { homework: Homework }) {
+  const { id, title, textbookTitle, className, classId, dueDate, activities } = homework;
+  const navigation = useNavigation();
+  const { danger } = useColors();
+  const pastDue = useClockStore((clock) => dueDate < clock.today);
+  const { itemsDone, itemsTotal, latestScore, status } = totalsOf(activities);
+  const finished = status === "done";
+  const color = pastDue && !finished ? danger : classColor(classId);
+
+  function open() {
+    haptics.tap();
+    navigation.navigate("Assignment", { assignmentId: id });
+  }
+
+  return (
+    <Card edge={color} onPress={open} className="gap-2" testID="homework-card">
+      <View className="flex-row flex-wrap items-center justify-between gap-2">
+        <View className="grow basis-32 flex-row items-center gap-2">
+          <IconTile icon="book-outline" color={color} />
+          <Text variant="caption" numberOfLines={2} className="flex-1">
+            {textbookTitle} · {className}
+          </Text>
+        </View>
+        <DuePill homework={homework} />
+      </View>
+      <View className="flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1">
+        <Text variant="cardTitle" className="max-w-full">
+          {title}
+        </Text>
+        {!finished && <DownloadNote id={id} />}
+        {finished && pastDue && (
+          <Note icon="calendar-outline" text={card.due(formatShortDay(dueDate))} />
+        )}
+      </View>
+      <View className="-mt-1 flex-row items-center gap-2.5">
+        <ProgressBar value={itemsDone} max={itemsTotal} className="flex-1" />
+        <Text variant="label" weight="bold">
+          {card.fraction(itemsDone, itemsTotal)}
+        </Text>
+      </View>
+      <View className="flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1">
+        <ActivityMarks activities={activities} />
+        <Text variant="caption">
+          {card.latestScore}{" "}
+          <Span tone="default" weight="bold">
+            {latestScore ?? common.none}
+          </Span>
+        </Text>
+      </View>
+    </Card>
+  );
+}

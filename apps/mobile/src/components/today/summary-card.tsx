@@ -1,0 +1,63 @@
+import { View } from "react-native";
+import { Card } from "@/components/ui/card";
+import { Icon } from "@/components/ui/icon";
+import { ProgressRing } from "@/components/ui/progress-ring";
+import { Text } from "@/components/ui/text";
+import { today } from "@/constants/wording/today";
+import { useOnline } from "@/hooks/use-connection";
+import { useOpenPlayer } from "@/hooks/use-open-player";
+import { useNextActivity } from "@/hooks/use-today";
+import { useOutboxStore } from "@/stores/homework-store";
+import type { TodayPlan } from "@/utils/homework/today-plan";
+import { Celebration } from "./celebration";
+import { ContinueButton } from "./continue-button";
+
+function captionOf({ totals, overdueCount, today: dueToday }: TodayPlan, heldBack: number): string {
+  if (totals.status === "done") {
+    if (overdueCount > 0) return today.overdueLeft(overdueCount);
+    return heldBack > 0 ? today.goOutLater(heldBack) : today.wellDone;
+  }
+  const left =
+    dueToday.length > 0 ? today.left(totals.itemsTotal - totals.itemsDone) : today.nothingNew;
+  return overdueCount > 0 ? `${left} · ${today.overdueCount(overdueCount)}` : left;
+}
+
+export function SummaryCard({ plan }: { plan: TodayPlan }) {
+  const { itemsDone, itemsTotal, completion, status } = plan.totals;
+  const online = useOnline();
+  const heldBack = useOutboxStore((outbox) => (online ? 0 : outbox.waiting));
+  const next = useNextActivity([...plan.today, ...plan.overdue]);
+  const openPlayer = useOpenPlayer();
+  const finished = status === "done";
+  const workLeft = !finished || plan.overdueCount > 0;
+
+  return (
+    <Card className="gap-4" testID="summary">
+      <View className="flex-row items-center gap-4">
+        <View>
+          <ProgressRing percent={completion} label={today.ring} />
+          {finished && <Celebration itemsDone={itemsDone} />}
+        </View>
+        <View className="flex-1 gap-0.5">
+          <Text variant="heading" heading={2}>
+            {finished ? today.allDone : today.doneOf(itemsDone, itemsTotal)}
+          </Text>
+          <Text variant="caption">{captionOf(plan, heldBack)}</Text>
+        </View>
+      </View>
+      {next && <ContinueButton activity={next} onOpen={openPlayer} />}
+      {!next && workLeft && (
+        <View className="flex-row items-center gap-2">
+          <Icon
+            name={online ? "mic-off-outline" : "cloud-offline-outline"}
+            size={18}
+            tone="warning"
+          />
+          <Text variant="label" tone="warning" className="flex-1">
+            {online ? today.restNeedsMicrophone : today.restNeedsConnection}
+          </Text>
+        </View>
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,65 @@
+import { count } from "./common";
+
+export const assignment = {
+  title: "Homework",
+  activities: "Activities",
+  needsDownload: "This homework is not downloaded yet. Connect to the internet to open it.",
+  score: "Score",
+  seeResult: (activity: string, score: number) => `See result of ${activity}, score ${score}`,
+};
+
+export const player = {
+  practice: "Practice",
+  position: (position: number, total: number) => `${position} / ${total}`,
+  progress: "Items done",
+  check: "Check",
+  next: "Next",
+  giveUp: "I don't know",
+  notSaved: "Your answer was not saved. Free some space on this device, then try again.",
+  answer: "Your answer",
+  typeHere: "Type in English",
+  blank: (position: number) => `Blank ${position}`,
+  vocabTask: "Do you know this word?",
+  showMeaning: "Tap to see the meaning",
+  showWord: "Tap to see the word",
+  knew: "Knew it",
+  unknown: "Didn't know",
+  fillBlankTask: "Listen, and type the missing words.",
+  dictationTask: "Listen, and type the whole sentence.",
+  compositionTask: "Write this in English.",
+  play: "Play",
+  playing: "Playing",
+  playsLeft: (plays: number) => (plays > 0 ? `${count(plays, "play")} left` : "No plays left"),
+  practiceOver: (right: number, total: number) => `Practice finished: ${right} of ${total} right`,
+};
+
+export const feedback = {
+  correct: "Correct",
+  incorrect: "Incorrect",
+  score: (score: number) => `Score ${score}`,
+  modelAnswer: "Model answer",
+  youWrote: "You wrote",
+  checkPunctuation: "Check the punctuation",
+  teacherWillSee: "Your teacher will see your sentence.",
+  comesBack: "This word will come back at the end.",
+};
+
+export const result = {
+  title: "Result",
+  score: "Score",
+  praise: (score: number) =>
+    score === 100
+      ? "Perfect!"
+      : score >= 80
+        ? "Great work!"
+        : score >= 50
+          ? "Good effort!"
+          : "Keep practising!",
+  rightOf: (right: number, total: number) => `${right} of ${total} right the first time`,
+  wrongItems: "Wrong items",
+  practiseWrong: "Practise wrong items again",
+  scoreStays: "Practice does not change your score.",
+  backToHomework: "Back to homework",
+  unfinished: "Not finished yet",
+  unfinishedNote: "Your score shows here when every item is done.",
+};

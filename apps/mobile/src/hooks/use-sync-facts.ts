@@ -1,0 +1,24 @@
+import { academyDay } from "@english-homework/core";
+import { useClockStore } from "@/stores/clock-store";
+import { useHomeworkStore, useOutboxStore } from "@/stores/homework-store";
+import { formatMoment } from "@/utils/dates";
+import type { SyncFacts } from "@/utils/homework/sync-status";
+import { useOnline } from "./use-connection";
+import { useUnsentRecordings } from "./use-unsent-recordings";
+
+export function useSyncFacts(): SyncFacts {
+  const { now, today, timeZone } = useClockStore();
+  const { fetchedAt, sentAt, failure } = useHomeworkStore();
+  const { waiting, setAside, unreadable } = useOutboxStore();
+  const recordings = useUnsentRecordings();
+  const refusedRecordings = recordings.filter((recording) => recording.refusal).length;
+  return {
+    online: useOnline(),
+    waiting: waiting + recordings.length - refusedRecordings,
+    setAside: setAside.length + refusedRecordings,
+    unreadable,
+    sentToday: sentAt !== null && academyDay(sentAt, timeZone) === today,
+    updated: fetchedAt === null ? null : formatMoment(fetchedAt, now, timeZone),
+    fetchFailed: failure !== null,
+  };
+}

@@ -1,0 +1,147 @@
+import type { HomeworkDetail } from "@english-homework/core";
+import { createStore } from "zustand/vanilla";
+import type { AudioFiles } from "@/types/audio";
+import type { HomeworkItems } from "@/types/homework";
+import type { Api } from "../api/api";
+import { toApiError } from "../api/api-error";
+import { createFlusher } from "../sending/flusher";
+import type { KeyValueStorage } from "../storage/device-storage";
+import { createClips } from "./clips";
+
+const VERSION = 1;
+const ITEMS = "items/";
+/** An empty key that says the items and all their clips are here. */
+const COMPLETE = "downloaded/";
+/** Leaves most of a browser's six connections free for answers. */
+const CLIPS_AT_ONCE = 2;
+
+export interface DownloadState {
+  /** The assignments that open and play offline. */
+  complete: ReadonlySet<string>;
+  /** Those that are being fetched or are next in line. */
+  underWay: ReadonlySet<string>;
+}
+
+export const NO_DOWNLOADS: DownloadState = { complete: new Set(), underWay: new Set() };
+
+export interface DownloadPlan {
+  /** Most urgent first. */
+  wanted: string[];
+  /** Every assignment on the list. What belongs to none of them is removed. */
+  kept: string[];
+}
+
+interface DownloadsOptions {
+  api: Pick<Api, "get" | "download">;
+  storage: KeyValueStorage;
+  files: AudioFiles;
+  /** Null while the list is unknown. */
+  plan: () => DownloadPlan | null;
+}
+
+const audioPathsOf = ({ words, sentences }: HomeworkItems) =>
+  [...words, ...sentences].map((item) => item.audioPath);
+
+/** After these, the next request would fare no better. */
+const isLinkDown = (error: unknown) =>
+  ["offline", "timeout", "dropped"].includes(toApiError(error).kind);
+
+/** Keeps assignments' items and clips on the device. Items never change once assigned. */
+export function createDownloads({ api, storage, files, plan }: DownloadsOptions) {
+  const state = createStore<DownloadState>(() => NO_DOWNLOADS);
+  const clips = createClips(api, files);
+  const opened = new Set<string>();
+
+  const idsUnder = async (prefix: string) =>
+    (await storage.keys(prefix)).map((key) => key.slice(prefix.length));
+
+  async function load() {
+    state.setState({ complete: new Set(await idsUnder(COMPLETE).catch(() => [])) });
+  }
+
+  async function storedItems(id: string): Promise<HomeworkItems | undefined> {
+    const stored = await storage
+      .get<HomeworkItems & { version: number }>(ITEMS + id)
+      .catch(() => undefined);
+    return stored?.version === VERSION ? stored : undefined;
+  }
+
+  async function fetchItems(id: string): Promise<HomeworkItems> {
+    const { sentences, words } = await api.get<HomeworkDetail>(
+      `/assignments/${encodeURIComponent(id)}`,
+    );
+    return { sentences, words };
+  }
+
+  const keepItems = (id: string, items: HomeworkItems) =>
+    storage.set(ITEMS + id, { ...items, version: VERSION });
+
+  async function download(id: string) {
+    const items = (await storedItems(id)) ?? (await fetchItems(id));
+    await keepItems(id, items);
+    const paths = audioPathsOf(items);
+    const failures: unknown[] = [];
+    const work = async () => {
+      for (let path; !failures.some(isLinkDown) && (path = paths.shift());) {
+        await clips.ensure(path).catch((error: unknown) => failures.push(error));
+      }
+    };
+    await Promise.all(Array.from({ length: CLIPS_AT_ONCE }, work));
+    if (failures.length > 0) throw failures.find(isLinkDown) ?? failures[0];
+    await storage.set(COMPLETE + id, true);
+    await load();
+  }
+
+  async function prune(kept: string[]) {
+    const stored = await idsUnder(ITEMS);
+    const stale = stored.filter((id) => !kept.includes(id));
+    if (stale.length === 0) return;
+    await storage.remove(stale.map((id) => COMPLETE + id));
+    const staying = await Promise.all(kept.map(storedItems));
+    await clips.keepOnly(staying.flatMap((items) => (items ? audioPathsOf(items) : [])));
+    for (const name of await files.names()) {
+      if (stale.some((id) => name.startsWith(`take_${id}_`))) await files.remove(name);
+    }
+    // Last, so that pruning that was cut short is taken up again.
+    await storage.remove(stale.map((id) => ITEMS + id));
+  }
+
+  async function followPlan() {
+    const { wanted, kept } = plan() ?? {};
+    if (!wanted || !kept) return;
+    await prune(kept);
+    await load();
+    const missing = new Set(
+      [...opened, ...wanted].filter(
+        (id) => kept.includes(id) && !state.getState().complete.has(id),
+      ),
+    );
+    const failures: unknown[] = [];
+    state.setState({ underWay: missing });
+    for (const id of missing) {
+      if (!failures.some(isLinkDown))
+        await download(id).catch((error: unknown) => failures.push(error));
+    }
+    state.setState({ underWay: NO_DOWNLOADS.underWay });
+    if (failures.some((error) => toApiError(error).kind !== "noAccess")) throw failures[0];
+  }
+
+  const flusher = createFlusher({ send: followPlan });
+
+  return {
+    ...flusher,
+    state,
+    load,
+    clipUri: clips.uriOf,
+    /** An assignment's items, from the device if they are here. Its clips follow by themselves. */
+    async open(id: string): Promise<HomeworkItems> {
+      opened.add(id);
+      if (!state.getState().complete.has(id)) void flusher.flush();
+      const stored = await storedItems(id);
+      if (stored) return stored;
+      const items = await fetchItems(id);
+      await keepItems(id, items).catch(console.warn);
+      return items;
+    },
+  };
+}

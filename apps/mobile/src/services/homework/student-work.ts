@@ -1,0 +1,144 @@
+import type { Homework, StudentProgress } from "@english-homework/core";
+import { createStore } from "zustand/vanilla";
+import type { UnsentAnswer } from "@/types/homework";
+import { withAnswers, withRows } from "@/utils/homework/overlay";
+import type { Api } from "../api/api";
+import { toApiError, type ApiError } from "../api/api-error";
+import { createFlusher } from "../sending/flusher";
+import { createOutbox } from "../sending/outbox";
+import type { KeyValueStorage } from "../storage/device-storage";
+
+const KEY = "homework";
+const VERSION = 1;
+
+/** What the server has said, with nothing unsent in it. */
+interface ServerCopy {
+  version: number;
+  list: Homework[];
+  fetchedAt: number;
+  /** When the server last acknowledged an answer. */
+  sentAt: number | null;
+}
+
+export interface WorkState {
+  /** The server's list with the unsent answers laid over it. Null until it was first fetched. */
+  homework: Homework[] | null;
+  fetchedAt: number | null;
+  sentAt: number | null;
+  /** Why the last fetch failed. */
+  failure: ApiError | null;
+}
+
+export const NO_WORK: WorkState = { homework: null, fetchedAt: null, sentAt: null, failure: null };
+
+interface StudentWorkOptions {
+  user: { id: string; timeZone: string };
+  api: Pick<Api, "get" | "post">;
+  storage: KeyValueStorage;
+}
+
+/** One student's homework on this device: the server's copy, the outbox, and the two together. */
+export function createStudentWork({ user, api, storage }: StudentWorkOptions) {
+  const state = createStore<WorkState>(() => NO_WORK);
+  let copy: ServerCopy | undefined;
+  /** Rows that came while a fetch was under way, which its reply may be older than. */
+  let overtakers: StudentProgress[] | undefined;
+
+  function redraw() {
+    if (!copy) return;
+    const { list, fetchedAt, sentAt } = copy;
+    state.setState({
+      homework: withAnswers(list, outbox.unsent(), user.timeZone),
+      fetchedAt,
+      sentAt,
+    });
+  }
+
+  // The copy can be fetched again, so a disk that fails here must not hold up sending.
+  const saveCopy = async () => copy && storage.set(KEY, copy).catch(console.warn);
+
+  async function readCopy() {
+    const saved = await storage.get<ServerCopy>(KEY).catch(() => undefined);
+    return saved?.version === VERSION ? saved : undefined;
+  }
+
+  async function forgetCopy() {
+    copy = undefined;
+    state.setState(NO_WORK);
+    await storage.remove([KEY]);
+  }
+
+  function mergeRows(rows: StudentProgress[], sentAt: number | null = null) {
+    overtakers?.push(...rows);
+    copy &&= { ...copy, list: withRows(copy.list, rows), sentAt: sentAt ?? copy.sentAt };
+  }
+
+  const outbox = createOutbox({
+    userId: user.id,
+    api,
+    storage,
+    async onReceipt(rows) {
+      mergeRows(rows, Date.now());
+      await saveCopy();
+    },
+    async onChange(elsewhere) {
+      const saved = elsewhere ? await readCopy() : undefined;
+      if (saved)
+        mergeRows(
+          saved.list.flatMap((homework) => homework.activities),
+          saved.sentAt,
+        );
+      redraw();
+    },
+  });
+
+  const fetcher = createFlusher({
+    async send() {
+      const arrived: StudentProgress[] = (overtakers = []);
+      try {
+        // The reply replaces the copy and is not merged with it: it brings a moved due date's
+        // lateness, and the lower revisions of a server that was restored from a backup.
+        const list = withRows(await api.get<Homework[]>("/assignments"), arrived);
+        copy = { version: VERSION, list, fetchedAt: Date.now(), sentAt: copy?.sentAt ?? null };
+      } catch (error) {
+        const failure = toApiError(error);
+        // Without a code it is a proxy's refusal, which says nothing about this student.
+        if (failure.kind === "noAccess" && failure.code) await forgetCopy();
+        state.setState({ failure });
+        throw error;
+      } finally {
+        overtakers = undefined;
+      }
+      state.setState({ failure: null });
+      redraw();
+      await saveCopy();
+    },
+  });
+
+  return {
+    state,
+    outbox,
+    refresh: fetcher.flush,
+    /** Reads the disk alone. */
+    async load() {
+      [copy] = await Promise.all([readCopy(), outbox.load()]);
+      redraw();
+    },
+    /** Resolves once the answer is on disk and counted in `state`. */
+    async answer(answer: UnsentAnswer) {
+      await outbox.add(answer);
+      const { homework } = state.getState();
+      if (homework) state.setState({ homework: withAnswers(homework, [answer], user.timeZone) });
+    },
+    /** Takes a row from the live link. */
+    receive(row: StudentProgress) {
+      mergeRows([row]);
+      redraw();
+      void saveCopy();
+    },
+    stop() {
+      outbox.stop();
+      fetcher.stop();
+    },
+  };
+}

@@ -1,0 +1,122 @@
+import {
+  MAX_ATTEMPTS_PER_BATCH,
+  type AttemptReceipt,
+  type StudentProgress,
+} from "@english-homework/core";
+import { createStore } from "zustand/vanilla";
+import type { SetAsideAnswer, UnsentAnswer } from "@/types/homework";
+import type { Api } from "../api/api";
+import { toApiError, type ApiError } from "../api/api-error";
+import type { KeyValueStorage } from "../storage/device-storage";
+import { createChunkedList } from "./chunked-list";
+import { createFlusher } from "./flusher";
+
+/** So that a long queue also gets through a link too slow for a full batch within the timeout. */
+const SMALLEST_BATCH = 10;
+
+export interface OutboxState {
+  waiting: number;
+  setAside: SetAsideAnswer[];
+  /** Some saved answers cannot be read just now. They are left untouched and tried again. */
+  unreadable: boolean;
+  /** Why the last try failed. */
+  failure: ApiError | null;
+}
+
+export const EMPTY_OUTBOX: OutboxState = {
+  waiting: 0,
+  setAside: [],
+  unreadable: false,
+  failure: null,
+};
+
+interface OutboxOptions {
+  userId: string;
+  api: Pick<Api, "post">;
+  storage: KeyValueStorage;
+  /** Awaited before the answers leave the queue, so that progress is never held by neither. */
+  onReceipt: (rows: StudentProgress[]) => Promise<void>;
+  /** Answers left the queue, here or, if `elsewhere`, came or went in another tab. */
+  onChange: (elsewhere: boolean) => Promise<void>;
+}
+
+const idOf = (answer: UnsentAnswer) => answer.attempt.id;
+
+/** One student's answers, from the tap until the server has acknowledged them. */
+export function createOutbox({ userId, api, storage, onReceipt, onChange }: OutboxOptions) {
+  const queue = createChunkedList<UnsentAnswer>({ storage, name: "outbox", idOf });
+  const rejected = createChunkedList<SetAsideAnswer>({ storage, name: "set-aside", idOf });
+  const state = createStore<OutboxState>(() => EMPTY_OUTBOX);
+  let batchSize = MAX_ATTEMPTS_PER_BATCH;
+
+  const publish = () =>
+    state.setState({
+      waiting: queue.size(),
+      setAside: rejected.entries(),
+      unreadable: !queue.isIntact(),
+    });
+
+  async function setAside(batch: UnsentAnswer[], { results }: AttemptReceipt) {
+    const already = new Set(rejected.entries().map(idOf));
+    for (const answer of batch) {
+      const outcome = results.find(({ id }) => id === idOf(answer));
+      if (outcome?.status !== "rejected" || already.has(outcome.id)) continue;
+      await rejected.append({ ...answer, reason: outcome.reason ?? "" });
+    }
+  }
+
+  async function sendBatch(batch: UnsentAnswer[]) {
+    const attempts = batch.map((answer) => answer.attempt);
+    const receipt = await api.post<AttemptReceipt>("/attempts", { attempts });
+    const judged = new Set(receipt.results.map(({ id }) => id));
+    if (!attempts.some(({ id }) => judged.has(id))) throw new Error("The receipt names no answer");
+    await setAside(batch, receipt);
+    if (receipt.results.some(({ status }) => status !== "rejected"))
+      await onReceipt(receipt.progress);
+    await queue.remove(judged);
+    await onChange(false);
+    publish();
+  }
+
+  async function sendAll() {
+    const [changed] = await Promise.all([queue.reload(), rejected.reload()]);
+    if (changed) await onChange(true);
+    publish();
+    try {
+      while (queue.size() > 0) await sendBatch(queue.entries().slice(0, batchSize));
+      batchSize = MAX_ATTEMPTS_PER_BATCH;
+      state.setState({ failure: null });
+    } catch (error) {
+      // Only a verdict on the answer itself sets it aside. A refused batch says nothing of it.
+      const failure = toApiError(error);
+      if (failure.kind === "timeout" || failure.status === 413) {
+        batchSize = Math.max(SMALLEST_BATCH, Math.floor(batchSize / 4));
+      }
+      state.setState({ failure });
+      throw error;
+    }
+    if (!queue.isIntact()) throw new Error("Part of the outbox could not be read");
+  }
+
+  const flusher = createFlusher({ send: sendAll, lockName: `outbox/${userId}` });
+
+  return {
+    ...flusher,
+    state,
+    unsent: queue.entries,
+    async load() {
+      await Promise.all([queue.reload(), rejected.reload()]);
+      publish();
+    },
+    /** Resolves once the answer is on disk, and starts sending it. */
+    async add(answer: UnsentAnswer) {
+      await queue.append(answer);
+      state.setState({ waiting: queue.size() });
+      void flusher.flush();
+    },
+    async discardSetAside() {
+      await rejected.remove(new Set(rejected.entries().map(idOf)));
+      publish();
+    },
+  };
+}

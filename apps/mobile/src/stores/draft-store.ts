@@ -1,0 +1,55 @@
+import type { StudentProgress } from "@english-homework/core";
+import type { PlayerPlace } from "@/types/homework";
+import type { ItemDraft } from "@/types/item-view";
+import { createUserStore } from "./user-store";
+
+/** What a run through an activity keeps on this device beside its answers. */
+export interface RunDraft {
+  /** The items sent to the back of the queue, in that order. */
+  putOff: string[];
+  items: Record<string, ItemDraft>;
+  /** Practice counts its own progress, which the server does not keep. */
+  practice?: StudentProgress;
+}
+
+export const NEW_RUN: RunDraft = { putOff: [], items: {} };
+
+interface Drafts {
+  runs: Record<string, RunDraft>;
+  /** Set while the player is open, so that a restart on that day returns to it. */
+  resume: { place: PlayerPlace; day: string } | null;
+  /** The finished day that Today last celebrated. */
+  celebrated: string | null;
+}
+
+export const useDraftStore = createUserStore<Drafts>({
+  name: "drafts",
+  version: 1,
+  initial: { runs: {}, resume: null, celebrated: null },
+});
+
+export const runKeyOf = ({ assignmentId, activityType, practiceItemIds }: PlayerPlace) =>
+  `${assignmentId}/${activityType}/${practiceItemIds?.join() ?? ""}`;
+
+/** Applies at once, and resolves when the change is on disk. */
+export function changeRun(
+  key: string,
+  change: (run: RunDraft) => Partial<RunDraft>,
+): Promise<void> {
+  useDraftStore.setState(({ runs }) => {
+    const run = runs[key] ?? NEW_RUN;
+    return { runs: { ...runs, [key]: { ...run, ...change(run) } } };
+  });
+  return useDraftStore.save();
+}
+
+export function dropRuns(isDropped: (key: string) => boolean): void {
+  const entries = Object.entries(useDraftStore.getState().runs);
+  const kept = entries.filter(([key]) => !isDropped(key));
+  if (kept.length < entries.length) useDraftStore.setState({ runs: Object.fromEntries(kept) });
+}
+
+export function setResumePoint(resume: Drafts["resume"]): void {
+  useDraftStore.setState({ resume });
+  useDraftStore.save().catch(console.warn);
+}
