@@ -1,0 +1,27 @@
+import { Command } from "commander";
+import { academyCommands } from "./commands/academy-commands";
+import { accountCommands } from "./commands/account-commands";
+import { classCommands } from "./commands/class-commands";
+import { dataCommands } from "./commands/data-commands";
+import { importCommands } from "./commands/import-commands";
+
+export function adminCommand(): Command {
+  const admin = new Command("admin")
+    .description("the academy's admin console, safe to use while the server runs")
+    .addHelpText(
+      "after",
+      "\nIt reads DATA_DIR, DATABASE_URL and S3_* as serve does.\n" +
+        "\nExample:\n  english-homework admin import-roster --help",
+    );
+  const groups = {
+    "Academies:": academyCommands(),
+    "Imports:": importCommands(),
+    "Accounts:": accountCommands(),
+    "Classes:": classCommands(),
+    "Data:": dataCommands(),
+  };
+  for (const [heading, commands] of Object.entries(groups)) {
+    for (const command of commands) admin.addCommand(command.helpGroup(heading));
+  }
+  return admin;
+}

@@ -1,0 +1,124 @@
+import { buffer } from "node:stream/consumers";
+import { sql } from "kysely";
+import { isPostgres, type Database } from "../../db/database";
+import type { Tables } from "../../db/tables";
+import { writeTransaction } from "../../db/transactions";
+import type { FileStore } from "../../storage/file-store";
+import { AdminError } from "../admin-error";
+import { inParallel } from "../in-parallel";
+
+// Backup, restore and the move to PostgreSQL are all this one copy, between any two databases.
+
+/** Each table's primary key, in foreign-key order. `null` marks what lasts only minutes. */
+const PRIMARY_KEYS: { [Name in keyof Tables]: (keyof Tables[Name] & string)[] | null } = {
+  academies: ["id"],
+  users: ["id"],
+  sessions: ["id"],
+  classes: ["id"],
+  enrolments: ["classId", "studentId"],
+  textbooks: ["id"],
+  units: ["id"],
+  items: ["id"],
+  assignments: ["id"],
+  homework: ["assignmentId", "studentId"],
+  progress: ["assignmentId", "studentId", "activityType"],
+  attempts: ["seq"],
+  recordings: ["id"],
+  secrets: ["name"],
+  signInFailures: null,
+  changes: null,
+};
+
+export const COPIED_TABLES = Object.entries(PRIMARY_KEYS).flatMap(([table, key]) =>
+  key ? [{ table, key }] : [],
+);
+
+const PAGE_ROWS = 1000;
+
+type Row = Record<string, string | number | null>;
+
+/** Reads the database as it stands at one moment, without holding up its writers. */
+export function withSnapshot<Result>(db: Database, read: (db: Database) => Promise<Result>) {
+  return db.connection().execute(async (connection) => {
+    const begin = isPostgres(db) ? "begin isolation level repeatable read read only" : "begin";
+    await sql.raw(begin).execute(connection);
+    try {
+      return await read(connection);
+    } finally {
+      await sql`rollback`.execute(connection);
+    }
+  });
+}
+
+export async function refuseExistingData(db: Database): Promise<void> {
+  const academy = await db.selectFrom("academies").select("id").limit(1).executeTakeFirst();
+  if (!academy) return;
+  throw new AdminError(
+    `The database already holds data (the academy "${academy.id}"), which is never overwritten. ` +
+      "Point DATA_DIR at a new folder, or DATABASE_URL at a new database.",
+  );
+}
+
+/** Copies every row into an empty database, all or nothing. Returns how many there were. */
+export function copyRows(source: Database, target: Database): Promise<number> {
+  return writeTransaction(target, async (trx) => {
+    if (isPostgres(trx)) await sql`lock table academies in exclusive mode`.execute(trx);
+    await refuseExistingData(trx);
+    await trx.deleteFrom("secrets").execute();
+
+    let total = 0;
+    for (const { table, key } of COPIED_TABLES) {
+      for await (const rows of pagesOf(source, table, key)) {
+        await insertRows(trx, table, rows);
+        total += rows.length;
+        if (total % 200_000 < rows.length) console.error(`Copying rows: ${total}`);
+      }
+    }
+    if (isPostgres(trx)) {
+      await sql`select setval(pg_get_serial_sequence('attempts', 'seq'), max(seq)) from attempts`.execute(
+        trx,
+      );
+    }
+    return total;
+  });
+}
+
+async function* pagesOf(db: Database, table: string, key: string[]): AsyncGenerator<Row[]> {
+  const order = sql.join(key.map(sql.ref));
+  let after = sql``;
+  for (;;) {
+    const { rows } = await sql<Row>`
+      select * from ${sql.table(table)} ${after} order by ${order} limit ${sql.lit(PAGE_ROWS)}
+    `.execute(db);
+    const last = rows.at(-1);
+    if (!last) return;
+    yield rows;
+    after = sql`where (${order}) > (${sql.join(key.map((column) => last[column]))})`;
+  }
+}
+
+async function insertRows(db: Database, table: string, rows: Row[]): Promise<void> {
+  await db.withTables<Record<string, Row>>().insertInto(table).values(rows).execute();
+}
+
+/** The clips and recordings that rows point at. Synthesised audio is made again when needed. */
+export async function fileKeysOf(db: Database): Promise<string[]> {
+  const rows = await db
+    .selectFrom("items")
+    .select("audioKey as key")
+    .where("audioKey", "is not", null)
+    .union(db.selectFrom("recordings").select("filePath as key"))
+    .execute();
+  return rows.flatMap(({ key }) => key ?? []);
+}
+
+/** A file never changes under its key, so one that is there is skipped. Returns the missing keys. */
+export async function copyFiles(source: FileStore, target: FileStore, keys: string[]) {
+  const missing = await inParallel("Copying audio", keys, async (key) => {
+    if ((await target.size(key)) !== null) return [];
+    if ((await source.size(key)) === null) return [key];
+    await target.put(key, await buffer(await source.read(key)));
+    return [];
+  });
+  return missing.flat();
+}

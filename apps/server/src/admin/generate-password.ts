@@ -1,0 +1,26 @@
+import { randomInt } from "node:crypto";
+import type { Role } from "@english-homework/core";
+
+const WORDS = `ant apple arm bag ball bat bear bed bee bell bike bird blue boat book box boy bus
+  cake camp cap car cat chair city clock cloud coat corn cow crab cup day deer desk dog doll door
+  drum duck egg farm fish five flag fox frog fun game gift goat gold grape green hand happy hat hen
+  hill home horse house ice jam jet juice jump key king kite lake lamp leaf lemon lion map melon
+  milk moon mouse music nest nine note ocean open owl panda paper park pen piano pink pizza play
+  pond queen rain red rice ring river road robot rock rose run sand sea seven ship sing sky smile
+  snow song soup star sun swim table taxi tea ten tent tiger toy train tree van water wind wolf
+  zebra zoo`.split(/\s+/);
+
+// Without 0 and 1, which look like letters on paper.
+const DIGITS = [..."23456789"];
+
+/** A teacher's account opens a whole class's work, so it gets more words. */
+const WORD_COUNT: Record<Role, number> = { student: 2, teacher: 4 };
+
+function pick(choices: string[], count: number): string {
+  return Array.from({ length: count }, () => choices[randomInt(choices.length)]).join("");
+}
+
+/** First English words and three digits, as `tigermoon482`: no capitals, no symbols. */
+export function generatePassword(role: Role): string {
+  return pick(WORDS, WORD_COUNT[role]) + pick(DIGITS, 3);
+}

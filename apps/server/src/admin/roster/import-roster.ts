@@ -1,0 +1,130 @@
+import { hashPassword } from "../../accounts/passwords";
+import { enrol, setTeacher } from "../../classes/roster";
+import type { Context } from "../../context";
+import { chunksOf } from "../../db/chunks";
+import type { Database } from "../../db/database";
+import { flag } from "../../db/tables";
+import { writeTransaction } from "../../db/transactions";
+import { requireAcademy } from "../academies";
+import { recordAccountChange } from "../accounts";
+import { AdminError } from "../admin-error";
+import { generatePassword } from "../generate-password";
+import { inParallel } from "../in-parallel";
+import type { IssuedPassword } from "../password-sheet";
+import { plural } from "../plural";
+import { readTable, type ImportOptions, type Table } from "../sheets/read-table";
+import { planClasses } from "./plan-classes";
+import { checkLeadingZeros, planPeople, type Person } from "./plan-people";
+import { rosterFormat, type RosterRow } from "./roster-format";
+
+type RosterPlan = Awaited<ReturnType<typeof planRoster>>;
+
+export async function importRoster({ db, now }: Context, file: string, options: ImportOptions) {
+  await requireAcademy(db, options.academy);
+  const table = await readTable(file, rosterFormat, options);
+  const draft = await planRoster(db, options.academy, table);
+  if (options.dryRun) return { ...outcomeOf(draft), issued: [] };
+
+  const secrets = await inParallel("Hashing passwords", draft.newcomers, async (person) => {
+    const password = person.password || generatePassword(person.rows[0].role);
+    return [person.loginKey, { password, hash: await hashPassword(password) }] as const;
+  }).then((entries) => new Map(entries));
+  const secretOf = ({ loginKey }: Person) => {
+    const secret = secrets.get(loginKey);
+    if (secret) return secret;
+    throw new AdminError(
+      "The accounts changed during the import. Nothing was imported; try again.",
+    );
+  };
+
+  return writeTransaction(db, async (trx) => {
+    // Planned again, because hashing takes long enough for someone else to change the accounts.
+    await requireAcademy(trx, options.academy);
+    const plan = await planRoster(trx, options.academy, table);
+    await applyRoster(trx, plan, (person) => secretOf(person).hash, now());
+    const issued = plan.newcomers
+      .filter((person) => !person.password)
+      .map((person) => slipFor(person, secretOf(person).password));
+    return { ...outcomeOf(plan), issued };
+  });
+}
+
+async function planRoster(db: Database, academyId: string, table: Table<RosterRow>) {
+  const { rows, problems } = table;
+  const people = await planPeople(db, academyId, rows, problems);
+  const zeroNotes = await checkLeadingZeros(db, academyId, people, problems);
+  const classes = await planClasses(db, academyId, people, problems);
+  problems.refuseIfAny();
+  return {
+    academyId,
+    people,
+    classes,
+    newcomers: people.filter((person) => !person.account),
+    renamed: people.filter(({ account, rows }) => account && account.displayName !== rows[0].name),
+    notes: [...table.notes, ...zeroNotes],
+  };
+}
+
+async function applyRoster(
+  trx: Database,
+  { academyId, newcomers, renamed, classes }: RosterPlan,
+  hashOf: (person: Person) => string,
+  now: Date,
+): Promise<void> {
+  const users = newcomers.map((person) => ({
+    id: person.id,
+    academyId,
+    loginId: person.rows[0].loginId,
+    loginKey: person.loginKey,
+    displayName: person.rows[0].name,
+    role: person.rows[0].role,
+    passwordHash: hashOf(person),
+    active: flag(person.rows[0].status !== "disabled"),
+    createdAt: now.toISOString(),
+  }));
+  for (const chunk of chunksOf(users)) await trx.insertInto("users").values(chunk).execute();
+
+  for (const { id, rows } of renamed) {
+    await trx
+      .updateTable("users")
+      .set({ displayName: rows[0].name })
+      .where("id", "=", id)
+      .execute();
+    await recordAccountChange(trx, id);
+  }
+  for (const { id: classId, name, isNew, newTeacher, joinerIds } of classes) {
+    if (isNew) await trx.insertInto("classes").values({ id: classId, academyId, name }).execute();
+    if (newTeacher) await setTeacher(trx, classId, newTeacher.id);
+    for (const studentId of joinerIds) await enrol(trx, { classId, studentId }, now);
+  }
+}
+
+function slipFor({ rows }: Person, password: string): IssuedPassword {
+  const classes = new Set(rows.map((row) => row.class).filter(Boolean));
+  return { loginId: rows[0].loginId, name: rows[0].name, class: [...classes].join(", "), password };
+}
+
+function outcomeOf({ people, newcomers, renamed, classes, notes }: RosterPlan) {
+  const keptPasswords = people.filter((person) => person.account && person.password).length;
+  const summary = [
+    plural(newcomers.length, "new account"),
+    plural(people.length - newcomers.length, "existing account"),
+    plural(classes.filter((plan) => plan.isNew).length, "new class", "new classes"),
+    plural(classes.flatMap((plan) => plan.joinerIds).length, "new enrolment"),
+  ].join(", ");
+  const remarks = [
+    ...renamed.map(
+      ({ account, rows: [row] }) =>
+        `${row.loginId} is renamed from ${account?.displayName} to ${row.name}.`,
+    ),
+    ...classes.map(({ name, isNew, hasTeacher, newTeacher }) => {
+      if (!hasTeacher) return `${name} has no teacher. Give it one with set-teacher.`;
+      return newTeacher && !isNew ? `${name}'s teacher is now ${newTeacher.rows[0].name}.` : "";
+    }),
+    ...newcomers.map(({ rows }) =>
+      rows.some((row) => row.class) ? "" : `${rows[0].loginId} is in no class.`,
+    ),
+    keptPasswords ? "Existing accounts keep their passwords. Change one with reset-password." : "",
+  ];
+  return { summary, notes: [...notes, ...remarks.filter(Boolean)] };
+}

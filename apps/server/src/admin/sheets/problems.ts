@@ -1,0 +1,27 @@
+import { AdminError } from "../admin-error";
+import { plural } from "../plural";
+
+/** Gathers everything that is wrong with a file, so that one run names every bad row. */
+export class Problems {
+  private readonly found: { line: number; cause: string }[] = [];
+
+  constructor(private readonly file: string) {}
+
+  add(line: number, cause: string): void {
+    this.found.push({ line, cause });
+  }
+
+  describe(line: number, cause: string): string {
+    return `${this.file}, line ${line}: ${cause}`;
+  }
+
+  refuseIfAny(): void {
+    if (this.found.length === 0) return;
+    const lines = this.found
+      .toSorted((a, b) => a.line - b.line)
+      .map(({ line, cause }) => this.describe(line, cause));
+    throw new AdminError(
+      `${lines.join("\n")}\n${plural(lines.length, "problem")}. Nothing was imported.`,
+    );
+  }
+}

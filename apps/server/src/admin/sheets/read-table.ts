@@ -1,0 +1,131 @@
+import { createReadStream } from "node:fs";
+import { extname } from "node:path";
+import { buffer } from "node:stream/consumers";
+import type { z } from "zod";
+import { AdminError } from "../admin-error";
+import { plural } from "../plural";
+import { cellValue } from "./cell-text";
+import { findHeader, headingsOf, keyword, type GridRow } from "./grid";
+import { MAX_FILE_BYTES, MAX_ROWS, MEGABYTE } from "./limits";
+import { Problems } from "./problems";
+import { readDelimited } from "./read-delimited";
+import { readWorkbook } from "./read-workbook";
+
+export interface ImportOptions extends FileOptions {
+  academy: string;
+  dryRun?: boolean;
+}
+
+interface FileOptions {
+  encoding?: string;
+  worksheet?: string;
+}
+
+export interface TableFormat<Row> {
+  required: readonly string[];
+  optional: readonly string[];
+  /** Takes a cell for each column; those of a missing column are empty. */
+  row: z.ZodType<Row>;
+}
+
+export interface Table<Row> {
+  /** The good rows. What is wrong with the others is in `problems`. */
+  rows: Row[];
+  problems: Problems;
+  notes: string[];
+}
+
+export async function readTable<Row>(
+  file: string,
+  format: TableFormat<Row>,
+  options: FileOptions,
+): Promise<Table<Row & { line: number }>> {
+  const grid = await readGrid(file, format.required, options);
+  const header = requireHeader(file, grid, format.required);
+  const headings = headingsOf(header);
+  const body = grid.filter(
+    (row) => row.line > header.line && (row.fault || !isBlankOrHeader(row, headings)),
+  );
+  if (body.length === 0) throw new AdminError(`${file}: there are no rows under the header.`);
+  if (body.length > MAX_ROWS) {
+    throw new AdminError(`${file}: more than ${plural(MAX_ROWS, "row")}. Split the file.`);
+  }
+
+  const problems = new Problems(file);
+  const places = [...format.required, ...format.optional].map((column) => {
+    const index = headings.indexOf(keyword(column));
+    if (index !== headings.lastIndexOf(keyword(column))) {
+      problems.add(header.line, `there are two ${column} columns`);
+    }
+    return { column, index };
+  });
+  problems.refuseIfAny();
+
+  const ignored = header.cells.filter(
+    (_, index) => headings[index] && !places.some((place) => place.index === index),
+  );
+  return {
+    rows: body.flatMap((row) => parseRow(row, places, format.row, problems)),
+    problems,
+    notes: ignored.length ? [`Columns not used: ${ignored.join(", ")}.`] : [],
+  };
+}
+
+async function readGrid(file: string, columns: readonly string[], options: FileOptions) {
+  const extension = extname(file).toLowerCase();
+  if ([".xls", ".ods", ".numbers"].includes(extension)) {
+    throw new AdminError(`${file}: ${extension} files can't be read. Save it as .xlsx or CSV.`);
+  }
+  const bytes = await buffer(createReadStream(file, { end: MAX_FILE_BYTES })).catch(
+    (error: NodeJS.ErrnoException) => {
+      throw new AdminError(`${file}: ${error.code === "ENOENT" ? "no such file" : error.message}.`);
+    },
+  );
+  if (bytes.length > MAX_FILE_BYTES) {
+    throw new AdminError(`${file}: larger than ${MAX_FILE_BYTES / MEGABYTE} MB. Split the file.`);
+  }
+  return [".xlsx", ".xlsm"].includes(extension)
+    ? readWorkbook(file, bytes, columns, options.worksheet)
+    : readDelimited(file, bytes, columns, options.encoding);
+}
+
+function requireHeader(file: string, grid: GridRow[], columns: readonly string[]): GridRow {
+  if (grid.length === 0) throw new AdminError(`${file}: the file is empty.`);
+  const { row, missing } = findHeader(grid, columns);
+  const needed = `The first row should name the columns ${columns.join(", ")}.`;
+  if (!row) throw new AdminError(`${file}, line 1: there is no header. ${needed}`);
+  if (missing.length === 0) return row;
+  throw new AdminError(
+    `${file}, line ${row.line}: the header has no column ${missing.join(" or ")}. ${needed}`,
+  );
+}
+
+/** A header comes again where lists were pasted one under another. */
+function isBlankOrHeader({ cells }: GridRow, headings: string[]): boolean {
+  return (
+    cells.every((cell) => typeof cell === "string" && !cellValue(cell)) ||
+    headings.every((heading, index) => keyword(String(cells[index] ?? "")) === heading)
+  );
+}
+
+function parseRow<Row>(
+  { line, cells, fault }: GridRow,
+  places: { column: string; index: number }[],
+  schema: z.ZodType<Row>,
+  problems: Problems,
+) {
+  const causes = fault ? [fault] : [];
+  const record: Record<string, string> = {};
+  for (const { column, index } of places) {
+    const cell = cells[index] ?? "";
+    if (typeof cell === "string") record[column] = cellValue(cell);
+    else causes.push(`${column} ${cell.cause}`);
+  }
+  if (causes.length === 0) {
+    const { success, data, error } = schema.safeParse(record);
+    if (success) return [{ ...data, line }];
+    causes.push(...error.issues.map(({ path, message }) => [...path, message].join(" ")));
+  }
+  for (const cause of causes) problems.add(line, cause);
+  return [];
+}

@@ -1,0 +1,120 @@
+import { randomUUID } from "node:crypto";
+import type { Database } from "../../db/database";
+import type { ItemsTable, TextbooksTable, UnitsTable } from "../../db/tables";
+import { groupBy, type Group } from "../group-by";
+import { nameKey } from "../sheets/cell-text";
+import type { TextbookRow } from "./textbook-format";
+
+/** The clip that a row asks for: `null` for none, `undefined` to leave the item's as it is. */
+export type ClipOf = (row: TextbookRow) => string | null | undefined;
+
+export interface TextbookPlan {
+  /** Rows to insert or update. */
+  textbooks: TextbooksTable[];
+  units: UnitsTable[];
+  items: ItemsTable[];
+  counts: Record<"newUnits" | "words" | "sentences" | "kept" | "retired", number>;
+  /** Rows that only say again what an earlier row of their unit said. */
+  repeats: TextbookRow[];
+}
+
+type ItemText = Pick<ItemsTable, "kind" | "english" | "translation" | "blankWordIndexes">;
+
+function identityOf({ kind, english, translation, blankWordIndexes }: ItemText): string {
+  return [kind, english, translation, blankWordIndexes].join("\n");
+}
+
+export async function planTextbooks(
+  db: Database,
+  academyId: string,
+  rows: TextbookRow[],
+  clipOf: ClipOf,
+): Promise<TextbookPlan> {
+  const plan: TextbookPlan = {
+    textbooks: [],
+    units: [],
+    items: [],
+    counts: { newUnits: 0, words: 0, sentences: 0, kept: 0, retired: 0 },
+    repeats: [],
+  };
+  const stored = groupBy(
+    await db.selectFrom("textbooks").selectAll().where("academyId", "=", academyId).execute(),
+    ({ title }) => nameKey(title),
+  );
+  for (const [key, bookRows] of groupBy(rows, (row) => nameKey(row.textbook))) {
+    const existing = stored.get(key)?.[0];
+    const textbook = existing ?? { id: randomUUID(), academyId, title: bookRows[0].textbook };
+    if (!existing) plan.textbooks.push(textbook);
+
+    const units = db.selectFrom("units").where("textbookId", "=", textbook.id);
+    const items = groupBy(
+      await units.innerJoin("items", "items.unitId", "units.id").selectAll("items").execute(),
+      (item) => item.unitId,
+    );
+    const storedUnits = await units.selectAll().execute();
+    for (const [unitId, unitRows] of planUnits(plan, textbook.id, storedUnits, bookRows)) {
+      planItems(plan, unitId, items.get(unitId) ?? [], unitRows, clipOf);
+    }
+  }
+  return plan;
+}
+
+/** A file with the whole textbook sets the units' order. Otherwise new units go at the end. */
+function planUnits(
+  plan: TextbookPlan,
+  textbookId: string,
+  storedUnits: UnitsTable[],
+  rows: TextbookRow[],
+): [unitId: string, rows: Group<TextbookRow>][] {
+  const stored = groupBy(storedUnits, ({ title }) => nameKey(title));
+  const inFile = groupBy(rows, (row) => nameKey(row.unit));
+  const isWholeBook = [...stored.keys()].every((key) => inFile.has(key));
+  let lastPosition = storedUnits.reduce((last, unit) => Math.max(last, unit.position), 0);
+
+  return [...inFile].map(([key, unitRows], index) => {
+    const existing = stored.get(key)?.[0];
+    const position = isWholeBook ? index + 1 : (existing?.position ?? ++lastPosition);
+    const unit = existing ?? { id: randomUUID(), textbookId, title: unitRows[0].unit };
+    if (existing?.position !== position) plan.units.push({ ...unit, position });
+    if (!existing) plan.counts.newUnits++;
+    return [unit.id, unitRows];
+  });
+}
+
+/** Assignments point at items, so an item's text never changes: another row takes its place. */
+function planItems(
+  plan: TextbookPlan,
+  unitId: string,
+  storedItems: ItemsTable[],
+  rows: TextbookRow[],
+  clipOf: ClipOf,
+): void {
+  const stored = new Map(storedItems.map((item) => [identityOf(item), item]));
+  const seen = new Set<string>();
+
+  for (const row of rows) {
+    const { type: kind, english, translation } = row;
+    const blankWordIndexes = JSON.stringify(row.blankWordIndexes);
+    const text = { kind, english, translation, blankWordIndexes };
+    const identity = identityOf(text);
+    if (seen.has(identity)) {
+      plan.repeats.push(row);
+      continue;
+    }
+    const position = seen.add(identity).size;
+    const existing = stored.get(identity);
+    const clip = clipOf(row);
+    const audioKey = clip === undefined ? (existing?.audioKey ?? null) : clip;
+    const inUse = existing?.retired === 0;
+    plan.counts[inUse ? "kept" : (`${kind}s` as const)]++;
+    if (inUse && existing.position === position && existing.audioKey === audioKey) continue;
+    const id = existing?.id ?? randomUUID();
+    plan.items.push({ ...text, id, unitId, position, audioKey, retired: 0 });
+  }
+
+  for (const [identity, item] of stored) {
+    if (item.retired || seen.has(identity)) continue;
+    plan.items.push({ ...item, retired: 1 });
+    plan.counts.retired++;
+  }
+}
