@@ -30,6 +30,11 @@
       #root [role="alertdialog"]:focus-visible {
         outline: none;
       }
+      @media (prefers-color-scheme: dark) {
+        body {
+          background: #000;
+        }
+      }
       @media (prefers-reduced-motion: reduce) {
         * {
           animation: none !important;

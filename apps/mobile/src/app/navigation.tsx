@@ -2,9 +2,11 @@ import type { Role } from "@english-homework/core";
 import { createBottomTabNavigator, type BottomTabBarProps } from "@react-navigation/bottom-tabs";
 import { DefaultTheme, NavigationContainer } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
+import type { ReactNode } from "react";
 import { Platform, View } from "react-native";
 import { Portal } from "react-native-paper";
 import { enableScreens } from "react-native-screens";
+import { FaultBoundary } from "@/components/shared/fault-boundary";
 import { PAGE_ID } from "@/constants/page";
 import { common } from "@/constants/wording/common";
 import { useColors, useScheme } from "@/hooks/use-theme";
@@ -32,10 +34,16 @@ const Tabs = createBottomTabNavigator<TabParams>();
 const NO_HEADER = { headerShown: false };
 const DOCUMENT_TITLE = { formatter: () => common.appName };
 const renderTabBar = (props: BottomTabBarProps) => <TabBar {...props} />;
+const guardTab = ({ children }: { children: ReactNode }) => (
+  <FaultBoundary>{children}</FaultBoundary>
+);
+const guardStacked = ({ children }: { children: ReactNode }) => (
+  <FaultBoundary canGoBack>{children}</FaultBoundary>
+);
 
 function StudentTabs() {
   return (
-    <Tabs.Navigator screenOptions={NO_HEADER} tabBar={renderTabBar}>
+    <Tabs.Navigator screenOptions={NO_HEADER} tabBar={renderTabBar} screenLayout={guardTab}>
       <Tabs.Screen name="Today" component={TodayScreen} />
       <Tabs.Screen name="Recordings" component={RecordingsScreen} />
       <Tabs.Screen name="Settings" component={SettingsScreen} />
@@ -45,7 +53,7 @@ function StudentTabs() {
 
 function TeacherTabs() {
   return (
-    <Tabs.Navigator screenOptions={NO_HEADER} tabBar={renderTabBar}>
+    <Tabs.Navigator screenOptions={NO_HEADER} tabBar={renderTabBar} screenLayout={guardTab}>
       <Tabs.Screen name="Classes" component={ClassesScreen} />
       <Tabs.Screen name="Review" component={ReviewScreen} />
       <Tabs.Screen name="Assign" component={AssignScreen} />
@@ -65,7 +73,7 @@ export function Navigation({ role }: { role: Role }) {
     <NavigationContainer theme={theme} linking={useLinking(role)} documentTitle={DOCUMENT_TITLE}>
       <Portal.Host>
         <View id={PAGE_ID} className="flex-1">
-          <Stack.Navigator screenOptions={NO_HEADER}>
+          <Stack.Navigator screenOptions={NO_HEADER} screenLayout={guardStacked}>
             {role === "student" ? (
               <>
                 <Stack.Screen name="Tabs" component={StudentTabs} />

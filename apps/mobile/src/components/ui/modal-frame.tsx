@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { ScrollView, View } from "react-native";
+import { Platform, ScrollView, View } from "react-native";
 import { Modal, Portal } from "react-native-paper";
 import { common } from "@/constants/wording/common";
 import { useModalFocus } from "@/hooks/use-modal-focus";
@@ -31,7 +31,10 @@ function Panel({ title, onClose, children, kind }: PanelProps) {
         </Text>
         {kind === "sheet" && <IconButton icon="close" label={common.close} onPress={onClose} />}
       </View>
-      <ScrollView keyboardShouldPersistTaps="handled" tabIndex={0}>
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        tabIndex={Platform.OS === "web" ? 0 : undefined}
+      >
         <View className="gap-3 px-5 pb-5 pt-1">{children}</View>
       </ScrollView>
     </View>
