@@ -5,6 +5,7 @@ import Fastify, { type FastifyInstance, type onRouteHookHandler } from "fastify"
 import { serializerCompiler, validatorCompiler } from "fastify-type-provider-zod";
 import { accountRoutes } from "./accounts/routes";
 import { assignmentRoutes } from "./assignments/routes";
+import { mediaRoutes } from "./audio/media-routes";
 import { classRoutes } from "./classes/routes";
 import type { Context } from "./context";
 import { requireAuthentication } from "./http/authentication";
@@ -29,6 +30,7 @@ const ROUTES: Routes[] = [
   progressRoutes,
   classRoutes,
   reportRoutes,
+  mediaRoutes,
   webAppRoutes,
 ];
 

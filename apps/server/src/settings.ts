@@ -28,6 +28,7 @@ const environment = z
     LOG_LEVEL: z.enum(["silent", "error", "warn", "info", "debug"]).default("info"),
     ACCESS_TOKEN_SECONDS: wholeNumber(1, 86_400).default(900),
     REQUESTS_PER_MINUTE: wholeNumber(1, 100_000_000).default(6000),
+    SPEECH_WORKERS: wholeNumber(1, 64).optional(),
   })
   .transform((env) => ({
     port: env.PORT,
@@ -39,6 +40,7 @@ const environment = z
     logLevel: env.LOG_LEVEL,
     accessTokenSeconds: env.ACCESS_TOKEN_SECONDS,
     requestsPerMinute: env.REQUESTS_PER_MINUTE,
+    speechWorkers: env.SPEECH_WORKERS,
   }));
 
 export type Settings = z.output<typeof environment> & { s3: S3Settings | undefined };
