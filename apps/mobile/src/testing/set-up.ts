@@ -1,8 +1,10 @@
 import "react-native-gesture-handler/jestSetup";
+import "./doubles/form-data";
 import axios from "axios";
 import { setMaxListeners } from "node:events";
 import { appState } from "./doubles/app-state";
 import { asyncStorage } from "./doubles/async-storage";
+import { phoneAudio } from "./doubles/expo-audio";
 import { network } from "./doubles/net-info";
 import { keychain } from "./doubles/secure-store";
 import { server } from "./stand-in-server";
@@ -28,5 +30,6 @@ axios.defaults.adapter = server.adapter;
 setMaxListeners(100);
 
 beforeEach(() => {
-  for (const double of [server, asyncStorage, keychain, network, appState]) double.reset();
+  for (const double of [server, asyncStorage, keychain, network, appState, phoneAudio])
+    double.reset();
 });

@@ -57,6 +57,7 @@ const ACCOUNT_ROUTES: Record<string, Handler> = {
   "GET /assignments": () => [],
   "GET /classes": () => [],
   "GET /recordings": () => [],
+  "GET /recordings/counts": () => ({ submitted: 0, newCommentIds: [] }),
   "GET /textbooks": () => [],
 };
 

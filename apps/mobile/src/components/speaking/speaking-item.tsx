@@ -13,8 +13,10 @@ import { Banner } from "@/components/ui/banner";
 import { Button } from "@/components/ui/button";
 import { Card } from "@/components/ui/card";
 import { Text } from "@/components/ui/text";
+import { player } from "@/constants/wording/player";
 import { speaking } from "@/constants/wording/speaking";
 import { useMicrophone } from "@/hooks/use-microphone";
+import { useSettled } from "@/hooks/use-settled";
 import { useSpeakingTurn } from "@/hooks/use-speaking-turn";
 import type { ItemViewProps } from "@/types/item-view";
 import { MicrophoneNeeded } from "./microphone-needed";
@@ -28,6 +30,7 @@ export function SpeakingItem(props: ItemViewProps<Sentence>) {
   const { assignmentId, item, skip } = props;
   const { takes, recorder, finish } = useSpeakingTurn(props);
   const microphone = useMicrophone();
+  const settled = useSettled();
   // A choice lasts until the next take.
   const [choice, setChoice] = useState<{ index: number; among: number }>();
 
@@ -60,9 +63,9 @@ export function SpeakingItem(props: ItemViewProps<Sentence>) {
         )}
         <Button
           variant={takesLeft ? "secondary" : "primary"}
-          label={shown ? speaking.next : speaking.skip}
+          label={shown ? player.next : speaking.skip}
           onPress={shown ? finish : skip}
-          disabled={busy}
+          disabled={busy || !settled}
           className="grow"
         />
       </View>

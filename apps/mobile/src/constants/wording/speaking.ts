@@ -13,7 +13,6 @@ export const speaking = {
   takesUsed: (used: number) => `${used} of ${SPEAKING_TAKES} takes used`,
   hint: `You have ${SPEAKING_TAKES} takes, and your best one counts.`,
   skip: "Skip",
-  next: "Next",
 
   take: (number: number) => `Take ${number}`,
   takes: "Your takes",

@@ -7,7 +7,6 @@ import {
   type Review,
 } from "@english-homework/core";
 import type { Api } from "@/services/api/api";
-import { serverUrl } from "@/services/server-address";
 import type { UserSession } from "@/services/session/user-session";
 
 /** Nobody waits for an upload, so it is given time enough for a poor link. */
@@ -43,8 +42,7 @@ export function patchReview(api: Api, id: string, comment: string): Promise<Reco
 
 /** The link lasts a minute, so it is asked for on each play. */
 export async function fetchPlaybackUrl(api: Api, id: string): Promise<string> {
-  const { url } = await api.get<Playback>(`/recordings/${id}/playback`);
-  return url.startsWith("/") ? serverUrl + url : url;
+  return (await api.get<Playback>(`/recordings/${id}/playback`)).url;
 }
 
 export function postRecording(

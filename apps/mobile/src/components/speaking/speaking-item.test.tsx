@@ -1,0 +1,149 @@
+import { academyDay, untouchedProgress } from "@english-homework/core";
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { Linking } from "react-native";
+import { audioFiles } from "@/services/audio/audio-files";
+import { useMicrophoneStore } from "@/stores/microphone-store";
+import { appState } from "@/testing/doubles/app-state";
+import { phoneAudio } from "@/testing/doubles/expo-audio";
+import { renderApp } from "@/testing/render-app";
+import { serveRecordings } from "@/testing/sample-recordings";
+import { server } from "@/testing/stand-in-server";
+import { student } from "@/testing/users";
+
+const sentences = ["I like green tea.", "We walk to school."].map((english, index) => ({
+  id: `sentence-${index}`,
+  unitId: "unit",
+  english,
+  translation: "번역",
+  blankWordIndexes: [0],
+  audioPath: `/sentences/sentence-${index}/audio`,
+}));
+
+function serveHomework() {
+  const assignment = {
+    id: "homework",
+    classId: "maple",
+    className: "Maple",
+    unitId: "unit",
+    title: "Tea time",
+    textbookTitle: "Everyday English",
+    activityTypes: ["speaking"],
+    dueDate: academyDay(Date.now(), student.timeZone),
+    createdBy: "teacher",
+    createdAt: "2020-01-01T00:00:00.000Z",
+  };
+  const activities = [
+    untouchedProgress(assignment, student.id, { activityType: "speaking", itemsTotal: 2 }),
+  ];
+  const homework = {
+    ...assignment,
+    activities,
+    overdue: false,
+    itemsDone: 0,
+    itemsTotal: 2,
+    latestScore: null,
+  };
+  server.route("GET /assignments", () => [homework]);
+  server.route("GET /assignments/:id", () => ({ ...homework, sentences, words: [] }));
+  // With no outcomes, the attempts stay queued.
+  server.route("POST /attempts", () => ({ results: [], progress: [] }));
+}
+
+const files = audioFiles(student.id);
+let academy;
+
+beforeEach(async () => {
+  serveHomework();
+  academy = serveRecordings();
+  useMicrophoneStore.setState(useMicrophoneStore.getInitialState());
+  await files.wipe();
+});
+
+const press = async (name) =>
+  fireEvent.press(await screen.findByRole("button", { name, disabled: false }));
+const takeAudio = async () => (await files.names()).filter((name) => name.startsWith("take_"));
+
+async function openSpeaking() {
+  await renderApp(student);
+  await screen.findByText("Tea time");
+  expect(phoneAudio.prompts).toBe(0);
+  await press(/^(Continue|Start)/);
+  await screen.findByText("I like green tea.");
+}
+
+async function say(words) {
+  phoneAudio.sound = words;
+  await press(/^Record( again)?$/);
+  await screen.findByText("Speak now");
+  const clock = jest.spyOn(performance, "now").mockReturnValue(performance.now() + 2000);
+  await press("Stop recording");
+  await waitFor(() =>
+    expect(screen.queryByRole("button", { name: /Stop recording|Checking/ })).toBeNull(),
+  );
+  clock.mockRestore();
+}
+
+test("takes are scored, the best is submitted from its file, and Next saves one attempt", async () => {
+  await openSpeaking();
+  await say("I like green tea");
+  await say("");
+  screen.getByText(/We didn't hear anything/);
+  await say("I like coffee");
+  screen.getByText("Score 50");
+  screen.getByText("2 of 5 takes used");
+
+  await press("Play take 1");
+  await waitFor(() => expect(phoneAudio.players.at(-1)?.playing).toBe(true));
+  await press("Submit to teacher");
+  await screen.findByText("Submitted");
+  expect(academy.uploads).toMatchObject([
+    { autoScore: "100", audio: { sound: "I like green tea" } },
+  ]);
+  expect(server.count("POST /attempts")).toBe(0);
+
+  await press("Next");
+  await screen.findByText("We walk to school.");
+  expect(server.requests.find(({ line }) => line === "POST /attempts").body.attempts).toMatchObject(
+    [
+      {
+        answer: "I like green tea",
+        recognisedText: "I like green tea",
+        takes: ["I like green tea", "I like coffee"],
+      },
+    ],
+  );
+  await waitFor(async () => expect(await takeAudio()).toEqual([]));
+  expect(phoneAudio.prompts).toBe(1);
+});
+
+test("leaving the screen leaves recording mode, and keeps the earlier takes", async () => {
+  await openSpeaking();
+  await say("I like tea");
+  await press("Record again");
+  await screen.findByText("Speak now");
+  expect(phoneAudio.mode.allowsRecording).toBe(true);
+
+  await press("Back");
+  await waitFor(() => expect(phoneAudio.mode.allowsRecording).toBe(false));
+  expect(phoneAudio.isListening()).toBe(false);
+  expect(server.count("POST /speech/score")).toBe(1);
+  expect(await takeAudio()).toHaveLength(1);
+});
+
+test("a refusal is explained, links to settings, is not asked again, and is re-checked on return", async () => {
+  phoneAudio.answer = "denied";
+  const openSettings = jest.spyOn(Linking, "openSettings").mockResolvedValue();
+  await openSpeaking();
+  await screen.findByText("The microphone is off");
+  await press("Skip");
+  await screen.findByText("We walk to school.");
+  await press("Open settings");
+  expect(openSettings).toHaveBeenCalledTimes(1);
+  expect(phoneAudio.prompts).toBe(1);
+  expect(server.count("POST /attempts")).toBe(0);
+
+  phoneAudio.permission = "granted";
+  act(() => appState.set("active"));
+  await screen.findByRole("button", { name: "Record", disabled: false });
+  expect(screen.queryByText("The microphone is off")).toBeNull();
+});
