@@ -12,7 +12,7 @@ export interface Sound {
   sampleRate: number;
 }
 
-export const secondsOf = (sound: Sound) => sound.samples.length / sound.sampleRate;
+const secondsOf = (sound: Sound) => sound.samples.length / sound.sampleRate;
 
 /** Decodes by content, whatever the file is called. Fails only with `UnusableAudio`. */
 export async function decodeAudio(

@@ -8,7 +8,7 @@ const MAX_PACKETS_PER_SECOND = 100;
 const UNKNOWN_WAV_SIZES = [0, 0xffffffff];
 
 export interface AudioFacts {
-  container: "m4a" | "webm" | "mp3" | "wav";
+  container: "m4a" | "aac" | "webm" | "mp3" | "wav";
   /** How the file can be served as it is, or `null` where some platform would not play it. */
   playableAs: PlayableExtension | null;
   /** The length that the file's header or index claims, where it has one. */
@@ -18,10 +18,12 @@ export interface AudioFacts {
 /** Reads the container alone, so a wrong or overlong file is refused before anything is decoded. */
 export async function inspectAudio(bytes: Uint8Array, maxSeconds: number): Promise<AudioFacts> {
   // Imported here so that only the processes that handle audio hold it in memory.
-  const { BufferSource, EncodedPacketSink, Input, MATROSKA, MP3, MP4, WAVE, WEBM } =
-    await import("mediabunny");
+  const media = await import("mediabunny");
+  const { ADTS, BufferSource, EncodedPacketSink, Input, MATROSKA, MP3, MP4, WAVE, WEBM } = media;
+  media.Logging.level = media.LogLevel.Silent;
   const containers = [
     { format: MP4, container: "m4a", codecs: /^(aac|opus)$/, playable: "aac" },
+    { format: ADTS, container: "aac", codecs: /^aac$/, playable: null },
     { format: WEBM, container: "webm", codecs: /^opus$/, playable: null },
     { format: MATROSKA, container: "webm", codecs: /^opus$/, playable: null },
     { format: WAVE, container: "wav", codecs: /^pcm-/, playable: "pcm-s16" },

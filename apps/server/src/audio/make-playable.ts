@@ -1,18 +1,14 @@
-import { decodeAudio, secondsOf, type Sound } from "./decode-audio";
+import { decodeAudio, type Sound } from "./decode-audio";
 import type { PlayableAudio } from "./playable-formats";
 
 /** A constant rate, because players estimate an MP3's length from it. */
 const MP3_KILOBITS = 48;
 
 /** Checks the whole file, and re-encodes it only where some platform could not play it. */
-export async function makePlayable(
-  bytes: Uint8Array,
-  maxSeconds: number,
-): Promise<PlayableAudio & { durationMs: number }> {
+export async function makePlayable(bytes: Uint8Array, maxSeconds: number): Promise<PlayableAudio> {
   const audio = await decodeAudio(bytes, maxSeconds);
-  const durationMs = Math.round(secondsOf(audio) * 1000);
-  if (audio.playableAs) return { bytes, extension: audio.playableAs, durationMs };
-  return { bytes: await encodeMp3(audio), extension: "mp3", durationMs };
+  if (audio.playableAs) return { bytes, extension: audio.playableAs };
+  return { bytes: await encodeMp3(audio), extension: "mp3" };
 }
 
 export async function encodeMp3({ samples, sampleRate }: Sound): Promise<Buffer> {

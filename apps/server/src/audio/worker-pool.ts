@@ -14,17 +14,19 @@ export interface WorkerPool<T extends Tasks> {
   /** Rejects with `PoolBusy` when the queue is full. */
   run<Name extends keyof T & string>(
     name: Name,
-    ...args: Parameters<T[Name]>
+    args: Parameters<T[Name]>,
+    cost?: number,
   ): Promise<Awaited<ReturnType<T[Name]>>>;
   isFull(): boolean;
   close(): Promise<void>;
 }
 
 interface PoolOptions {
-  /** The worker's source, as `[folder, name]` under the server's `src`. */
+  /** The worker's source, under the server's `src`. */
   worker: [folder: string, name: `${string}-worker`];
   size: number;
-  maxQueued: number;
+  /** The pool is full once its unfinished tasks cost this much. A task costs 1 unless told. */
+  capacity: number;
 }
 
 /**
@@ -39,16 +41,16 @@ export function createWorkerPool<T extends Tasks>(options: PoolOptions): WorkerP
     forkOpts: { execArgv: ["--no-warnings", ...loader], serialization: "advanced" },
   });
   let unfinished = 0;
-  const isFull = () => unfinished >= options.size + options.maxQueued;
+  const isFull = () => unfinished >= options.capacity;
   const idleTimer = setTimeout(() => unfinished === 0 && pool.terminate(), IDLE_MS).unref();
   let closed = false;
 
   return {
     isFull,
 
-    async run(name, ...args) {
+    async run(name, args, cost = 1) {
       if (isFull()) throw new PoolBusy();
-      unfinished++;
+      unfinished += cost;
       try {
         // A worker that died while idle is noticed only when given a task, and all may have died.
         for (let retries = options.size; ; retries--) {
@@ -60,7 +62,7 @@ export function createWorkerPool<T extends Tasks>(options: PoolOptions): WorkerP
           }
         }
       } finally {
-        unfinished--;
+        unfinished -= cost;
         idleTimer.refresh();
       }
     },

@@ -1,11 +1,18 @@
+import { alignWords } from "@english-homework/core";
 import type { Prediction } from "./moonshine";
-import type { SentenceGuide } from "./sentence-guide";
+import { guideFor } from "./sentence-guide";
 import { END_TOKEN, textOf } from "./tokens";
 
-export const G = { width: 4, bonus: 2, penalty: 2, spare: 2, margin: 8, merge: true };
+// Scores are in natural-log probability.
+const BEAM_WIDTH = 4;
+const DROP_WHEN_BEHIND_BY = 4;
+/** For each word of the sentence. It rises with the share of the plain transcript that fits it. */
+const BONUS = { whenNoneFits: 1.5, whenAllFits: 3.5 };
+const SPARE_LETTERS = 2;
+const PENALTY_PER_EXTRA_LETTER = 2;
 
 export interface Guidance {
-  guide: SentenceGuide;
+  sentence: string;
   /** What the take's earlier stretches said. */
   heardBefore: string;
   /** What the model wrote with no guidance. */
@@ -24,19 +31,28 @@ interface Hypothesis {
 }
 
 const letterCount = (text: string) => text.replace(/[^\p{L}\p{N}]/gu, "").length;
-const UNFINISHED_WORD = /[\p{L}\p{N}']*$/u;
+const withoutLastWord = (text: string) => text.replace(/[\p{L}\p{N}']*$/u, "");
+
+/** Someone who clearly read most of the sentence has earned more doubt than someone who did not. */
+function bonusFor({ sentence, plainText }: Guidance): number {
+  const { answer } = alignWords(sentence, plainText);
+  const share = answer.filter((word) => word.matched).length / Math.max(1, answer.length);
+  return BONUS.whenNoneFits + share * (BONUS.whenAllFits - BONUS.whenNoneFits);
+}
 
 /**
  * A beam search that gives the sentence the benefit of the doubt: each of its words, heard in
- * order, earns a bonus. Letters beyond the plain transcript's length cost more than they can earn,
- * so the bonus can re-hear a word but cannot add one.
+ * order, earns a bonus. Letters beyond the plain transcript's length are charged for, so that the
+ * bonus re-hears words rather than adds them.
  */
 export async function decodeGuided(first: Prediction, guidance: Guidance): Promise<string> {
-  const letterLimit = letterCount(guidance.plainText) + G.spare;
-  const positionAfter = (text: string) => guidance.guide(guidance.heardBefore + text);
+  const bonus = bonusFor(guidance);
+  const letterLimit = letterCount(guidance.plainText) + SPARE_LETTERS;
+  const guide = guideFor(guidance.sentence);
+  const positionAfter = (text: string) => guide(guidance.heardBefore + text);
 
   function wordsEarned(text: string, ended: boolean): number {
-    const finished = ended ? text : text.replace(UNFINISHED_WORD, "");
+    const finished = ended ? text : withoutLastWord(text);
     const begun = text.slice(finished.length).toLowerCase();
     const { matchedCount, expectedWords } = positionAfter(finished);
     // A word on its way to being an expected one borrows its bonus, or the beam would drop it.
@@ -46,7 +62,7 @@ export async function decodeGuided(first: Prediction, guidance: Guidance): Promi
 
   function expectedTokens({ text, wordTokens }: Hypothesis): number[] {
     const starts = positionAfter(text).expectedTokens.map((tokens) => tokens[0]);
-    const continuations = positionAfter(text.replace(UNFINISHED_WORD, ""))
+    const continuations = positionAfter(withoutLastWord(text))
       .expectedTokens.filter((tokens) => wordTokens.every((token, at) => tokens[at] === token))
       .map((tokens) => tokens[wordTokens.length]);
     return [...starts, ...continuations].filter((token) => token !== undefined);
@@ -57,12 +73,12 @@ export async function decodeGuided(first: Prediction, guidance: Guidance): Promi
     const text = from.text + piece;
     const ended = token === END_TOKEN;
     const logProbability = from.logProbability + prediction.logProbabilityOf(token);
-    const excess = Math.max(0, letterCount(text) - letterLimit);
+    const penalty = PENALTY_PER_EXTRA_LETTER * Math.max(0, letterCount(text) - letterLimit);
     return {
       text,
       wordTokens: piece.startsWith(" ") ? [token] : [...from.wordTokens, token],
       logProbability,
-      score: logProbability + G.bonus * wordsEarned(text, ended) - G.penalty * excess,
+      score: logProbability + bonus * wordsEarned(text, ended) - penalty,
       ended,
       predict: () => prediction.after(token),
     };
@@ -87,14 +103,12 @@ export async function decodeGuided(first: Prediction, guidance: Guidance): Promi
 
 /** Hypotheses that differ only in capitals or punctuation would crowd out other hearings. */
 function bestOf(candidates: Hypothesis[]): Hypothesis[] {
+  const ranked = candidates.toSorted((a, b) => b.score - a.score);
+  const lowest = (ranked[0]?.score ?? 0) - DROP_WHEN_BEHIND_BY;
   const distinct = new Map<string, Hypothesis>();
-  candidates.sort((a, b) => b.score - a.score);
-  const floor = (candidates[0]?.score ?? 0) - G.margin;
-  for (const candidate of candidates) {
-    if (distinct.size === G.width || candidate.score < floor) break;
-    const words = G.merge
-      ? candidate.text.toLowerCase().replace(/[^\p{L}\p{N}']+/gu, " ")
-      : candidate.text;
+  for (const candidate of ranked) {
+    if (distinct.size === BEAM_WIDTH || candidate.score < lowest) break;
+    const words = candidate.text.toLowerCase().replace(/[^\p{L}\p{N}']+/gu, " ");
     const key = `${candidate.ended}${words}`;
     if (!distinct.has(key)) distinct.set(key, candidate);
   }

@@ -2,7 +2,6 @@ import { alignWords, MAX_ANSWER_LENGTH } from "@english-homework/core";
 import { decodeGuided } from "./guided-decoding";
 import { loadMoonshine } from "./moonshine";
 import { decodePlainly, tokenLimitFor } from "./plain-decoding";
-import { guideFor } from "./sentence-guide";
 import { loadSpeechDetector } from "./speech-detector";
 import { FRAME_SAMPLES, stretchesOf } from "./stretches";
 
@@ -14,7 +13,6 @@ export async function loadRecogniser(): Promise<Recogniser> {
   const moonshine = await loadMoonshine();
 
   return async (samples, sentence) => {
-    const guide = guideFor(sentence);
     let heard = "";
     for (const { start, end } of stretchesOf(await detectSpeech(samples))) {
       const stretch = samples.slice(start * FRAME_SAMPLES, end * FRAME_SAMPLES);
@@ -24,7 +22,7 @@ export async function loadRecogniser(): Promise<Recogniser> {
       const { reference } = alignWords(sentence, heard + plainText);
       const text = reference.every((word) => word.matched)
         ? plainText
-        : await decodeGuided(first, { guide, heardBefore: heard, plainText, tokenLimit });
+        : await decodeGuided(first, { sentence, heardBefore: heard, plainText, tokenLimit });
       heard += `${text} `;
     }
     // The app sends this text back as its answer, which has a limit.

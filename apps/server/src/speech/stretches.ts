@@ -5,9 +5,13 @@ export const FRAME_SAMPLES = 512;
 const framesIn = (seconds: number) => Math.round((seconds * SAMPLE_RATE) / FRAME_SAMPLES);
 
 const SPEECH_PROBABILITY = 0.5;
+/** Anything shorter is a click or a tap. */
 const MIN_SPEECH_FRAMES = 3;
-/** On longer audio with pauses in it, Moonshine stops early or repeats itself. */
-export const T = { max: 8, min: 1.5, margin: 0.5, trim: false };
+/** Kept on both sides of speech, since the detector misses soft beginnings and endings. */
+const MARGIN_FRAMES = framesIn(0.5);
+/** The model's time and memory grow faster than the audio, and on long audio it skips words. */
+const CUT_AT_A_PAUSE_OVER = framesIn(8);
+const CUT_ANYWHERE_OVER = framesIn(12);
 
 /** Frames from `start` up to, but not including, `end`. */
 export interface Stretch {
@@ -15,38 +19,47 @@ export interface Stretch {
   end: number;
 }
 
-/** Cuts a take at its longest pauses into stretches short enough to recognise. None for no speech. */
-export function stretchesOf(probabilities: number[]): Stretch[] {
-  const speech = runsOfSpeech(probabilities);
-  const whole = { start: 0, end: probabilities.length };
-  return divide(whole, speech);
-}
-
-function runsOfSpeech(probabilities: number[]): Stretch[] {
-  const marks = probabilities.map((value) => (value >= SPEECH_PROBABILITY ? "s" : " ")).join("");
-  return [...marks.matchAll(/s+/g)]
-    .filter(([run]) => run.length >= MIN_SPEECH_FRAMES)
-    .map(({ 0: run, index }) => ({ start: index, end: index + run.length }));
-}
-
-function divide(within: Stretch, speech: Stretch[]): Stretch[] {
-  const first = speech[0];
-  const last = speech.at(-1);
+/** Where a take has speech, cut at its longest pauses into stretches short enough to recognise. */
+export function stretchesOf(
+  probabilities: number[],
+  within: Stretch = { start: 0, end: probabilities.length },
+): Stretch[] {
+  const speech = runsOfSpeech(probabilities, within);
+  const [first, last] = [speech[0], speech.at(-1)];
   if (!first || !last) return [];
-  if (!T.trim && within.end - within.start <= framesIn(T.max)) return [within];
+  const start = Math.max(within.start, first.start - MARGIN_FRAMES);
+  const end = Math.min(within.end, last.end + MARGIN_FRAMES);
 
-  const start = Math.max(within.start, first.start - framesIn(T.margin));
-  const end = Math.min(within.end, last.end + framesIn(T.margin));
-  if (end - start <= framesIn(T.max)) return [{ start, end }];
-  const [pause] = speech
-    .slice(1)
-    .map((run, index) => ({ start: speech[index]?.end ?? start, end: run.start, next: index + 1 }))
-    .sort((a, b) => b.end - b.start - (a.end - a.start));
-  if (!pause) return [{ start, end }];
-
-  const cut = Math.round((pause.start + pause.end) / 2);
+  const pause = longestPause(speech);
+  if (end - start <= (pause ? CUT_AT_A_PAUSE_OVER : CUT_ANYWHERE_OVER)) return [{ start, end }];
+  const cut = pause ? middleOf(pause) : quietestNear(middleOf({ start, end }), probabilities);
   return [
-    ...divide({ start, end: cut }, speech.slice(0, pause.next)),
-    ...divide({ start: cut, end }, speech.slice(pause.next)),
+    ...stretchesOf(probabilities, { start, end: cut }),
+    ...stretchesOf(probabilities, { start: cut, end }),
   ];
+}
+
+const middleOf = ({ start, end }: Stretch) => Math.round((start + end) / 2);
+
+function runsOfSpeech(probabilities: number[], { start, end }: Stretch): Stretch[] {
+  const marks = probabilities
+    .slice(start, end)
+    .map((probability) => (probability >= SPEECH_PROBABILITY ? "s" : " "));
+  return [...marks.join("").matchAll(/s+/g)]
+    .filter(([run]) => run.length >= MIN_SPEECH_FRAMES)
+    .map(({ 0: run, index }) => ({ start: start + index, end: start + index + run.length }));
+}
+
+function longestPause(speech: Stretch[]): Stretch | undefined {
+  const pauses = speech.flatMap((run, index) => {
+    const next = speech[index + 1];
+    return next ? { start: run.end, end: next.start } : [];
+  });
+  return pauses.sort((a, b) => b.end - b.start - (a.end - a.start))[0];
+}
+
+function quietestNear(frame: number, probabilities: number[]): number {
+  const from = frame - framesIn(2);
+  const nearby = probabilities.slice(from, frame + framesIn(2));
+  return from + nearby.indexOf(Math.min(...nearby));
 }

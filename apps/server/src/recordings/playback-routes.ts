@@ -1,0 +1,48 @@
+import { idParamsSchema, playbackSchema } from "@english-homework/core/schemas";
+import { isActive, selectAccounts } from "../accounts/profiles";
+import type { MediaRoutes } from "../audio/media-workers";
+import { extensionOf } from "../audio/playable-formats";
+import { sendAudio } from "../audio/send-audio";
+import { ApiError, forbidden } from "../http/errors";
+import { isValidLink, LINK_ROUTE, linkSchema, playbackPath } from "./playback-links";
+import { requireRecording } from "./queries";
+
+export const playbackRoutes: MediaRoutes = async (app, { context }) => {
+  const { db, files } = context;
+
+  app.get(
+    "/recordings/:id/playback",
+    {
+      schema: {
+        summary: "A link to a recording's audio that lasts 60 seconds",
+        params: idParamsSchema,
+        response: { 200: playbackSchema },
+      },
+    },
+    async ({ params: { id }, user, protocol, host }) => {
+      const { filePath } = await requireRecording(db, user, id);
+      const path = playbackPath(context, { id, viewerId: user.id }, extensionOf(filePath));
+      return { url: `${protocol}://${host}${path}` };
+    },
+  );
+
+  app.get(
+    LINK_ROUTE,
+    {
+      config: { access: "public" },
+      schema: { summary: "A recording's audio, by its signed link", params: linkSchema },
+    },
+    async ({ params: link }, reply) => {
+      if (!isValidLink(context, link)) {
+        throw new ApiError(403, "bad_link", "This link has expired or is not valid");
+      }
+      // Access is checked again, so a link stops working the moment its holder loses theirs.
+      const viewer = await selectAccounts(db)
+        .where("users.id", "=", link.viewerId)
+        .executeTakeFirst();
+      if (!viewer || !isActive(viewer)) throw forbidden();
+      const { filePath } = await requireRecording(db, viewer, link.id);
+      return sendAudio(reply, files, filePath);
+    },
+  );
+};

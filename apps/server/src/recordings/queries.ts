@@ -1,0 +1,110 @@
+import type {
+  PageQuery,
+  Profile,
+  Recording,
+  RecordingCounts,
+  RecordingStatus,
+} from "@english-homework/core";
+import type { Database } from "../db/database";
+import { badRequest, forbidden, notFound } from "../http/errors";
+
+export type Viewer = Pick<Profile, "id" | "role" | "academyId">;
+export type StoredRecording = Recording & { filePath: string };
+
+/** The one access rule: a student's own, or those of the students now in a teacher's classes. */
+function visibleTo(db: Database, viewer: Viewer) {
+  const inAcademy = db
+    .selectFrom("recordings")
+    .innerJoin("classes", "classes.id", "recordings.classId")
+    .where("classes.academyId", "=", viewer.academyId);
+  if (viewer.role === "student") return inAcademy.where("recordings.studentId", "=", viewer.id);
+  return inAcademy
+    .where("classes.teacherId", "=", viewer.id)
+    .where(({ exists, selectFrom }) =>
+      exists(
+        selectFrom("enrolments")
+          .select("enrolments.studentId")
+          .whereRef("enrolments.classId", "=", "recordings.classId")
+          .whereRef("enrolments.studentId", "=", "recordings.studentId")
+          .where("enrolments.leftAt", "is", null),
+      ),
+    );
+}
+
+function selectRecordings(db: Database, viewer: Viewer) {
+  return visibleTo(db, viewer)
+    .innerJoin("users", "users.id", "recordings.studentId")
+    .innerJoin("items", "items.id", "recordings.sentenceId")
+    .selectAll("recordings")
+    .select([
+      "users.displayName as studentName",
+      "classes.teacherId",
+      "classes.academyId",
+      "classes.name as className",
+      "items.english",
+    ]);
+}
+
+export function findRecording(
+  db: Database,
+  viewer: Viewer,
+  id: string,
+): Promise<StoredRecording | undefined> {
+  return selectRecordings(db, viewer).where("recordings.id", "=", id).executeTakeFirst();
+}
+
+function findCreationTime(db: Database, id: string) {
+  return db.selectFrom("recordings").select("createdAt").where("id", "=", id).executeTakeFirst();
+}
+
+export async function requireRecording(db: Database, viewer: Viewer, id: string) {
+  const recording = await findRecording(db, viewer, id);
+  if (recording) return recording;
+  throw (await findCreationTime(db, id)) ? forbidden() : notFound();
+}
+
+export async function listRecordings(
+  db: Database,
+  viewer: Viewer,
+  { status, limit, before }: PageQuery & { status?: RecordingStatus | undefined },
+): Promise<Recording[]> {
+  let query = selectRecordings(db, viewer)
+    .orderBy("recordings.createdAt", "desc")
+    .orderBy("recordings.id", "desc")
+    .limit(limit);
+  if (status) query = query.where("recordings.status", "=", status);
+  if (before) {
+    const last = await findCreationTime(db, before);
+    if (!last) throw badRequest("before: no such recording");
+    query = query.where(({ eb, refTuple, tuple }) =>
+      eb(refTuple("recordings.createdAt", "recordings.id"), "<", tuple(last.createdAt, before)),
+    );
+  }
+  return query.execute();
+}
+
+export async function countRecordings(db: Database, viewer: Viewer): Promise<RecordingCounts> {
+  const { submitted } = await visibleTo(db, viewer)
+    .select(({ fn }) => fn.countAll().as("submitted"))
+    .where("recordings.status", "=", "submitted")
+    .executeTakeFirstOrThrow();
+  const newComments = await db
+    .selectFrom("recordings")
+    .select("id")
+    .where("studentId", "=", viewer.id)
+    .where("commentSeen", "=", 0)
+    .where("status", "=", "reviewed")
+    .where("comment", "is not", null)
+    .execute();
+  return { submitted: Number(submitted), newCommentIds: newComments.map(({ id }) => id) };
+}
+
+export async function markCommentsSeen(db: Database, studentId: string, ids: string[]) {
+  if (ids.length === 0) return;
+  await db
+    .updateTable("recordings")
+    .set({ commentSeen: 1 })
+    .where("studentId", "=", studentId)
+    .where("id", "in", ids)
+    .execute();
+}

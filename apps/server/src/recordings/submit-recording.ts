@@ -1,0 +1,74 @@
+import { randomUUID } from "node:crypto";
+import type { Recording, RecordingFields } from "@english-homework/core";
+import { loadAnswerKey } from "../assignments/answer-keys";
+import type { PlayableAudio } from "../audio/playable-formats";
+import type { Context } from "../context";
+import type { Database } from "../db/database";
+import { writeTransaction } from "../db/transactions";
+import { badRequest, forbidden, notFound } from "../http/errors";
+import { announceRecording } from "./announce";
+import { findRecording, requireRecording, type Viewer } from "./queries";
+
+/** Holds all of a student's recordings, and any file whose upload died before its row. */
+export const recordingsFolderOf = (studentId: string) => `recordings/${studentId}/`;
+
+/**
+ * Stores a take, or returns the one already stored under its id. The file goes first, so a failure
+ * can leave a file without a row but never a row without its file.
+ */
+export async function submitRecording(
+  context: Context,
+  student: Viewer,
+  fields: RecordingFields,
+  prepareAudio: () => Promise<PlayableAudio>,
+): Promise<Recording> {
+  const { db, files } = context;
+  const { id = randomUUID(), assignmentId, sentenceId, durationMs, autoScore } = fields;
+  const earlier = await findRecording(db, student, id);
+  if (earlier) return earlier;
+
+  const assignment = await loadAnswerKey(context, assignmentId);
+  if (!assignment) throw notFound();
+  if (!(await selectHomework(db, student.id, assignmentId).executeTakeFirst())) throw forbidden();
+  if (assignment.items.get(sentenceId)?.kind !== "sentence") {
+    throw badRequest("sentenceId: not a sentence of this assignment");
+  }
+
+  const { bytes, extension } = await prepareAudio();
+  // A name of its own, so that a repeat racing this upload cannot overwrite or remove the file.
+  const filePath = `${recordingsFolderOf(student.id)}${randomUUID()}.${extension}`;
+  await files.put(filePath, bytes);
+
+  const inserted = await writeTransaction(db, async (trx) => {
+    // Erasing a student deletes this row first, so nothing is added behind an erase.
+    const homework = selectHomework(trx, student.id, assignmentId).forUpdate();
+    if (!(await homework.executeTakeFirst())) return undefined;
+    return trx
+      .insertInto("recordings")
+      .values({
+        ...{ id, assignmentId, sentenceId, filePath, durationMs, autoScore },
+        studentId: student.id,
+        classId: assignment.classId,
+        status: "submitted",
+        commentSeen: 0,
+        createdAt: context.now().toISOString(),
+      })
+      .onConflict((conflict) => conflict.doNothing())
+      .returning("id")
+      .executeTakeFirst();
+  });
+  if (!inserted) await files.remove(filePath);
+
+  const recording = await requireRecording(db, student, id);
+  if (inserted) announceRecording(context, recording);
+  return recording;
+}
+
+/** Also finds homework that was withdrawn, or whose class the student left, after the take. */
+function selectHomework(db: Database, studentId: string, assignmentId: string) {
+  return db
+    .selectFrom("homework")
+    .select("assignmentId")
+    .where("studentId", "=", studentId)
+    .where("assignmentId", "=", assignmentId);
+}
