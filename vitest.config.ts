@@ -1,6 +1,9 @@
+import { fileURLToPath } from "node:url";
 import { defineConfig } from "vitest/config";
 
 export default defineConfig({
+  // The app's outbox has no React in it, so it is tested against the real server.
+  resolve: { alias: { "@/": fileURLToPath(new URL("apps/mobile/src/", import.meta.url)) } },
   test: {
     include: ["packages/*/src/**/*.test.ts", "apps/server/**/*.test.ts"],
     testTimeout: 60_000,

@@ -1,6 +1,7 @@
 import { useState, type Ref } from "react";
 import { TextInput, useWindowDimensions, type TextInputProps } from "react-native";
 import { useScheme } from "@/hooks/use-theme";
+import { answerInputProps } from "./answer-input";
 
 // The width follows what is typed and not the missing word, which it would give away.
 const NARROWEST = 104;
@@ -12,16 +13,18 @@ const MARKS = { right: "border-done bg-done-tint", wrong: "border-danger bg-dang
 interface BlankFieldProps extends TextInputProps {
   value: string;
   mark?: keyof typeof MARKS;
+  onEnter: () => void;
   ref: Ref<TextInput>;
 }
 
-export function BlankField({ mark, ...input }: BlankFieldProps) {
+export function BlankField({ mark, onEnter, ...input }: BlankFieldProps) {
   const { fontScale } = useWindowDimensions();
   const scheme = useScheme();
   const [focused, setFocused] = useState(false);
   const unmarked = `bg-background ${focused ? "border-info" : "border-outline"}`;
   return (
     <TextInput
+      {...answerInputProps(onEnter)}
       {...input}
       keyboardAppearance={scheme}
       caretHidden={mark !== undefined}

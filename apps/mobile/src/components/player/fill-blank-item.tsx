@@ -10,7 +10,6 @@ import { useTypedAnswer } from "@/hooks/use-typed-answer";
 import { playback } from "@/services/audio/playback";
 import type { ItemViewProps } from "@/types/item-view";
 import { layOutBlanks } from "@/utils/homework/blank-layout";
-import { answerInputProps } from "./answer-input";
 import { BlankField } from "./blank-field";
 import { TypedFrame } from "./typed-frame";
 
@@ -36,7 +35,7 @@ export function FillBlankItem(props: ItemViewProps<Sentence>) {
     return (
       <BlankField
         key={`blank ${index}`}
-        {...answerInputProps(movesOn ? () => inputs.current[index + 1]?.focus() : typing.enter)}
+        onEnter={() => (movesOn ? inputs.current[index + 1]?.focus() : typing.enter())}
         ref={(input) => void (inputs.current[index] = input)}
         aria-label={player.blank(index + 1)}
         value={value}

@@ -28,7 +28,7 @@ function Confetti({ burst }: { burst: Animated.Value }) {
           {
             translateX: burst.interpolate({
               inputRange: [0, 1],
-              outputRange: [START_RADIUS, START_RADIUS + (index % 2 ? 30 : 16)],
+              outputRange: [START_RADIUS, START_RADIUS + (index % 2 ? 22 : 12)],
             }),
           },
         ],

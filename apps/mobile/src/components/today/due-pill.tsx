@@ -19,5 +19,5 @@ export function DuePill({ homework }: { homework: Homework }) {
   }
   if (dueDate < today) return <Pill tone="danger" label={card.overdue(formatShortDay(dueDate))} />;
   if (dueDate === today) return <Pill tone="accent" label={card.dueToday} />;
-  return <Pill tone="info" label={card.due(formatRelativeDay(dueDate, today))} />;
+  return <Pill tone="info" label={formatRelativeDay(dueDate, today)} />;
 }

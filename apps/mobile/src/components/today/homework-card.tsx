@@ -6,16 +6,17 @@ import { Icon } from "@/components/ui/icon";
 import { IconTile } from "@/components/ui/icon-tile";
 import { ProgressBar } from "@/components/ui/progress-bar";
 import { Span, Text } from "@/components/ui/text";
-import { classColor } from "@/constants/theme";
+import { classColor, palettes } from "@/constants/theme";
 import { common } from "@/constants/wording/common";
 import { card } from "@/constants/wording/today";
-import { useColors } from "@/hooks/use-theme";
 import { haptics } from "@/services/haptics";
 import { useClockStore } from "@/stores/clock-store";
 import { useDownloadStore } from "@/stores/homework-store";
 import { formatShortDay } from "@/utils/dates";
 import { ActivityMarks } from "./activity-marks";
 import { DuePill } from "./due-pill";
+
+const OVERDUE_PASTEL = palettes.dark["danger-ink"];
 
 function Note({
   icon,
@@ -44,11 +45,10 @@ function DownloadNote({ id }: { id: string }) {
 export function HomeworkCard({ homework }: { homework: Homework }) {
   const { id, title, textbookTitle, className, classId, dueDate, activities } = homework;
   const navigation = useNavigation();
-  const { danger } = useColors();
   const pastDue = useClockStore((clock) => dueDate < clock.today);
   const { itemsDone, itemsTotal, latestScore, status } = totalsOf(activities);
   const finished = status === "done";
-  const color = pastDue && !finished ? danger : classColor(classId);
+  const color = pastDue && !finished ? OVERDUE_PASTEL : classColor(classId);
 
   function open() {
     haptics.tap();
