@@ -53,6 +53,7 @@ test("a second tab follows a sign-out and a sibling's sign-in", async ({ openApp
   await second.goto("/app/settings");
   await expect(second.getByText(school.student.loginId, { exact: true })).toBeVisible();
 
+  await first.bringToFront();
   await first.getByRole("tab", { name: "Settings" }).click();
   await first.getByRole("button", { name: "Sign out" }).click();
   await expect(heading(second, "Sign in")).toBeVisible();

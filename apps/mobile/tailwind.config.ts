@@ -1,9 +1,10 @@
+import nativewind from "nativewind/preset";
 import type { Config } from "tailwindcss";
 import { WEB_FONT_STACK, palettes } from "./src/constants/theme";
 
 export default {
   content: ["./src/{app,screens,components}/**/*.tsx"],
-  presets: [require("nativewind/preset")],
+  presets: [nativewind],
   darkMode: "class",
   theme: {
     // Tokens only: ThemeProvider gives each variable its light or dark value.

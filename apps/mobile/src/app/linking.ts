@@ -3,6 +3,4 @@ import type { LinkingOptions } from "@react-navigation/native";
 import type { StackParams } from "@/types/navigation";
 
 /** Only the web build has addresses. */
-export function useLinking(_role: Role): LinkingOptions<StackParams> | undefined {
-  return undefined;
-}
+export const useLinking: (role: Role) => LinkingOptions<StackParams> | undefined = () => undefined;

@@ -9,20 +9,23 @@ import { network } from "./doubles/net-info";
 import { keychain } from "./doubles/secure-store";
 import { server } from "./stand-in-server";
 
-jest.mock("@react-native-async-storage/async-storage", () => require("./doubles/async-storage"));
-jest.mock("@react-native-community/netinfo", () => require("./doubles/net-info"));
-jest.mock("expo-audio", () => require("./doubles/expo-audio"));
-jest.mock("expo-secure-store", () => require("./doubles/secure-store"));
+jest.mock("@react-native-async-storage/async-storage", () =>
+  jest.requireActual("./doubles/async-storage"),
+);
+jest.mock("@react-native-community/netinfo", () => jest.requireActual("./doubles/net-info"));
+jest.mock("expo-audio", () => jest.requireActual("./doubles/expo-audio"));
+jest.mock("expo-secure-store", () => jest.requireActual("./doubles/secure-store"));
 jest.mock("expo-crypto", () => ({
-  getRandomBytes: (count: number) => new Uint8Array(require("node:crypto").randomBytes(count)),
+  getRandomBytes: (count: number) =>
+    new Uint8Array(jest.requireActual("node:crypto").randomBytes(count)),
 }));
-jest.mock("socket.io-client", () => require("./stand-in-socket"));
+jest.mock("socket.io-client", () => jest.requireActual("./stand-in-socket"));
 jest.mock("react-native-keyboard-controller", () =>
-  require("react-native-keyboard-controller/jest"),
+  jest.requireActual("react-native-keyboard-controller/jest"),
 );
 jest.mock(
   "react-native-safe-area-context",
-  () => require("react-native-safe-area-context/jest/mock").default,
+  () => jest.requireActual("react-native-safe-area-context/jest/mock").default,
 );
 
 axios.defaults.adapter = server.adapter;

@@ -71,7 +71,7 @@ export function ScreenHeader({
         // As tall as a pressable pill, so that the line never jumps.
         <View
           pointerEvents="box-none"
-          className="-mb-2.5 -mt-2 min-h-touch flex-row flex-wrap content-center items-center justify-between gap-x-2"
+          className="-mb-1 -mt-2.5 min-h-touch flex-row flex-wrap content-center items-center justify-between gap-x-2"
         >
           <Text variant="caption" className="max-w-full py-2">
             {subtitle}

@@ -1,3 +1,3 @@
 // A phone's FormData takes a file as `{ uri, name, type }`, which Node's would turn into text.
 // As on a phone, it must be in place before axios loads.
-globalThis.FormData = require("react-native/Libraries/Network/FormData").default;
+globalThis.FormData = jest.requireActual("react-native/Libraries/Network/FormData").default;
