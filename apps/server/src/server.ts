@@ -1,3 +1,4 @@
+import type { Socket } from "node:net";
 import type { FastifyInstance } from "fastify";
 import { buildApp, type AppOptions } from "./app";
 import { openContext, type Context, type ContextOptions } from "./context";
@@ -32,8 +33,13 @@ export async function startServer(
   }
 }
 
-/** Node would wait for every kept-alive connection, however idle. Only requests are waited for. */
+/** Waits for requests only. Node would also wait for idle connections and silent WebSockets. */
 function drainerFor(app: FastifyInstance): () => Promise<void> {
+  const connections = new Set<Socket>();
+  app.server.on("connection", (connection) => {
+    connections.add(connection);
+    connection.once("close", () => connections.delete(connection));
+  });
   let underWay = 0;
   app.server.on("request", (_, response) => {
     underWay += 1;
@@ -42,7 +48,8 @@ function drainerFor(app: FastifyInstance): () => Promise<void> {
   return async () => {
     const deadline = Date.now() + DRAIN_LIMIT_MS;
     const watch = setInterval(() => {
-      if (underWay === 0 || Date.now() > deadline) app.server.closeAllConnections();
+      if (underWay > 0 && Date.now() < deadline) return;
+      for (const connection of connections) connection.destroy();
     }, 20);
     await app.close().finally(() => clearInterval(watch));
   };

@@ -71,6 +71,8 @@ export async function startTestServer({
     make: builders(server.context),
     call,
     connect,
+    /** Shuts the server down, leaving its data and the clients as they are. */
+    stop: server.close,
     setTime: (next: string | undefined) => void (time = next),
     async close() {
       for (const socket of sockets) socket.disconnect();
