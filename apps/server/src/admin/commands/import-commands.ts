@@ -4,10 +4,9 @@ import { packagePath } from "../../package-path";
 import { requireAcademy } from "../academies";
 import { AdminError } from "../admin-error";
 import { passwordSheet } from "../password-sheet";
-import { importRoster } from "../roster/import-roster";
 import type { ImportOptions } from "../sheets/read-table";
 import { writeCsv } from "../sheets/write-csv";
-import { importTextbook, type TextbookOptions } from "../textbook/import-textbook";
+import type { TextbookOptions } from "../textbook/import-textbook";
 import { printCsv, subcommand, withData } from "./support";
 
 function importCommand(kind: string, description: string, example: string, columns: string) {
@@ -34,6 +33,7 @@ async function runRoster(
   file: string,
   options: ImportOptions & { sheet?: string },
 ) {
+  const { importRoster } = await import("../roster/import-roster");
   const academy = await requireAcademy(context.db, options.academy);
   const path = options.dryRun ? undefined : options.sheet;
   // Opened first: once the accounts exist, their passwords can't be shown again.
@@ -81,6 +81,7 @@ export function importCommands() {
     .option("--audio <folder>", "where the audio column's files are (default: beside the file)")
     .action(
       withData(async (context, file: string, options: TextbookOptions) => {
+        const { importTextbook } = await import("../textbook/import-textbook");
         console.log(conclusion(await importTextbook(context, file, options), options.dryRun));
       }),
     );

@@ -15,7 +15,7 @@ export function readDelimited(
   columns: readonly string[],
   encoding = "utf-8",
 ): GridRow[] {
-  const text = decode(file, bytes, encoding);
+  const text = decode(file, bytes, encoding.replace(/^cp-?949$/i, "euc-kr"));
   // The separator is the one that makes a header, so commas in sentences can't mislead.
   const { separator, header } = SEPARATORS.map((separator) => ({
     separator,
@@ -33,8 +33,8 @@ export function readDelimited(
 function decode(file: string, bytes: Uint8Array, encoding: string): string {
   if (!normalizeEncoding(encoding)) {
     throw new AdminError(
-      `"${encoding}" is not an encoding name. Korean Excel's CP949 is --encoding euc-kr; ` +
-        "others are shift_jis, gbk, big5 and windows-1252.",
+      `"${encoding}" is not an encoding name. Some are euc-kr (Korean), shift_jis (Japanese), ` +
+        "gbk and big5 (Chinese) and windows-1252 (Western).",
     );
   }
   const text = legacyHookDecode(bytes, encoding).replace(/\r\n?/g, "\n");
@@ -59,7 +59,7 @@ function split(text: string, separator: string, maxRows: number): GridRow[] {
       skip_records_with_empty_values: true,
       to: maxRows,
       on_record(cells, { lines }) {
-        rows.push({ line: lines - countOf("\n", cells.join("")), cells });
+        rows.push({ line: lines - countOf("\n", cells.join("")), cells: cells.map(unquoted) });
         lastLine = lines;
         return cells;
       },
@@ -73,6 +73,11 @@ function split(text: string, separator: string, maxRows: number): GridRow[] {
     rows.push({ line: lastLine + skipped + 1, cells: [], fault: UNCLOSED_QUOTE });
   }
   return rows;
+}
+
+/** A space between the closing quote and the separator makes the parser keep the quotes. */
+function unquoted(cell: string): string {
+  return cell.replace(/^"([^"]*)" +$/, "$1");
 }
 
 function shapeFault({ cells }: GridRow, headings: string[], separator: string) {

@@ -93,6 +93,8 @@ function requireHeader(file: string, grid: GridRow[], columns: readonly string[]
   if (grid.length === 0) throw new AdminError(`${file}: the file is empty.`);
   const { row, missing } = findHeader(grid, columns);
   const needed = `The first row should name the columns ${columns.join(", ")}.`;
+  const broken = row ? undefined : grid.find(({ cells }) => cells.length === 0);
+  if (broken) throw new AdminError(`${file}, line ${broken.line}: ${broken.fault}.`);
   if (!row) throw new AdminError(`${file}, line 1: there is no header. ${needed}`);
   if (missing.length === 0) return row;
   throw new AdminError(
@@ -100,10 +102,10 @@ function requireHeader(file: string, grid: GridRow[], columns: readonly string[]
   );
 }
 
-/** A header comes again where lists were pasted one under another. */
+/** Pasting leaves a second header between two lists, or a code fence under one. */
 function isBlankOrHeader({ cells }: GridRow, headings: string[]): boolean {
   return (
-    cells.every((cell) => typeof cell === "string" && !cellValue(cell)) ||
+    cells.every((cell) => typeof cell === "string" && ["", "```"].includes(cellValue(cell))) ||
     headings.every((heading, index) => keyword(String(cells[index] ?? "")) === heading)
   );
 }

@@ -31,13 +31,12 @@ function chooseBlank(english: string): number[] {
 export function readBlankMarks(marked: string): BlankedSentence | { cause: string } {
   const spans: { start: number; end: number }[] = [];
   let english = "";
-  marked.split(MARK).forEach((piece, position) => {
-    const tidy = english.endsWith(" ") || english === "" ? piece.trimStart() : piece;
-    if (position % 2 === 1)
-      spans.push({ start: english.length, end: english.length + tidy.length });
-    english += tidy;
-  });
-  english = english.trimEnd();
+  for (const [position, piece] of marked.split(MARK).entries()) {
+    const isBlank = position % 2 === 1;
+    const start = english.length;
+    english += isBlank ? piece.trim() : piece;
+    if (isBlank) spans.push({ start, end: english.length });
+  }
 
   if (BRACKET.test(english)) return { cause: "has a bracket without its partner" };
   const words = wordsIn(english);

@@ -1,0 +1,28 @@
+import { expect, test } from "vitest";
+import { readBlankMarks, writeBlankMarks } from "./blank-marks";
+
+test.each([
+  ["I [like] tea.", "I like tea.", [1]],
+  ["[Yes], by [bus].", "Yes, by bus.", [0, 2]],
+  ["I like [ice cream.]", "I like ice cream.", [2, 3]],
+  ["I [ like ] tea.", "I like tea.", [1]],
+  ["I like [ tea ].", "I like tea.", [2]],
+  ["Wait - ［it's］ here.", "Wait - it's here.", [2]],
+  ["Where is the station?", "Where is the station?", [3]],
+  ["Would Elizabeth like these?", "Would Elizabeth like these?", [2]],
+  ["7.", "7.", [0]],
+])("%s", (marked, english, blankWordIndexes) => {
+  expect(readBlankMarks(marked)).toEqual({ english, blankWordIndexes });
+  const written = writeBlankMarks({ english, blankWordIndexes });
+  expect(readBlankMarks(written)).toEqual({ english, blankWordIndexes });
+});
+
+test.each([
+  ["I [like tea.", "without its partner"],
+  ["I [[like]] tea.", "without its partner"],
+  ["I [] tea.", "no word in it"],
+  ["I ____ tea.", "no word in it"],
+  ["I walk[ed] home.", "[walked]"],
+])("%s is refused", (marked, cause) => {
+  expect(readBlankMarks(marked).cause).toContain(cause);
+});
