@@ -1,6 +1,17 @@
 import nativewind from "nativewind/preset";
 import type { Config } from "tailwindcss";
+import defaultTheme from "tailwindcss/defaultTheme";
 import { WEB_FONT_STACK, palettes } from "./src/constants/theme";
+
+/** Gaps keep their size when a browser enlarges text, as they do on phones. */
+const inPixels = (scale: Record<string, string>) =>
+  Object.fromEntries(
+    Object.entries(scale).map(([step, size]) => [
+      step,
+      size.endsWith("rem") ? `${parseFloat(size) * 16}px` : size,
+    ]),
+  );
+const space = inPixels(defaultTheme.spacing);
 
 export default {
   content: ["./src/{app,screens,components}/**/*.tsx"],
@@ -13,6 +24,10 @@ export default {
       ...Object.fromEntries(Object.keys(palettes.light).map((name) => [name, `var(--${name})`])),
     },
     extend: {
+      padding: space,
+      margin: space,
+      gap: space,
+      borderRadius: inPixels(defaultTheme.borderRadius),
       fontFamily: { sans: WEB_FONT_STACK },
       fontSize: { caption: ["0.8125rem", "1.125rem"] },
       maxWidth: { column: "640px", wide: "1200px" },

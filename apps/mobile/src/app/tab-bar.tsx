@@ -1,4 +1,8 @@
-import type { BottomTabBarProps } from "@react-navigation/bottom-tabs";
+import {
+  BottomTabBarHeightCallbackContext,
+  type BottomTabBarProps,
+} from "@react-navigation/bottom-tabs";
+import { use } from "react";
 import { View } from "react-native";
 import { Icon } from "@/components/ui/icon";
 import { Text } from "@/components/ui/text";
@@ -26,34 +30,40 @@ interface TabProps {
 
 function Tab({ name, selected, onPress, badge = 0 }: TabProps & { badge?: number }) {
   const tone = selected ? "default" : "secondary";
+  const waiting = badge > 99 ? "99+" : String(badge);
   return (
     <Touchable
       role="tab"
       aria-selected={selected}
-      aria-label={badge > 0 ? tabNames.withBadge(tabNames[name], badge) : tabNames[name]}
+      aria-label={badge > 0 ? tabNames.withBadge(tabNames[name], waiting) : tabNames[name]}
       onPress={onPress}
       className="min-h-[60px] flex-1 items-center justify-center gap-0.5 rounded-xl py-[6px]"
     >
-      <View>
-        <Icon name={ICONS[name]} size={24} tone={tone} />
-        {badge > 0 && (
-          <View className="absolute -top-[4px] left-[16px] min-w-[18px] items-center rounded-full bg-accent px-[4px]">
-            <Text variant="small" weight="bold" tone="onBright" maxFontSizeMultiplier={1.3}>
-              {badge > 99 ? "99+" : badge}
-            </Text>
-          </View>
-        )}
-      </View>
+      <Icon name={ICONS[name]} size={24} tone={tone} />
       <Text
         variant="small"
         tone={tone}
         weight={selected ? "bold" : "regular"}
         numberOfLines={1}
-        maxFontSizeMultiplier={1.5}
-        className="max-w-full"
+        maxFontSizeMultiplier={1.4}
+        className="max-w-full web:text-[length:min(0.75rem,17px)] web:leading-[1.34]"
       >
         {tabNames[name]}
       </Text>
+      {/* After the name, so that the visible text is in the order of the spoken label. */}
+      {badge > 0 && (
+        <View className="absolute left-1/2 top-[4px] ml-[4px] min-w-[18px] items-center rounded-full bg-accent px-[4px]">
+          <Text
+            variant="small"
+            weight="bold"
+            tone="onBright"
+            allowFontScaling={false}
+            style={{ fontSize: 12, lineHeight: 18 }}
+          >
+            {waiting}
+          </Text>
+        </View>
+      )}
     </Touchable>
   );
 }
@@ -64,9 +74,11 @@ function ReviewTab(props: TabProps) {
 
 /** Grows with the text size, which the stock bar's fixed height does not. */
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
+  const reportHeight = use(BottomTabBarHeightCallbackContext);
   return (
     <View
       role="navigation"
+      onLayout={({ nativeEvent }) => reportHeight?.(nativeEvent.layout.height)}
       aria-label={tabNames.navigation}
       className="border-t border-border bg-background"
       style={{ paddingBottom: insets.bottom, paddingLeft: insets.left, paddingRight: insets.right }}

@@ -92,7 +92,7 @@ export const INK_TOKENS = {
 export type Ink = keyof typeof INK_TOKENS;
 
 // No red or amber: those mean overdue and due.
-const CLASS_PASTELS = ["#60A5FA", "#A78BFA", "#34D399", "#F9A8D4", "#67E8F9", "#BEF264", "#A5B4FC"];
+const CLASS_PASTELS = ["#60A5FA", "#A78BFA", "#34D399", "#F472B6", "#22D3EE", "#9CCC65", "#E879F9"];
 
 /** The same pastel for a class on every screen and phone. */
 export function classColor(classId: string): string {

@@ -5,6 +5,9 @@ import { common } from "@/constants/wording/common";
 import { IconButton } from "./icon-button";
 import { Text } from "./text";
 
+/** Beyond this many characters a title is set smaller, or it would fill a small phone. */
+const LONG_TITLE = 18;
+
 interface ScreenHeaderProps {
   title: string;
   subtitle?: string;
@@ -29,6 +32,7 @@ export function ScreenHeader({
   refreshing,
 }: ScreenHeaderProps) {
   const navigation = useNavigation();
+  const isLong = title.length > LONG_TITLE;
   const refreshButton = Platform.OS === "web" && onRefresh && (
     <IconButton
       icon="refresh-outline"
@@ -52,9 +56,11 @@ export function ScreenHeader({
         )}
         <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-2">
           <Text
-            variant={title.length > LONG_TITLE ? "heading" : "title"}
+            variant={isLong ? "heading" : "title"}
             heading={1}
-            className="max-w-full"
+            // Already large, and every line of it is taken from the content beneath.
+            maxFontSizeMultiplier={1.5}
+            className={`max-w-full ${isLong ? "" : "web:text-[length:min(1.875rem,45px)] web:leading-[1.2]"}`}
           >
             {title}
           </Text>
@@ -82,6 +88,3 @@ export function ScreenHeader({
     </View>
   );
 }
-
-/** Beyond this many characters a title is set smaller, or it would fill a small phone. */
-const LONG_TITLE = 18;

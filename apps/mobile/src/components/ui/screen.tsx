@@ -31,8 +31,8 @@ export function Screen({
 }: ScreenProps) {
   const colors = useColors();
   const insets = useSafeAreaInsets();
-  const aboveTabBar = use(BottomTabBarHeightContext) !== undefined;
-  const bottomInset = aboveTabBar ? 0 : insets.bottom;
+  const tabBarHeight = use(BottomTabBarHeightContext);
+  const bottomInset = tabBarHeight === undefined ? insets.bottom : 0;
   const column = `w-full self-center px-4 ${wide ? "max-w-wide" : "max-w-column"}`;
   return (
     <View
@@ -66,7 +66,7 @@ export function Screen({
         <View className={`flex-1 gap-3 ${column}`}>{children}</View>
       )}
       {footer && (
-        <KeyboardStickyView offset={{ opened: bottomInset }}>
+        <KeyboardStickyView offset={{ opened: tabBarHeight ?? bottomInset }}>
           <View className={`gap-2 bg-background py-3 ${column}`}>{footer}</View>
         </KeyboardStickyView>
       )}
