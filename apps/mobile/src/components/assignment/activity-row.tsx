@@ -48,8 +48,8 @@ export function ActivityRow({ activity }: { activity: StudentProgress }) {
           onPress={() => navigation.navigate("Result", key)}
           className="my-3 min-w-20 items-center justify-center border-l border-border px-3"
         >
-          <Text variant="heading">{score}</Text>
           <Text variant="small">{assignment.score}</Text>
+          <Text variant="heading">{score}</Text>
         </Touchable>
       )}
     </Card>

@@ -5,7 +5,7 @@ export const assignment = {
   activities: "Activities",
   needsDownload: "This homework is not downloaded yet. Connect to the internet to open it.",
   score: "Score",
-  seeResult: (activity: string, score: number) => `See result of ${activity}, score ${score}`,
+  seeResult: (activity: string, score: number) => `Score ${score}: see the ${activity} result`,
 };
 
 export const player = {
