@@ -7,6 +7,7 @@ const TRANSFORMED = [
   "standard-navigation",
   "nativewind",
   "uuid",
+  "csv-stringify",
 ];
 
 const project = (platform) => ({

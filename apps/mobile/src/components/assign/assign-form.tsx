@@ -39,7 +39,7 @@ export function AssignForm({ textbooks, preset, onAssigned }: AssignFormProps) {
   const footer = (
     <>
       {problem?.message ? (
-        <Banner tone="danger" message={errors.root ? problem.message : assign.incomplete} />
+        <Banner tone="danger" message={problem.message} />
       ) : (
         forClass &&
         unit && (
@@ -63,6 +63,7 @@ export function AssignForm({ textbooks, preset, onAssigned }: AssignFormProps) {
             <Chip
               key={id}
               role="radio"
+              icon="people-outline"
               label={name}
               selected={id === forClass?.id}
               onPress={() => setValue("classId", id, recheck)}
@@ -78,13 +79,13 @@ export function AssignForm({ textbooks, preset, onAssigned }: AssignFormProps) {
         onTextbook={(id) => setValue("textbookId", id)}
         onUnit={(id) => setValue("unitId", id, recheck)}
       />
+      <DueDateField value={dueDate} onChange={(day) => setValue("dueDate", day)} />
       <ActivitiesField
         unit={unit}
         value={activityTypes}
         error={errors.activityTypes?.message}
         onChange={(types) => setValue("activityTypes", types, recheck)}
       />
-      <DueDateField value={dueDate} onChange={(day) => setValue("dueDate", day)} />
     </Screen>
   );
 }

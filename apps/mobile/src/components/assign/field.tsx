@@ -17,7 +17,7 @@ export function Field({ title, error, role = "group", children }: FieldProps) {
       </Text>
       {children}
       {error ? (
-        <Text role="alert" variant="caption" tone="danger" className="ml-1">
+        <Text variant="caption" tone="danger" className="ml-1">
           {error}
         </Text>
       ) : null}

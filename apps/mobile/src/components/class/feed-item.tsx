@@ -33,7 +33,7 @@ export const FeedItem = memo(function FeedItem({ row, studentName }: FeedItemPro
       </View>
       <View className="flex-1 gap-0.5">
         <View className="flex-row items-baseline gap-2">
-          <Text variant="label" weight="semibold" className="flex-1">
+          <Text variant="label" weight="semibold" className="min-w-0 flex-1">
             {studentName}
           </Text>
           <Text variant="small">{formatAgo(latest.receivedAt, now, timeZone)}</Text>

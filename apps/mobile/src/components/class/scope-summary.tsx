@@ -7,7 +7,7 @@ import { ProgressRing } from "@/components/ui/progress-ring";
 import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
 import { classColor } from "@/constants/theme";
-import { home, scopes, statusCounts } from "@/constants/wording/classes";
+import { scopes, statusCounts } from "@/constants/wording/classes";
 import { useColumns } from "@/hooks/use-columns";
 import type { ClassSummary } from "@/utils/classes/standing";
 
@@ -38,43 +38,46 @@ export function ScopeSummary({
       edge={classColor(classId)}
       padded={false}
       testID="scope-summary"
-      className="flex-row items-center gap-3.5 py-2 pl-4 pr-2"
+      className={wide ? "flex-row items-center" : ""}
     >
-      <View className="py-2">
-        <ProgressRing percent={summary.completion} size={64} label={home.completion(title)} />
-      </View>
-      <View className={`flex-1 ${wide ? "flex-row items-center justify-between gap-4 pr-2" : ""}`}>
-        <Touchable
-          onPress={onChooseScope}
-          accessibilityHint={scopes.choose}
-          className="min-h-touch shrink justify-center rounded-lg"
-        >
+      <Touchable
+        onPress={onChooseScope}
+        accessibilityHint={scopes.choose}
+        className={`flex-row items-center gap-3.5 rounded-2xl px-4 py-3 ${wide ? "flex-1" : ""}`}
+      >
+        <ProgressRing
+          percent={summary.completion}
+          size={wide ? 64 : 56}
+          label={scopes.completion}
+        />
+        <View className="flex-1">
           <View className="flex-row items-center gap-1.5">
-            <Text variant={wide ? "section" : "cardTitle"} className="shrink">
+            <Text variant="section" className="min-w-0 shrink">
               {title}
             </Text>
-            <Icon name="chevron-down" size={16} tone="secondary" />
+            <Icon name="chevron-down" size={18} tone="secondary" />
           </View>
           {detail ? (
             <Text variant="caption" numberOfLines={2}>
               {detail}
             </Text>
           ) : null}
-        </Touchable>
-        {summary.assigned > 0 && (
-          <View className={`flex-row flex-wrap ${wide ? "gap-x-2" : "-mb-1 gap-x-1"}`}>
-            {STATUSES.map((status) => (
+        </View>
+      </Touchable>
+      {summary.assigned > 0 && (
+        <View className={`flex-row flex-wrap px-4 ${wide ? "gap-x-2" : "-mt-3 gap-x-1.5"}`}>
+          {STATUSES.map((status) => (
+            <View key={status} className="max-w-full grow">
               <Chip
-                key={status}
                 compact={!wide}
                 label={statusCounts[status](summary.counts[status])}
                 selected={status === filter}
                 onPress={() => onFilter(status === filter ? undefined : status)}
               />
-            ))}
-          </View>
-        )}
-      </View>
+            </View>
+          ))}
+        </View>
+      )}
     </Card>
   );
 }

@@ -48,9 +48,9 @@ export function StudentList({ standings, assignments, arrangement, onArrange }: 
 
   return (
     <View>
-      <View className="-mt-2 flex-row flex-wrap items-center justify-between gap-x-2">
+      <View className="-mt-2 flex-row items-center justify-between gap-x-2">
         {/* Of one width in both states, so that no row moves when the offer appears. */}
-        <View className="min-w-40 flex-row items-center">
+        <View className="w-[46%] flex-row flex-wrap items-center">
           {outOfOrder ? (
             <>
               <IconButton
@@ -68,6 +68,7 @@ export function StudentList({ standings, assignments, arrangement, onArrange }: 
               variant="plain"
               icon="swap-vertical"
               label={roster.sorts[sort]}
+              className="max-w-full"
               onPress={() => setChoosingSort(true)}
             />
           )}
@@ -79,6 +80,7 @@ export function StudentList({ standings, assignments, arrangement, onArrange }: 
           label={roster.copy}
           disabled={unfinished.length === 0}
           onPress={() => void copyNames(unfinished)}
+          className="shrink"
         />
       </View>
       {rows.length === 0 ? (

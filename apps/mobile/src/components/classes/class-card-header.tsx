@@ -6,7 +6,7 @@ import { ProgressRing } from "@/components/ui/progress-ring";
 import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
 import type { Tone } from "@/constants/theme";
-import { dotted, home } from "@/constants/wording/classes";
+import { home } from "@/constants/wording/classes";
 import { useOpenAssign } from "@/hooks/use-open-assign";
 import type { LiveClass } from "@/types/classes";
 import type { IconName } from "@/types/icon";
@@ -26,7 +26,7 @@ function Tally({ icon, tone, label }: { icon: IconName; tone: Tone; label: strin
 
 function describe({ assigned, counts }: ClassSummary, enrolled: number): string {
   if (enrolled === 0) return home.noStudents;
-  if (assigned === 0) return dotted(home.nothingDue, home.students(enrolled));
+  if (assigned === 0) return `${home.nothingDue}\n${home.students(enrolled)}`;
   return home.finished(counts.done, assigned);
 }
 
@@ -47,7 +47,7 @@ export function ClassCardHeader({
     <View className="flex-row flex-wrap items-center justify-end">
       <Touchable
         onPress={() => navigation.navigate("Class", { classId })}
-        className="grow basis-48 flex-row items-center gap-3.5 rounded-2xl p-4"
+        className={`min-h-24 grow basis-44 flex-row items-center gap-3 rounded-2xl py-3 pl-4 ${offersAssign ? "pr-1" : "pr-4"}`}
       >
         <ProgressRing percent={completion} size={56} label={home.completion(name)} />
         <View className="flex-1 gap-0.5">

@@ -30,7 +30,10 @@ export const ClassCard = memo(function ClassCard({ liveClass, visit }: ClassCard
   const { rows } = useHeldOrder(sortStudents(standings, "leastDone"), standings, arrangement);
   // The button would take more room than a row or two behind it.
   const isLong = rows.length > FIRST_ROWS + 2;
-  const shown = isLong && !expanded ? rows.slice(0, FIRST_ROWS) : rows;
+  // Whoever is stuck is never folded away.
+  const shown = rows.filter(
+    (row, index) => !isLong || expanded || index < FIRST_ROWS || row.stuckOn,
+  );
 
   return (
     <Card edge={classColor(id)} padded={false} testID="class-card">

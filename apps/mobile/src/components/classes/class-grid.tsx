@@ -2,17 +2,23 @@ import { useIsFocused } from "@react-navigation/native";
 import { View } from "react-native";
 import { useColumns } from "@/hooks/use-columns";
 import { useClassesStore } from "@/stores/classes-store";
+import type { LiveClass } from "@/types/classes";
 import { ClassCard } from "./class-card";
+
+function dueFirst(classes: LiveClass[]): LiveClass[] {
+  const isIdle = (each: LiveClass) => Number(each.today.assignments.length === 0);
+  return [...classes].sort((a, b) => isIdle(a) - isIdle(b));
+}
 
 /** Cards of different heights, dealt into as many columns as fit. */
 export function ClassGrid() {
-  const classes = useClassesStore((state) => state.classes) ?? [];
+  const classes = dueFirst(useClassesStore((state) => state.classes) ?? []);
   const columnCount = useColumns(Math.min(3, Math.max(2, classes.length)));
   // Rows hold their place while the teacher watches, and are sorted on a return or a refresh.
   const focused = useIsFocused();
   const refreshing = useClassesStore((state) => state.refreshing);
   return (
-    <View className="flex-row items-start gap-3">
+    <View className="mt-1 flex-row items-start gap-3">
       {Array.from({ length: columnCount }, (_, column) => (
         <View key={column} className="flex-1 gap-3">
           {classes

@@ -11,7 +11,7 @@ import { ReportSection } from "./report-section";
 
 export function HardSentences({ sentences }: { sentences: HardSentence[] }) {
   return (
-    <ReportSection title={report.hardSentences} empty={report.noHardSentences}>
+    <ReportSection folded title={report.hardSentences} empty={report.noHardSentences}>
       {sentences.map(({ sentenceId, english, averageScore, failedTakes }) => (
         <View
           key={sentenceId}

@@ -1,17 +1,13 @@
 import type { WrongItem } from "@english-homework/core";
-import { useState } from "react";
 import { View } from "react-native";
 import { ActivityHeading, ModelAnswer } from "@/components/class/quoted-item";
-import { Button } from "@/components/ui/button";
 import { Text } from "@/components/ui/text";
-import { classView, dotted, roster } from "@/constants/wording/classes";
+import { dotted, roster } from "@/constants/wording/classes";
 import { report } from "@/constants/wording/report";
 import { useClockStore } from "@/stores/clock-store";
 import { quoteAnswer } from "@/utils/classes/quote-answer";
 import { formatAgo } from "@/utils/dates";
 import { ReportSection } from "./report-section";
-
-const FIRST_ITEMS = 5;
 
 function WrongAnswer({ wrong }: { wrong: WrongItem }) {
   const { activityType, item, answer, score, createdAt } = wrong;
@@ -41,21 +37,11 @@ interface WrongItemsProps {
 }
 
 export function WrongItems({ items, ...section }: WrongItemsProps) {
-  const [expanded, setExpanded] = useState(false);
-  const shown = expanded ? items : items.slice(0, FIRST_ITEMS);
   return (
-    <ReportSection empty={report.noWrongItems} {...section}>
-      {shown.map((wrong) => (
+    <ReportSection folded empty={report.noWrongItems} {...section}>
+      {items.map((wrong) => (
         <WrongAnswer key={wrong.id} wrong={wrong} />
       ))}
-      {shown.length < items.length && (
-        <Button
-          variant="plain"
-          compact
-          label={classView.showMore}
-          onPress={() => setExpanded(true)}
-        />
-      )}
     </ReportSection>
   );
 }

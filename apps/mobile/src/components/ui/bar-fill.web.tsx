@@ -8,7 +8,8 @@ export function BarFill({ percent, color }: { percent: number; color: string }) 
         height: "100%",
         borderRadius: 999,
         backgroundColor: color,
-        transform: `translateX(${percent - 100}%)`,
+        // At a fractional width, exactly -100% leaves a sliver.
+        transform: `translateX(${percent === 0 ? -102 : percent - 100}%)`,
         transition: `transform ${MOTION_MS}ms ease-out`,
       }}
     />

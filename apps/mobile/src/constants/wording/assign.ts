@@ -18,7 +18,7 @@ export const assign = {
   textbookMissing: "Choose a textbook",
   unitMissing: "Choose a unit",
   activitiesMissing: "Choose at least one activity",
-  incomplete: "Something above is still to be chosen.",
+
   summary: (items: number, students: number) =>
     `${count(items, "item")} for ${count(students, "student")}`,
   submit: "Assign",

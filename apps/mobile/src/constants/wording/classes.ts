@@ -16,7 +16,7 @@ export const home = {
   finished: (done: number, assigned: number) => `${done} of ${assigned} finished`,
   everyoneDone: "Everyone is done",
   needingHelp: (students: number) => `${students} ${students === 1 ? "needs" : "need"} help`,
-  withOverdue: (students: number) => `${students} with overdue work`,
+  withOverdue: (students: number) => `${students} overdue`,
   nothingDue: "Nothing due today",
   noStudents: "No students yet",
   students: (students: number) => count(students, "student"),
@@ -53,6 +53,7 @@ export const classView = {
 
 export const scopes = {
   choose: "Choose what to show",
+  completion: "Completion",
   today: "Due today",
   overdue: "Overdue",
   assignment: "Assignment",
@@ -111,6 +112,7 @@ export const feed = {
   flagged: "flagged",
   insteadOf: (answer: string, model: string) => `${answer} for “${model}”`,
   practice: "practice",
+  anotherTry: "another try",
   finished: (activity: string) => `Finished ${activity}`,
   recording: "Sent a recording",
   knew: "knew it",

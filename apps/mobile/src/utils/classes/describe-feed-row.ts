@@ -13,7 +13,8 @@ export interface FeedLine {
 }
 
 function describeBatch(row: FeedRow): FeedLine {
-  const sent = row.filter((entry) => entry.kind === "answer");
+  // The answer that finishes an activity comes as one entry, of the kind "finished".
+  const sent = row.filter((entry) => entry.kind !== "recording");
   const finished = row.filter((entry) => entry.kind === "finished");
   return {
     icon: "cloud-upload-outline",
@@ -53,7 +54,9 @@ export function describeFeedRow(row: FeedRow): FeedLine {
     };
   }
 
-  const what = (verdict: string) => dotted(activity, verdict, practice && feed.practice);
+  // A word that was not known comes round again within the homework itself.
+  const repeat = activityType === "vocab" ? feed.anotherTry : feed.practice;
+  const what = (verdict: string) => dotted(activity, verdict, practice && repeat);
   if (correct) {
     return {
       icon: "checkmark",

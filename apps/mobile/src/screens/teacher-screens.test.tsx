@@ -1,0 +1,94 @@
+import { academyDay } from "@english-homework/core";
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { shareAsync } from "expo-sharing";
+import { appState } from "@/testing/doubles/app-state";
+import { renderApp } from "@/testing/render-app";
+import { sampleSchool } from "@/testing/sample-school";
+import { server } from "@/testing/stand-in-server";
+import { teacher } from "@/testing/users";
+
+jest.mock("expo-sharing", () => ({ shareAsync: jest.fn(async () => {}) }));
+
+async function press(name, role = "button") {
+  const control = await screen.findByRole(role, { name });
+  await act(async () => fireEvent.press(control));
+}
+
+async function openSchool() {
+  const today = academyDay(Date.now(), teacher.timeZone);
+  const school = sampleSchool(today);
+  server.route("GET /classes", school.overviews);
+  await renderApp(teacher);
+  await screen.findByText("Live");
+  return { school, today };
+}
+
+test("Home and the class move with each event, and catch up on return to the foreground", async () => {
+  const { school } = await openSchool();
+  const fetches = server.count("GET /classes");
+
+  act(() => server.emit("progress:updated", school.answer("maple", "mina")));
+  await screen.findByLabelText("Maple, completion: 5%");
+  expect(screen.getByLabelText("Pine, completion: 0%")).toBeTruthy();
+
+  await press(/Maple/);
+  await screen.findByText(/^Vocabulary 1 \/ 5/);
+  act(() => server.emit("progress:updated", school.answer("maple", "mina")));
+  await screen.findByText(/^Vocabulary 2 \/ 5/);
+  expect(server.count("GET /classes")).toBe(fetches);
+
+  act(() => appState.set("background"));
+  school.answer("maple", "mina");
+  act(() => appState.set("active"));
+  await screen.findByText(/^Vocabulary 3 \/ 5/);
+});
+
+test("the class is exported through the share sheet, and a row opens the student's report", async () => {
+  const { today } = await openSchool();
+  server.route("GET /students/:id/report", ({ params }) => ({
+    student: { id: params.id, displayName: "Mina Kim" },
+    assignments: [],
+    wrongItems: [],
+    hardSentences: [
+      { sentenceId: "tea", english: "I like tea.", averageScore: 40, failedTakes: 3 },
+    ],
+    trend: [{ date: today, score: 80 }],
+  }));
+
+  await press(/Maple/);
+  await press("Class options");
+  await press(/Export as CSV/);
+  await waitFor(() =>
+    expect(shareAsync).toHaveBeenCalledWith(
+      expect.stringMatching(/Maple-Due-today\.csv$/),
+      expect.objectContaining({ mimeType: "text/csv" }),
+    ),
+  );
+
+  await press(/Mina Kim/);
+  await screen.findByText("I like tea.");
+  await screen.findByLabelText(/^Chart of 1 score/);
+});
+
+test("homework is assigned for a day picked on the calendar", async () => {
+  const { today } = await openSchool();
+  const unit = { id: "unit", order: 1, title: "At the market", wordCount: 0, sentenceCount: 4 };
+  server.route("GET /textbooks", () => [{ id: "book", title: "Everyday English", units: [unit] }]);
+  server.route("POST /assignments", ({ body }) => ({ ...body, title: unit.title }));
+
+  await press("Assign", "tab");
+  await press("Pine", "radio");
+  await press(/Dictation/, "checkbox");
+  await press(/today/);
+  await press(/^\w+ 15 /, "radio");
+  await press("Assign");
+
+  await screen.findByText("At the market assigned to Pine");
+  expect(server.requests.find((request) => request.line === "POST /assignments").body).toEqual({
+    id: expect.any(String),
+    classId: "pine",
+    unitId: "unit",
+    activityTypes: ["fillBlank", "composition", "speaking"],
+    dueDate: `${today.slice(0, 8)}15`,
+  });
+});
