@@ -1,6 +1,7 @@
 import { Command } from "commander";
+import { isDemoFolder } from "./demo/demo-folder";
 import type { RunningServer } from "./server";
-import { readSettings } from "./settings";
+import { readSettings, SettingsError } from "./settings";
 
 /** Ctrl-C or a service manager's stop lets the requests under way finish. */
 export function closeOnSignal(server: RunningServer): void {
@@ -17,6 +18,9 @@ export function serveCommand(): Command {
     )
     .action(async () => {
       const settings = readSettings();
+      if (isDemoFolder(settings.dataDir)) {
+        throw new SettingsError("DATA_DIR: is the demo's folder, whose passwords are public");
+      }
       // Loaded here, so that admin commands start without the web framework.
       const { startServer } = await import("./server");
       closeOnSignal(await startServer(settings));
