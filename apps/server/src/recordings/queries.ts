@@ -5,6 +5,7 @@ import type {
   RecordingCounts,
   RecordingStatus,
 } from "@english-homework/core";
+import { selectTaughtClasses } from "../classes/access";
 import type { Database } from "../db/database";
 import { badRequest, forbidden, notFound } from "../http/errors";
 
@@ -80,7 +81,18 @@ export async function listRecordings(
       eb(refTuple("recordings.createdAt", "recordings.id"), "<", tuple(last.createdAt, before)),
     );
   }
-  return query.execute();
+  if (viewer.role === "student") return query.execute();
+
+  // Each class's page comes straight off an index. One query would sort all the classes' history.
+  const classes = await selectTaughtClasses(db, viewer.id).execute();
+  const pages = await Promise.all(
+    classes.map(({ id }) => query.where("recordings.classId", "=", id).execute()),
+  );
+  const order = ({ createdAt, id }: Recording) => createdAt + id;
+  return pages
+    .flat()
+    .sort((a, b) => (order(a) < order(b) ? 1 : -1))
+    .slice(0, limit);
 }
 
 export async function countRecordings(db: Database, viewer: Viewer): Promise<RecordingCounts> {

@@ -237,11 +237,13 @@ describe("review", () => {
     expect((await countsOf(student)).newCommentIds).toEqual([]);
   });
 
-  test("pages run from newest to oldest, past equal times and a cursor since reviewed", async () => {
-    const { submit, teacher } = await speakingClass();
+  test("pages run newest first across classes, equal times and a cursor since reviewed", async () => {
+    const { submit, teacher, student, unit } = await speakingClass();
+    const otherClass = await make.class(teacher, [student]);
+    const other = await make.assignment(teacher, otherClass, unit, { activityTypes: ["speaking"] });
     for (const [id, second] of Object.entries({ old: 0, "tie-1": 1, "tie-2": 1, new: 2 })) {
       server.setTime(secondsLater(second));
-      await submit({ id });
+      await submit(id === "tie-2" ? { id, assignmentId: other.id } : { id });
     }
     expect(await idsSeenBy(teacher, "?status=submitted&limit=2")).toEqual(["new", "tie-2"]);
     await review(teacher, "tie-2");
