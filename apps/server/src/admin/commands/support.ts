@@ -1,6 +1,9 @@
+import Sqlite from "better-sqlite3";
 import { Command } from "commander";
+import pg from "pg";
 import { openContext, type Context } from "../../context";
 import { readSettings } from "../../settings";
+import { AdminError } from "../admin-error";
 
 export function subcommand(name: string, description: string, example: string): Command {
   return new Command(name)
@@ -13,8 +16,13 @@ export function withData<Args extends unknown[]>(
   action: (context: Context, ...args: Args) => Promise<void>,
 ) {
   return async (...args: Args) => {
-    const context = await openContext(readSettings());
-    await action(context, ...args).finally(() => context.close());
+    try {
+      const context = await openContext(readSettings());
+      await action(context, ...args).finally(() => context.close());
+    } catch (error) {
+      if (!(error instanceof pg.DatabaseError || error instanceof Sqlite.SqliteError)) throw error;
+      throw new AdminError(`The database refused: ${error.message}`);
+    }
   };
 }
 

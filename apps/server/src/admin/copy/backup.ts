@@ -1,6 +1,15 @@
 import { createHash } from "node:crypto";
 import { createReadStream, existsSync } from "node:fs";
-import { copyFile, mkdir, mkdtemp, readdir, readFile, rm, writeFile } from "node:fs/promises";
+import {
+  chmod,
+  copyFile,
+  mkdir,
+  mkdtemp,
+  readdir,
+  readFile,
+  rm,
+  writeFile,
+} from "node:fs/promises";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
 import { pipeline } from "node:stream/promises";
@@ -28,10 +37,14 @@ export async function backUp({ db, files, now }: Context, folder: string) {
   if (!(await db.selectFrom("academies").select("id").limit(1).executeTakeFirst())) {
     throw new AdminError("There is no academy to back up. Check DATA_DIR and DATABASE_URL.");
   }
-  await mkdir(folder, { recursive: true, mode: 0o700 });
+  await mkdir(folder, { recursive: true });
   if ((await readdir(folder)).length > 0) {
     throw new AdminError(`${folder} is not empty. Name a new folder for each backup.`);
   }
+  // Not every mounted drive has permissions to set.
+  await chmod(folder, 0o700).catch(() =>
+    console.error(`Note: others may be able to read ${folder}.`),
+  );
 
   const createdAt = now().toISOString();
   const { rows, keys } = await withSqlite(folder, async (copy) => ({
@@ -84,9 +97,9 @@ async function readManifest(folder: string): Promise<Manifest> {
     });
 }
 
-export async function withSqlite<Result>(dataDir: string, use: (db: Database) => Promise<Result>) {
+export async function withSqlite<Result>(dataDir: string, work: (db: Database) => Promise<Result>) {
   const db = await openDatabase({ dataDir });
-  return use(db).finally(() => db.destroy());
+  return work(db).finally(() => db.destroy());
 }
 
 async function sha256Of(path: string): Promise<string> {

@@ -146,6 +146,9 @@ test.runIf(POSTGRES)("move-to-postgres moves all, and the old server accepts no 
 
   academy.server.app.log.level = "silent";
   expect((await answerAgain(academy.server, academy)).status).toBeGreaterThanOrEqual(500);
+  await expect(
+    runAdmin(academy.server.data.env, "disable", academy.school.student.loginId),
+  ).rejects.toThrow("The database refused: This data has moved to PostgreSQL");
   const moved = await serve({ ...target, env });
   expect(await everythingOn(moved, academy)).toEqual(before);
   expect(await moved.context.files.list("recordings/")).toHaveLength(1);

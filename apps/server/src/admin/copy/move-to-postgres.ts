@@ -35,7 +35,7 @@ export async function moveToPostgres({ db, files, settings: { dataDir } }: Conte
 
 /** A server left running on the old file then fails its writes, and phones keep their answers. */
 async function seal(db: Database): Promise<void> {
-  // A server still has to start on it, and `backup` to open it, which both offer a secret.
+  // Every process offers a secret as it opens the file, and `backup` must still open this one.
   for (const { table } of COPIED_TABLES.filter(({ table }) => table !== "secrets")) {
     for (const action of ["insert", "update", "delete"]) {
       await sql`

@@ -4,6 +4,7 @@ import { join } from "node:path";
 import { afterEach, beforeEach, expect, test } from "vitest";
 import { packagePath } from "../../package-path";
 import { startTestServer } from "../../testing/test-server";
+import { WORKERS_FROM } from "../slow-tasks";
 import { rowsOf, runAdmin, scratchFile, scratchFolder } from "../testing/admin-console";
 
 let server;
@@ -136,6 +137,15 @@ test("what list prints imports into another server as it was", async () => {
   await admin("add-academy", "sun", "--name", "Sun", "--time-zone", "UTC");
   await importFile(file);
   expect(await list("users")).toBe(printed.replace(/^gone.*\n/m, ""));
+});
+
+test("a long roster, hashed in worker processes, gives each person their own password", async () => {
+  const rows = Array.from({ length: WORKERS_FROM }, (_, index) => `s${index},Name,student,Maple,`);
+  const issued = rowsOf((await importRows(rows)).stdout);
+  expect(issued).toHaveLength(WORKERS_FROM);
+  for (const { loginId, password } of [issued[0], issued.at(-1)]) {
+    expect((await signIn(loginId, password)).status).toBe(200);
+  }
 });
 
 test("the template imports", async () => {

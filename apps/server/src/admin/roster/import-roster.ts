@@ -1,4 +1,3 @@
-import { hashPassword } from "../../accounts/passwords";
 import { enrol, setTeacher } from "../../classes/roster";
 import type { Context } from "../../context";
 import { chunksOf } from "../../db/chunks";
@@ -13,6 +12,7 @@ import { inParallel } from "../in-parallel";
 import type { IssuedPassword } from "../password-sheet";
 import { plural } from "../plural";
 import { readTable, type ImportOptions, type Table } from "../sheets/read-table";
+import { withSlowTasks } from "../slow-tasks";
 import { planClasses } from "./plan-classes";
 import { checkLeadingZeros, planPeople, type Person } from "./plan-people";
 import { rosterFormat, type RosterRow } from "./roster-format";
@@ -25,10 +25,7 @@ export async function importRoster({ db, now }: Context, file: string, options: 
   const draft = await planRoster(db, options.academy, table);
   if (options.dryRun) return { ...outcomeOf(draft), issued: [] };
 
-  const secrets = await inParallel("Hashing passwords", draft.newcomers, async (person) => {
-    const password = person.password || generatePassword(person.rows[0].role);
-    return [person.loginKey, { password, hash: await hashPassword(password) }] as const;
-  }).then((entries) => new Map(entries));
+  const secrets = await makeSecrets(draft.newcomers);
   const secretOf = ({ loginKey }: Person) => {
     const secret = secrets.get(loginKey);
     if (secret) return secret;
@@ -46,6 +43,16 @@ export async function importRoster({ db, now }: Context, file: string, options: 
       .filter((person) => !person.password)
       .map((person) => slipFor(person, secretOf(person).password));
     return { ...outcomeOf(plan), issued };
+  });
+}
+
+function makeSecrets(people: Person[]) {
+  return withSlowTasks(people.length, async ({ hashPassword }) => {
+    const entries = await inParallel("Hashing passwords", people, async (person) => {
+      const password = person.password || generatePassword(person.rows[0].role);
+      return [person.loginKey, { password, hash: await hashPassword(password) }] as const;
+    });
+    return new Map(entries);
   });
 }
 

@@ -141,7 +141,7 @@ describe("what can't be read is refused with file, line and cause", () => {
     await expect(readTable(large, rosterFormat, {})).rejects.toThrow("larger than 20 MB");
     await expect(read(`${HEADER}\n${"1\n".repeat(MAX_ROWS + 1)}`)).rejects.toThrow("100,000 rows");
 
-    const bomb = Buffer.from(zipSync({ "xl/sharedStrings.xml": new Uint8Array(10) }));
+    const bomb = Buffer.from(zipSync({ "xl/sharedStrings.xml": new Uint8Array(10) }, { level: 0 }));
     bomb.writeUInt32LE(2 ** 30, bomb.indexOf("PK\x01\x02") + 24);
     await expect(read(bomb, xlsx)).rejects.toThrow("more than 200 MB");
   });

@@ -3,6 +3,7 @@ import { afterAll, beforeAll, beforeEach, expect, test } from "vitest";
 import { synthesise } from "../../audio/synthesise";
 import { packagePath } from "../../package-path";
 import { startTestServer } from "../../testing/test-server";
+import { WORKERS_FROM } from "../slow-tasks";
 import { rowsOf, runAdmin, scratchFile, scratchFolder } from "../testing/admin-console";
 
 let server, academy, teacher, student, group;
@@ -113,6 +114,16 @@ test("the academy's own clip is served, and outlasts a re-import of the list", a
   const headers = { authorization: `Bearer ${student.accessToken}` };
   const reply = await fetch(server.url + words[0].audioPath, { headers });
   expect(Buffer.from(await reply.arrayBuffer()).equals(clip)).toBe(true);
+});
+
+test("many clips are checked in worker processes, with the same refusals", async () => {
+  const names = Array.from({ length: WORKERS_FROM }, (_, index) => `${index}.wav`);
+  const clip = await synthesise("tea");
+  const files = Object.fromEntries(names.map((name) => [name, name === "3.wav" ? "text" : clip]));
+  const rows = names.map((name) => `Book,U,word,word ${name},뜻,${name}`);
+  await expect(importRows(rows, "--audio", await scratchFolder(files))).rejects.toThrow(
+    /line 5: audio "3.wav": The file is not .*\n1 problem/,
+  );
 });
 
 test("the template imports", async () => {

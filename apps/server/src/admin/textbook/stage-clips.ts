@@ -1,7 +1,6 @@
 import { mkdtemp, readdir, readFile, rm, stat, writeFile } from "node:fs/promises";
 import { tmpdir } from "node:os";
 import { basename, isAbsolute, join } from "node:path";
-import { checkClip } from "../../audio/academy-clip";
 import { UnusableAudio } from "../../audio/unusable-audio";
 import type { FileStore } from "../../storage/file-store";
 import { AdminError } from "../admin-error";
@@ -9,6 +8,7 @@ import { groupBy, type Group } from "../group-by";
 import { inParallel } from "../in-parallel";
 import { MEGABYTE } from "../sheets/limits";
 import type { Problems } from "../sheets/problems";
+import { withSlowTasks } from "../slow-tasks";
 import type { TextbookRow } from "./textbook-format";
 
 export const MAX_CLIP_BYTES = 20 * MEGABYTE;
@@ -18,12 +18,12 @@ export interface StagedClips {
   store(files: FileStore): Promise<void>;
 }
 
-/** Checks every clip that the rows name, and holds the good ones on disk while `use` runs. */
+/** Checks every clip that the rows name, and holds the good ones on disk while `work` runs. */
 export async function withStagedClips<Result>(
   folder: string,
   rows: TextbookRow[],
   problems: Problems,
-  use: (clips: StagedClips) => Promise<Result>,
+  work: (clips: StagedClips) => Promise<Result>,
 ): Promise<Result> {
   const stage = await mkdtemp(join(tmpdir(), "english-homework-clips-"));
   const keyByName = new Map<string, string>();
@@ -41,17 +41,19 @@ export async function withStagedClips<Result>(
   }
 
   try {
-    await inParallel("Checking audio", [...named], async ([name, users]) => {
-      try {
-        const { key, bytes } = await checkClip(await readClip(name));
-        await writeFile(join(stage, basename(key)), bytes);
-        keyByName.set(name, key);
-      } catch (error) {
-        if (!(error instanceof AdminError || UnusableAudio.is(error))) throw error;
-        for (const { line } of users) problems.add(line, `audio "${name}": ${error.message}`);
-      }
-    });
-    return await use({ keyByName, store });
+    await withSlowTasks(named.size, ({ checkClip }) =>
+      inParallel("Checking audio", [...named], async ([name, users]) => {
+        try {
+          const { key, bytes } = await checkClip(await readClip(name));
+          await writeFile(join(stage, basename(key)), bytes);
+          keyByName.set(name, key);
+        } catch (error) {
+          if (!(error instanceof AdminError || UnusableAudio.is(error))) throw error;
+          for (const { line } of users) problems.add(line, `audio "${name}": ${error.message}`);
+        }
+      }),
+    );
+    return await work({ keyByName, store });
   } finally {
     await rm(stage, { recursive: true, force: true });
   }
