@@ -25,10 +25,11 @@ export function ReviewScreen() {
             {recordings.length === 0 && !hasMore && (
               <EmptyState icon="checkmark-done" tone="done" {...review.empty} />
             )}
-            {recordings.map((recording) => (
-              <ReviewCard key={recording.id} recording={recording} />
-            ))}
             {hasMore && <ShowMore />}
+            {/* Oldest first, so that an arrival never moves the comment being typed. */}
+            {[...recordings].reverse().map((recording, position) => (
+              <ReviewCard key={recording.id} recording={recording} position={position} />
+            ))}
           </>
         )}
       </FetchedView>

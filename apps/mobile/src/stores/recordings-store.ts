@@ -92,6 +92,7 @@ export const recordingsOf = perSession((session) => {
     /** The counts are always kept current, and the list only while a screen shows it. */
     watchList() {
       watching = true;
+      set(() => ({ error: undefined }));
       void fetcher.flush();
       return () => void (watching = false);
     },

@@ -9,6 +9,7 @@ import { TextField } from "@/components/ui/text-field";
 import { classColor } from "@/constants/theme";
 import { review } from "@/constants/wording/recordings";
 import { useSession } from "@/hooks/use-session";
+import { useSettled } from "@/hooks/use-settled";
 import { failureMessage } from "@/services/api/api-error";
 import { fetchPlaybackUrl } from "@/services/recordings/recordings-api";
 import {
@@ -20,7 +21,22 @@ import { recordingsOf } from "@/stores/recordings-store";
 import { showToast } from "@/stores/toast-store";
 import { RecordingSummary } from "./recording-summary";
 
-export function ReviewCard({ recording }: { recording: Recording }) {
+/** Waits a moment each time its card moves, or a double tap would review the next recording too. */
+function MarkReviewed(props: { onPress: () => void; busy: boolean }) {
+  const settled = useSettled();
+  return (
+    <Button
+      compact
+      icon="checkmark"
+      label={review.markReviewed}
+      disabled={!settled}
+      className="web:transition-opacity"
+      {...props}
+    />
+  );
+}
+
+export function ReviewCard({ recording, position }: { recording: Recording; position: number }) {
   const { id, studentName, className, classId } = recording;
   const session = useSession();
   const comment = useCommentDraftStore((state) => state.comments[id] ?? "");
@@ -60,13 +76,7 @@ export function ReviewCard({ recording }: { recording: Recording }) {
         error={error}
         multiline
       />
-      <Button
-        compact
-        icon="checkmark"
-        label={review.markReviewed}
-        onPress={() => void markReviewed()}
-        busy={saving}
-      />
+      <MarkReviewed key={position} onPress={() => void markReviewed()} busy={saving} />
     </Card>
   );
 }

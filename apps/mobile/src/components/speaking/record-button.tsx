@@ -4,20 +4,23 @@ import { Button } from "@/components/ui/button";
 import { common } from "@/constants/wording/common";
 import { speaking } from "@/constants/wording/speaking";
 import { useOnline } from "@/hooks/use-connection";
+import { requestMicrophone } from "@/stores/microphone-store";
+import type { MicrophoneStatus } from "@/types/microphone";
 import type { TakePhase } from "@/types/speaking";
 
 interface RecordButtonProps {
   phase: TakePhase | null;
   takesUsed: number;
-  /** False while the permission is being read or asked for. */
-  allowed: boolean;
+  microphone: MicrophoneStatus | null;
   start: () => void;
   stop: () => void;
 }
 
 /** One button through every stage of a take, so that it keeps its place and the focus. */
-export function RecordButton({ phase, takesUsed, allowed, start, stop }: RecordButtonProps) {
+export function RecordButton({ phase, takesUsed, microphone, start, stop }: RecordButtonProps) {
   const online = useOnline();
+  // A browser can forget its permission while the item is open.
+  const begin = microphone === "granted" ? start : () => void requestMicrophone();
 
   function look(): Omit<ComponentProps<typeof Button>, "onPress"> {
     if (phase === "recording") return { label: speaking.stop, icon: "stop", variant: "danger" };
@@ -29,14 +32,14 @@ export function RecordButton({ phase, takesUsed, allowed, start, stop }: RecordB
     return {
       label: takesUsed > 0 ? speaking.recordAgain : speaking.record,
       icon: "mic",
-      disabled: !allowed,
+      disabled: microphone === null,
     };
   }
 
   return (
     <Button
       {...look()}
-      onPress={phase ? stop : start}
+      onPress={phase ? stop : begin}
       testID="record"
       className="grow-[2] basis-48"
     />

@@ -59,8 +59,12 @@ beforeEach(async () => {
   await files.wipe();
 });
 
-const press = async (name) =>
-  fireEvent.press(await screen.findByRole("button", { name, disabled: false }));
+// By label: finding by role walks the whole app for every candidate, which is slow.
+async function press(name) {
+  await waitFor(() => expect(screen.getByLabelText(name)).toBeEnabled());
+  fireEvent.press(screen.getByLabelText(name));
+}
+
 const takeAudio = async () => (await files.names()).filter((name) => name.startsWith("take_"));
 
 async function openSpeaking() {
@@ -77,9 +81,7 @@ async function say(words) {
   await screen.findByText("Speak now");
   const clock = jest.spyOn(performance, "now").mockReturnValue(performance.now() + 2000);
   await press("Stop recording");
-  await waitFor(() =>
-    expect(screen.queryByRole("button", { name: /Stop recording|Checking/ })).toBeNull(),
-  );
+  await waitFor(() => expect(screen.queryByText(/Stop recording|Checking/)).toBeNull());
   clock.mockRestore();
 }
 
@@ -144,6 +146,6 @@ test("a refusal is explained, links to settings, is not asked again, and is re-c
 
   phoneAudio.permission = "granted";
   act(() => appState.set("active"));
-  await screen.findByRole("button", { name: "Record", disabled: false });
+  expect(await screen.findByLabelText("Record")).toBeEnabled();
   expect(screen.queryByText("The microphone is off")).toBeNull();
 });

@@ -59,7 +59,7 @@ export function SpeakingItem(props: ItemViewProps<Sentence>) {
       )}
       <View className="flex-row flex-wrap gap-2">
         {!blockedBy && (
-          <RecordButton {...recorder} takesUsed={takes.length} allowed={microphone === "granted"} />
+          <RecordButton {...recorder} takesUsed={takes.length} microphone={microphone} />
         )}
         <Button
           variant={takesLeft ? "secondary" : "primary"}
@@ -87,7 +87,8 @@ export function SpeakingItem(props: ItemViewProps<Sentence>) {
         </View>
       </Card>
       {blockedBy && <MicrophoneNeeded status={blockedBy} />}
-      {shown && toSubmit && (
+      {/* Gone during a take, which brings the sentence back into view on a small screen. */}
+      {shown && toSubmit && !busy && (
         <>
           <TakeResult english={item.english} take={shown} number={shownIndex + 1} />
           <TakeList
@@ -96,14 +97,12 @@ export function SpeakingItem(props: ItemViewProps<Sentence>) {
             bestIndex={bestTakeIndex}
             chosenIndex={submitIndex}
             onChoose={(index) => setChoice({ index, among: takes.length })}
-            disabled={busy}
           />
           <SubmitTake
             assignmentId={assignmentId}
             sentence={item}
             take={toSubmit}
             number={submitIndex + 1}
-            disabled={busy}
           />
         </>
       )}

@@ -17,7 +17,6 @@ interface SubmitTakeProps {
   sentence: Sentence;
   take: Take;
   number: number;
-  disabled: boolean;
 }
 
 function explain(delivery: Delivery | undefined, number: number): string {
@@ -26,7 +25,7 @@ function explain(delivery: Delivery | undefined, number: number): string {
   return delivery.refusal ?? recordings.waiting;
 }
 
-export function SubmitTake({ assignmentId, sentence, take, number, disabled }: SubmitTakeProps) {
+export function SubmitTake({ assignmentId, sentence, take, number }: SubmitTakeProps) {
   const session = useSession();
   const delivery = useDelivery(take.id);
   const [saving, setSaving] = useState(false);
@@ -57,7 +56,7 @@ export function SubmitTake({ assignmentId, sentence, take, number, disabled }: S
         label={speaking.submit}
         onPress={() => void submit()}
         busy={saving}
-        disabled={disabled || delivery !== undefined}
+        disabled={delivery !== undefined}
       />
       <Text
         variant="caption"

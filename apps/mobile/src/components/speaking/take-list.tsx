@@ -20,10 +20,9 @@ interface TakeRowProps {
   best: boolean;
   chosen: boolean;
   onChoose: () => void;
-  disabled: boolean;
 }
 
-function TakeRow({ take, number, score, best, chosen, onChoose, disabled }: TakeRowProps) {
+function TakeRow({ take, number, score, best, chosen, onChoose }: TakeRowProps) {
   const userId = useSession().user.id;
   const delivery = useDelivery(take.id);
   return (
@@ -32,7 +31,6 @@ function TakeRow({ take, number, score, best, chosen, onChoose, disabled }: Take
         role="radio"
         aria-checked={chosen}
         onPress={onChoose}
-        disabled={disabled}
         className="min-h-touch flex-1 flex-row items-center gap-2 rounded-2xl py-1 pl-4 pr-1"
       >
         <Icon
@@ -51,7 +49,6 @@ function TakeRow({ take, number, score, best, chosen, onChoose, disabled }: Take
         soundKey={take.id}
         source={() => takeAudioUri(userId, take.audioName)}
         label={speaking.playTake(number)}
-        disabled={disabled}
       />
     </View>
   );
@@ -63,17 +60,9 @@ interface TakeListProps {
   bestIndex: number;
   chosenIndex: number;
   onChoose: (index: number) => void;
-  disabled: boolean;
 }
 
-export function TakeList({
-  english,
-  takes,
-  bestIndex,
-  chosenIndex,
-  onChoose,
-  disabled,
-}: TakeListProps) {
+export function TakeList({ english, takes, bestIndex, chosenIndex, onChoose }: TakeListProps) {
   return (
     <Card padded={false}>
       <View role="radiogroup" aria-label={speaking.takes}>
@@ -86,7 +75,6 @@ export function TakeList({
             best={takes.length > 1 && index === bestIndex}
             chosen={index === chosenIndex}
             onChoose={() => onChoose(index)}
-            disabled={disabled}
           />
         ))}
       </View>

@@ -1,5 +1,6 @@
 import { markExtraWords, scoreTake } from "@english-homework/core";
-import { View } from "react-native";
+import { useEffect } from "react";
+import { AccessibilityInfo, View } from "react-native";
 import { MarkedText } from "@/components/shared/marked-text";
 import { Card } from "@/components/ui/card";
 import { Icon } from "@/components/ui/icon";
@@ -18,13 +19,19 @@ export function TakeResult({ english, take, number }: TakeResultProps) {
   const colors = useColors();
   const { score, correct } = scoreTake(english, take.recognisedText);
   const tone = correct ? "done" : "danger";
+  const verdict = correct ? speaking.passed : speaking.notPassed;
+
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(`${verdict}. ${speaking.score(score)}`);
+  }, [verdict, score]);
+
   return (
     <Card edge={colors[tone]} testID="take-result">
-      <View role="status" accessibilityLiveRegion="polite" className="gap-2">
+      <View role="alert" className="gap-2">
         <View className="flex-row flex-wrap items-center gap-x-2">
           <Icon name={correct ? "checkmark-circle" : "close-circle"} size={22} tone={tone} />
           <Text variant="section" tone={tone} className="grow">
-            {correct ? speaking.passed : speaking.notPassed}
+            {verdict}
           </Text>
           <Text variant="section">{speaking.score(score)}</Text>
         </View>

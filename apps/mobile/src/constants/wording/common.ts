@@ -46,7 +46,7 @@ export const tabNames = {
   Review: "Review",
   Assign: "Assign",
   Settings: "Settings",
-  withBadge: (name: string, waiting: number) => `${name}, ${waiting} waiting`,
+  withBadge: (name: string, waiting: string) => `${name}, ${waiting} waiting`,
 };
 
 export const failures = {

@@ -13,7 +13,7 @@ export const recordings = {
     submitted: "Submitted",
     reviewed: "Reviewed",
   },
-  waiting: "Saved on this device. It will be sent by itself.",
+  waiting: "Saved on this device. It goes to your teacher as soon as it can.",
   refusals: {
     noAccess: "No access. This homework is no longer open to you.",
     tooLarge: "This recording is too large to send.",
@@ -29,7 +29,7 @@ export const recordings = {
   play: "Play",
   details: (score: number, durationMs: number, when: string) =>
     `Score ${score} · ${Math.max(1, Math.round(durationMs / 1000))} s · ${when}`,
-  showMore: "Show more",
+  showMore: "Show older",
 };
 
 export const review = {

@@ -21,7 +21,7 @@ export const speaking = {
   notPassed: "Not quite",
   score: (score: number) => `Score ${score}`,
   heard: (number: number) => `In take ${number} we heard`,
-  advice: `Practise the underlined words. ${SPEAKING_PASS_SCORE} or more passes.`,
+  advice: `Practise the words underlined above. ${SPEAKING_PASS_SCORE} or more passes.`,
   playTake: (number: number) => `Play take ${number}`,
   submit: "Submit to teacher",
   submitChoice: (number: number) =>
