@@ -2,7 +2,7 @@ import NetInfo from "@react-native-community/netinfo";
 import axios from "axios";
 import { createStore } from "zustand/vanilla";
 import { backOffMs } from "@/utils/back-off";
-import type { Unsubscribe } from "@/utils/signal";
+import type { Unsubscribe } from "@/types/unsubscribe";
 import { onForeground } from "./foreground";
 import { serverUrl } from "./server-address";
 

@@ -1,5 +1,5 @@
 import { AppState } from "react-native";
-import type { Unsubscribe } from "@/utils/signal";
+import type { Unsubscribe } from "@/types/unsubscribe";
 
 /** Fires when the app, or its browser tab, comes back into view. */
 export function onForeground(listener: () => void): Unsubscribe {

@@ -6,7 +6,7 @@ import {
 } from "@/services/classes/class-link";
 import { fetchClasses } from "@/services/classes/teacher-api";
 import type { UserSession } from "@/services/session/user-session";
-import type { Unsubscribe } from "@/utils/signal";
+import type { Unsubscribe } from "@/types/unsubscribe";
 import { createUserStore } from "./user-store";
 
 /** Events are saved this often at most. A fetch is saved at once. */

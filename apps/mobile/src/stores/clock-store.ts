@@ -2,7 +2,7 @@ import { academyDay, type Day } from "@english-homework/core";
 import { create } from "zustand";
 import { onForeground } from "@/services/foreground";
 import type { Feature } from "@/services/session/user-session";
-import type { Unsubscribe } from "@/utils/signal";
+import type { Unsubscribe } from "@/types/unsubscribe";
 import { useSessionStore } from "./session-store";
 
 const MINUTE_MS = 60_000;

@@ -16,7 +16,7 @@ import {
   type SessionControls,
   type UserSession,
 } from "@/services/session/user-session";
-import type { Unsubscribe } from "@/utils/signal";
+import type { Unsubscribe } from "@/types/unsubscribe";
 import { loadUserStores } from "./user-store";
 
 /** Sign-out waits no longer than this for queued work to go out. */

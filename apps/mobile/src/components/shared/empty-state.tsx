@@ -29,7 +29,7 @@ export function EmptyState({ icon, title, message, tone = "neutral", action }: E
           {message}
         </Text>
       ) : null}
-      {action && <Button variant="secondary" compact className="mt-4 min-w-32" {...action} />}
+      {action && <Button variant="secondary" compact className="mt-4 px-6" {...action} />}
     </View>
   );
 }

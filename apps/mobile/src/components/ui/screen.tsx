@@ -13,8 +13,6 @@ interface ScreenProps {
   footer?: ReactNode;
   /** Uses a tablet's or desktop's width in place of one column. */
   wide?: boolean;
-  /** False where the content brings its own list. */
-  scroll?: boolean;
   onRefresh?: () => void;
   refreshing?: boolean;
 }
@@ -25,7 +23,6 @@ export function Screen({
   header,
   footer,
   wide,
-  scroll = true,
   onRefresh,
   refreshing = false,
 }: ScreenProps) {
@@ -46,25 +43,22 @@ export function Screen({
       }}
     >
       {header && <View className={column}>{header}</View>}
-      {scroll ? (
-        <FormScrollView
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={{ flexGrow: 1 }}
-          refreshControl={
-            onRefresh && (
-              <RefreshControl
-                refreshing={refreshing}
-                onRefresh={onRefresh}
-                tintColor={colors.secondary}
-              />
-            )
-          }
-        >
-          <View className={`grow gap-3 pb-6 pt-1 ${column}`}>{children}</View>
-        </FormScrollView>
-      ) : (
-        <View className={`flex-1 gap-3 ${column}`}>{children}</View>
-      )}
+
+      <FormScrollView
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={{ flexGrow: 1 }}
+        refreshControl={
+          onRefresh && (
+            <RefreshControl
+              refreshing={refreshing}
+              onRefresh={onRefresh}
+              tintColor={colors.secondary}
+            />
+          )
+        }
+      >
+        <View className={`grow gap-3 pb-6 pt-1 ${column}`}>{children}</View>
+      </FormScrollView>
       {footer && (
         <KeyboardStickyView offset={{ opened: tabBarHeight ?? bottomInset }}>
           <View className={`gap-2 bg-background py-3 ${column}`}>{footer}</View>

@@ -7,8 +7,6 @@ import { Text } from "./text";
 
 interface TextFieldProps extends TextInputProps {
   label: string;
-  /** The label is then only read out. */
-  hideLabel?: boolean;
   error?: string;
   icon?: IconName;
   /** Sits inside the field at its right, such as an IconButton. */
@@ -18,7 +16,6 @@ interface TextFieldProps extends TextInputProps {
 
 export function TextField({
   label,
-  hideLabel,
   error,
   icon,
   trailing,
@@ -34,11 +31,9 @@ export function TextField({
   const restingBorder = error ? "border-danger" : "border-outline";
   return (
     <View className={`gap-1.5 ${className}`}>
-      {!hideLabel && (
-        <Text variant="label" tone="secondary">
-          {label}
-        </Text>
-      )}
+      <Text variant="label" tone="secondary">
+        {label}
+      </Text>
       <View
         className={`min-h-control flex-row items-center rounded-xl bg-background ${focused ? "border-2 border-info" : `border p-px ${restingBorder}`}`}
       >

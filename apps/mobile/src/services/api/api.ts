@@ -10,7 +10,6 @@ export interface Api {
   get<T>(path: string, options?: Options): Promise<T>;
   /** `body` is JSON, or FormData for an upload. */
   post<T>(path: string, body?: unknown, options?: Options): Promise<T>;
-  put<T>(path: string, body?: unknown, options?: Options): Promise<T>;
   patch<T>(path: string, body?: unknown, options?: Options): Promise<T>;
   delete<T>(path: string, options?: Options): Promise<T>;
   download(
@@ -48,7 +47,6 @@ export function createApi(token: AccessToken, closed: AbortSignal): Api {
   return {
     get: (url, options) => json({ ...options, url }),
     post: (url, data = {}, options) => json({ ...options, method: "POST", url, data }),
-    put: (url, data = {}, options) => json({ ...options, method: "PUT", url, data }),
     patch: (url, data = {}, options) => json({ ...options, method: "PATCH", url, data }),
     delete: (url, options) => json({ ...options, method: "DELETE", url }),
     async download(url, options) {

@@ -1,4 +1,4 @@
-import type { Unsubscribe } from "@/utils/signal";
+import type { Unsubscribe } from "@/types/unsubscribe";
 import { onReconnect } from "../connectivity";
 import { onForeground } from "../foreground";
 import type { Flusher } from "./flusher";

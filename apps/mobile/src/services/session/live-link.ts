@@ -3,7 +3,7 @@ import { io, type Socket } from "socket.io-client";
 import { createStore, type StoreApi } from "zustand/vanilla";
 import { REQUEST_TIMEOUT_MS } from "@/constants/timing";
 import { backOffMs } from "@/utils/back-off";
-import type { Unsubscribe } from "@/utils/signal";
+import type { Unsubscribe } from "@/types/unsubscribe";
 import { noteServerAnswered, onReconnect, probeServer } from "../connectivity";
 import { onForeground } from "../foreground";
 import { serverUrl } from "../server-address";

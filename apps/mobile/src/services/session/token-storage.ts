@@ -1,5 +1,5 @@
 import * as SecureStore from "expo-secure-store";
-import type { Unsubscribe } from "@/utils/signal";
+import type { Unsubscribe } from "@/types/unsubscribe";
 
 const KEY = "sign-in";
 
