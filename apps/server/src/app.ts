@@ -65,6 +65,12 @@ export async function buildApp(
   app.setErrorHandler(replyWithError);
   app.setNotFoundHandler((_, reply) => reply.send(notFound()));
 
+  // Some HTTP clients name a content type even when they send no body.
+  app.addHook("onRequest", ({ headers }, _, done) => {
+    const isEmpty = !headers["transfer-encoding"] && !Number(headers["content-length"]);
+    if (isEmpty) delete headers["content-type"];
+    done();
+  });
   sendSecurityHeaders(app);
   requireAuthentication(app, context);
   await app.register(rateLimit, {

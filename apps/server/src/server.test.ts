@@ -87,6 +87,19 @@ describe("the API", () => {
     ]);
   });
 
+  test.each(["application/json", "application/x-www-form-urlencoded"])(
+    "an empty body may call itself %s",
+    async (type) => {
+      const { accessToken } = await make.student(await make.academy());
+      const headers = { authorization: `Bearer ${accessToken}`, "content-type": type };
+      const reply = await fetch(`${server.url}/account/deletion-request`, {
+        method: "POST",
+        headers,
+      });
+      expect(reply.status).toBe(200);
+    },
+  );
+
   test("replies are never cached, and large ones are compressed", async () => {
     const sentences = Array.from({ length: 100 }, (_, n) => [`Sentence ${n}.`, "문장"]);
     const school = await make.school({ unit: { sentences } });

@@ -5,6 +5,7 @@ import { afterAll, expect, test } from "vitest";
 import { readSettings } from "../settings";
 import { freshData } from "../testing/fresh-data";
 import { isPostgres, openDatabase } from "./database";
+import { prepared } from "./prepared";
 import { sharedTransaction, writeTransaction } from "./transactions";
 
 const data = await freshData();
@@ -73,6 +74,19 @@ test("a failure in a shared transaction undoes only its own work", async () => {
   );
   expect(outcomes.map(({ status }) => status)).toEqual(["fulfilled", "rejected", "fulfilled"]);
   expect(await storedNames("shared")).toEqual(["shared-a", "shared-c"]);
+});
+
+test("a failed statement that was sent with the next one fails its transaction, and no other", async () => {
+  const storeUnawaited = prepared({ sendWithNext: true })((trx, slot) =>
+    trx.insertInto("secrets").values({ value: "unawaited", name: slot("name") }),
+  );
+  const storeAll = (...names) =>
+    writeTransaction(db, async (trx) => {
+      for (const name of names) await storeUnawaited(trx, { name });
+    });
+  await expect(storeAll("held-a", "held-a", "held-b")).rejects.toThrow(/unique/i);
+  await storeAll("held-c");
+  expect(await storedNames("held")).toEqual(["held-c"]);
 });
 
 test("a database from a later release is refused", async () => {

@@ -2,21 +2,28 @@ import { PostgresDialect, type Dialect, type PostgresPoolClient } from "kysely";
 import pg from "pg";
 
 const POOL_SIZE = 10;
-const CONNECT_TIMEOUT_MS = 5_000;
+export const CONNECTION_OPTIONS = { connectionTimeoutMillis: 5_000, keepAlive: true };
 
-const statementNames = new Map<string, string>();
-
-/** Has every connection plan this statement once, instead of at each use. */
-export function keepPrepared(text: string): void {
-  if (!statementNames.has(text)) statementNames.set(text, `statement${statementNames.size}`);
+export interface StatementOptions {
+  /**
+   * Saves a round trip, for a statement inside a transaction whose result is not needed. If it
+   * fails, the next statement or the commit throws its error.
+   */
+  sendWithNext?: boolean;
 }
 
-export function openPool(connectionString: string, max: number): pg.Pool {
+const statements = new Map<string, StatementOptions & { name: string }>();
+
+/** Has every connection plan this statement once, instead of at each use. */
+export function keepPrepared(text: string, options: StatementOptions): void {
+  if (!statements.has(text)) statements.set(text, { ...options, name: `s${statements.size}` });
+}
+
+export function openPool(connectionString: string, options: pg.PoolConfig): pg.Pool {
   const pool = new pg.Pool({
+    ...CONNECTION_OPTIONS,
+    ...options,
     connectionString,
-    max,
-    connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
-    keepAlive: true,
     // Counts, sums and sequence numbers come as bigint, which `pg` would give as strings.
     types: {
       getTypeParser: (type, format) =>
@@ -30,13 +37,28 @@ export function openPool(connectionString: string, max: number): pg.Pool {
 }
 
 export function postgresDialect(url: string): Dialect {
-  const pool = openPool(url, POOL_SIZE);
-  async function connect() {
-    const client = await pool.connect();
-    const query = (text: string, values: unknown[]) =>
-      client.query({ name: statementNames.get(text), text, values });
-    // Kysely's other overload of `query` is for cursors, which we don't use.
-    return { query, release: client.release } as unknown as PostgresPoolClient;
-  }
+  const pool = openPool(url, { max: POOL_SIZE, pipeline: true });
+  const connect = async () => pipelined(await pool.connect());
   return new PostgresDialect({ pool: { connect, end: () => pool.end() } });
+}
+
+/** Holds back each statement whose result nobody reads, and sends it along with the next one. */
+function pipelined(client: pg.PoolClient): PostgresPoolClient {
+  let held: pg.QueryConfig[] = [];
+
+  async function query(text: string, values: unknown[]) {
+    const statement = statements.get(text);
+    held.push({ name: statement?.name, text, values });
+    if (text === "begin" || statement?.sendWithNext) return { rows: [] };
+
+    const { stream } = client.connection;
+    stream.cork();
+    const replies = held.map((config) => client.query(config));
+    stream.uncork();
+    held = [];
+    return (await Promise.all(replies)).at(-1);
+  }
+
+  // Kysely's other overload of `query` is for cursors, which we don't use.
+  return { query, release: client.release } as unknown as PostgresPoolClient;
 }

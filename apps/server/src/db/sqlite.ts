@@ -44,7 +44,7 @@ class TransactionalAdapter extends SqliteAdapter {
 export async function sqliteDialect(dataDir: string): Promise<Dialect> {
   await mkdir(dataDir, { recursive: true, mode: 0o700 });
   const file = new Sqlite(sqlitePath(dataDir), { timeout: LOCK_WAIT_MS });
-  await useWriteAheadLog(file);
+  await switchToWriteAheadLog(file);
   file.pragma("synchronous = FULL");
   file.pragma("foreign_keys = ON");
   file.pragma("secure_delete = ON");
@@ -65,7 +65,7 @@ export async function sqliteDialect(dataDir: string): Promise<Dialect> {
 }
 
 /** Two processes that switch a new file at once get SQLITE_BUSY without the usual wait. */
-async function useWriteAheadLog(file: Sqlite.Database): Promise<void> {
+async function switchToWriteAheadLog(file: Sqlite.Database): Promise<void> {
   const deadline = Date.now() + LOCK_WAIT_MS;
   for (;;) {
     try {

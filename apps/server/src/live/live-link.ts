@@ -22,6 +22,8 @@ export async function attachLiveLink(app: FastifyInstance, context: Context): Pr
     maxHttpBufferSize: MAX_MESSAGE_BYTES,
     connectTimeout: 10_000,
   });
+  // Each socket would otherwise hold on to its first HTTP request for as long as it lives.
+  io.engine.on("connection", (connection: { request: unknown }) => (connection.request = null));
   const deliver = ({ rooms, event, payload }: LiveMessage) =>
     io.local.to(rooms).emit(event, ...payload);
   const { databaseUrl } = context.settings;

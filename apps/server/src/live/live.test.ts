@@ -168,12 +168,12 @@ describe.runIf(process.env.TEST_DATABASE_URL)("between processes", () => {
     await peer.close();
   });
 
-  test("after the link between them is lost, sockets start afresh and events cross again", async () => {
+  test("after the database drops every connection, sockets start afresh and events cross again", async () => {
     const school = await watchedClass();
     const { peer, watch } = await watchOnPeer(school);
     const before = await watch();
     await sql`select pg_terminate_backend(pid) from pg_stat_activity
-      where datname = current_database() and query like 'LISTEN%'`.execute(admin);
+      where datname = current_database() and pid <> pg_backend_pid()`.execute(admin);
     await until(() => expect(before.socket.connected).toBe(false));
     const after = await watch();
     await school.answer([0]);

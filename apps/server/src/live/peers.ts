@@ -1,8 +1,9 @@
+import { EventEmitter, once } from "node:events";
 import { setTimeout as delay } from "node:timers/promises";
 import { createAdapter } from "@socket.io/postgres-adapter";
 import type { FastifyBaseLogger } from "fastify";
-import type pg from "pg";
-import { openPool } from "../db/postgres";
+import pg from "pg";
+import { CONNECTION_OPTIONS, openPool } from "../db/postgres";
 import type { LiveMessage } from "./notifier";
 import type { LiveServer } from "./socket-types";
 
@@ -13,29 +14,21 @@ const CLOSE_LIMIT_MS = 2_000;
 /** Passes live messages to and from the other processes on one PostgreSQL database. */
 export async function linkPeers(
   io: LiveServer,
-  databaseUrl: string,
+  connectionString: string,
   deliver: (message: LiveMessage) => void,
   log: FastifyBaseLogger,
 ) {
-  const senders = openPool(databaseUrl, 2);
-  const listeners = openPool(databaseUrl, 1);
-  let closed = false;
-
-  /** The adapter asks for its listening connection at the start, and again whenever it is lost. */
-  async function connect(): Promise<pg.PoolClient> {
-    const client = await listeners.connect();
-    // The adapter never gives a lost connection back, which would leave the pool full.
-    client.once("error", () => closed || client.release(true));
-    client.once("drain", () => {
-      // Whatever was sent while nobody listened is gone, so clients must reconnect and refetch.
-      for (const socket of io.sockets.sockets.values()) socket.conn.close();
-    });
-    return client;
-  }
-
-  const pool = { connect, query: senders.query.bind(senders) } as pg.Pool;
+  const senders = openPool(connectionString, { max: 2 });
+  const listener = new Listener(connectionString);
+  const pool = { connect: listener.connect, query: senders.query.bind(senders) } as pg.Pool;
   io.adapter(createAdapter(pool, { errorHandler: (err) => log.warn({ err }, "peer link failed") }));
   io.on("messages", (messages) => messages.forEach(deliver));
+
+  await once(listener, "listening");
+  listener.on("listening", () => {
+    // Whatever was sent while nobody listened is gone, so clients must reconnect and refetch.
+    for (const socket of io.sockets.sockets.values()) socket.conn.close();
+  });
 
   let gathered: LiveMessage[] = [];
   function flush(): void {
@@ -50,13 +43,45 @@ export async function linkPeers(
 
     async close(): Promise<void> {
       flush();
-      closed = true;
       await io.sockets.adapter.close();
+      // The adapter doesn't say when it has sent the last messages, but the pool shows it.
       const deadline = Date.now() + CLOSE_LIMIT_MS;
       do await delay(GATHER_MS);
       while (senders.idleCount < senders.totalCount && Date.now() < deadline);
-      const ended = Promise.all([senders.end(), listeners.end()]);
-      await Promise.race([ended, delay(CLOSE_LIMIT_MS, undefined, { ref: false })]);
+      await Promise.all([senders.end(), listener.close()]);
     },
   };
+}
+
+/**
+ * The adapter's listening connection, which it asks for at the start and after each loss. It comes
+ * from no pool, because the adapter never gives a lost one back.
+ */
+class Listener extends EventEmitter<{ listening: [] }> {
+  private client: pg.Client | undefined;
+  private closed = false;
+
+  constructor(private readonly connectionString: string) {
+    super();
+  }
+
+  connect = async () => {
+    // The adapter would retry a failure for ever, and so keep the process alive.
+    if (this.closed) return new Promise<never>(() => {});
+    const client = new pg.Client({
+      ...CONNECTION_OPTIONS,
+      connectionString: this.connectionString,
+    });
+    this.client = client;
+    client.on("error", () => {});
+    await client.connect();
+    // Its only statement is LISTEN.
+    client.once("drain", () => this.emit("listening"));
+    return Object.assign(client, { release() {} });
+  };
+
+  async close(): Promise<void> {
+    this.closed = true;
+    await this.client?.end();
+  }
 }

@@ -1,4 +1,5 @@
 import { progressId } from "@english-homework/core";
+import { attemptBatchSchema } from "@english-homework/core/schemas";
 import fc from "fast-check";
 import { afterAll, beforeEach, describe, expect, test } from "vitest";
 import { unenrol } from "../classes/roster";
@@ -176,6 +177,14 @@ describe("rejection", () => {
       call(student, "POST", "/attempts", { attempts: Array.from({ length }, fullest) });
     expect(new Set(statuses((await post(500)).body))).toEqual(new Set(["accepted"]));
     expect(await post(501)).toMatchObject({ status: 400, body: { code: "bad_request" } });
+  });
+
+  test("a list of millions is refused without checking each entry", async () => {
+    const { answer, send } = await homework(["speaking"]);
+    const millions = Array(2_000_000).fill(0);
+    const { error } = attemptBatchSchema.safeParse({ attempts: millions });
+    expect(error.issues).toMatchObject([{ code: "too_big" }]);
+    expect(statuses(await send({ ...answer(0), takes: millions }))).toEqual(["rejected"]);
   });
 
   test.each([

@@ -3,14 +3,23 @@ import type { Insertable } from "kysely";
 import type { Database } from "../db/database";
 import { prepared } from "../db/prepared";
 import { flag, type AttemptsTable, type ProgressTable } from "../db/tables";
+import { toStudentProgress } from "./rows";
 
 export interface HomeworkKey {
   assignmentId: string;
   studentId: string;
 }
 
-/** Whoever changes a student's progress holds their homework row, so two phones take turns. */
-export const lockHomework = prepared<HomeworkKey>()((db, slot) =>
+const lockHomework = prepared<HomeworkKey>({ sendWithNext: true })((db, slot) =>
+  db
+    .selectFrom("homework")
+    .select("studentId")
+    .where("assignmentId", "=", slot("assignmentId"))
+    .where("studentId", "=", slot("studentId"))
+    .forNoKeyUpdate(),
+);
+
+const findHomework = prepared<HomeworkKey>()((db, slot) =>
   db
     .selectFrom("homework")
     .innerJoin("assignments", "assignments.id", "homework.assignmentId")
@@ -19,6 +28,12 @@ export const lockHomework = prepared<HomeworkKey>()((db, slot) =>
         .onRef("enrolments.classId", "=", "homework.classId")
         .onRef("enrolments.studentId", "=", "homework.studentId"),
     )
+    .leftJoin("progress", (join) =>
+      join
+        .onRef("progress.assignmentId", "=", "homework.assignmentId")
+        .onRef("progress.studentId", "=", "homework.studentId"),
+    )
+    .selectAll("progress")
     .select([
       "homework.dueDate",
       "homework.finishedOn",
@@ -26,9 +41,19 @@ export const lockHomework = prepared<HomeworkKey>()((db, slot) =>
       "enrolments.leftAt",
     ])
     .where("homework.assignmentId", "=", slot("assignmentId"))
-    .where("homework.studentId", "=", slot("studentId"))
-    .forNoKeyUpdate("homework"),
+    .where("homework.studentId", "=", slot("studentId")),
 );
+
+/** Whoever changes a student's progress holds their homework row, so two phones take turns. */
+export async function lockAndReadHomework(trx: Database, key: HomeworkKey) {
+  // Two statements, because one would show the progress from before any wait for the lock.
+  await lockHomework(trx, key);
+  const { rows } = await findHomework(trx, key);
+  const started = rows
+    .map(({ dueDate, finishedOn, withdrawnAt, leftAt, ...progress }) => progress)
+    .filter((progress): progress is ProgressTable => progress.activityType !== null);
+  return rows[0] && { standing: rows[0], started: started.map(toStudentProgress) };
+}
 
 export const findProgress = prepared<HomeworkKey>()((db, slot) =>
   db
@@ -72,7 +97,7 @@ export const insertAttempt = prepared<NewAttempt>()((db, slot) =>
     .onConflict((conflict) => conflict.columns(["id", "studentId"]).doNothing()),
 );
 
-const upsertProgress = prepared<ProgressTable>()((db, slot) => {
+const upsertProgress = prepared<ProgressTable>({ sendWithNext: true })((db, slot) => {
   const changing = {
     itemsDone: slot("itemsDone"),
     score: slot("score"),

@@ -21,8 +21,8 @@ import type { Actor } from "../accounts/profiles";
 import type { AnswerKey } from "../assignments/answer-keys";
 import type { Database } from "../db/database";
 import { flag } from "../db/tables";
-import { findProgress, insertAttempt, lockHomework, markFinished, saveProgress } from "./queries";
-import { toStudentProgress, withUntouched } from "./rows";
+import { insertAttempt, lockAndReadHomework, markFinished, saveProgress } from "./queries";
+import { withUntouched } from "./rows";
 
 export const REASONS = {
   malformed: "This answer could not be read.",
@@ -58,11 +58,9 @@ export class Worksheet {
 
   /** Undefined when the student was never given the assignment. */
   static async open(trx: Database, student: Actor, key: AnswerKey) {
-    const ids = { assignmentId: key.id, studentId: student.id };
-    const [standing] = (await lockHomework(trx, ids)).rows;
-    if (!standing) return undefined;
-    // Read apart from the lock: a join would show the rows from before any wait for it.
-    const started = (await findProgress(trx, ids)).rows.map(toStudentProgress);
+    const found = await lockAndReadHomework(trx, { assignmentId: key.id, studentId: student.id });
+    if (!found) return undefined;
+    const { standing, started } = found;
     return new Worksheet(trx, student, key, standing, withUntouched(key, student.id, started));
   }
 

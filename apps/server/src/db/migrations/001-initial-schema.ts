@@ -3,7 +3,8 @@ import { sql, type Migration } from "kysely";
 export function initialSchema(postgres: boolean): Migration {
   // Byte order, so that both databases sort alike whatever the server's locale.
   const text = postgres ? 'text collate "C"' : "text";
-  const serial = postgres ? "bigserial primary key" : "integer primary key autoincrement";
+  const serial = postgres ? "bigserial primary key" : "integer primary key";
+  const neverReused = postgres ? "" : "autoincrement";
   const clustered = postgres ? "" : "without rowid";
 
   const statements = `
@@ -182,7 +183,7 @@ export function initialSchema(postgres: boolean): Migration {
     );
     create index sign_in_failures_by_expiry on "signInFailures" ("expiresAt");
 
-    create table changes (seq ${serial}, "userIds" ${text} not null)
+    create table changes (seq ${serial} ${neverReused}, "userIds" ${text} not null)
   `.split(";");
 
   // Socket.IO's adapter passes through this table the events that are too large for NOTIFY.
