@@ -1,5 +1,5 @@
 import { buffer } from "node:stream/consumers";
-import { sql } from "kysely";
+import { CompiledQuery, sql } from "kysely";
 import { isPostgres, type Database } from "../../db/database";
 import type { Tables } from "../../db/tables";
 import { writeTransaction } from "../../db/transactions";
@@ -34,6 +34,7 @@ export const COPIED_TABLES = Object.entries(PRIMARY_KEYS).flatMap(([table, key])
 );
 
 const PAGE_ROWS = 1000;
+const INDEX_CACHE_KB = 128 * 1024;
 
 type Row = Record<string, string | number | null>;
 
@@ -63,6 +64,7 @@ export async function refuseExistingData(db: Database): Promise<void> {
 export function copyRows(source: Database, target: Database): Promise<number> {
   return writeTransaction(target, async (trx) => {
     if (isPostgres(trx)) await sql`lock table academies in exclusive mode`.execute(trx);
+    else await sql`pragma cache_size = ${sql.lit(-INDEX_CACHE_KB)}`.execute(trx);
     await refuseExistingData(trx);
     await trx.deleteFrom("secrets").execute();
 
@@ -97,8 +99,14 @@ async function* pagesOf(db: Database, table: string, key: string[]): AsyncGenera
   }
 }
 
+/** Written out as text, because the query builder would take longer than the database. */
 async function insertRows(db: Database, table: string, rows: Row[]): Promise<void> {
-  await db.withTables<Record<string, Row>>().insertInto(table).values(rows).execute();
+  const columns = Object.keys(rows[0] ?? {});
+  let count = 0;
+  const slot = isPostgres(db) ? () => `$${++count}` : () => "?";
+  const values = rows.map(() => `(${columns.map(slot).join()})`).join();
+  const text = `insert into "${table}" ("${columns.join('","')}") values ${values}`;
+  await db.executeQuery(CompiledQuery.raw(text, rows.flatMap(Object.values)));
 }
 
 /** The clips and recordings that rows point at. Synthesised audio is made again when needed. */

@@ -4,6 +4,7 @@ import { chunksOf } from "../../db/chunks";
 import type { Database } from "../../db/database";
 import { flag } from "../../db/tables";
 import { writeTransaction } from "../../db/transactions";
+import { recordChange } from "../../live/changes";
 import { requireAcademy } from "../academies";
 import { recordAccountChange } from "../accounts";
 import { AdminError } from "../admin-error";
@@ -13,7 +14,7 @@ import type { IssuedPassword } from "../password-sheet";
 import { plural } from "../plural";
 import { readTable, type ImportOptions, type Table } from "../sheets/read-table";
 import { withSlowTasks } from "../slow-tasks";
-import { planClasses } from "./plan-classes";
+import { planClasses, type ClassPlan } from "./plan-classes";
 import { checkLeadingZeros, planPeople, type Person } from "./plan-people";
 import { rosterFormat, type RosterRow } from "./roster-format";
 
@@ -99,11 +100,25 @@ async function applyRoster(
       .execute();
     await recordAccountChange(trx, id);
   }
-  for (const { id: classId, name, isNew, newTeacher, joinerIds } of classes) {
-    if (isNew) await trx.insertInto("classes").values({ id: classId, academyId, name }).execute();
-    if (newTeacher) await setTeacher(trx, classId, newTeacher.id);
-    for (const studentId of joinerIds) await enrol(trx, { classId, studentId }, now);
+  for (const plan of classes) {
+    await (plan.isNew ? addClass(trx, academyId, plan) : updateClass(trx, plan, now));
   }
+}
+
+/** A new class has no homework to hand out, so its students can go in together. */
+async function addClass(trx: Database, academyId: string, plan: ClassPlan): Promise<void> {
+  const { id, name, joinerIds } = plan;
+  const teacherId = plan.newTeacher?.id ?? null;
+  await trx.insertInto("classes").values({ id, academyId, name, teacherId }).execute();
+  for (const chunk of chunksOf(joinerIds.map((studentId) => ({ classId: id, studentId })))) {
+    await trx.insertInto("enrolments").values(chunk).execute();
+  }
+  await recordChange(trx, [teacherId]);
+}
+
+async function updateClass(trx: Database, plan: ClassPlan, now: Date): Promise<void> {
+  if (plan.newTeacher) await setTeacher(trx, plan.id, plan.newTeacher.id);
+  for (const studentId of plan.joinerIds) await enrol(trx, { classId: plan.id, studentId }, now);
 }
 
 function slipFor({ rows }: Person, password: string): IssuedPassword {

@@ -1,7 +1,7 @@
 import { legacyHookDecode, normalizeEncoding } from "@exodus/bytes/encoding.js";
 import { CsvError, parse } from "csv-parse/sync";
 import { AdminError } from "../admin-error";
-import { findHeader, headingsOf, type GridRow } from "./grid";
+import { findHeader, headingsOf, keyword, type GridRow } from "./grid";
 import { MAX_ROWS, MAX_ROWS_ABOVE_HEADER } from "./limits";
 
 const SEPARATORS = [",", ";", "\t", "|"];
@@ -24,9 +24,10 @@ export function readDelimited(
     next.header.missing.length < best.header.missing.length ? next : best,
   );
   const headings = header.row ? headingsOf(header.row) : [];
+  const required = columns.map((column) => headings.indexOf(keyword(column)));
   return split(text, separator, MAX_ROWS_ABOVE_HEADER + MAX_ROWS + 2).map((row) => ({
     ...row,
-    fault: row.fault ?? shapeFault(row, headings, separator),
+    fault: row.fault ?? shapeFault(row, headings, required, separator),
   }));
 }
 
@@ -80,13 +81,16 @@ function unquoted(cell: string): string {
   return cell.replace(/^"([^"]*)" +$/, "$1");
 }
 
-function shapeFault({ cells }: GridRow, headings: string[], separator: string) {
+function shapeFault({ cells }: GridRow, headings: string[], required: number[], separator: string) {
   const width = headings.findLastIndex(Boolean) + 1;
   const texts = cells.filter((cell) => typeof cell === "string");
-  // An open quote runs on to the next one, and takes the rows between into one cell.
-  if (texts.some((cell) => cell.includes("\n") && countOf(separator, cell) >= width - 1)) {
-    return UNCLOSED_QUOTE;
-  }
+  // An open quote runs on to the next one, and takes the rows between into one cell. Outside the
+  // required columns such a cell may be a long note, so there a stray quote has to show it.
+  const holdsRows = (cell: string, index: number) =>
+    cell.includes("\n") &&
+    countOf(separator, cell) >= required.length - 1 &&
+    (required.includes(index) || cell.startsWith('"'));
+  if (texts.some(holdsRows)) return UNCLOSED_QUOTE;
   if (texts.length > headings.length && texts.slice(width).some((cell) => cell.trim())) {
     return (
       `the row has more cells than the header's ${width}. ` +

@@ -48,6 +48,7 @@ describe("a file as staff save it gives the clean file's rows", () => {
     ["title", `Spring term; all classes, by name\n\n${CLEAN}`],
     ["code fence", text([["```csv"], HEADER, MINA, JUN, ["```"]])],
     ["empty rows", `\n${HEADER}\n,,,\n${MINA}\n  \n${JUN}\n,,,\n\n`],
+    ["a long note", text([[...HEADER, "note"], [...MINA, '"a, b, c,\nd, e, f"'], JUN])],
     ["header pasted again", text([HEADER, MINA, HEADER, JUN])],
     ["headings as words", text([[" Login ID ", "NAME", "Role ", "class*"], MINA, JUN])],
     ["other columns", text([HEADER, MINA, JUN].map((row) => ["note", ...row.toReversed(), ""]))],
@@ -109,6 +110,7 @@ describe("what can't be read is refused with file, line and cause", () => {
     [CP949, {}, /roster\.csv, line 2: .*--encoding euc-kr.*\.xlsx/],
     [CLEAN, { encoding: "klingon" }, /"klingon" is not an encoding/],
     [`"Maple class\n${CLEAN}`, {}, /line 1: .*not closed/],
+    [`${HEADER}\n1,"Jun,student,A\n2,Bo",student,A`, {}, /line 2: .*not closed/],
     ["", {}, /roster\.csv: the file is empty/],
     [`${HEADER}\n`, {}, /no rows under the header/],
     [text([MINA, JUN]), {}, /line 1: there is no header/],
@@ -144,6 +146,9 @@ describe("what can't be read is refused with file, line and cause", () => {
     const bomb = Buffer.from(zipSync({ "xl/sharedStrings.xml": new Uint8Array(10) }, { level: 0 }));
     bomb.writeUInt32LE(2 ** 30, bomb.indexOf("PK\x01\x02") + 24);
     await expect(read(bomb, xlsx)).rejects.toThrow("more than 200 MB");
+    const stray = '<c r="XFD2"><v>1</v></c><c r="A1048576" t="n"><v>1</v></c>';
+    const sparse = zipSync({ "xl/worksheets/sheet1.xml": Buffer.from(stray) });
+    await expect(read(sparse, xlsx)).rejects.toThrow("as far as XFD1048576");
   });
 });
 

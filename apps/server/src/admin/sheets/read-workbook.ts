@@ -1,10 +1,8 @@
-import { strFromU8, unzipSync } from "fflate";
 import readExcelFile from "read-excel-file/node";
 import { AdminError } from "../admin-error";
 import { findHeader, type GridRow, type Unreadable } from "./grid";
-import { MAX_UNPACKED_BYTES, MEGABYTE } from "./limits";
+import { inspectWorkbook } from "./inspect-workbook";
 
-const STYLES = "xl/styles.xml";
 const RETYPE = "Format the column as Text and type it again";
 
 export async function readWorkbook(
@@ -36,7 +34,7 @@ export async function readWorkbook(
 }
 
 async function readSheets(bytes: Buffer) {
-  const paddedTo = widestZeroPadding(bytes);
+  const { paddedTo } = inspectWorkbook(bytes);
   const sheets = await readExcelFile(bytes);
   return sheets.map(({ sheet, data }) => ({
     name: sheet,
@@ -46,23 +44,6 @@ async function readSheets(bytes: Buffer) {
         : [{ line: index + 1, cells: values.map((value) => cellText(value, paddedTo)) }],
     ),
   }));
-}
-
-/** A format such as `0000` shows the number 42 as 0042, and the reader gives only the number. */
-function widestZeroPadding(bytes: Buffer): number {
-  let unpacked = 0;
-  const parts = unzipSync(bytes, {
-    filter({ name, originalSize }) {
-      unpacked += originalSize;
-      if (unpacked <= MAX_UNPACKED_BYTES) return name === STYLES;
-      throw new Error(`it unpacks to more than ${MAX_UNPACKED_BYTES / MEGABYTE} MB`);
-    },
-  });
-  const styles = strFromU8(parts[STYLES] ?? new Uint8Array());
-  return Math.max(
-    0,
-    ...(styles.match(/(?<=formatCode=")0{2,}(?=["_;])/g) ?? []).map((zeros) => zeros.length),
-  );
 }
 
 function cellText(value: unknown, paddedTo: number): string | Unreadable {
