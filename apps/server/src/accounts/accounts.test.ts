@@ -2,6 +2,7 @@ import { afterAll, beforeEach, describe, expect, test } from "vitest";
 import { startTestServer } from "../testing/test-server";
 import { hashPassword } from "./passwords";
 import { revokeSessions, startSession } from "./sessions";
+import { MAX_WAITING_SIGN_INS, passwordChecks } from "./sign-in";
 import { FAILURE_CAPS, signInThrottle } from "./throttle";
 
 const START = "2027-03-10T03:00:00Z";
@@ -106,6 +107,25 @@ describe("throttling", () => {
     );
     expect((await signIn(other.loginId, other.password, "192.0.2.4")).statusCode).toBe(429);
     expect((await signIn(other.loginId, other.password)).statusCode).toBe(200);
+  });
+
+  test("guesses sent together are not checked past the cap", async () => {
+    const guesses = Array.from({ length: 30 }, () => signIn("together", "wrong", "192.0.2.6"));
+    const checked = (await Promise.all(guesses)).filter((reply) => reply.statusCode === 401);
+    expect(checked.length).toBeLessThan(FAILURE_CAPS.accountAtAddress + passwordChecks.concurrency);
+  });
+
+  test("when too many sign-ins are waiting, the next is told to come back", async () => {
+    const { loginId, password } = await newStudent();
+    let release;
+    const held = new Promise((resolve) => (release = resolve));
+    const length = MAX_WAITING_SIGN_INS + passwordChecks.concurrency;
+    const waiting = Array.from({ length }, () => passwordChecks(() => held));
+    const reply = await signIn(loginId, password);
+    release();
+    await Promise.all(waiting);
+    expect([reply.statusCode, reply.headers["retry-after"]]).toEqual([503, "5"]);
+    expect((await signIn(loginId, password)).statusCode).toBe(200);
   });
 
   test("a class of 40 at one address all get in, though each mistypes first", async () => {

@@ -1,4 +1,5 @@
 import type { Credentials, Session } from "@english-homework/core";
+import pLimit from "p-limit";
 import type { Context } from "../context";
 import { ApiError } from "../http/errors";
 import { loginKeyOf } from "./login-key";
@@ -6,6 +7,11 @@ import { isCorrectPassword } from "./passwords";
 import { isActive, selectAccounts, toProfile } from "./profiles";
 import { accountInactive, startSession } from "./sessions";
 import { signInThrottle } from "./throttle";
+
+// Hashing shares Node's four threads with files and token checks, so it gets only half of them.
+export const passwordChecks = pLimit(2);
+export const MAX_WAITING_SIGN_INS = 500;
+const BUSY_RETRY_SECONDS = 5;
 
 export async function signIn(
   context: Context,
@@ -15,18 +21,21 @@ export async function signIn(
   const loginKey = loginKeyOf(loginId);
   const throttle = signInThrottle(context, loginKey, ip);
   await throttle.requireUnderCaps();
+  if (passwordChecks.pendingCount >= MAX_WAITING_SIGN_INS) {
+    throw new ApiError(503, "busy", "The server is busy. Try again shortly", BUSY_RETRY_SECONDS);
+  }
 
-  const account = await selectAccounts(context.db)
-    .select("users.passwordHash")
-    .where("users.loginKey", "=", loginKey)
-    .executeTakeFirst();
-  const correct = await isCorrectPassword(password, account?.passwordHash);
-  // Guesses sent together all passed the first check. Those past the cap must learn nothing.
-  await throttle.requireUnderCaps();
-  if (!account || !correct) {
+  const account = await passwordChecks(async () => {
+    // Guesses that were sent together all passed the check above.
+    await throttle.requireUnderCaps();
+    const found = await selectAccounts(context.db)
+      .select("users.passwordHash")
+      .where("users.loginKey", "=", loginKey)
+      .executeTakeFirst();
+    if ((await isCorrectPassword(password, found?.passwordHash)) && found) return found;
     await throttle.countFailure();
     throw new ApiError(401, "wrong_credentials", "ID or password is incorrect");
-  }
+  });
   if (!isActive(account)) throw accountInactive();
   return startSession(context, toProfile(account), account.passwordHash);
 }

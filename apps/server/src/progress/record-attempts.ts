@@ -1,57 +1,39 @@
 import type { AttemptOutcome, AttemptReceipt } from "@english-homework/core";
-import { attemptSchema } from "@english-homework/core/schemas";
 import type { Actor } from "../accounts/profiles";
-import { loadAnswerKey, type AnswerKey } from "../assignments/answer-keys";
 import type { Context } from "../context";
+import type { Database } from "../db/database";
 import { sharedTransaction } from "../db/transactions";
+import { markAttempts, type MarkedAttempt } from "./marking";
 import { findAttempt } from "./queries";
-import { REASONS, rejected, Worksheet } from "./worksheet";
+import { rejected } from "./rejections";
+import { Worksheet } from "./worksheet";
 
 /**
- * Scores a student's attempts again, stores the new ones in order and derives Progress from them,
- * all in one transaction. Each attempt is accepted or rejected by itself.
+ * Scores a student's attempts again, then in one transaction stores the new ones in order and
+ * derives Progress from them. Each attempt is accepted or rejected by itself.
  */
 export async function recordAttempts<Sent extends { id: string }>(
   context: Context,
   student: Actor,
   sent: readonly Sent[],
 ): Promise<AttemptReceipt> {
-  const receivedAt = context.now().toISOString();
-  const batch = sent.map((entry) => ({
-    id: entry.id,
-    attempt: attemptSchema.safeParse(entry).data,
-  }));
-  const keys = await answerKeysInLockOrder(
-    context,
-    batch.flatMap(({ attempt }) => attempt?.assignmentId ?? []),
-  );
-
+  const batch = await markAttempts(context, sent);
   const { results, updates } = await sharedTransaction(context.db, async (trx) => {
-    const sheets = new Map<string, Worksheet>();
-    for (const key of keys) {
-      const sheet = await Worksheet.open(trx, student, key);
-      if (sheet) sheets.set(key.id, sheet);
-    }
-
+    const sheets = await openWorksheets(
+      trx,
+      student,
+      batch.filter((entry) => "key" in entry),
+    );
     const results: AttemptOutcome[] = [];
-    for (const { id, attempt } of batch) {
-      if (!attempt) {
-        results.push(rejected(id, REASONS.malformed));
-        continue;
-      }
-      const outcome =
-        (await sheets.get(attempt.assignmentId)?.record(attempt, receivedAt)) ??
-        rejected(id, REASONS.notAssigned);
-      const storedEarlier =
-        outcome.status === "rejected" &&
-        (await findAttempt(trx, { id, studentId: student.id })).rows.length > 0;
-      results.push(storedEarlier ? { id, status: "duplicate" } : outcome);
+    for (const entry of batch) {
+      results.push(
+        "key" in entry ? await store(trx, student, entry, sheets.get(entry.key.id)) : entry,
+      );
     }
-
     const updates = [];
     for (const sheet of sheets.values()) {
-      for (const event of await sheet.save())
-        updates.push({ event, toClass: sheet.isInClassFigures });
+      const toClass = sheet.isInClassFigures;
+      for (const event of await sheet.save()) updates.push({ event, toClass });
     }
     return { results, updates };
   });
@@ -63,8 +45,27 @@ export async function recordAttempts<Sent extends { id: string }>(
   return { results, progress: updates.map(({ event }) => event) };
 }
 
-async function answerKeysInLockOrder(context: Context, ids: string[]): Promise<AnswerKey[]> {
-  const keys = [];
-  for (const id of [...new Set(ids)].sort()) keys.push(await loadAnswerKey(context, id));
-  return keys.filter((key) => key !== undefined);
+/** Always in the same order, so that two batches never wait for each other's locks. */
+async function openWorksheets(trx: Database, student: Actor, attempts: MarkedAttempt[]) {
+  const keys = new Map(attempts.map(({ key }) => [key.id, key]));
+  const sheets = new Map<string, Worksheet>();
+  for (const key of [...keys.values()].sort((a, b) => (a.id < b.id ? -1 : 1))) {
+    const sheet = await Worksheet.open(trx, student, key);
+    if (sheet) sheets.set(key.id, sheet);
+  }
+  return sheets;
+}
+
+async function store(
+  trx: Database,
+  student: Actor,
+  attempt: MarkedAttempt,
+  sheet: Worksheet | undefined,
+): Promise<AttemptOutcome> {
+  const { id } = attempt;
+  const outcome = (await sheet?.record(attempt)) ?? rejected(id, "notAssigned");
+  if (outcome.status !== "rejected") return outcome;
+  // It may have been stored before the homework ended, and only the reply lost.
+  const { rows: earlier } = await findAttempt(trx, { id, studentId: student.id });
+  return earlier.length > 0 ? { id, status: "duplicate" } : outcome;
 }

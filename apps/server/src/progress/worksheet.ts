@@ -1,40 +1,21 @@
 import {
   applyAnswer,
-  clampAnswerTime,
   finishedOn,
   isCounted,
-  itemKindOf,
-  scoreAnswer,
-  scoreSpeaking,
-  takesOf,
-  VOCAB_KNEW,
-  VOCAB_UNKNOWN,
   type ActivityType,
-  type Attempt,
   type AttemptOutcome,
   type Day,
   type ProgressEvent,
-  type QuotedItem,
   type StudentProgress,
 } from "@english-homework/core";
 import type { Actor } from "../accounts/profiles";
 import type { AnswerKey } from "../assignments/answer-keys";
 import type { Database } from "../db/database";
 import { flag } from "../db/tables";
+import type { MarkedAttempt } from "./marking";
 import { insertAttempt, lockAndReadHomework, markFinished, saveProgress } from "./queries";
+import { rejected } from "./rejections";
 import { withUntouched } from "./rows";
-
-export const REASONS = {
-  malformed: "This answer could not be read.",
-  notAssigned: "This homework is not assigned to you.",
-  unknownItem: "This question is not part of the homework.",
-  withdrawn: "Your teacher withdrew this homework.",
-  left: "You are no longer in this class.",
-};
-
-export function rejected(id: string, reason: string): AttemptOutcome {
-  return { id, status: "rejected", reason };
-}
 
 interface Standing {
   dueDate: Day;
@@ -69,37 +50,23 @@ export class Worksheet {
     return this.standing.leftAt === null && this.standing.withdrawnAt === null;
   }
 
-  async record(attempt: Attempt, receivedAt: string): Promise<AttemptOutcome> {
-    const { id, activityType, itemId } = attempt;
+  async record(attempt: MarkedAttempt): Promise<AttemptOutcome> {
+    const { id, activityType, itemId, createdAt } = attempt;
     const { dueDate, withdrawnAt, leftAt } = this.standing;
     const before = this.activities.find((row) => row.activityType === activityType);
-    const item = this.key.items.get(itemId);
-    const createdAt = clampAnswerTime(attempt.createdAt, this.key.createdAt, receivedAt);
-    if (!before || item?.kind !== itemKindOf(activityType)) {
-      return rejected(id, REASONS.unknownItem);
-    }
-    if (activityType === "vocab" && ![VOCAB_KNEW, VOCAB_UNKNOWN].includes(attempt.answer)) {
-      return rejected(id, REASONS.malformed);
-    }
-    if (withdrawnAt !== null && createdAt > withdrawnAt) return rejected(id, REASONS.withdrawn);
-    if (leftAt !== null && createdAt > leftAt) return rejected(id, REASONS.left);
+    if (!before) return rejected(id, "unknownItem");
+    if (withdrawnAt !== null && createdAt > withdrawnAt) return rejected(id, "withdrawn");
+    if (leftAt !== null && createdAt > leftAt) return rejected(id, "left");
 
-    const marked = mark(item, attempt);
-    const deadline = { dueDate, timeZone: this.student.timeZone };
-    const after = applyAnswer(before, { ...marked, itemId, createdAt }, deadline);
+    const after = applyAnswer(before, attempt, { dueDate, timeZone: this.student.timeZone });
     const { numAffectedRows: stored } = await insertAttempt(this.trx, {
-      ...marked,
-      id,
+      ...attempt,
       studentId: this.student.id,
       classId: this.key.classId,
       assignmentId: this.key.id,
-      activityType,
-      itemId,
-      correct: flag(marked.correct),
+      correct: flag(attempt.correct),
       counted: flag(isCounted(before, itemId)),
       finishedScore: after === before ? null : after.score,
-      createdAt,
-      receivedAt,
     });
     // A duplicate is announced too: the server that stored it may have died before it could.
     this.answeredAt.set(activityType, createdAt);
@@ -124,13 +91,4 @@ export class Worksheet {
       return { ...row, classId: key.classId, answeredAt, assignmentDone: day !== null };
     });
   }
-}
-
-function mark(item: QuotedItem, attempt: Attempt) {
-  if (attempt.activityType !== "speaking") {
-    return { ...scoreAnswer(item, attempt), answer: attempt.answer, takes: null, failedTakes: 0 };
-  }
-  const takes = takesOf(attempt);
-  const { bestTakeIndex, ...verdict } = scoreSpeaking(item.english, takes);
-  return { ...verdict, answer: takes[bestTakeIndex] ?? "", takes: JSON.stringify(takes) };
 }

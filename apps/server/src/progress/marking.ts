@@ -1,0 +1,75 @@
+import { setImmediate } from "node:timers/promises";
+import {
+  clampAnswerTime,
+  itemKindOf,
+  scoreAnswer,
+  scoreSpeaking,
+  takesOf,
+  VOCAB_KNEW,
+  VOCAB_UNKNOWN,
+  type ActivityType,
+  type Attempt,
+  type AttemptOutcome,
+  type QuotedItem,
+  type ScoredAnswer,
+} from "@english-homework/core";
+import { attemptSchema } from "@english-homework/core/schemas";
+import { loadAnswerKey, type AnswerKey } from "../assignments/answer-keys";
+import type { Context } from "../context";
+import { rejected } from "./rejections";
+
+/** How long a large batch keeps the event loop before other requests get a turn. */
+const TURN_MS = 10;
+
+export interface MarkedAttempt extends ScoredAnswer {
+  id: string;
+  key: AnswerKey;
+  activityType: ActivityType;
+  answer: string;
+  takes: string | null;
+  failedTakes: number;
+  receivedAt: string;
+}
+
+/** Checks and scores each attempt. This needs no lock, so it is done before the transaction. */
+export async function markAttempts(
+  context: Context,
+  sent: readonly { id: string }[],
+): Promise<(MarkedAttempt | AttemptOutcome)[]> {
+  const receivedAt = context.now().toISOString();
+  const marked = [];
+  let turnEndsAt = performance.now() + TURN_MS;
+  for (const entry of sent) {
+    if (performance.now() > turnEndsAt) {
+      await setImmediate();
+      turnEndsAt = performance.now() + TURN_MS;
+    }
+    marked.push(await markAttempt(context, entry, receivedAt));
+  }
+  return marked;
+}
+
+async function markAttempt(context: Context, entry: { id: string }, receivedAt: string) {
+  const attempt = attemptSchema.safeParse(entry).data;
+  if (!attempt) return rejected(entry.id, "malformed");
+  const { id, activityType, itemId } = attempt;
+  if (activityType === "vocab" && ![VOCAB_KNEW, VOCAB_UNKNOWN].includes(attempt.answer)) {
+    return rejected(id, "malformed");
+  }
+  const key = await loadAnswerKey(context, attempt.assignmentId);
+  if (!key) return rejected(id, "notAssigned");
+  const item = key.items.get(itemId);
+  if (item?.kind !== itemKindOf(activityType)) return rejected(id, "unknownItem");
+
+  const createdAt = clampAnswerTime(attempt.createdAt, key.createdAt, receivedAt);
+  return { ...score(item, attempt), id, key, activityType, itemId, createdAt, receivedAt };
+}
+
+function score(item: QuotedItem, attempt: Attempt) {
+  if (attempt.activityType !== "speaking") {
+    return { ...scoreAnswer(item, attempt), answer: attempt.answer, takes: null, failedTakes: 0 };
+  }
+  const takes = takesOf(attempt);
+  const { bestTakeIndex, ...verdict } = scoreSpeaking(item.english, takes);
+  return { ...verdict, answer: takes[bestTakeIndex] ?? "", takes: JSON.stringify(takes) };
+}
