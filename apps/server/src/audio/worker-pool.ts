@@ -11,7 +11,7 @@ export class PoolBusy extends Error {}
 type Tasks = Record<string, (...args: never[]) => unknown>;
 
 export interface WorkerPool<T extends Tasks> {
-  /** Rejects with `PoolBusy` when the queue is full. */
+  /** Rejects with `PoolBusy` when the queue is full or the pool is closing. */
   run<Name extends keyof T & string>(
     name: Name,
     args: Parameters<T[Name]>,
@@ -49,15 +49,15 @@ export function createWorkerPool<T extends Tasks>(options: PoolOptions): WorkerP
     isFull,
 
     async run(name, args, cost = 1) {
-      if (isFull()) throw new PoolBusy();
+      if (closed || isFull()) throw new PoolBusy();
       unfinished += cost;
       try {
         // A worker that died while idle is noticed only when given a task, and all may have died.
         for (let retries = options.size; ; retries--) {
-          if (closed) throw new PoolBusy();
           try {
             return await pool.exec(name, args).timeout(TASK_TIMEOUT_MS);
           } catch (error) {
+            if (closed) throw new PoolBusy();
             if (!(error instanceof workerpool.TerminateError) || retries === 0) throw error;
           }
         }

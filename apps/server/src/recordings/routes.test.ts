@@ -4,7 +4,7 @@ import { fixture } from "../audio/fixtures";
 import { postAudio } from "../audio/fixtures/post-audio";
 import { setTeacher, unenrol } from "../classes/roster";
 import { startTestServer } from "../testing/test-server";
-import { recordingsFolderOf } from "./submit-recording";
+import { MAX_RECORDINGS_PER_SENTENCE, recordingsFolderOf } from "./submit-recording";
 
 const NOW = "2027-03-10T03:00:00.000Z";
 const secondsLater = (seconds) => new Date(Date.parse(NOW) + seconds * 1000).toISOString();
@@ -108,6 +108,15 @@ describe("submitting", () => {
     ]);
     expect(refusals.map(({ status }) => status)).toEqual([403, 403, 404, 400, 400, 422]);
     expect(await storedFiles()).toEqual([]);
+  });
+
+  test("refuses more of one sentence than anyone would send", async () => {
+    const { submit, unit } = await speakingClass();
+    const replies = await Promise.all(Array.from({ length: MAX_RECORDINGS_PER_SENTENCE }, submit));
+    expect(replies.filter(({ status }) => status !== 200)).toEqual([]);
+    expect((await submit()).body.code).toBe("too_many_recordings");
+    expect((await submit({ id: replies[0].body.id })).status).toBe(200);
+    expect((await submit({ sentenceId: unit.sentences[1].id })).status).toBe(200);
   });
 
   test("a take that arrives after the homework was withdrawn is kept", async () => {

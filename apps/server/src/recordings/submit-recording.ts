@@ -5,12 +5,15 @@ import type { PlayableAudio } from "../audio/playable-formats";
 import type { Context } from "../context";
 import type { Database } from "../db/database";
 import { writeTransaction } from "../db/transactions";
-import { badRequest, forbidden, notFound } from "../http/errors";
+import { ApiError, badRequest, forbidden, notFound } from "../http/errors";
 import { announceRecording } from "./announce";
 import { findRecording, requireRecording, type Viewer } from "./queries";
 
+/** Ten times the takes that a sentence allows. It bounds the space that one student can fill. */
+export const MAX_RECORDINGS_PER_SENTENCE = 50;
+
 /** Holds all of a student's recordings, and any file whose upload died before its row. */
-export const recordingsFolderOf = (studentId: string) => `recordings/${studentId}/`;
+export const recordingsFolderOf = (studentId: string) => `recordings/${studentId}/` as const;
 
 /**
  * Stores a take, or returns the one already stored under its id. The file goes first, so a failure
@@ -33,6 +36,8 @@ export async function submitRecording(
   if (assignment.items.get(sentenceId)?.kind !== "sentence") {
     throw badRequest("sentenceId: not a sentence of this assignment");
   }
+
+  await requireRoom(db, student.id, fields);
 
   const { bytes, extension } = await prepareAudio();
   // A name of its own, so that a repeat racing this upload cannot overwrite or remove the file.
@@ -62,6 +67,19 @@ export async function submitRecording(
   const recording = await requireRecording(db, student, id);
   if (inserted) announceRecording(context, recording);
   return recording;
+}
+
+async function requireRoom(db: Database, studentId: string, fields: RecordingFields) {
+  const { count } = await db
+    .selectFrom("recordings")
+    .select(({ fn }) => fn.countAll().as("count"))
+    .where("assignmentId", "=", fields.assignmentId)
+    .where("sentenceId", "=", fields.sentenceId)
+    .where("studentId", "=", studentId)
+    .executeTakeFirstOrThrow();
+  if (Number(count) >= MAX_RECORDINGS_PER_SENTENCE) {
+    throw new ApiError(409, "too_many_recordings", "This sentence has too many recordings");
+  }
 }
 
 /** Also finds homework that was withdrawn, or whose class the student left, after the take. */

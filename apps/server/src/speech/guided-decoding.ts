@@ -7,7 +7,7 @@ import { END_TOKEN, textOf } from "./tokens";
 const BEAM_WIDTH = 4;
 const DROP_WHEN_BEHIND_BY = 4;
 /** For each word of the sentence. It rises with the share of the plain transcript that fits it. */
-const BONUS = { whenNoneFits: 1.5, whenAllFits: 3.5 };
+const BONUS = { whenNoneFits: 1.25, whenAllFits: 3.5 };
 const SPARE_LETTERS = 2;
 const PENALTY_PER_EXTRA_LETTER = 2;
 

@@ -1,4 +1,4 @@
-import { alignWords, MAX_ANSWER_LENGTH } from "@english-homework/core";
+import { alignWords, MAX_ANSWER_LENGTH, splitWords } from "@english-homework/core";
 import { decodeGuided } from "./guided-decoding";
 import { loadMoonshine } from "./moonshine";
 import { decodePlainly, tokenLimitFor } from "./plain-decoding";
@@ -23,7 +23,7 @@ export async function loadRecogniser(): Promise<Recogniser> {
       const text = reference.every((word) => word.matched)
         ? plainText
         : await decodeGuided(first, { sentence, heardBefore: heard, plainText, tokenLimit });
-      heard += `${text} `;
+      if (splitWords(text).length > 0) heard += `${text} `;
     }
     // The app sends this text back as its answer, which has a limit.
     return heard.replace(/\s+/g, " ").trim().slice(0, MAX_ANSWER_LENGTH);

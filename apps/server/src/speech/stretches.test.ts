@@ -9,6 +9,10 @@ test("a click is not speech", () => {
   expect(stretchesOf([...quiet(20), ...speech(2), ...quiet(20)])).toEqual([]);
 });
 
+test("a sound that only resembles speech is not speech", () => {
+  expect(stretchesOf([...quiet(20), 0.6, 0.74, 0.7, 0.55, ...quiet(20)])).toEqual([]);
+});
+
 test("a short take stays whole, less its outer silence", () => {
   const frames = [...quiet(50), ...speech(40), ...quiet(60), ...speech(40), ...quiet(300)];
   expect(stretchesOf(frames)).toEqual([{ start: 34, end: 206 }]);

@@ -5,6 +5,8 @@ export const FRAME_SAMPLES = 512;
 const framesIn = (seconds: number) => Math.round((seconds * SAMPLE_RATE) / FRAME_SAMPLES);
 
 const SPEECH_PROBABILITY = 0.5;
+/** A hum or a beep can pass for speech, but never with this much certainty. */
+const CERTAIN_PROBABILITY = 0.8;
 /** Anything shorter is a click or a tap. */
 const MIN_SPEECH_FRAMES = 3;
 /** Kept on both sides of speech, since the detector misses soft beginnings and endings. */
@@ -26,7 +28,8 @@ export function stretchesOf(
 ): Stretch[] {
   const speech = runsOfSpeech(probabilities, within);
   const [first, last] = [speech[0], speech.at(-1)];
-  if (!first || !last) return [];
+  const highest = Math.max(...probabilities.slice(within.start, within.end));
+  if (!first || !last || highest < CERTAIN_PROBABILITY) return [];
   const start = Math.max(within.start, first.start - MARGIN_FRAMES);
   const end = Math.min(within.end, last.end + MARGIN_FRAMES);
 

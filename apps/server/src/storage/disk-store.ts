@@ -33,6 +33,9 @@ export function openDiskStore(folder: string): FileStore {
 
     remove: async (key) => rm(pathOf(key), { force: true }),
 
+    removeFolder: async (folder) =>
+      rm(pathOf(folder.slice(0, -1)), { recursive: true, force: true }),
+
     async list(prefix) {
       const subfolder = prefix.split("/").slice(0, -1).join("/");
       const entries = await readdir(subfolder ? pathOf(subfolder) : root, {

@@ -1,5 +1,5 @@
 import { randomBytes, randomUUID } from "node:crypto";
-import { mkdtemp, readdir, rm, stat } from "node:fs/promises";
+import { mkdtemp, readdir, rm, stat, writeFile } from "node:fs/promises";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
 import { buffer, text } from "node:stream/consumers";
@@ -26,6 +26,14 @@ describe("on disk", () => {
     await (await openFileStore({ dataDir })).put("private/a.mp3", Buffer.from("a"));
     expect((await stat(join(dataDir, "files/private/a.mp3"))).mode & 0o777).toBe(0o600);
     expect((await stat(join(dataDir, "files"))).mode & 0o777).toBe(0o700);
+  });
+
+  test("removing a folder takes the draft of a write that was killed", async () => {
+    const files = await openFileStore({ dataDir });
+    await files.put("killed/7/a.mp3", Buffer.from("a"));
+    await writeFile(join(dataDir, "files/killed/7/.draft"), "half");
+    await files.removeFolder("killed/7/");
+    expect(await readdir(join(dataDir, "files/killed"))).toEqual([]);
   });
 
   test("a failed write leaves no draft behind", async () => {
@@ -93,6 +101,15 @@ function behavesAsAFileStore(settings) {
     await files.remove("gone/a.mp3");
     expect(await files.size("gone/a.mp3")).toBeNull();
     await expect(files.read("gone/a.mp3")).rejects.toThrow();
+  });
+
+  test("removes a folder, but not one whose name starts the same", async () => {
+    for (const key of ["people/7/a.mp3", "people/7/b/c.mp3", "people/77/a.mp3"]) {
+      await files.put(key, Buffer.from(key));
+    }
+    await files.removeFolder("people/7/");
+    await files.removeFolder("people/7/");
+    expect(await files.list("people/")).toEqual(["people/77/a.mp3"]);
   });
 
   test("lists by prefix, at any depth", async () => {

@@ -16,6 +16,8 @@ export interface FileStore {
   read(key: string, range?: ByteRange): Promise<Readable>;
   /** Removing a file that is not there succeeds. */
   remove(key: string): Promise<void>;
+  /** Removes all under a folder such as `recordings/7/`, with any write that a crash cut short. */
+  removeFolder(folder: `${string}/`): Promise<void>;
   /** Every key that starts with `prefix`, sorted. */
   list(prefix: string): Promise<string[]>;
   close(): void;

@@ -20,7 +20,7 @@ export async function openS3Store(settings: S3Settings): Promise<FileStore> {
   });
   const objectAt = (key: string) => ({ Bucket, Key: checkedKey(key) });
 
-  return {
+  const store: FileStore = {
     async put(key, bytes) {
       await client.putObject({ ...objectAt(key), Body: bytes });
     },
@@ -45,6 +45,10 @@ export async function openS3Store(settings: S3Settings): Promise<FileStore> {
       await client.deleteObject(objectAt(key));
     },
 
+    async removeFolder(folder) {
+      for (const key of await store.list(folder)) await store.remove(key);
+    },
+
     async list(prefix) {
       const keys: string[] = [];
       for await (const page of paginateListObjectsV2({ client }, { Bucket, Prefix: prefix })) {
@@ -55,4 +59,5 @@ export async function openS3Store(settings: S3Settings): Promise<FileStore> {
 
     close: () => client.destroy(),
   };
+  return store;
 }
