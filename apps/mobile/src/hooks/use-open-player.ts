@@ -9,6 +9,8 @@ import type { PlayerPlace } from "@/types/homework";
 export function useOpenPlayer() {
   const navigation = useNavigation();
   return ({ assignmentId, activityType, practiceItemIds }: PlayerPlace) => {
+    // The second of a double tap would stack both screens again.
+    if (!navigation.isFocused()) return;
     navigation.navigate("Assignment", { assignmentId });
     navigation.navigate("Player", {
       assignmentId,
@@ -24,7 +26,7 @@ export function useResumeAtStart() {
   const openPlayer = useOpenPlayer();
   const resume = useEffectEvent(() => {
     const point = useDraftStore.getState().resume;
-    if (point?.day !== useClockStore.getState().today || !navigation.isFocused()) return;
+    if (point?.day !== useClockStore.getState().today) return;
     const { homework } = useHomeworkStore.getState();
     if (homework?.some(({ id }) => id === point.place.assignmentId)) openPlayer(point.place);
   });

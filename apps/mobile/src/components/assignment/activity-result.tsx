@@ -73,6 +73,7 @@ export function ActivityResult({
   );
   const practise = () =>
     onPlay({ assignmentId, activityType, practiceItemIds: wrong.map(({ id }) => id) });
+  const leave = <Button variant="secondary" label={result.backToHomework} onPress={onLeave} />;
 
   return (
     <Screen
@@ -80,16 +81,11 @@ export function ActivityResult({
         <ScreenHeader
           back={onLeave}
           title={result.title}
-          subtitle={`${activityNames[activityType]} · ${homework.title}`}
+          subtitle={activityNames[activityType]}
           pill={<SyncPill />}
         />
       }
-      footer={
-        <>
-          {next && <ContinueButton activity={next} onOpen={onPlay} />}
-          <Button variant="secondary" label={result.backToHomework} onPress={onLeave} />
-        </>
-      }
+      footer={next ? <ContinueButton activity={next} onOpen={onPlay} /> : leave}
     >
       {score === null ? (
         <EmptyState
@@ -103,6 +99,7 @@ export function ActivityResult({
           {wrong.length > 0 && <WrongItems items={wrong} onPractise={practise} />}
         </>
       )}
+      {next && leave}
     </Screen>
   );
 }

@@ -23,15 +23,15 @@ export function ActivityRow({ activity }: { activity: StudentProgress }) {
     status === "done" ? { ...key, practiceItemIds: results.map(({ itemId }) => itemId) } : key;
 
   return (
-    <Card padded={false} className="flex-row" testID={`activity-${activityType}`}>
+    <Card padded={false} className="flex-row flex-wrap" testID={`activity-${activityType}`}>
       <Touchable
         onPress={() => navigation.navigate("Player", place)}
-        className="flex-1 flex-row items-center gap-3 rounded-2xl p-4"
+        className="max-w-full grow flex-row items-center gap-3 rounded-2xl p-4"
       >
         <View className={`rounded-xl p-2.5 ${status === "notStarted" ? "bg-border" : TINTS[tone]}`}>
           <Icon name={activityIcons[activityType]} size={22} tone={tone} />
         </View>
-        <View className="flex-1">
+        <View className="shrink grow">
           <Text variant="cardTitle">{name}</Text>
           <View className="flex-row flex-wrap gap-x-1">
             <Text variant="caption">{card.fraction(itemsDone, itemsTotal)} ·</Text>
@@ -46,7 +46,7 @@ export function ActivityRow({ activity }: { activity: StudentProgress }) {
         <Touchable
           aria-label={assignment.seeResult(name, score)}
           onPress={() => navigation.navigate("Result", key)}
-          className="my-3 min-w-20 items-center justify-center border-l border-border px-3"
+          className="my-3 ml-auto min-w-[76px] items-center justify-center border-l border-border px-3"
         >
           <Text variant="small">{assignment.score}</Text>
           <Text variant="heading">{score}</Text>

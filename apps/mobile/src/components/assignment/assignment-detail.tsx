@@ -35,20 +35,21 @@ export function AssignmentDetail({ homework }: { homework: Homework }) {
   }
   return (
     <Screen
-      header={
-        <ScreenHeader
-          back
-          title={title}
-          subtitle={`${textbookTitle} · ${className}`}
-          pill={<DuePill homework={homework} />}
-        />
-      }
       footer={
         next && (
           <ContinueButton activity={next} onOpen={(key) => navigation.navigate("Player", key)} />
         )
       }
     >
+      {/* It scrolls with the rest, since a long title in large text can fill a small phone. */}
+      <View className="-mb-2 -mt-1">
+        <ScreenHeader
+          back
+          title={title}
+          subtitle={`${textbookTitle} · ${className}`}
+          pill={<DuePill homework={homework} />}
+        />
+      </View>
       {error?.kind === "offline" ? (
         <Banner icon="cloud-offline-outline" message={assignment.needsDownload} />
       ) : (

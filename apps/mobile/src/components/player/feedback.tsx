@@ -35,7 +35,7 @@ export function Feedback({ score, correct, children, note, onNext }: FeedbackPro
         <ScrollView
           tabIndex={0}
           keyboardShouldPersistTaps="always"
-          className="max-h-52 rounded-2xl"
+          className="max-h-[208px] rounded-2xl"
         >
           <View className="gap-1.5 px-4 py-3">
             <View className="flex-row flex-wrap items-center gap-1.5">

@@ -31,7 +31,7 @@ export function FlipCard({ face, hint, onFlip }: FlipCardProps) {
   const rotateY = turn.interpolate({ inputRange: [0, 1], outputRange: ["80deg", "0deg"] });
   return (
     <Animated.View style={{ transform: [{ perspective: 900 }, { rotateY }] }}>
-      <Card onPress={onFlip} className="min-h-64 items-center gap-3">
+      <Card onPress={onFlip} className="min-h-[240px] items-center gap-3">
         <View className="max-w-full grow justify-center pt-6">
           <Text variant="title" testID="prompt" className="text-center">
             {face}

@@ -40,10 +40,10 @@ export function PlayerHeader({ progress, position, practice, saveFailed }: Playe
           </Text>
           {practice && <Pill tone="info" label={player.practice} />}
           {!online && <Pill tone="warning" icon="cloud-offline-outline" label={sync.offline} />}
+          <Text variant="label" weight="bold" testID="position" className="ml-auto">
+            {player.position(Math.min(position, itemsTotal), itemsTotal)}
+          </Text>
         </View>
-        <Text variant="label" weight="bold" testID="position">
-          {player.position(Math.min(position, itemsTotal), itemsTotal)}
-        </Text>
       </View>
       <ProgressBar value={itemsDone} max={itemsTotal} label={player.progress} />
       {saveFailed && (

@@ -5,22 +5,27 @@ import type { Api } from "../api/api";
 const PREFIX = "clip_";
 
 /** The path changes when the clip does, so it serves as the name. */
-const stemOf = (audioPath: string) => PREFIX + audioPath.replace(/[^\w-]/g, "_");
-const withoutExtension = (name: string) => name.slice(0, name.lastIndexOf("."));
+const stemOfPath = (audioPath: string) => PREFIX + audioPath.replace(/[^\w-]/g, "_");
+const stemOfName = (name: string) => name.slice(0, name.lastIndexOf("."));
 
 /** The model sounds. The server wants a token for them, so the app plays copies of its own. */
 export function createClips(api: Pick<Api, "download">, files: AudioFiles) {
   const underWay = new Map<string, Promise<string>>();
+  /** File names by stem. Listing the folder anew for each clip would take quadratic time. */
+  let index: Map<string, string> | undefined;
 
   async function findOrDownload(audioPath: string): Promise<string> {
-    const stem = stemOf(audioPath);
-    const stored = (await files.names()).find((name) => withoutExtension(name) === stem);
+    index ??= new Map((await files.names()).map((name) => [stemOfName(name), name]));
+    const stem = stemOfPath(audioPath);
+    const stored = index.get(stem);
     if (stored) return stored;
     const { bytes, contentType } = await api.download(audioPath);
     const extension = extensionOf(contentType);
     if (!extension) throw new Error(`A clip came as ${contentType}`);
-    await files.save(`${stem}.${extension}`, bytes);
-    return `${stem}.${extension}`;
+    const name = `${stem}.${extension}`;
+    await files.save(name, bytes);
+    index?.set(stem, name);
+    return name;
   }
 
   /** Gives the name of the clip's copy. */
@@ -36,13 +41,17 @@ export function createClips(api: Pick<Api, "download">, files: AudioFiles) {
     ensure,
     async uriOf(audioPath: string): Promise<string> {
       const uri = await files.uriOf(await ensure(audioPath));
-      if (!uri) throw new Error("The clip was removed");
-      return uri;
+      if (uri) return uri;
+      // The next try downloads it again.
+      index = undefined;
+      throw new Error("The clip was removed");
     },
     async keepOnly(audioPaths: string[]) {
-      const kept = new Set(audioPaths.map(stemOf));
+      const kept = new Set(audioPaths.map(stemOfPath));
       for (const name of await files.names()) {
-        if (name.startsWith(PREFIX) && !kept.has(withoutExtension(name))) await files.remove(name);
+        if (!name.startsWith(PREFIX) || kept.has(stemOfName(name))) continue;
+        index?.delete(stemOfName(name));
+        await files.remove(name);
       }
     },
   };
