@@ -5,10 +5,9 @@ import type { FastifyBaseLogger } from "fastify";
 import pg from "pg";
 import { CONNECTION_OPTIONS, openPool } from "../db/postgres";
 import type { LiveMessage } from "./notifier";
+import { exchangePosts, GATHER_MS } from "./peer-posts";
 import type { LiveServer } from "./socket-types";
 
-/** Messages gather this long and share one NOTIFY, of which PostgreSQL commits one at a time. */
-const GATHER_MS = 10;
 const CLOSE_LIMIT_MS = 2_000;
 
 /** Passes live messages to and from the other processes on one PostgreSQL database. */
@@ -20,29 +19,36 @@ export async function linkPeers(
 ) {
   const senders = openPool(connectionString, { max: 2 });
   const listener = new Listener(connectionString);
-  const pool = { connect: listener.connect, query: senders.query.bind(senders) } as pg.Pool;
+  let noteLoss = () => {};
+  // The adapter swallows some of its failures, so they are caught at the source.
+  const query = (text: string, values?: unknown[]) =>
+    senders.query(text, values).catch((error: unknown) => {
+      noteLoss();
+      throw error;
+    });
+  const pool = { connect: listener.connect, query } as pg.Pool;
   io.adapter(createAdapter(pool, { errorHandler: (err) => log.warn({ err }, "peer link failed") }));
-  io.on("messages", (messages) => messages.forEach(deliver));
-
   await once(listener, "listening");
-  listener.on("listening", () => {
-    // Whatever was sent while nobody listened is gone, so clients must reconnect and refetch.
-    for (const socket of io.sockets.sockets.values()) socket.conn.close();
-  });
 
-  let gathered: LiveMessage[] = [];
-  function flush(): void {
-    if (gathered.length > 0) io.serverSideEmit("messages", gathered);
-    gathered = [];
+  /** Has every client reconnect, and so fetch what it may have missed. */
+  function dropSockets(): void {
+    for (const socket of io.sockets.sockets.values()) socket.conn.close();
   }
+  const posts = exchangePosts({
+    publish: (post) => io.serverSideEmit("post", post),
+    deliver,
+    onMissed: dropSockets,
+  });
+  noteLoss = posts.noteLoss;
+  io.on("post", posts.receive);
+  // Whatever was sent while nobody listened is gone.
+  listener.on("listening", dropSockets);
 
   return {
-    send(message: LiveMessage): void {
-      if (gathered.push(message) === 1) setTimeout(flush, GATHER_MS);
-    },
+    send: posts.send,
 
     async close(): Promise<void> {
-      flush();
+      posts.close();
       await io.sockets.adapter.close();
       // The adapter doesn't say when it has sent the last messages, but the pool shows it.
       const deadline = Date.now() + CLOSE_LIMIT_MS;

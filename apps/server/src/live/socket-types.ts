@@ -1,9 +1,9 @@
 import type { ClientEvents, Profile, ServerEvents } from "@english-homework/core";
 import type { Server, Socket } from "socket.io";
-import type { LiveMessage } from "./notifier";
+import type { PeerPost } from "./peer-posts";
 
 interface PeerEvents {
-  messages: (messages: LiveMessage[]) => void;
+  post: (post: PeerPost) => void;
 }
 
 interface SocketData {
