@@ -18,7 +18,7 @@ export interface Verdict {
 export interface GivenAnswer {
   activityType: ActivityType;
   answer: string;
-  takes?: string[];
+  takes?: string[] | null;
 }
 
 function wordAccuracy({ matchedCount, reference }: Alignment): number {

@@ -13,7 +13,7 @@ export const attemptSchema = z.object({
   itemId: idSchema,
   answer: answerSchema,
   recognisedText: answerSchema.nullish(),
-  takes: z.array(answerSchema).max(SPEAKING_TAKES).optional(),
+  takes: z.array(answerSchema).max(SPEAKING_TAKES).nullish(),
   createdAt: instantSchema,
 });
 export type Attempt = z.infer<typeof attemptSchema>;

@@ -2,10 +2,11 @@ import { z } from "zod";
 import { DEFAULT_PAGE_SIZE, MAX_ID_LENGTH, MAX_PAGE_SIZE } from "../limits";
 import { ACTIVITY_TYPES } from "../teaching";
 
+/** An id is a segment of an address, where `.` and `..` would name another route. */
 export const idSchema = z
   .string()
   .max(MAX_ID_LENGTH)
-  .regex(/^[\w.:-]+$/, "Use letters, digits and . : _ -");
+  .regex(/^[\w:-][\w.:-]*$/, "Use letters, digits and . : _ -, with no dot first");
 
 /** PostgreSQL cannot store NUL, and nobody types it. */
 export function textSchema(maxLength: number) {

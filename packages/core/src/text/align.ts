@@ -13,16 +13,26 @@ export interface Alignment {
 /** How many reference words and answer words one match uses up. */
 type Match = readonly [referenceWords: number, answerWords: number];
 
+const NO_MATCHES: readonly Match[] = [];
+
 function lengthsSpelling(numeral: Word, words: Word[], from: number): number[] {
   return numeral.spellings
     .filter((spelling) => spelling.every((key, offset) => words[from + offset]?.key === key))
     .map((spelling) => spelling.length);
 }
 
-function matchesAt(reference: Word[], answer: Word[], i: number, j: number): Match[] {
+/** Rules out nearly every pair of words without allocating, which is most of the work. */
+function mayMatch(a: Word, b: Word): boolean {
+  if (a.key === b.key) return true;
+  for (const spelling of a.spellings) if (spelling[0] === b.key) return true;
+  for (const spelling of b.spellings) if (spelling[0] === a.key) return true;
+  return false;
+}
+
+function matchesAt(reference: Word[], answer: Word[], i: number, j: number): readonly Match[] {
   const expected = reference[i];
   const given = answer[j];
-  if (!expected || !given) return [];
+  if (!expected || !given || !mayMatch(expected, given)) return NO_MATCHES;
   return [
     ...lengthsSpelling(expected, answer, j).map((length): Match => [1, length]),
     ...lengthsSpelling(given, reference, i).map((length): Match => [length, 1]),
@@ -46,8 +56,11 @@ export function alignWords(referenceText: string, answerText: string): Alignment
 
   for (let i = reference.length - 1; i >= 0; i--) {
     for (let j = answer.length - 1; j >= 0; j--) {
-      const options = matchesAt(reference, answer, i, j).map((match) => bestWith(match, i, j));
-      table[i * width + j] = Math.max(bestFrom(i + 1, j), bestFrom(i, j + 1), ...options);
+      let best = Math.max(bestFrom(i + 1, j), bestFrom(i, j + 1));
+      for (const match of matchesAt(reference, answer, i, j)) {
+        best = Math.max(best, bestWith(match, i, j));
+      }
+      table[i * width + j] = best;
     }
   }
 
