@@ -52,6 +52,7 @@ test("check 6: after five takes the record button is disabled and the best score
   await expect.poll(attempts).toMatchObject([{ score: 100 }]);
   await expectAccessible(page);
   await page.setViewportSize({ width: 320, height: 568 });
+  await page.addStyleTag({ content: "html { font-size: 200% }" });
   await expectNothingClipped(page);
 
   await button(page, "Next").click();

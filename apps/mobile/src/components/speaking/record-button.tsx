@@ -41,7 +41,7 @@ export function RecordButton({ phase, takesUsed, microphone, start, stop }: Reco
       {...look()}
       onPress={phase ? stop : begin}
       testID="record"
-      className="grow-[2] basis-48"
+      className="shrink grow-[2] basis-48"
     />
   );
 }

@@ -59,7 +59,6 @@ beforeEach(async () => {
   await files.wipe();
 });
 
-// By label: finding by role walks the whole app for every candidate, which is slow.
 async function press(name) {
   await waitFor(() => expect(screen.getByLabelText(name)).toBeEnabled());
   fireEvent.press(screen.getByLabelText(name));
@@ -81,7 +80,7 @@ async function say(words) {
   await screen.findByText("Speak now");
   const clock = jest.spyOn(performance, "now").mockReturnValue(performance.now() + 2000);
   await press("Stop recording");
-  await waitFor(() => expect(screen.queryByText(/Stop recording|Checking/)).toBeNull());
+  await waitFor(() => expect(screen.queryAllByText(/Stop recording|Checking/).length).toBe(0));
   clock.mockRestore();
 }
 

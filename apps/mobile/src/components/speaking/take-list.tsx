@@ -41,8 +41,10 @@ function TakeRow({ take, number, score, best, chosen, onChoose }: TakeRowProps) 
           <Text variant="label">{speaking.take(number)}</Text>
           {best && <Pill label={speaking.best} tone="accent" />}
           {delivery && <DeliveryPill {...delivery} />}
+          <Text weight="bold" className="ml-auto">
+            {score}
+          </Text>
         </View>
-        <Text weight="bold">{score}</Text>
       </Touchable>
       <PlayButton
         iconOnly
