@@ -1,5 +1,8 @@
+import { writeFile } from "node:fs/promises";
+import { join } from "node:path";
 import { afterEach, beforeEach, expect, test } from "vitest";
 import { enrol } from "../classes/roster";
+import { recordingsFolderOf } from "../recordings/submit-recording";
 import { startTestServer } from "../testing/test-server";
 import { COPIED_TABLES } from "./copy/copy-data";
 import { rowsOf, runAdmin } from "./testing/admin-console";
@@ -38,6 +41,11 @@ test("after an erase, the name and answers are nowhere, and a classmate's are in
     status: "reviewed",
     comment,
   });
+  // What a server killed in the middle of an upload leaves.
+  await writeFile(
+    join(server.data.env.DATA_DIR, "files", recordingsFolderOf(zelda.id), ".draft"),
+    answer,
+  );
   await server.call(zelda, "POST", "/account/deletion-request");
   const reportOf = ({ id }) => server.call(school.teacher, "GET", `/students/${id}/report`);
   const classmateReport = (await reportOf(school.student)).body;

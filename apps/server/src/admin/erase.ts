@@ -25,9 +25,7 @@ export async function eraseAccounts({ db, files, now }: Context, loginIds: strin
   const stubIds = stubs.map((stub) => stub.loginId);
 
   try {
-    for (const { id } of stubs) {
-      for (const key of await files.list(recordingsFolderOf(id))) await files.remove(key);
-    }
+    for (const { id } of stubs) await files.removeFolder(recordingsFolderOf(id));
     await dropDeletedData(db);
   } catch (error) {
     throw new AdminError(
