@@ -1,5 +1,5 @@
 import { build } from "esbuild";
-import { readdirSync } from "node:fs";
+import { readdirSync, rmSync } from "node:fs";
 import { join } from "node:path";
 import manifest from "../package.json";
 
@@ -8,11 +8,12 @@ const workers = readdirSync(source, { recursive: true, encoding: "utf8" }).filte
   file.endsWith("-worker.ts"),
 );
 
-await build({
+const { metafile } = await build({
   entryPoints: ["cli.ts", ...workers].map((file) => join(source, file)),
   entryNames: "[name]",
   outdir: "dist",
   bundle: true,
+  metafile: true,
   // Each command loads only its own code and libraries.
   splitting: true,
   platform: "node",
@@ -20,3 +21,8 @@ await build({
   target: "node20",
   external: Object.keys(manifest.dependencies),
 });
+
+// Chunks are named by their content, so an earlier build's would end up in the package.
+for (const file of readdirSync("dist")) {
+  if (file.endsWith(".js") && !metafile.outputs[`dist/${file}`]) rmSync(join("dist", file));
+}
