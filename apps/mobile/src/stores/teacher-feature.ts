@@ -5,6 +5,9 @@ import type { Feature } from "@/services/session/user-session";
 import { openClassLink, useClassesStore } from "./classes-store";
 import { useClockStore } from "./clock-store";
 
+/** "Practising now" lasts two minutes, so a clock that ticks by the minute would stretch it. */
+const TICK_MS = 10_000;
+
 /** Tells the class link of everything that can change the figures or put them in doubt. */
 export const teacherFeature: Feature = {
   start(session) {
@@ -17,12 +20,14 @@ export const teacherFeature: Feature = {
       else link.disconnected();
     }
 
-    // Checked every minute, as the server's midnight may come a little after this device's.
+    // Checked at every tick, as the server's midnight may come a little after this device's.
     function followDay({ today }: { today: string }) {
       if (useClassesStore.getState().classes?.some(({ day }) => day < today)) void link.wake();
     }
 
+    const ticker = setInterval(() => useClockStore.setState({ now: Date.now() }), TICK_MS);
     const stops = [
+      () => clearInterval(ticker),
       live.on("progress:updated", link.hear),
       live.on("classes:changed", link.catchUp),
       live.state.subscribe((now, before) => now.status !== before.status && followConnection()),

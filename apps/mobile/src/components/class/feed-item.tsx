@@ -19,8 +19,11 @@ const isSame = (a: FeedItemProps, b: FeedItemProps) =>
   a.row[0].id === b.row[0].id && a.row.length === b.row.length && a.studentName === b.studentName;
 
 export const FeedItem = memo(function FeedItem({ row, studentName }: FeedItemProps) {
-  const { now, timeZone } = useClockStore();
   const [latest] = row;
+  const arrived = useClockStore(({ now, timeZone }) => formatAgo(latest.receivedAt, now, timeZone));
+  const doneAt = useClockStore(
+    ({ now, timeZone }) => wasDoneOffline(latest) && formatMoment(latest.doneAt, now, timeZone),
+  );
   const { icon, tone, what, detail } = describeFeedRow(row);
   return (
     <View
@@ -36,15 +39,15 @@ export const FeedItem = memo(function FeedItem({ row, studentName }: FeedItemPro
           <Text variant="label" weight="semibold" className="min-w-0 flex-1">
             {studentName}
           </Text>
-          <Text variant="small">{formatAgo(latest.receivedAt, now, timeZone)}</Text>
+          <Text variant="small">{arrived}</Text>
         </View>
         <Text variant="caption" tone="default">
           {what}
         </Text>
         {detail ? <Text variant="caption">{detail}</Text> : null}
-        {wasDoneOffline(latest) && (
+        {doneAt && (
           <Text variant="caption" tone="info">
-            {feed.doneAt(formatMoment(latest.doneAt, now, timeZone))}
+            {feed.doneAt(doneAt)}
           </Text>
         )}
       </View>

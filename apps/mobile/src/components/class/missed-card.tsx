@@ -1,5 +1,5 @@
 import type { MissedItem } from "@english-homework/core";
-import { useState } from "react";
+import { memo, useState } from "react";
 import { View } from "react-native";
 import { Button } from "@/components/ui/button";
 import { Card } from "@/components/ui/card";
@@ -12,7 +12,16 @@ import { ActivityHeading, ModelAnswer } from "./quoted-item";
 
 const FIRST_ANSWERS = 4;
 
-export function MissedCard({ entry, names }: { entry: MissedItem; names: StudentNames }) {
+interface MissedCardProps {
+  entry: MissedItem;
+  names: StudentNames;
+}
+
+// Each reply brings new copies of entries that are mostly as they were.
+const isSame = (a: MissedCardProps, b: MissedCardProps) =>
+  a.names === b.names && JSON.stringify(a.entry) === JSON.stringify(b.entry);
+
+export const MissedCard = memo(function MissedCard({ entry, names }: MissedCardProps) {
   const { activityType, item, answeredCount, wrongCount, wrongAnswers } = entry;
   const [expanded, setExpanded] = useState(false);
   const shown = expanded ? wrongAnswers : wrongAnswers.slice(0, FIRST_ANSWERS);
@@ -54,4 +63,4 @@ export function MissedCard({ entry, names }: { entry: MissedItem; names: Student
       )}
     </Card>
   );
-}
+}, isSame);

@@ -1,7 +1,7 @@
 import type { ProgressStatus } from "@english-homework/core";
 import { setStringAsync } from "expo-clipboard";
 import { useState } from "react";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 import { EmptyState } from "@/components/shared/empty-state";
 import { Button } from "@/components/ui/button";
 import { IconButton } from "@/components/ui/icon-button";
@@ -15,6 +15,8 @@ import { hasWork, unfinishedNames, type Standing } from "@/utils/classes/standin
 import { sortStudents, STUDENT_SORTS, type StudentSort } from "@/utils/classes/student-order";
 import { ActivityKey } from "./activity-bar";
 import { StudentRow } from "./student-row";
+
+const NARROW_PHONE = 375;
 
 export interface Arrangement {
   sort: StudentSort;
@@ -37,6 +39,7 @@ async function copyNames(names: string[]) {
 export function StudentList({ standings, assignments, arrangement, onArrange }: StudentListProps) {
   const { sort, filter } = arrangement;
   const [choosingSort, setChoosingSort] = useState(false);
+  const narrow = useWindowDimensions().width < NARROW_PHONE;
   const sorted = sortStudents(standings, sort);
   const wanted = filter ? sorted.filter((each) => hasWork(each) && each.status === filter) : sorted;
   const { rows, outOfOrder, sortAgain } = useHeldOrder(
@@ -48,9 +51,9 @@ export function StudentList({ standings, assignments, arrangement, onArrange }: 
 
   return (
     <View>
-      <View className="-mt-2 flex-row items-center justify-between gap-x-2">
+      <View className="-mt-2 flex-row items-center justify-between">
         {/* Of one width in both states, so that no row moves when the offer appears. */}
-        <View className="w-[46%] flex-row flex-wrap items-center">
+        <View className="w-[48%] flex-row flex-wrap items-center">
           {outOfOrder ? (
             <>
               <IconButton
@@ -77,7 +80,8 @@ export function StudentList({ standings, assignments, arrangement, onArrange }: 
           compact
           variant="plain"
           icon="copy-outline"
-          label={roster.copy}
+          label={narrow ? roster.copyShort : roster.copy}
+          accessibilityLabel={roster.copy}
           disabled={unfinished.length === 0}
           onPress={() => void copyNames(unfinished)}
           className="shrink"

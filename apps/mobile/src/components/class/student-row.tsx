@@ -16,10 +16,10 @@ import { ActivityBar } from "./activity-bar";
 
 /** Apart from its row, so that the clock's tick redraws this line alone. */
 function LastWork({ standing }: { standing: Standing }) {
-  const { now, timeZone } = useClockStore();
+  const lastWork = useClockStore(({ now, timeZone }) => describeLastWork(standing, now, timeZone));
   return (
     <Text variant="caption" className="flex-1">
-      {describeLastWork(standing, now, timeZone)}
+      {lastWork}
     </Text>
   );
 }
@@ -46,9 +46,11 @@ export const StudentRow = memo(function StudentRow({ standing }: { standing: Sta
               {status === "done" && (
                 <Icon name="checkmark-circle" size={17} tone="done" label={marks.finished} />
               )}
-              {stuckOn && <Pill tone="danger" label={marks.needsHelp} />}
+              {stuckOn && <Pill tone="danger" icon="help-buoy-outline" label={marks.needsHelp} />}
               {late && <Pill tone="warning" label={marks.late} />}
-              {overdue > 0 && <Pill tone="warning" label={marks.overdue(overdue)} />}
+              {overdue > 0 && (
+                <Pill tone="danger" icon="time-outline" label={marks.overdue(overdue)} />
+              )}
             </View>
             <Text weight="bold" className="tabular-nums">
               {common.percent(completion)}

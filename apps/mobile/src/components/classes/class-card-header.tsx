@@ -47,7 +47,7 @@ export function ClassCardHeader({
     <View className="flex-row flex-wrap items-center justify-end">
       <Touchable
         onPress={() => navigation.navigate("Class", { classId })}
-        className={`min-h-24 grow basis-44 flex-row items-center gap-3 rounded-2xl py-3 pl-4 ${offersAssign ? "pr-1" : "pr-4"}`}
+        className={`min-h-[96px] shrink grow basis-44 flex-row items-center gap-3 rounded-2xl py-3 pl-4 ${offersAssign ? "pr-1" : "pr-4"}`}
       >
         <ProgressRing percent={completion} size={56} label={home.completion(name)} />
         <View className="flex-1 gap-0.5">
@@ -61,7 +61,7 @@ export function ClassCardHeader({
               <Tally icon="help-buoy-outline" tone="danger" label={home.needingHelp(needingHelp)} />
             )}
             {withOverdue > 0 && (
-              <Tally icon="time-outline" tone="warning" label={home.withOverdue(withOverdue)} />
+              <Tally icon="time-outline" tone="danger" label={home.withOverdue(withOverdue)} />
             )}
           </View>
         </View>

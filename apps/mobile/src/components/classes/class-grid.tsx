@@ -1,9 +1,13 @@
 import { useIsFocused } from "@react-navigation/native";
+import { useSyncExternalStore } from "react";
 import { View } from "react-native";
 import { useColumns } from "@/hooks/use-columns";
 import { useClassesStore } from "@/stores/classes-store";
 import type { LiveClass } from "@/types/classes";
 import { ClassCard } from "./class-card";
+
+const followNothing = () => () => {};
+const readClasses = () => useClassesStore.getState().classes;
 
 function dueFirst(classes: LiveClass[]): LiveClass[] {
   const isIdle = (each: LiveClass) => Number(each.today.assignments.length === 0);
@@ -12,10 +16,12 @@ function dueFirst(classes: LiveClass[]): LiveClass[] {
 
 /** Cards of different heights, dealt into as many columns as fit. */
 export function ClassGrid() {
-  const classes = dueFirst(useClassesStore((state) => state.classes) ?? []);
+  const focused = useIsFocused();
+  // Beneath another screen it stays mounted, and need not redraw.
+  const subscribe = focused ? useClassesStore.subscribe : followNothing;
+  const classes = dueFirst(useSyncExternalStore(subscribe, readClasses) ?? []);
   const columnCount = useColumns(Math.min(3, Math.max(2, classes.length)));
   // Rows hold their place while the teacher watches, and are sorted on a return or a refresh.
-  const focused = useIsFocused();
   const refreshing = useClassesStore((state) => state.refreshing);
   return (
     <View className="mt-1 flex-row items-start gap-3">

@@ -28,7 +28,7 @@ export const StudentLine = memo(function StudentLine({ standing }: { standing: S
           <Icon name="help-buoy-outline" size={15} tone="danger" label={marks.needsHelp} />
         )}
         {overdue > 0 && (
-          <Icon name="time-outline" size={15} tone="warning" label={marks.overdue(overdue)} />
+          <Icon name="time-outline" size={15} tone="danger" label={marks.overdue(overdue)} />
         )}
       </View>
       <ProgressBar value={completion ?? 0} className="flex-1" />

@@ -18,7 +18,7 @@ export function HardSentences({ sentences }: { sentences: HardSentence[] }) {
           testID="hard-sentence"
           className="flex-row flex-wrap items-center gap-x-3 gap-y-1 px-4 py-3"
         >
-          <View className="grow basis-40">
+          <View className="shrink grow basis-40">
             <Text weight="medium">{english}</Text>
             {failedTakes > 0 && (
               <Text

@@ -74,6 +74,7 @@ export const roster = {
   sorts: { leastDone: "Least done first", name: "By name", score: "Lowest score first" },
   sortAgain: "Sort again",
   copy: "Copy unfinished names",
+  copyShort: "Copy unfinished",
   copied: (names: number) => `Copied ${count(names, "name")}`,
   copyFailed: "The names could not be copied.",
   nobody: "Nobody here",

@@ -2,7 +2,7 @@ import type { ProgressEvent } from "@english-homework/core";
 import { throttle } from "throttle-debounce";
 
 /** The first event shows at once. Those on its heels are shown together, this often. */
-export const BATCH_MS = 80;
+export const BATCH_MS = 50;
 
 interface LiveCopyOptions<Data> {
   cached?: Data;
