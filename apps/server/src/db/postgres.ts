@@ -2,7 +2,18 @@ import { PostgresDialect, type Dialect, type PostgresPoolClient } from "kysely";
 import pg from "pg";
 
 const POOL_SIZE = 10;
-export const CONNECTION_OPTIONS = { connectionTimeoutMillis: 5_000, keepAlive: true };
+export const CONNECTION_OPTIONS = {
+  connectionTimeoutMillis: 5_000,
+  keepAlive: true,
+  // Left to the system, an idle connection to a machine that has vanished is trusted for two hours.
+  keepAliveInitialDelayMillis: 10_000,
+};
+
+/**
+ * A process that freezes or loses power keeps its locks, and whoever waits for them fills their own
+ * pool. This is a statement because connection poolers refuse it as a start-up parameter.
+ */
+const END_STALLED_TRANSACTIONS = "set idle_in_transaction_session_timeout = '15s'";
 
 export interface StatementOptions {
   /**
@@ -37,7 +48,11 @@ export function openPool(connectionString: string, options: pg.PoolConfig): pg.P
 }
 
 export function postgresDialect(url: string): Dialect {
-  const pool = openPool(url, { max: POOL_SIZE, pipeline: true });
+  const pool = openPool(url, {
+    max: POOL_SIZE,
+    pipeline: true,
+    onConnect: (client) => client.query(END_STALLED_TRANSACTIONS),
+  });
   const connect = async () => pipelined(await pool.connect());
   return new PostgresDialect({ pool: { connect, end: () => pool.end() } });
 }

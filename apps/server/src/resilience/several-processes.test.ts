@@ -102,4 +102,28 @@ describe.runIf(process.env.TEST_DATABASE_URL)("processes on one PostgreSQL datab
     expect(status).toBe(200);
     await screen.untilEqualToDatabase();
   });
+
+  test("do not wait for ever for the locks of one that has frozen", async () => {
+    const { env, serve } = await setScene();
+    const group = await withData(env, (data) => busyClass(data, { assignments: 1 }));
+    const [frozen, healthy] = await Promise.all([serve({ LOG_LEVEL: "silent" }), serve()]);
+    group.start(() => frozen.url);
+
+    await withData(env, async ({ db }) => {
+      const holders = sql`select pid from pg_stat_activity where datname = current_database()
+        and state = 'idle in transaction' and backend_xid is not null
+        and now() - state_change > interval '150 ms'`;
+      do {
+        process.kill(frozen.pid, "SIGCONT");
+        await group.untilMoreAcknowledged(5);
+        process.kill(frozen.pid, "SIGSTOP");
+        await sql`select pg_sleep(0.2)`.execute(db);
+      } while ((await holders.execute(db)).rows.length === 0);
+    });
+    await group.answerOnceMore(healthy.url);
+
+    process.kill(frozen.pid, "SIGCONT");
+    await group.finish();
+    await withData(env, ({ db }) => group.expectNothingLostOrDoubled(db));
+  });
 });

@@ -44,6 +44,10 @@ export function withSnapshot<Result>(db: Database, read: (db: Database) => Promi
     const begin = isPostgres(db) ? "begin isolation level repeatable read read only" : "begin";
     await sql.raw(begin).execute(connection);
     try {
+      // A snapshot holds no row locks, so it may wait as long as a slow backup drive needs.
+      if (isPostgres(db)) {
+        await sql`set local idle_in_transaction_session_timeout = 0`.execute(connection);
+      }
       return await read(connection);
     } finally {
       await sql`rollback`.execute(connection);

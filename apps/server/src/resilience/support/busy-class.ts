@@ -1,6 +1,6 @@
 import { setTimeout } from "node:timers/promises";
 import type { Attempt, AttemptReceipt } from "@english-homework/core";
-import { expect, vi } from "vitest";
+import { expect, onTestFinished, vi } from "vitest";
 import type { Database } from "../../db/database";
 import type { TestUser } from "../../testing/builders";
 import { middayZone } from "../../testing/midday-zone";
@@ -36,18 +36,24 @@ export async function busyClass(
     ),
   );
 
+  const rightAnswerTo = ({ assignment, type, item }: (typeof questions)[number]) =>
+    make.attempt(assignment, type, item, item.english);
+
   const acknowledged = new Set<string>();
-  const seen = { accepted: new Set<string>(), acceptedAgain: 0, statuses: new Set<number>() };
+  const accepted: string[] = [];
+  const statuses = new Set<number>();
   let lostReplies = 0;
   let answering = false;
+  let abandoned = false;
+  onTestFinished(() => void (abandoned = true));
   let phones: Promise<unknown> = Promise.resolve();
 
   async function deliver(student: TestUser, attempts: Attempt[], url: () => string) {
-    for (;;) {
+    while (!abandoned) {
       const reply = await request(student, "POST", `${url()}/attempts`, { attempts }).catch(
         () => undefined,
       );
-      if (reply) seen.statuses.add(reply.status);
+      if (reply) statuses.add(reply.status);
       if (reply?.status === 200) return note(reply.body);
       lostReplies += 1;
       await setTimeout(RETRY_MS);
@@ -57,19 +63,17 @@ export async function busyClass(
   function note({ results }: AttemptReceipt): void {
     for (const { id, status } of results) {
       acknowledged.add(id);
-      if (status !== "accepted") continue;
-      if (seen.accepted.has(id)) seen.acceptedAgain += 1;
-      seen.accepted.add(id);
+      if (status === "accepted") accepted.push(id);
     }
   }
 
   async function answer(student: TestUser, phone: number, url: () => string) {
     // Past the last question, the phone starts again, and its answers are practice.
-    for (let next = 0, size = 1; answering; size = (size % 3) + 1) {
+    for (let next = 0, size = 1; answering && !abandoned; size = (size % 3) + 1) {
       const from = next % questions.length;
-      const attempts = questions.slice(from, from + size).map(({ assignment, type, item }) => {
+      const attempts = questions.slice(from, from + size).map((question) => {
         const isRight = (next++ + phone) % 3 > 0;
-        return make.attempt(assignment, type, item, isRight ? item.english : "Wrong");
+        return { ...rightAnswerTo(question), ...(isRight ? {} : { answer: "Wrong" }) };
       });
       await deliver(student, attempts, url);
     }
@@ -77,12 +81,9 @@ export async function busyClass(
 
   return {
     ...school,
-    allAnswers: () =>
-      questions.map(({ assignment, type, item }) =>
-        make.attempt(assignment, type, item, item.english),
-      ),
+    allAnswers: () => questions.map(rightAnswerTo),
     /** Every HTTP status that a phone has met. */
-    statuses: seen.statuses,
+    statuses,
     lostReplies: () => lostReplies,
 
     /** `urlFor` is asked before each request, with the phone's number. */
@@ -95,6 +96,14 @@ export async function busyClass(
           ),
         ),
       );
+    },
+
+    /** Every student answers the first question once more, from yet another phone. */
+    async answerOnceMore(url: string): Promise<void> {
+      const sent = school.students.map((student) =>
+        deliver(student, questions.slice(0, 1).map(rightAnswerTo), () => url),
+      );
+      await Promise.all(sent);
     },
 
     async untilMoreAcknowledged(count: number): Promise<void> {
@@ -110,7 +119,7 @@ export async function busyClass(
 
     /** The database holds exactly the acknowledged answers, and Progress counts each item once. */
     async expectNothingLostOrDoubled(db: Database): Promise<void> {
-      expect(seen.acceptedAgain).toBe(0);
+      expect(new Set(accepted).size).toBe(accepted.length);
       const attempts = await db.selectFrom("attempts").selectAll().orderBy("seq").execute();
       expect(attempts.map(({ id }) => id).sort()).toEqual([...acknowledged].sort());
 
