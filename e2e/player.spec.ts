@@ -83,6 +83,7 @@ test("check 8: three answers made offline survive a restart, and upload once and
   await button(page, "Continue: Dictation 1 / 3").click();
   await button(page, "Play").click();
   await expect(page.getByText("2 plays left")).toBeVisible();
+  await expect(button(page, "Play")).toBeEnabled();
   await finishActivity(page, ["first", "second", "third"]);
   await backToToday(page);
   await page.close();

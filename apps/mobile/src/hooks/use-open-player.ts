@@ -22,7 +22,6 @@ export function useOpenPlayer() {
 
 /** Returns to the player if the app was killed there today. On a later day, Today comes first. */
 export function useResumeAtStart() {
-  const navigation = useNavigation();
   const openPlayer = useOpenPlayer();
   const resume = useEffectEvent(() => {
     const point = useDraftStore.getState().resume;

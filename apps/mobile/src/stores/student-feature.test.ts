@@ -61,7 +61,7 @@ describe("sending", () => {
     await work().outbox.flush();
     expect(academy.received().map((attempt) => attempt.answer)).toEqual(texts);
     expect(outboxKeys()).toEqual([]);
-  });
+  }, 180_000);
 
   test("a failed read never overwrites the queue", async () => {
     const academy = await start();

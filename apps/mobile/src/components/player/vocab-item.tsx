@@ -39,16 +39,10 @@ export function VocabItem({ item, save, next }: ItemViewProps<VocabWord>) {
       <Button
         {...choice}
         variant="secondary"
-        icon="close"
         label={player.unknown}
         onPress={() => void respond(VOCAB_UNKNOWN)}
       />
-      <Button
-        {...choice}
-        icon="checkmark"
-        label={player.knew}
-        onPress={() => void respond(VOCAB_KNEW)}
-      />
+      <Button {...choice} label={player.knew} onPress={() => void respond(VOCAB_KNEW)} />
     </View>
   );
 

@@ -5,6 +5,7 @@ import type { Sound } from "@/types/audio";
 export function startSound(uri: string, onEnd: () => void): Sound {
   let player: AudioPlayer | undefined;
   let stopped = false;
+  let heard = false;
 
   async function start() {
     await enterPlaybackMode();
@@ -15,7 +16,10 @@ export function startSound(uri: string, onEnd: () => void): Sound {
       opened.addListener("playbackStatusUpdate", (status) => {
         if (status.error) reject(new Error(status.error));
         else if (status.isLoaded) resolve();
-        if (status.didJustFinish) onEnd();
+        // A call or an unplugged headphone pauses a sound, which then never finishes.
+        const interrupted = heard && !status.playing && !status.isBuffering;
+        heard ||= status.playing;
+        if (status.didJustFinish || interrupted) onEnd();
       });
       opened.play();
     });

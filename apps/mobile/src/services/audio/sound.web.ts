@@ -4,6 +4,7 @@ import type { Sound } from "@/types/audio";
 // clip would cost a dictation play.
 export function startSound(uri: string, onEnd: () => void): Sound {
   const audio = new Audio(uri);
-  audio.onended = onEnd;
+  // Fires at the end, and also when a call or an unplugged headphone interrupts it.
+  audio.onpause = onEnd;
   return { started: audio.play(), stop: () => audio.pause() };
 }
