@@ -69,7 +69,7 @@ function DayCell({ date, marking, onPress }: DayCellProps) {
       className="min-h-touch w-full items-center justify-center rounded-full"
     >
       <View
-        className={`h-9 w-9 items-center justify-center rounded-full ${selected ? "bg-accent" : isToday ? "border border-outline" : ""}`}
+        className={`h-[36px] w-[36px] items-center justify-center rounded-full ${selected ? "bg-accent" : isToday ? "border border-outline" : ""}`}
       >
         <Text
           variant="label"

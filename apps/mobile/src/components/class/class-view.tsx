@@ -72,26 +72,31 @@ export function ClassView({ liveClass, scope, onScope }: ClassViewProps) {
         }}
       />
       <FetchedView fetched={figures}>
-        {(shown) =>
-          summary.assigned === 0 ? (
-            <EmptyScope liveClass={liveClass} scope={scope} />
+        {(shown) => {
+          const list = (
+            <StudentList
+              standings={standings}
+              assignments={shown.assignments}
+              arrangement={arrangement}
+              onArrange={setArrangement}
+            />
+          );
+          // With nothing due, the list is still the way to each student's report.
+          return summary.assigned === 0 ? (
+            <>
+              <EmptyScope liveClass={liveClass} scope={scope} />
+              {standings.length > 0 && list}
+            </>
           ) : (
             <ClassPanels
               key={scope}
               choice={panelChoice}
-              students={
-                <StudentList
-                  standings={standings}
-                  assignments={shown.assignments}
-                  arrangement={arrangement}
-                  onArrange={setArrangement}
-                />
-              }
+              students={list}
               missed={<MostMissed classId={classId} scope={scope} />}
               activity={<ActivityFeed key={whoHasWhat(shown)} classId={classId} scope={scope} />}
             />
-          )
-        }
+          );
+        }}
       </FetchedView>
       {choosingScope && (
         <ScopeSheet

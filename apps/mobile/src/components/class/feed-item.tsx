@@ -31,7 +31,9 @@ export const FeedItem = memo(function FeedItem({ row, studentName }: FeedItemPro
       testID="feed-item"
       className="flex-row gap-3 border-b border-border py-2.5"
     >
-      <View className={`mt-0.5 h-7 w-7 items-center justify-center rounded-lg ${TINTS[tone]}`}>
+      <View
+        className={`mt-0.5 h-[28px] w-[28px] items-center justify-center rounded-lg ${TINTS[tone]}`}
+      >
         <Icon name={icon} size={16} tone={tone} />
       </View>
       <View className="flex-1 gap-0.5">

@@ -51,9 +51,9 @@ export function StudentList({ standings, assignments, arrangement, onArrange }: 
 
   return (
     <View>
-      <View className="-mt-2 flex-row items-center justify-between">
+      <View className="-mt-2 flex-row flex-wrap items-center justify-between">
         {/* Of one width in both states, so that no row moves when the offer appears. */}
-        <View className="w-[48%] flex-row flex-wrap items-center">
+        <View className="min-w-36 max-w-full flex-row items-center">
           {outOfOrder ? (
             <>
               <IconButton
@@ -84,7 +84,7 @@ export function StudentList({ standings, assignments, arrangement, onArrange }: 
           accessibilityLabel={roster.copy}
           disabled={unfinished.length === 0}
           onPress={() => void copyNames(unfinished)}
-          className="shrink"
+          className="max-w-full"
         />
       </View>
       {rows.length === 0 ? (

@@ -28,7 +28,7 @@ export const assign = {
 };
 
 export const calendar = {
-  weekdays: ["Mon", "Tue", "Wed", "Thu", "Fri", "Sat", "Sun"],
+  weekdays: ["Mo", "Tu", "We", "Th", "Fr", "Sa", "Su"],
   previousMonth: "Previous month",
   nextMonth: "Next month",
   today: (day: string) => `${day}, today`,

@@ -173,6 +173,14 @@ test("a burst of events is two draws and no fetch, and leaves other students' ro
   expect(rowsNow()[1]).toBe(jun);
 });
 
+/** Delivers the newest messages first, so that events overtake replies. */
+async function expectRightIfLive(world) {
+  while (world.wire.length > 0) await world.deliver(world.wire.length - 1);
+  await jest.advanceTimersByTimeAsync(BATCH_MS);
+  if (world.state.status !== "live") return;
+  expect(world.state.classes).toEqual(world.fresh().map(liveClassOf));
+}
+
 test("events repeated, reordered or dropped across a reconnect end equal to a fresh fetch", async () => {
   const classId = fc.constantFrom("maple", "pine");
   const kind = (...kinds) => fc.constantFrom(...kinds);
@@ -196,7 +204,9 @@ test("events repeated, reordered or dropped across a reconnect end equal to a fr
     },
     {
       weight: 3,
-      arbitrary: fc.record({ kind: kind("connect", "connect", "disconnect", "wake", "wait") }),
+      arbitrary: fc.record({
+        kind: kind("connect", "connect", "disconnect", "wake", "wait", "check"),
+      }),
     },
     { weight: 1, arbitrary: fc.record({ kind: kind("swapClass"), classId }) },
   );
@@ -215,6 +225,7 @@ test("events repeated, reordered or dropped across a reconnect end equal to a fr
           else if (kind === "deliver" && message) await world.deliver(index);
           else if (kind === "repeat" && message?.repeatable) message.deliver();
           else if (kind === "lose" && message?.lose) world.wire.splice(index, 1)[0].lose();
+          else if (kind === "check") await expectRightIfLive(world);
           else if (kind === "wake") void world.link.wake();
           else if (kind === "wait") await jest.advanceTimersByTimeAsync(1000);
           else if (["connect", "disconnect", "swapClass"].includes(kind)) world[kind](classId);
@@ -224,14 +235,11 @@ test("events repeated, reordered or dropped across a reconnect end equal to a fr
         world.connect();
         await world.drain();
         await jest.runOnlyPendingTimersAsync();
-        await world.drain();
-        await jest.advanceTimersByTimeAsync(BATCH_MS);
+        await expectRightIfLive(world);
         world.link.stop();
-
-        expect(world.state.classes).toEqual(world.fresh().map(liveClassOf));
         expect(world.state.status).toBe("live");
       },
     ),
-    { seed: 20270310, numRuns: 150 },
+    { seed: 20270310, numRuns: 400 },
   );
 });
