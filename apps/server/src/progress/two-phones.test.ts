@@ -1,6 +1,6 @@
 import { scoreAnswer } from "@english-homework/core";
 import fc from "fast-check";
-import { afterAll, beforeAll, expect, test } from "vitest";
+import { afterAll, beforeAll, expect, test, vi } from "vitest";
 import { ApiError } from "../../../mobile/src/services/api/api-error";
 import { createStudentWork } from "../../../mobile/src/services/homework/student-work";
 import { startTestServer } from "../testing/test-server";
@@ -178,6 +178,8 @@ const events = fc.oneof(
 );
 
 test("any mix of answers, dropped replies, restarts and two phones ends in agreement", async () => {
+  // A killed phone warns of each write that it could not make.
+  vi.spyOn(console, "warn").mockImplementation(() => {});
   const property = fc.asyncProperty(
     fc.array(fc.tuple(fc.nat(1), events), { minLength: 10, maxLength: 40 }),
     async (story) => {
