@@ -47,6 +47,7 @@ test("rows keep their place as answers arrive, and can be sorted, filtered, copi
   await page.getByRole("checkbox", { name: "1 done" }).click();
   await expect(studentRow(page)).toHaveText(startingWith("Ahn"));
   await page.getByRole("checkbox", { name: "0 to start" }).click();
+  await expectAccessible(page);
   await press(page, "Show everyone");
   await press(page, "Least done first");
   await page.getByRole("radio", { name: "By name" }).click();

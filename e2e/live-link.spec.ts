@@ -70,6 +70,7 @@ test.describe("with short-lived tokens", () => {
     await server.stop();
     await expect(linkPill(page)).toHaveText(/Reconnecting/);
     await expect(studentRow(page)).toContainText("Dictation 2 / 10");
+    await expectAccessible(page);
     const elsewhere = await startTestServer({ data: server.data });
     await sendAnswers(elsewhere, mina, assignment, unit.sentences.slice(2, 5));
     await elsewhere.close();

@@ -97,3 +97,20 @@ for (const width of [320, 390, 1280]) {
     await expectSound(page);
   });
 }
+
+test("an academy with no students and no textbooks says whom to ask", async ({
+  server,
+  openApp,
+}) => {
+  const teacher = await server.make.teacher(await server.make.academy());
+  await server.make.class(teacher, [], "Willow");
+  const page = await openApp(teacher);
+
+  await openClass(page, "Willow");
+  await expect(page.getByText("Your academy adds students to the class.")).toBeVisible();
+  await expectSound(page);
+  await press(page, "Back");
+  await openTab(page, "Assign");
+  await expect(page.getByText("Ask your academy to load a textbook.")).toBeVisible();
+  await expectSound(page);
+});
