@@ -35,7 +35,7 @@ test("the admin command writes during load, and neither it nor any answer fails"
   await group.untilMoreAcknowledged(20);
   await group.finish();
 
-  expect(group.lostReplies()).toBe(0);
+  expect(group.failedSends()).toBe(0);
   const [{ students, today }] = (await request(teacher, "GET", `${url}/classes`)).body;
   expect(students).toHaveLength(2 + 3);
   expect(new Set(today.assignments.map(({ studentIds }) => studentIds.length))).toEqual(

@@ -12,17 +12,18 @@ test("twenty kills during writes lose no acknowledged answer and count none twic
   const { env, serve } = await setScene();
   const group = await withData(env, busyClass);
   let server = await serve();
-  group.start(() => server.url);
+  group.start(() => server?.url);
 
   for (let round = 0; round < KILLS; round++) {
     await group.untilMoreAcknowledged(20 + 3 * round);
     await server.stop("SIGKILL");
+    server = undefined;
     server = await serve();
   }
   await group.finish();
   await server.stop("SIGKILL");
 
-  expect(group.lostReplies()).toBeGreaterThanOrEqual(KILLS);
+  expect(group.failedSends()).toBeGreaterThanOrEqual(KILLS);
   expect([...group.statuses]).toEqual([200]);
   await withData(env, ({ db }) => group.expectNothingLostOrDoubled(db));
 });

@@ -67,7 +67,7 @@ describe.runIf(process.env.TEST_DATABASE_URL)("processes on one PostgreSQL datab
     await group.untilMoreAcknowledged(700);
     await group.finish();
 
-    expect(group.lostReplies()).toBe(0);
+    expect(group.failedSends()).toBe(0);
     await withData(env, ({ db }) => group.expectNothingLostOrDoubled(db));
     await screen.untilEqualToDatabase();
   });

@@ -18,7 +18,7 @@ export const CALLERS = [
   "disabled",
 ] as const;
 
-export interface RequestParts {
+interface RequestParts {
   params?: Record<string, unknown>;
   querystring?: Record<string, unknown>;
   body?: unknown;

@@ -14,7 +14,8 @@ const SENTENCES = Array.from({ length: 25 }, (_, index): [string, string] => [
 ]);
 const RETRY_MS = 25;
 
-export type BusyClass = Awaited<ReturnType<typeof busyClass>>;
+/** Undefined while there is no server, since another program may have taken its port. */
+type Address = string | undefined;
 
 /** A class whose phones answer without pause, and send a batch again until it is acknowledged. */
 export async function busyClass(
@@ -42,20 +43,22 @@ export async function busyClass(
   const acknowledged = new Set<string>();
   const accepted: string[] = [];
   const statuses = new Set<number>();
-  let lostReplies = 0;
+  let failedSends = 0;
   let answering = false;
   let abandoned = false;
   onTestFinished(() => void (abandoned = true));
   let phones: Promise<unknown> = Promise.resolve();
 
-  async function deliver(student: TestUser, attempts: Attempt[], url: () => string) {
+  async function deliver(student: TestUser, attempts: Attempt[], url: () => Address) {
     while (!abandoned) {
-      const reply = await request(student, "POST", `${url()}/attempts`, { attempts }).catch(
-        () => undefined,
-      );
-      if (reply) statuses.add(reply.status);
-      if (reply?.status === 200) return note(reply.body);
-      lostReplies += 1;
+      const address = url();
+      if (address) {
+        const sending = request(student, "POST", `${address}/attempts`, { attempts });
+        const reply = await sending.catch(() => undefined);
+        if (reply) statuses.add(reply.status);
+        if (reply?.status === 200) return note(reply.body);
+        failedSends += 1;
+      }
       await setTimeout(RETRY_MS);
     }
   }
@@ -67,7 +70,7 @@ export async function busyClass(
     }
   }
 
-  async function answer(student: TestUser, phone: number, url: () => string) {
+  async function answer(student: TestUser, phone: number, url: () => Address) {
     // Past the last question, the phone starts again, and its answers are practice.
     for (let next = 0, size = 1; answering && !abandoned; size = (size % 3) + 1) {
       const from = next % questions.length;
@@ -84,10 +87,10 @@ export async function busyClass(
     allAnswers: () => questions.map(rightAnswerTo),
     /** Every HTTP status that a phone has met. */
     statuses,
-    lostReplies: () => lostReplies,
+    failedSends: () => failedSends,
 
     /** `urlFor` is asked before each request, with the phone's number. */
-    start(urlFor: (phone: number) => string): void {
+    start(urlFor: (phone: number) => Address): void {
       answering = true;
       phones = Promise.all(
         school.students.flatMap((student) =>
