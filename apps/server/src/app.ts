@@ -2,7 +2,6 @@ import { constants } from "node:zlib";
 import compress from "@fastify/compress";
 import rateLimit from "@fastify/rate-limit";
 import Fastify, { type FastifyInstance, type onRouteHookHandler } from "fastify";
-import { serializerCompiler, validatorCompiler } from "fastify-type-provider-zod";
 import { accountRoutes } from "./accounts/routes";
 import { assignmentRoutes } from "./assignments/routes";
 import { mediaRoutes } from "./audio/media-routes";
@@ -14,6 +13,7 @@ import { ApiError, notFound } from "./http/errors";
 import { loggingOptions, type LogStream } from "./http/logging";
 import { describeRoutes } from "./http/open-api";
 import type { Routes } from "./http/routes";
+import { applyZodSchemas } from "./http/schema-compilers";
 import { sendSecurityHeaders } from "./http/security-headers";
 import { serviceRoutes } from "./http/service-routes";
 import { webAppRoutes } from "./http/web-app";
@@ -60,8 +60,7 @@ export async function buildApp(
     return503OnClosing: false,
   });
   if (onRoute) app.addHook("onRoute", onRoute);
-  app.setValidatorCompiler(validatorCompiler);
-  app.setSerializerCompiler(serializerCompiler);
+  applyZodSchemas(app);
   app.setErrorHandler(replyWithError);
   app.setNotFoundHandler((_, reply) => reply.send(notFound()));
 

@@ -72,6 +72,23 @@ test("figures with two classes, two assignments on a day, a late joiner and a le
   ]);
 });
 
+test("a student's overdue work leaves out what is finished, withdrawn or due today", async () => {
+  const school = await make.school({ students: 1 });
+  const past = () => school.assign({ dueDate: "2027-03-09" });
+  const [first, second, finished, withdrawn] = [
+    await past(),
+    await past(),
+    await past(),
+    await past(),
+  ];
+  await school.assign();
+  await send(school.student, ...[0, 1, 2].map((index) => dictate(school, finished, index)));
+  await call(school.teacher, "DELETE", `/assignments/${withdrawn.id}`);
+
+  const [{ students }] = (await call(school.teacher, "GET", "/classes")).body;
+  expect(students[0].overdueAssignmentIds.toSorted()).toEqual([first.id, second.id].toSorted());
+});
+
 test("the overdue scope holds those who still see the work, and a past assignment holds all", async () => {
   const school = await make.school();
   const [done, behind] = school.students;
@@ -160,6 +177,28 @@ test("the feed runs by arrival, shows when work was done, and pages without gaps
     );
   }
   expect(await view(school, `activity?scope=${more.id}`)).toEqual(feed.slice(-1));
+});
+
+test("the overdue feed pages back through work that is months apart", async () => {
+  const school = await make.school();
+  const arrivals = ["2026-01-05", "2026-12-20", "2027-02-20", "2027-03-01", "2027-03-09"];
+  for (const day of arrivals) {
+    server.setTime(`${day}T03:00:00Z`);
+    await send(school.student, dictate(school, await school.assign(), 0));
+  }
+  server.setTime(START);
+
+  const feed = await view(school, "activity?scope=overdue");
+  expect(feed.map((entry) => entry.receivedAt.slice(0, 10))).toEqual(arrivals.toReversed());
+  for (const limit of [1, 2, 3]) {
+    const page = `activity?scope=overdue&limit=${limit}`;
+    expect(await view(school, page)).toEqual(feed.slice(0, limit));
+    for (const [index, { id }] of feed.entries()) {
+      expect(await view(school, `${page}&before=${id}`)).toEqual(
+        feed.slice(index + 1, index + 1 + limit),
+      );
+    }
+  }
 });
 
 test("a class's assignments page from the latest due date back, without withdrawn ones", async () => {

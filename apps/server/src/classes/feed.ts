@@ -1,4 +1,9 @@
-import { SPEAKING_PASS_SCORE, type FeedEntry, type PageQuery } from "@english-homework/core";
+import {
+  addDays,
+  SPEAKING_PASS_SCORE,
+  type FeedEntry,
+  type PageQuery,
+} from "@english-homework/core";
 import { sql } from "kysely";
 import type { Database } from "../db/database";
 import { badRequest } from "../http/errors";
@@ -7,6 +12,8 @@ import { selectHomeworkIn, type Scope } from "./scope";
 
 const ANSWER_ID = /^answer:(\d{1,15})$/;
 const NO_SEQ = Number.MAX_SAFE_INTEGER;
+/** The overdue scope can span years, so a page is sought among the latest arrivals first. */
+const LOOK_BACK_DAYS = [14, 120];
 
 /** A place in the feed. At one instant, recordings come before answers. */
 interface Place {
@@ -31,7 +38,7 @@ export async function listFeed(db: Database, scope: Scope, page: PageQuery): Pro
     limit: page.limit,
     ids: given.map((row) => row.assignmentId),
   };
-  const entries = (await Promise.all([loadRecordings(source), loadAnswers(source)])).flat();
+  const entries = await loadEnough(source);
   // The sort is stable, so entries of one instant keep the order that they were loaded in.
   entries.sort((a, b) => Date.parse(b.receivedAt) - Date.parse(a.receivedAt));
   return withQuotedItems(db, entries.slice(0, page.limit));
@@ -66,6 +73,17 @@ interface Source {
   limit: number;
 }
 
+async function loadEnough(source: Source): Promise<Entry[]> {
+  const load = async (since: string) =>
+    (await Promise.all([loadRecordings(source, since), loadAnswers(source, since)])).flat();
+  const from = source.before?.receivedAt ?? source.scope.today;
+  for (const days of source.scope.name === "overdue" ? LOOK_BACK_DAYS : []) {
+    const entries = await load(addDays(from, -days));
+    if (entries.length >= source.limit) return entries;
+  }
+  return load("");
+}
+
 /** Whether a row of `table` belongs to a student in the scope, looked up row by row. */
 function isInScope({ db, scope }: Source, table: "attempts" | "recordings") {
   const match = selectHomeworkIn(db, scope)
@@ -75,12 +93,13 @@ function isInScope({ db, scope }: Source, table: "attempts" | "recordings") {
   return sql<boolean>`${match} is not null`;
 }
 
-async function loadAnswers(source: Source): Promise<Entry[]> {
+async function loadAnswers(source: Source, since: string): Promise<Entry[]> {
   const { db, ids, before, limit } = source;
   const rows = await db
     .selectFrom("attempts")
     .selectAll()
     .where("assignmentId", "in", ids)
+    .where("receivedAt", ">=", since)
     .where(isInScope(source, "attempts"))
     .where(({ eb, and, refTuple, tuple }) =>
       before
@@ -102,12 +121,13 @@ async function loadAnswers(source: Source): Promise<Entry[]> {
   }));
 }
 
-async function loadRecordings(source: Source): Promise<Entry[]> {
+async function loadRecordings(source: Source, since: string): Promise<Entry[]> {
   const { db, ids, before, limit } = source;
   const rows = await db
     .selectFrom("recordings")
     .select(["id", "studentId", "assignmentId", "sentenceId", "autoScore", "createdAt"])
     .where("assignmentId", "in", ids)
+    .where("createdAt", ">=", since)
     .where(isInScope(source, "recordings"))
     .where(({ eb, and, refTuple, tuple }) =>
       before

@@ -3,14 +3,16 @@ import {
   activitiesOnSheet,
   totalsOf,
   type ClassOverview,
+  type Day,
 } from "@english-homework/core";
+import { sql } from "kysely";
 import type { Actor } from "../accounts/profiles";
+import { UNTIL_FINISHED } from "../assignments/hand-out";
 import type { Context } from "../context";
 import type { Database } from "../db/database";
 import { groupBy } from "../db/group-by";
 import { selectTaughtClasses } from "./access";
 import { loadClassSheet } from "./class-sheet";
-import { selectHomeworkIn } from "./scope";
 
 /** A teacher's classes with today's figures, in the same few queries however many there are. */
 export async function listClasses({ db, now }: Context, teacher: Actor): Promise<ClassOverview[]> {
@@ -18,16 +20,11 @@ export async function listClasses({ db, now }: Context, teacher: Actor): Promise
   if (classes.length === 0) return [];
   const classIds = classes.map(({ id }) => id);
   const today = academyDay(now(), teacher.timeZone);
-  const [enrolled, sheet, overdue] = await Promise.all([
-    loadEnrolled(db, classIds),
+  const [enrolled, sheet] = await Promise.all([
+    loadEnrolled(db, classIds, today),
     loadClassSheet(db, { classIds, today, name: "today" }),
-    selectHomeworkIn(db, { classIds, today, name: "overdue" })
-      .select(["homework.classId", "homework.studentId", "homework.assignmentId"])
-      .where("homework.finishedOn", "is", null)
-      .execute(),
   ]);
   const rosters = groupBy(enrolled, (row) => row.classId);
-  const overdueOf = groupBy(overdue, (row) => `${row.classId} ${row.studentId}`);
   const progressOn = groupBy(sheet.progress, (row) => row.assignmentId);
   const progressById = new Map(sheet.progress.map((row) => [row.id, row]));
 
@@ -42,37 +39,49 @@ export async function listClasses({ db, now }: Context, teacher: Actor): Promise
       name,
       day: today,
       completion: totalsOf(roster.flatMap(({ activities }) => activities)).completion,
-      students: roster.map(({ student: { id, displayName, lastAnswerAt }, activities }) => ({
-        id,
-        displayName,
-        lastAnswerAt,
+      students: roster.map(({ student: { overdueIds, ...student }, activities }) => ({
+        ...student,
         completion: totalsOf(activities).completion,
-        overdueAssignmentIds:
-          overdueOf.get(`${classId} ${id}`)?.map((row) => row.assignmentId) ?? [],
+        overdueAssignmentIds: overdueIds?.split(",") ?? [],
       })),
       today: { assignments, progress: assignments.flatMap(({ id }) => progressOn.get(id) ?? []) },
     };
   });
 }
 
-function loadEnrolled(db: Database, classIds: string[]) {
-  return db
-    .selectFrom("enrolments")
-    .innerJoin("users", "users.id", "enrolments.studentId")
-    .select(["enrolments.classId", "users.id", "users.displayName"])
-    .select((enrolment) =>
-      enrolment
-        .selectFrom("attempts")
-        .select("attempts.createdAt")
-        .whereRef("attempts.studentId", "=", "enrolments.studentId")
-        .whereRef("attempts.classId", "=", "enrolments.classId")
-        .orderBy("attempts.createdAt", "desc")
-        .limit(1)
-        .as("lastAnswerAt"),
-    )
-    .where("enrolments.classId", "in", classIds)
-    .where("enrolments.leftAt", "is", null)
-    .orderBy("users.displayName")
-    .orderBy("users.id")
-    .execute();
+function loadEnrolled(db: Database, classIds: string[], today: Day) {
+  return (
+    db
+      .selectFrom("enrolments")
+      .innerJoin("users", "users.id", "enrolments.studentId")
+      .select(["enrolments.classId", "users.id", "users.displayName"])
+      .select((enrolment) =>
+        enrolment
+          .selectFrom("attempts")
+          .select("attempts.createdAt")
+          .whereRef("attempts.studentId", "=", "enrolments.studentId")
+          .whereRef("attempts.classId", "=", "enrolments.classId")
+          .orderBy("attempts.createdAt", "desc")
+          .limit(1)
+          .as("lastAnswerAt"),
+      )
+      // Unfinished work piles up over the years, so it is joined into one value inside the index.
+      .select((enrolment) =>
+        enrolment
+          .selectFrom("homework")
+          .select(
+            sql<string | null>`string_agg(${sql.ref("homework.assignmentId")}, ',')`.as("ids"),
+          )
+          .whereRef("homework.classId", "=", "enrolments.classId")
+          .whereRef("homework.studentId", "=", "enrolments.studentId")
+          .where("homework.shownUntil", "=", UNTIL_FINISHED)
+          .where("homework.dueDate", "<", today)
+          .as("overdueIds"),
+      )
+      .where("enrolments.classId", "in", classIds)
+      .where("enrolments.leftAt", "is", null)
+      .orderBy("users.displayName")
+      .orderBy("users.id")
+      .execute()
+  );
 }

@@ -110,7 +110,8 @@ export function initialSchema(postgres: boolean): Migration {
     ) ${clustered};
     create index homework_by_due_date on homework ("studentId", "dueDate", "assignmentId");
     create index homework_shown_to_student on homework ("studentId", "shownUntil");
-    create index homework_shown_in_class on homework ("classId", "shownUntil");
+    create index homework_shown_in_class
+      on homework ("classId", "shownUntil", "studentId", "dueDate", "assignmentId");
 
     create table progress (
       "assignmentId" ${text} not null,

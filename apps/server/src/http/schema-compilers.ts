@@ -1,0 +1,13 @@
+import type { FastifyInstance } from "fastify";
+import { validatorCompiler } from "fastify-type-provider-zod";
+import { z } from "zod";
+
+/** Has routes' zod schemas check requests, and strip from replies whatever they don't name. */
+export function applyZodSchemas(app: FastifyInstance): void {
+  app.setValidatorCompiler(validatorCompiler);
+  // The type provider's serialiser runs a schema backwards, which zod cannot compile.
+  app.setSerializerCompiler<z.ZodType>(({ schema }) => {
+    let compiled: z.ZodType | undefined;
+    return (reply) => JSON.stringify((compiled ??= z.compile(schema)).parse(reply));
+  });
+}
