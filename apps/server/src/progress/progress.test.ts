@@ -106,6 +106,18 @@ describe("repeats and races", () => {
     expect(await stored()).toHaveLength(1);
   });
 
+  test("an id is stored once, even when it comes for two assignments", async () => {
+    const { answer, send, stored, assign } = await homework();
+    const first = answer(0);
+    const elsewhere = { ...first, assignmentId: (await assign()).id };
+    expect(statuses(await send(first, elsewhere))).toEqual(["accepted", "duplicate"]);
+    expect(await send(elsewhere)).toMatchObject({
+      results: [{ status: "duplicate" }],
+      progress: [{ itemsDone: 0 }],
+    });
+    expect(await stored()).toHaveLength(1);
+  });
+
   test("a classmate's attempt with the same id is their own", async () => {
     const { answer, send, students } = await homework();
     const attempts = [answer(0)];

@@ -1,6 +1,6 @@
 import type { Day, StudentProgress } from "@english-homework/core";
-import type { Insertable } from "kysely";
-import type { Database } from "../db/database";
+import { sql, type Insertable, type RawBuilder } from "kysely";
+import { isPostgres, type Database } from "../db/database";
 import { prepared } from "../db/prepared";
 import { flag, type AttemptsTable, type ProgressTable } from "../db/tables";
 import { toStudentProgress } from "./rows";
@@ -19,7 +19,17 @@ const lockHomework = prepared<HomeworkKey>({ sendWithNext: true })((db, slot) =>
     .forNoKeyUpdate(),
 );
 
-const findHomework = prepared<HomeworkKey>()((db, slot) =>
+/** Those of a JSON list of ids that the student has sent before, joined by commas. */
+function sentBefore(db: Database, studentId: RawBuilder<string>, ids: RawBuilder<string>) {
+  const eachOf = sql.raw(isPostgres(db) ? "json_array_elements_text" : "json_each");
+  return sql<string | null>`(
+    select string_agg(
+      (select id from attempts where id = sent.value and "studentId" = ${studentId}), ','
+    ) from ${eachOf}(${ids}) as sent
+  )`;
+}
+
+const findHomework = prepared<HomeworkKey & { attemptIds: string }>()((db, slot) =>
   db
     .selectFrom("homework")
     .innerJoin("assignments", "assignments.id", "homework.assignmentId")
@@ -39,20 +49,24 @@ const findHomework = prepared<HomeworkKey>()((db, slot) =>
       "homework.finishedOn",
       "assignments.withdrawnAt",
       "enrolments.leftAt",
+      sentBefore(db, slot("studentId"), slot("attemptIds")).as("storedIds"),
     ])
     .where("homework.assignmentId", "=", slot("assignmentId"))
     .where("homework.studentId", "=", slot("studentId")),
 );
 
 /** Whoever changes a student's progress holds their homework row, so two phones take turns. */
-export async function lockAndReadHomework(trx: Database, key: HomeworkKey) {
+export async function lockAndReadHomework(trx: Database, key: HomeworkKey, attemptIds: string[]) {
   // Two statements, because one would show the progress from before any wait for the lock.
   await lockHomework(trx, key);
-  const { rows } = await findHomework(trx, key);
+  const { rows } = await findHomework(trx, { ...key, attemptIds: JSON.stringify(attemptIds) });
+  const [standing] = rows;
+  if (!standing) return undefined;
   const started = rows
-    .map(({ dueDate, finishedOn, withdrawnAt, leftAt, ...progress }) => progress)
+    .map(({ dueDate, finishedOn, withdrawnAt, leftAt, storedIds, ...progress }) => progress)
     .filter((progress): progress is ProgressTable => progress.activityType !== null);
-  return rows[0] && { standing: rows[0], started: started.map(toStudentProgress) };
+  const storedIds = standing.storedIds?.split(",") ?? [];
+  return { standing, storedIds, started: started.map(toStudentProgress) };
 }
 
 export const findProgress = prepared<HomeworkKey>()((db, slot) =>
@@ -73,28 +87,24 @@ export const findAttempt = prepared<{ id: string; studentId: string }>()((db, sl
 
 type NewAttempt = Required<Omit<Insertable<AttemptsTable>, "seq">>;
 
-/** Affects no row when the student has already sent that id. */
-export const insertAttempt = prepared<NewAttempt>()((db, slot) =>
-  db
-    .insertInto("attempts")
-    .values({
-      id: slot("id"),
-      studentId: slot("studentId"),
-      classId: slot("classId"),
-      assignmentId: slot("assignmentId"),
-      activityType: slot("activityType"),
-      itemId: slot("itemId"),
-      answer: slot("answer"),
-      takes: slot("takes"),
-      correct: slot("correct"),
-      score: slot("score"),
-      counted: slot("counted"),
-      failedTakes: slot("failedTakes"),
-      finishedScore: slot("finishedScore"),
-      createdAt: slot("createdAt"),
-      receivedAt: slot("receivedAt"),
-    })
-    .onConflict((conflict) => conflict.columns(["id", "studentId"]).doNothing()),
+export const insertAttempt = prepared<NewAttempt>({ sendWithNext: true })((db, slot) =>
+  db.insertInto("attempts").values({
+    id: slot("id"),
+    studentId: slot("studentId"),
+    classId: slot("classId"),
+    assignmentId: slot("assignmentId"),
+    activityType: slot("activityType"),
+    itemId: slot("itemId"),
+    answer: slot("answer"),
+    takes: slot("takes"),
+    correct: slot("correct"),
+    score: slot("score"),
+    counted: slot("counted"),
+    failedTakes: slot("failedTakes"),
+    finishedScore: slot("finishedScore"),
+    createdAt: slot("createdAt"),
+    receivedAt: slot("receivedAt"),
+  }),
 );
 
 const upsertProgress = prepared<ProgressTable>({ sendWithNext: true })((db, slot) => {

@@ -2,6 +2,7 @@ import type { AttemptOutcome, AttemptReceipt } from "@english-homework/core";
 import type { Actor } from "../accounts/profiles";
 import type { Context } from "../context";
 import type { Database } from "../db/database";
+import { groupBy } from "../db/group-by";
 import { sharedTransaction } from "../db/transactions";
 import { markAttempts, type MarkedAttempt } from "./marking";
 import { findAttempt } from "./queries";
@@ -47,11 +48,13 @@ export async function recordAttempts<Sent extends { id: string }>(
 
 /** Always in the same order, so that two batches never wait for each other's locks. */
 async function openWorksheets(trx: Database, student: Actor, attempts: MarkedAttempt[]) {
-  const keys = new Map(attempts.map(({ key }) => [key.id, key]));
+  const byAssignment = [...groupBy(attempts, ({ key }) => key.id)];
+  const stored = new Set<string>();
   const sheets = new Map<string, Worksheet>();
-  for (const key of [...keys.values()].sort((a, b) => (a.id < b.id ? -1 : 1))) {
-    const sheet = await Worksheet.open(trx, student, key);
-    if (sheet) sheets.set(key.id, sheet);
+  for (const [assignmentId, own] of byAssignment.sort(([a], [b]) => (a < b ? -1 : 1))) {
+    const sent = own.map(({ id }) => id);
+    const sheet = await Worksheet.open(trx, student, own[0].key, { sent, stored });
+    if (sheet) sheets.set(assignmentId, sheet);
   }
   return sheets;
 }

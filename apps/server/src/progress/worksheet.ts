@@ -24,6 +24,13 @@ interface Standing {
   leftAt: string | null;
 }
 
+interface BatchIds {
+  /** Of the attempts that this worksheet will be given. */
+  sent: string[];
+  /** Of those known to be stored. A batch's worksheets share it, since an id can come twice. */
+  stored: Set<string>;
+}
+
 /** One student's work on one assignment, locked for the length of a transaction. */
 export class Worksheet {
   private readonly changed = new Set<StudentProgress["id"]>();
@@ -35,14 +42,17 @@ export class Worksheet {
     private readonly key: AnswerKey,
     private readonly standing: Standing,
     private activities: StudentProgress[],
+    private readonly storedIds: Set<string>,
   ) {}
 
   /** Undefined when the student was never given the assignment. */
-  static async open(trx: Database, student: Actor, key: AnswerKey) {
-    const found = await lockAndReadHomework(trx, { assignmentId: key.id, studentId: student.id });
+  static async open(trx: Database, student: Actor, key: AnswerKey, { sent, stored }: BatchIds) {
+    const ids = { assignmentId: key.id, studentId: student.id };
+    const found = await lockAndReadHomework(trx, ids, sent);
     if (!found) return undefined;
-    const { standing, started } = found;
-    return new Worksheet(trx, student, key, standing, withUntouched(key, student.id, started));
+    for (const id of found.storedIds) stored.add(id);
+    const activities = withUntouched(key, student.id, found.started);
+    return new Worksheet(trx, student, key, found.standing, activities, stored);
   }
 
   /** Whether the class's teacher still sees this work. */
@@ -58,8 +68,13 @@ export class Worksheet {
     if (withdrawnAt !== null && createdAt > withdrawnAt) return rejected(id, "withdrawn");
     if (leftAt !== null && createdAt > leftAt) return rejected(id, "left");
 
+    // A duplicate is announced too: the server that stored it may have died before it could.
+    this.answeredAt.set(activityType, createdAt);
+    if (this.storedIds.has(id)) return { id, status: "duplicate" };
+    this.storedIds.add(id);
+
     const after = applyAnswer(before, attempt, { dueDate, timeZone: this.student.timeZone });
-    const { numAffectedRows: stored } = await insertAttempt(this.trx, {
+    await insertAttempt(this.trx, {
       ...attempt,
       studentId: this.student.id,
       classId: this.key.classId,
@@ -68,9 +83,6 @@ export class Worksheet {
       counted: flag(isCounted(before, itemId)),
       finishedScore: after === before ? null : after.score,
     });
-    // A duplicate is announced too: the server that stored it may have died before it could.
-    this.answeredAt.set(activityType, createdAt);
-    if (!stored) return { id, status: "duplicate" };
     if (after !== before) this.changed.add(after.id);
     this.activities = this.activities.map((row) => (row === before ? after : row));
     return { id, status: "accepted" };
