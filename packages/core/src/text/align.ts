@@ -41,7 +41,7 @@ function matchesAt(reference: Word[], answer: Word[], i: number, j: number): rea
 }
 
 function unmatched(text: string): AlignedWord[] {
-  return splitWords(text).map((word) => ({ ...word, matched: false }));
+  return splitWords(text).map((word) => Object.assign(word, { matched: false }));
 }
 
 /** The longest common subsequence of words, in which a numeral matches the words that say it. */

@@ -26,10 +26,13 @@ export function wordSpanIn(chunk: string, offset: number): Span | null {
 }
 
 export function splitWords(text: string): Word[] {
-  return [...text.matchAll(BETWEEN_SEPARATORS)].flatMap((chunk) => {
+  const words: Word[] = [];
+  for (const chunk of text.matchAll(BETWEEN_SEPARATORS)) {
     const span = wordSpanIn(chunk[0], chunk.index);
-    if (!span) return [];
-    const key = foldLookalikes(text.slice(span.start, span.end));
-    return { ...span, key, spellings: spellingsOf(key, text[span.start - 1], text[span.end]) };
-  });
+    if (!span) continue;
+    const { start, end } = span;
+    const key = foldLookalikes(text.slice(start, end));
+    words.push({ start, end, key, spellings: spellingsOf(key, text[start - 1], text[end]) });
+  }
+  return words;
 }
