@@ -50,6 +50,10 @@ test("check 6: after five takes the record button is disabled and the best score
   const attempts = () =>
     server.context.db.selectFrom("attempts").select(["score", "takes"]).execute();
   await expect.poll(attempts).toMatchObject([{ score: 100 }]);
+  await page.reload();
+  await expect(button(page, "No takes left")).toBeDisabled();
+  await expectToPlay(page, () => button(page, "Play take 5").click());
+  await expect(button(page, "Submit to teacher")).toBeEnabled();
   await expectAccessible(page);
   await page.setViewportSize({ width: 320, height: 568 });
   await page.addStyleTag({ content: "html { font-size: 200% }" });

@@ -5,7 +5,13 @@ import {
   type StudentProgress,
 } from "@english-homework/core";
 import { useRef, useState } from "react";
-import { changeRun, NEW_RUN, runKeyOf, useDraftStore } from "@/stores/draft-store";
+import {
+  changeRun,
+  itemAwaitingNext,
+  NEW_RUN,
+  runKeyOf,
+  useDraftStore,
+} from "@/stores/draft-store";
 import { saveAnswer } from "@/stores/homework-store";
 import type { Item, PlayerPlace } from "@/types/homework";
 import type { GivenItemAnswer, ItemViewProps } from "@/types/item-view";
@@ -22,7 +28,7 @@ export interface ActivityRunOptions {
 interface Turn {
   number: number;
   /** Fixed when the turn begins, so that the item stays on show once it is answered. */
-  shown?: { itemId: string; position: number };
+  shown?: { itemId: string; position: number; answered?: boolean };
   skipped: string[];
 }
 
@@ -48,7 +54,12 @@ export function useActivityRun({ place, homework, activity, items }: ActivityRun
     (id) => !turn.skipped.includes(id),
   );
   const position = progress.itemsDone + turn.skipped.length + 1;
-  const shown = turn.shown ?? (upNext === undefined ? undefined : { itemId: upNext, position });
+  const awaiting = itemAwaitingNext(run, progress);
+  const returnedTo = awaiting
+    ? { itemId: awaiting, position: position - 1, answered: true }
+    : undefined;
+  const shown: Turn["shown"] =
+    turn.shown ?? returnedTo ?? (upNext === undefined ? undefined : { itemId: upNext, position });
   if (shown !== turn.shown) setTurn({ ...turn, shown });
   const item = items.find(({ id }) => id === shown?.itemId);
 
@@ -85,7 +96,8 @@ export function useActivityRun({ place, homework, activity, items }: ActivityRun
         items: { ...items, [item.id]: { ...items[item.id], ...patch } },
       }));
     },
-    save(given) {
+    async save(given) {
+      if (shown?.answered) return true;
       if (saving.current?.turn !== turn.number)
         saving.current = { turn: turn.number, saved: store(item, given) };
       return saving.current.saved;

@@ -17,7 +17,10 @@ export function useResumePoint(place: PlayerPlace) {
   useEffect(
     () => () => {
       if (closed.aborted) return;
-      dropRuns((key) => key === practiceKey);
+      // Practice starts afresh next time, unless it has takes to come back to.
+      dropRuns(
+        (key, { items }) => key === practiceKey && !Object.values(items).some(({ takes }) => takes),
+      );
       setResumePoint(null);
     },
     [closed, practiceKey],

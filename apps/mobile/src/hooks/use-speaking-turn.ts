@@ -22,21 +22,20 @@ export function useSpeakingTurn({
   const userId = useSession().user.id;
   const audioPrefix = takeAudioPrefix(assignmentId, item.id, practice);
   const takes = draft.takes ?? [];
-  const saved = useRef(false);
+  const finished = useRef(false);
 
   useEffect(() => {
     void requestMicrophoneOnce();
     return () => {
-      // An unsaved item keeps its takes for the student's return.
-      if (saved.current) removeTakeAudio(userId, audioPrefix).catch(console.warn);
+      // Until Next, an item keeps its takes for the student's return.
+      if (finished.current) removeTakeAudio(userId, audioPrefix).catch(console.warn);
     };
   }, [userId, audioPrefix]);
 
-  async function saveAttempt(all: Take[]) {
+  function saveAttempt(all: Take[]) {
     const texts = all.map((take) => take.recognisedText);
     const best = texts[scoreSpeaking(item.english, texts).bestTakeIndex] ?? "";
-    saved.current = await save({ answer: best, recognisedText: best, takes: texts });
-    return saved.current;
+    return save({ answer: best, recognisedText: best, takes: texts });
   }
 
   const recorder = useTakeRecorder(item.id, audioPrefix, async (take) => {
@@ -47,7 +46,8 @@ export function useSpeakingTurn({
   });
 
   async function finish() {
-    if (await saveAttempt(takes)) next();
+    finished.current = await saveAttempt(takes);
+    if (finished.current) next();
   }
 
   return { takes, recorder, finish: () => void finish() };

@@ -1,4 +1,4 @@
-import type { StudentProgress } from "@english-homework/core";
+import { SPEAKING_TAKES, type StudentProgress } from "@english-homework/core";
 import type { PlayerPlace } from "@/types/homework";
 import type { ItemDraft } from "@/types/item-view";
 import { createUserStore } from "./user-store";
@@ -13,6 +13,11 @@ export interface RunDraft {
 }
 
 export const NEW_RUN: RunDraft = { putOff: [], items: {} };
+
+/** The last take finishes a speaking item, which then waits for Next so that one can be submitted. */
+export function itemAwaitingNext({ items }: RunDraft, { results }: StudentProgress) {
+  return results.find(({ itemId }) => items[itemId]?.takes?.length === SPEAKING_TAKES)?.itemId;
+}
 
 interface Drafts {
   runs: Record<string, RunDraft>;
@@ -43,9 +48,9 @@ export function changeRun(
   return useDraftStore.save();
 }
 
-export function dropRuns(isDropped: (key: string) => boolean): void {
+export function dropRuns(isDropped: (key: string, run: RunDraft) => boolean): void {
   const entries = Object.entries(useDraftStore.getState().runs);
-  const kept = entries.filter(([key]) => !isDropped(key));
+  const kept = entries.filter(([key, run]) => !isDropped(key, run));
   if (kept.length < entries.length) useDraftStore.setState({ runs: Object.fromEntries(kept) });
 }
 

@@ -11,6 +11,7 @@ import { activityIcons } from "@/constants/activity-icons";
 import { activityNames } from "@/constants/wording/common";
 import { assignment } from "@/constants/wording/player";
 import { card, statusNames } from "@/constants/wording/today";
+import { itemAwaitingNext, NEW_RUN, runKeyOf, useDraftStore } from "@/stores/draft-store";
 
 /** Opens the player: for the items that are left, or for practice once the activity is done. */
 export function ActivityRow({ activity }: { activity: StudentProgress }) {
@@ -19,8 +20,13 @@ export function ActivityRow({ activity }: { activity: StudentProgress }) {
   const name = activityNames[activityType];
   const { tone } = STATUS_LOOKS[status];
   const key = { assignmentId, activityType };
+  const hasTakesWaiting = useDraftStore(
+    ({ runs }) => itemAwaitingNext(runs[runKeyOf(key)] ?? NEW_RUN, activity) !== undefined,
+  );
   const place =
-    status === "done" ? { ...key, practiceItemIds: results.map(({ itemId }) => itemId) } : key;
+    status === "done" && !hasTakesWaiting
+      ? { ...key, practiceItemIds: results.map(({ itemId }) => itemId) }
+      : key;
 
   return (
     <Card padded={false} className="flex-row flex-wrap" testID={`activity-${activityType}`}>
@@ -39,6 +45,7 @@ export function ActivityRow({ activity }: { activity: StudentProgress }) {
               {statusNames[status]}
             </Text>
           </View>
+          {hasTakesWaiting && <Text variant="caption">{assignment.takesWaiting}</Text>}
         </View>
         {score === null && <Icon name="chevron-forward" size={18} tone="secondary" />}
       </Touchable>

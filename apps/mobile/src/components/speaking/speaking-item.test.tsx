@@ -2,8 +2,10 @@ import { academyDay, untouchedProgress } from "@english-homework/core";
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { Linking } from "react-native";
 import { audioFiles } from "@/services/audio/audio-files";
+import { useOutboxStore } from "@/stores/homework-store";
 import { useMicrophoneStore } from "@/stores/microphone-store";
 import { appState } from "@/testing/doubles/app-state";
+import { asyncStorage } from "@/testing/doubles/async-storage";
 import { phoneAudio } from "@/testing/doubles/expo-audio";
 import { renderApp } from "@/testing/render-app";
 import { serveRecordings } from "@/testing/sample-recordings";
@@ -61,7 +63,7 @@ beforeEach(async () => {
 
 async function press(name) {
   await waitFor(() => expect(screen.getByLabelText(name)).toBeEnabled());
-  fireEvent.press(screen.getByLabelText(name));
+  await act(async () => fireEvent.press(screen.getByLabelText(name)));
 }
 
 const takeAudio = async () => (await files.names()).filter((name) => name.startsWith("take_"));
@@ -129,6 +131,38 @@ test("leaving the screen leaves recording mode, and keeps the earlier takes", as
   expect(phoneAudio.isListening()).toBe(false);
   expect(server.count("POST /speech/score")).toBe(1);
   expect(await takeAudio()).toHaveLength(1);
+});
+
+test("five takes outlast a restart and a way out, until Next, and make one attempt", async () => {
+  const attempts = () => useOutboxStore.getState().waiting;
+  await openSpeaking();
+  await press("Skip");
+  await screen.findByText("We walk to school.");
+  await say("We walk");
+  await press("Next");
+  await press(/^(Continue|Start)/);
+  for (const words of ["I", "I like", "I like green tea", "tea", "green"]) await say(words);
+  await waitFor(() => expect(attempts()).toBe(2));
+
+  // A kill runs no clean-up, so the disk is put back as it was.
+  const disk = new Map(asyncStorage.values);
+  screen.unmount();
+  await act(async () => disk.forEach((value, key) => asyncStorage.values.set(key, value)));
+  await renderApp();
+  await screen.findByText("5 of 5 takes used");
+  expect(screen.getByLabelText("No takes left")).toBeDisabled();
+
+  await press("Back");
+  fireEvent.press(await screen.findByText("Go back to your last takes"));
+  await screen.findByText("5 of 5 takes used");
+  await press("Submit to teacher");
+  await screen.findByText("Submitted");
+  expect(academy.uploads).toMatchObject([{ audio: { sound: "I like green tea" } }]);
+
+  await press("Next");
+  await screen.findByRole("heading", { name: "Result" });
+  expect(attempts()).toBe(2);
+  await waitFor(async () => expect(await takeAudio()).toEqual([]));
 });
 
 test("a refusal is explained, links to settings, is not asked again, and is re-checked on return", async () => {

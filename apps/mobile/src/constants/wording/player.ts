@@ -5,6 +5,13 @@ export const assignment = {
   activities: "Activities",
   needsDownload: "This homework is not downloaded yet. Connect to the internet to open it.",
   score: "Score",
+  practiceHint: "Tap a finished activity to practise it, or its score to see the result.",
+  over: {
+    title: "This homework is finished",
+    message: "Well done! Its day is over, so it has left your list.",
+  },
+  backToToday: "Back to Today",
+  takesWaiting: "Go back to your last takes",
   seeResult: (activity: string, score: number) => `Score ${score}: see the ${activity} result`,
 };
 
@@ -34,8 +41,7 @@ export const player = {
 };
 
 export const feedback = {
-  correct: "Correct",
-  incorrect: "Incorrect",
+  verdicts: { correct: "Correct", incorrect: "Incorrect", almost: "Almost", notYet: "Not yet" },
   score: (score: number) => `Score ${score}`,
   modelAnswer: "Model answer",
   youWrote: "You wrote",
@@ -47,15 +53,11 @@ export const feedback = {
 export const result = {
   title: "Result",
   score: "Score",
+  perfect: "Perfect!",
   praise: (score: number) =>
-    score === 100
-      ? "Perfect!"
-      : score >= 80
-        ? "Great work!"
-        : score >= 50
-          ? "Good effort!"
-          : "Keep practising!",
+    score >= 80 ? "Great work!" : score >= 50 ? "Good effort!" : "Keep practising!",
   rightOf: (right: number, total: number) => `${right} of ${total} right the first time`,
+  readWell: (right: number, total: number) => `${right} of ${total} well read`,
   wrongItems: "Wrong items",
   practiseWrong: "Practise wrong items again",
   scoreStays: "Practice does not change your score.",
