@@ -13,10 +13,18 @@ const APP_LAYERS = [
   ["utils", "constants", "types"],
 ];
 const TESTS = ["**/*.test.{ts,tsx}", "e2e/**"];
+const BROWSER_ONLY = ["crypto", "document", "indexedDB", "localStorage", "location", "window"];
 const inApp = (folders) => folders.map((folder) => `./apps/mobile/src/${folder}`);
 
 export default defineConfig(
-  globalIgnores(["**/dist", "**/.cache", "**/.expo", "test-results", "playwright-report"]),
+  globalIgnores([
+    "**/dist",
+    "**/.cache",
+    "**/.expo",
+    "test-results",
+    "playwright-report",
+    "fixtures/",
+  ]),
   expo,
   typescript.configs.recommended,
   {
@@ -51,6 +59,32 @@ export default defineConfig(
             message: "Imports run only down the layers; see docs/architecture.md.",
           })),
         },
+      ],
+    },
+  },
+  {
+    // What runs on a phone runs on Hermes.
+    files: ["apps/mobile/src/**", "packages/core/**"],
+    ignores: TESTS,
+    rules: {
+      "no-restricted-properties": [
+        "error",
+        { property: "toSorted", message: "Hermes lacks it. Sort a copy." },
+        {
+          property: "localeCompare",
+          message:
+            "Hermes makes a native collator for each call. Use compareText, or one Collator.",
+        },
+      ],
+    },
+  },
+  {
+    files: ["apps/mobile/src/**"],
+    ignores: [...TESTS, "**/*.web.{ts,tsx}", "**/testing/**"],
+    rules: {
+      "no-restricted-globals": [
+        "error",
+        ...BROWSER_ONLY.map((name) => ({ name, message: "Phones lack it. Use a .web twin." })),
       ],
     },
   },

@@ -1,7 +1,10 @@
 import type { ExpoConfig } from "expo/config";
+import { AndroidConfig, withGradleProperties } from "expo/config-plugins";
 
 const APP_ID = process.env.APP_ID ?? "org.englishhomework.app";
 const BLACK = "#000000";
+/** Android's AsyncStorage otherwise stops at 6 MB, which siblings' queues and caches would share. */
+const ANDROID_STORAGE_MB = "200";
 
 const config: ExpoConfig = {
   name: "English Homework",
@@ -43,4 +46,11 @@ const config: ExpoConfig = {
   experiments: { reactCompiler: true },
 };
 
-export default config;
+export default withGradleProperties(config, (gradle) => {
+  gradle.modResults = AndroidConfig.BuildProperties.updateAndroidBuildProperty(
+    gradle.modResults,
+    "AsyncStorage_db_size_in_MB",
+    ANDROID_STORAGE_MB,
+  );
+  return gradle;
+});

@@ -92,7 +92,8 @@ export const INK_TOKENS = {
 export type Ink = keyof typeof INK_TOKENS;
 
 // No red or amber: those mean overdue and due.
-const CLASS_PASTELS = ["#60A5FA", "#A78BFA", "#34D399", "#F472B6", "#22D3EE", "#9CCC65", "#E879F9"];
+// No pink or red, which would pass for overdue.
+const CLASS_PASTELS = ["#60A5FA", "#A78BFA", "#34D399", "#22D3EE", "#9CCC65", "#E879F9"];
 
 /** The same pastel for a class on every screen and phone. */
 export function classColor(classId: string): string {
@@ -105,3 +106,6 @@ export function classColor(classId: string): string {
 export const WEB_FONT_STACK = ["Inter", "system-ui", "-apple-system", "Segoe UI", "sans-serif"];
 
 export const MOTION_MS = 400;
+
+/** Tailwind's class for this does nothing on a phone. */
+export const TABULAR_DIGITS = { fontVariant: ["tabular-nums" as const] };

@@ -1,5 +1,6 @@
 import "react-native-gesture-handler/jestSetup";
 import "./doubles/form-data";
+import "./doubles/hermes";
 import axios from "axios";
 import { setMaxListeners } from "node:events";
 import { appState } from "./doubles/app-state";

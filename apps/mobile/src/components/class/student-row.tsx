@@ -52,7 +52,7 @@ export const StudentRow = memo(function StudentRow({ standing }: { standing: Sta
                 <Pill tone="danger" icon="time-outline" label={marks.overdue(overdue)} />
               )}
             </View>
-            <Text weight="bold" className="tabular-nums">
+            <Text weight="bold" tabular>
               {common.percent(completion)}
             </Text>
           </View>

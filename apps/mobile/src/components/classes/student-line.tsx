@@ -32,7 +32,7 @@ export const StudentLine = memo(function StudentLine({ standing }: { standing: S
         )}
       </View>
       <ProgressBar value={completion ?? 0} className="flex-1" />
-      <Text variant="label" weight="bold" className="min-w-11 text-right tabular-nums">
+      <Text variant="label" weight="bold" tabular className="min-w-11 text-right">
         {common.percent(completion)}
       </Text>
     </View>

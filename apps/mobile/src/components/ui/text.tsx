@@ -1,5 +1,5 @@
 import { Text as NativeText, type TextProps as NativeTextProps } from "react-native";
-import type { Ink } from "@/constants/theme";
+import { TABULAR_DIGITS, type Ink } from "@/constants/theme";
 
 const INKS: Record<Ink, string> = {
   default: "text-foreground",
@@ -35,6 +35,8 @@ const VARIANTS = {
   small: { size: "text-xs", weight: "regular", tone: "secondary" },
 } satisfies Record<string, { size: string; weight: Weight; tone: Ink }>;
 
+const HANGUL = /[\uac00-\ud7a3]/;
+
 export type TextVariant = keyof typeof VARIANTS;
 
 interface SpanProps extends NativeTextProps {
@@ -46,6 +48,8 @@ export interface TextProps extends SpanProps {
   variant?: TextVariant;
   /** Makes the text a heading of this level for screen readers. */
   heading?: 1 | 2 | 3;
+  /** Digits of one width, for a figure that changes. */
+  tabular?: boolean;
 }
 
 /** Size, weight and colour come from the props; `className` is for layout and alignment. */
@@ -54,14 +58,19 @@ export function Text({
   tone,
   weight,
   heading,
+  tabular,
   className = "",
   ...props
 }: TextProps) {
   const look = VARIANTS[variant];
+  // Korean has spaces, but is otherwise broken at any syllable.
+  const breaks = HANGUL.test(String(props.children)) ? "web:break-keep" : "";
   return (
     <NativeText
       {...(heading && { role: "heading", "aria-level": heading })}
-      className={`web:font-sans ${look.size} ${WEIGHTS[weight ?? look.weight]} ${INKS[tone ?? look.tone]} ${className}`}
+      {...(tabular && { style: TABULAR_DIGITS })}
+      lineBreakStrategyIOS="hangul-word"
+      className={`web:font-sans ${breaks} ${look.size} ${WEIGHTS[weight ?? look.weight]} ${INKS[tone ?? look.tone]} ${className}`}
       {...props}
     />
   );

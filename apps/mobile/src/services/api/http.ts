@@ -2,7 +2,7 @@ import type { ApiErrorBody } from "@english-homework/core";
 import axios, { isAxiosError, type AxiosRequestConfig, type AxiosResponse } from "axios";
 import axiosRetry, { isIdempotentRequestError } from "axios-retry";
 import { REQUEST_TIMEOUT_MS } from "@/constants/timing";
-import { noteServerAnswered, noteServerUnreachable, probeServer } from "../connectivity";
+import { isPage, noteServerAnswered, noteServerUnreachable, probeServer } from "../connectivity";
 import { serverUrl } from "../server-address";
 import { ApiError } from "./api-error";
 
@@ -33,23 +33,23 @@ function classifyReply({
   return new ApiError(passing ? "retryable" : "refused", details);
 }
 
-/** Our API never answers with a page: that is a Wi-Fi login page or a proxy standing in for it. */
-const isPage = (reply: AxiosResponse) =>
-  reply.status !== 413 && String(reply.headers["content-type"]).startsWith("text/html");
-
 /** Sends one request as nobody in particular. It fails with an ApiError. */
 export async function send<T>(config: AxiosRequestConfig): Promise<AxiosResponse<T>> {
+  const deadline = Date.now() + (config.timeout ?? REQUEST_TIMEOUT_MS);
   const reply = await http
     .request<T>({ ...config, validateStatus: null })
     .catch((error: unknown) => {
       if (!isAxiosError(error)) throw error;
       if (error.code === "ERR_CANCELED") throw new ApiError("dropped");
-      if (error.code !== "ETIMEDOUT") return null;
+      // Android reports a call that ran out of time as a network error.
+      if (error.code !== "ETIMEDOUT" && Date.now() < deadline) return null;
       void probeServer();
       throw new ApiError("timeout");
     });
   if (!reply || isPage(reply)) {
-    noteServerUnreachable();
+    // A weak link can break every upload while all else gets through. That is not being offline.
+    if (config.method === "POST") void probeServer();
+    else noteServerUnreachable();
     throw new ApiError("offline");
   }
   noteServerAnswered();

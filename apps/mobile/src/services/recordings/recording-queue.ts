@@ -5,6 +5,7 @@ import { audioFiles } from "@/services/audio/audio-files";
 import type { UserSession } from "@/services/session/user-session";
 import { takeAudioUri, withTakeAudioLock } from "@/services/speaking/take-audio";
 import type { QueuedRecording } from "@/types/recordings";
+import { compareText } from "@/utils/compare-text";
 import { postRecording } from "./recordings-api";
 
 // One stored value per recording, so that two tabs never overwrite each other's.
@@ -42,7 +43,7 @@ export function openRecordingQueue({ user, api, storage }: UserSession) {
     const stored = await Promise.all(keys.map((key) => storage.get<StoredRecording>(key)));
     return stored
       .flatMap((value) => (value ? [value.recording] : []))
-      .sort((a, b) => a.createdAt.localeCompare(b.createdAt));
+      .sort((a, b) => compareText(a.createdAt, b.createdAt));
   }
 
   /** Copies the take's audio, since the take goes when its item is finished. */

@@ -8,6 +8,7 @@ import {
   type TodaySection,
   type Totals,
 } from "@english-homework/core";
+import { compareText } from "../compare-text";
 
 export interface TodayPlan extends Record<TodaySection, Homework[]> {
   /** Of the work due today, or of the overdue work on a day with none due. */
@@ -20,9 +21,9 @@ export const isFinished = (homework: Homework) =>
   homework.activities.every((row) => row.status === "done");
 
 const earliestFirst = (a: Homework, b: Homework) =>
-  a.dueDate.localeCompare(b.dueDate) ||
-  a.createdAt.localeCompare(b.createdAt) ||
-  a.id.localeCompare(b.id);
+  compareText(a.dueDate, b.dueDate) ||
+  compareText(a.createdAt, b.createdAt) ||
+  compareText(a.id, b.id);
 
 const finishedLast = (list: Homework[]) => [
   ...list.filter((homework) => !isFinished(homework)),

@@ -1,0 +1,5 @@
+// What Node has and a phone lacks, so that a library that counts on it fails here too.
+Reflect.deleteProperty(Array.prototype, "toSorted");
+Reflect.deleteProperty(Object, "groupBy");
+Reflect.deleteProperty(Map, "groupBy");
+Reflect.deleteProperty(globalThis, "crypto");
