@@ -80,6 +80,8 @@ async function serve(line: string, config: InternalAxiosRequestConfig): Promise<
 export const server = {
   /** All that reached the server, in order. */
   requests: [] as StandInRequest[],
+  /** Set to have something else answer in the stand-in's place. `failWith` still applies. */
+  relay: null as typeof serve | null,
   emitter: new EventEmitter().setMaxListeners(0),
   /** Adds or replaces a route, such as `GET /assignments/:id`. The handler may be async. */
   route: (pattern: string, handler: Handler) => void routes.set(pattern, handler),
@@ -116,7 +118,8 @@ export const server = {
     const kind = failure && line.startsWith(failure.only) ? failure.kind : null;
     if (kind === "timeout") throw new AxiosError("timeout exceeded", "ETIMEDOUT", config);
     if (kind === "offline") throw new AxiosError("Network Error", "ERR_NETWORK", config);
-    const result = typeof kind === "number" ? new Reply(kind) : await serve(line, config);
+    const result =
+      typeof kind === "number" ? new Reply(kind) : await (server.relay ?? serve)(line, config);
     if (kind === "lostReply") throw new AxiosError("Network Error", "ERR_NETWORK", config);
     if (config.signal?.aborted) throw new CanceledError();
     const reply = result instanceof Reply ? result : new Reply(200, JSON.stringify(result ?? {}));
@@ -127,6 +130,7 @@ export const server = {
 
   reset() {
     server.requests = [];
+    server.relay = null;
     server.recover();
     server.expireSignIns();
     routes.clear();

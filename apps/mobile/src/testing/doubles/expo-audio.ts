@@ -20,7 +20,7 @@ const initialState = () => ({
   prompts: 0,
   mode: DEFAULT_MODE,
   /** The contents of the next recording. */
-  sound: "",
+  sound: "" as string | Uint8Array,
   /** Makes that step throw. */
   failAt: null as "prepare" | "record" | "stop" | null,
   recorders: [] as Recorder[],

@@ -1,0 +1,93 @@
+// Writes fixtures/<version>: what the server and the app store after one afternoon's homework.
+import { execFile } from "node:child_process";
+import { cpSync, existsSync, mkdtempSync, readFileSync, rmSync } from "node:fs";
+import { createRequire } from "node:module";
+import { tmpdir } from "node:os";
+import { join } from "node:path";
+import { promisify } from "node:util";
+import { ACTIVITY_TYPES } from "@english-homework/core";
+import { addAcademy } from "../apps/server/src/admin/academies";
+import { backUp } from "../apps/server/src/admin/copy/backup";
+import { importRoster } from "../apps/server/src/admin/roster/import-roster";
+import { importTextbook } from "../apps/server/src/admin/textbook/import-textbook";
+import { packagePath } from "../apps/server/src/package-path";
+import { startTestServer, type TestServer } from "../apps/server/src/testing/test-server";
+import { APP_FOLDER } from "./expo";
+
+const { version } = JSON.parse(readFileSync(packagePath("package.json"), "utf8"));
+const target = packagePath("fixtures", version);
+if (existsSync(target)) {
+  console.error(`fixtures/${version} exists, and a release's fixture is never made again.`);
+  process.exit(1);
+}
+
+async function importAcademy({ context }: TestServer) {
+  const details = { id: "sunrise", name: "Sunrise English", timeZone: "Asia/Seoul" };
+  const { id: academy } = await addAcademy(context.db, details);
+  await importRoster(context, packagePath("scripts/fixture/roster.csv"), { academy });
+  await importTextbook(context, packagePath("scripts/fixture/textbook.csv"), {
+    academy,
+    audio: packagePath("apps/server/src/audio/fixtures"),
+  });
+}
+
+/** The app's services need React Native's modules, which only Jest supplies off a phone. */
+function runPhone(serverUrl: string, folder: string) {
+  const jest = createRequire(import.meta.url).resolve("jest/bin/jest");
+  const args = ["--config", JSON.stringify(phoneProject())];
+  return promisify(execFile)(process.execPath, [jest, ...args], {
+    cwd: APP_FOLDER,
+    env: { ...process.env, FIXTURE_SERVER: serverUrl, FIXTURE_PHONE: folder },
+  });
+}
+
+function phoneProject() {
+  const { projects, ...shared } = createRequire(import.meta.url)(
+    join(APP_FOLDER, "jest.config.js"),
+  );
+  return { ...shared, ...projects[0], testMatch: ["**/testing/releases/make-phone.ts"] };
+}
+
+async function liveTheAfternoon(server: TestServer, folder: string) {
+  async function call(...request: Parameters<TestServer["call"]>) {
+    const { status, body } = await server.call(...request);
+    if (status >= 400) throw new Error(`${request[2]} answered ${status}: ${body.message}`);
+    return body;
+  }
+  const credentials = { loginId: "grace", password: "fixture-password" };
+  const teacher = await call(null, "POST", "/auth/login", credentials);
+  const [maple] = await call(teacher, "GET", "/classes");
+  const [textbook] = await call(teacher, "GET", "/textbooks");
+  await call(teacher, "POST", "/assignments", {
+    classId: maple.id,
+    unitId: textbook.units[0].id,
+    activityTypes: ACTIVITY_TYPES,
+    dueDate: "2027-03-10",
+  });
+
+  server.setTime("2027-03-10T07:30:00Z");
+  await runPhone(server.url, join(folder, "phone"));
+
+  const [recording] = await call(teacher, "GET", "/recordings");
+  const review = { status: "reviewed", comment: "잘했어요! Well read." };
+  await call(teacher, "PATCH", `/recordings/${recording.id}`, review);
+}
+
+// Made elsewhere first, so that a failure leaves no half of a fixture.
+const scratch = mkdtempSync(join(tmpdir(), "homework-fixture-"));
+const remove = async () => rmSync(scratch, { recursive: true });
+try {
+  const data = { env: { DATA_DIR: join(scratch, "data") }, remove };
+  const server = await startTestServer({ data, time: "2027-03-10T06:00:00Z" });
+  try {
+    await importAcademy(server);
+    await liveTheAfternoon(server, scratch);
+    await backUp(server.context, join(scratch, "backup"));
+  } finally {
+    await server.close();
+  }
+  cpSync(scratch, target, { recursive: true });
+  console.log(`Wrote fixtures/${version}. Commit it with the release.`);
+} finally {
+  await remove();
+}
