@@ -41,6 +41,11 @@ export async function openContext(
   };
 }
 
+/** The same context with its clock stopped at another time, for making sample history. */
+export function atTime(context: Context, time: number): Context {
+  return { ...context, now: () => new Date(time) };
+}
+
 async function loadSigningSecret(db: Database): Promise<Uint8Array> {
   await db
     .insertInto("secrets")

@@ -3,6 +3,11 @@ import { progressId, untouchedProgress } from "./progress";
 import type { Progress, SheetAssignment } from "./schemas";
 import { PRACTISING_NOW_MS } from "./teaching";
 
+/** A class is viewed by one of these names, or else by an assignment's id. */
+export function isNamedScope(scope: string): scope is "today" | "overdue" {
+  return scope === "today" || scope === "overdue";
+}
+
 /** One student's activities on a class sheet, in order, with the untouched ones filled in. */
 export function activitiesOnSheet(
   assignments: readonly SheetAssignment[],

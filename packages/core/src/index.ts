@@ -1,4 +1,5 @@
 export * from "./class-sheet";
+export * from "./collections";
 export * from "./days";
 export * from "./limits";
 export * from "./percent";

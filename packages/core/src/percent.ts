@@ -1,3 +1,5 @@
+import { sumOf } from "./collections";
+
 export function roundedPercent(part: number, whole: number): number {
   return whole === 0 ? 0 : Math.round((part * 100) / whole);
 }
@@ -5,10 +7,6 @@ export function roundedPercent(part: number, whole: number): number {
 /** Rounded down, so that 100 means finished. Null when there is nothing to do. */
 export function completionPercent(done: number, total: number): number | null {
   return total === 0 ? null : Math.floor((done * 100) / total);
-}
-
-export function sumOf<T>(items: readonly T[], valueOf: (item: T) => number): number {
-  return items.reduce((sum, item) => sum + valueOf(item), 0);
 }
 
 export function roundedMean(scores: readonly number[]): number | null {

@@ -54,7 +54,6 @@ export function scoreDictation(reference: string, answer: string): Verdict {
   return passingAt(DICTATION_PASS_SCORE, reference, answer);
 }
 
-/** A composition that is not correct may still be good English, so it is flagged for the teacher. */
 export function scoreComposition(reference: string, answer: string): Verdict {
   if (normalise(reference) === normalise(answer)) return { score: 100, correct: true };
   return { score: wordAccuracy(alignWords(reference, answer)), correct: false };

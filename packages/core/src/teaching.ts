@@ -24,6 +24,13 @@ export const NEEDS_HELP_WRONG_STREAK = 4;
 export const NEEDS_HELP_UNDER_SCORE = 50;
 export const PRACTISING_NOW_MS = 2 * 60_000;
 
-export function itemKindOf(activityType: ActivityType): "word" | "sentence" {
+export type ItemKind = "word" | "sentence";
+
+export function itemKindOf(activityType: ActivityType): ItemKind {
   return activityType === "vocab" ? "word" : "sentence";
+}
+
+/** A composition that is not correct may still be good English, so the teacher judges it. */
+export function isFlaggedWhenWrong(activityType: ActivityType): boolean {
+  return activityType === "composition";
 }

@@ -1,5 +1,6 @@
+import { sumOf } from "./collections";
 import { academyDay, type Day } from "./days";
-import { completionPercent, sumOf } from "./percent";
+import { completionPercent } from "./percent";
 import type { Progress, ProgressStatus } from "./schemas";
 import { NEEDS_HELP_UNDER_SCORE, NEEDS_HELP_WRONG_STREAK } from "./teaching";
 

@@ -1,4 +1,4 @@
-import type { Attempt } from "@english-homework/core";
+import { groupBy, type Attempt } from "@english-homework/core";
 import { useEffect, useState } from "react";
 import { homeworkServices, useHomeworkStore, useOutboxStore } from "@/stores/homework-store";
 import { recordingQueueOf } from "@/stores/recording-queue-store";
@@ -27,20 +27,15 @@ export function useUnsentWork() {
   useEffect(() => outbox.state.subscribe(() => setWaiting(outbox.unsent())), [outbox]);
 
   function grouped(answers: { attempt: Attempt; reason?: string }[]): AnswerGroup[] {
-    const groups = new Map<string, AnswerGroup>();
-    for (const { attempt, reason } of answers) {
-      const { assignmentId, activityType } = attempt;
-      const key = `${assignmentId}/${activityType}/${reason}`;
-      const title = homework?.find(({ id }) => id === assignmentId)?.title;
-      groups.set(key, {
-        key,
-        title,
-        activityType,
-        reason,
-        count: (groups.get(key)?.count ?? 0) + 1,
-      });
-    }
-    return [...groups.values()];
+    const groups = groupBy(
+      answers,
+      ({ attempt, reason }) => `${attempt.assignmentId}/${attempt.activityType}/${reason}`,
+    );
+    return [...groups].map(([key, group]) => {
+      const [{ attempt, reason }] = group;
+      const title = homework?.find(({ id }) => id === attempt.assignmentId)?.title;
+      return { key, title, activityType: attempt.activityType, reason, count: group.length };
+    });
   }
 
   const refused = recordings.filter((recording) => recording.refusal);

@@ -1,7 +1,7 @@
 import type { Credentials, Session } from "@english-homework/core";
 import pLimit from "p-limit";
 import type { Context } from "../context";
-import { ApiError } from "../http/errors";
+import { ApiError, busy } from "../http/errors";
 import { loginKeyOf } from "./login-key";
 import { isCorrectPassword } from "./passwords";
 import { isActive, selectAccounts, toProfile } from "./profiles";
@@ -21,9 +21,7 @@ export async function signIn(
   const loginKey = loginKeyOf(loginId);
   const throttle = signInThrottle(context, loginKey, ip);
   await throttle.requireUnderCaps();
-  if (passwordChecks.pendingCount >= MAX_WAITING_SIGN_INS) {
-    throw new ApiError(503, "busy", "The server is busy. Try again shortly", BUSY_RETRY_SECONDS);
-  }
+  if (passwordChecks.pendingCount >= MAX_WAITING_SIGN_INS) throw busy(BUSY_RETRY_SECONDS);
 
   const account = await passwordChecks(async () => {
     // Guesses that were sent together all passed the check above.

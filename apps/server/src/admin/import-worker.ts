@@ -1,4 +1,4 @@
-import { serveTasks } from "../audio/serve-tasks";
+import { serveTasks } from "../workers/serve-tasks";
 import { slowTasks } from "./slow-tasks";
 
 serveTasks(slowTasks);

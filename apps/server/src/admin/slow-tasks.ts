@@ -1,6 +1,6 @@
 import { availableParallelism } from "node:os";
 import { hashPassword } from "../accounts/passwords";
-import { createWorkerPool } from "../audio/worker-pool";
+import { createWorkerPool } from "../workers/worker-pool";
 
 /** Fewer than this are done before worker processes would have started. */
 export const WORKERS_FROM = 64;

@@ -1,4 +1,4 @@
-import type { ActivityType, QuotedItem } from "@english-homework/core";
+import type { ActivityType, ItemKind, QuotedItem } from "@english-homework/core";
 import { LRUCache } from "lru-cache";
 import type { Context } from "../context";
 import { loadItems, toQuotedItem } from "../textbooks/items";
@@ -10,7 +10,7 @@ export interface AnswerKey {
   classId: string;
   createdAt: string;
   activities: { activityType: ActivityType; itemsTotal: number }[];
-  items: Map<string, QuotedItem & { kind: "word" | "sentence" }>;
+  items: Map<string, QuotedItem & { kind: ItemKind }>;
 }
 
 const CACHED_ITEMS = 50_000;

@@ -1,8 +1,10 @@
 import { randomUUID } from "node:crypto";
 import {
   ACTIVITY_TYPES,
+  isNamedScope,
   itemKindOf,
   type Assignment,
+  type ItemKind,
   type NewAssignment,
 } from "@english-homework/core";
 import { lockClass } from "../classes/access";
@@ -14,9 +16,6 @@ import { ApiError, badRequest, forbidden, notFound } from "../http/errors";
 import { handOut } from "./hand-out";
 import { toAssignment } from "./rows";
 
-/** These name a class's scopes, where an assignment's id can also stand. */
-const RESERVED_IDS = ["today", "overdue"];
-
 const idInUse = () => new ApiError(409, "id_in_use", "This id belongs to another assignment");
 
 /** Fixes the unit's present items and gives them to the class. Repeating an id changes nothing. */
@@ -26,7 +25,7 @@ export async function createAssignment(
   request: NewAssignment,
 ): Promise<Assignment> {
   const { id = randomUUID(), classId, unitId, dueDate } = request;
-  if (RESERVED_IDS.includes(id)) throw badRequest(`An assignment's id cannot be "${id}"`);
+  if (isNamedScope(id)) throw badRequest(`An assignment's id cannot be "${id}"`);
 
   const stored = await writeTransaction(db, async (trx) => {
     const { academyId, teacherId } = await lockClass(trx, classId);
@@ -79,7 +78,7 @@ async function contentFor(trx: Database, academyId: string, request: NewAssignme
     .execute();
 
   const activityTypes = ACTIVITY_TYPES.filter((type) => request.activityTypes.includes(type));
-  const idsOf = (kind: "word" | "sentence") => {
+  const idsOf = (kind: ItemKind) => {
     if (!activityTypes.some((type) => itemKindOf(type) === kind)) return "[]";
     const ids = items.filter((item) => item.kind === kind).map((item) => item.id);
     if (ids.length === 0) throw new ApiError(422, "empty_activity", `This unit has no ${kind}s`);

@@ -1,5 +1,6 @@
 import {
   academyDay,
+  groupBy,
   totalsOf,
   type Day,
   type Homework,
@@ -9,7 +10,6 @@ import {
 import type { Actor } from "../accounts/profiles";
 import type { Context } from "../context";
 import type { Database } from "../db/database";
-import { groupBy } from "../db/group-by";
 import type { AssignmentsTable } from "../db/tables";
 import { notFound } from "../http/errors";
 import { findProgress } from "../progress/queries";

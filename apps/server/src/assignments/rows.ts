@@ -1,4 +1,9 @@
-import { itemKindOf, type ActivityType, type Assignment } from "@english-homework/core";
+import {
+  itemKindOf,
+  type ActivityType,
+  type Assignment,
+  type ItemKind,
+} from "@english-homework/core";
 import type { AssignmentsTable } from "../db/tables";
 
 export function toAssignment(row: AssignmentsTable): Assignment {
@@ -17,7 +22,7 @@ export function toAssignment(row: AssignmentsTable): Assignment {
   };
 }
 
-export function itemIdsOf(row: AssignmentsTable): Record<"word" | "sentence", string[]> {
+export function itemIdsOf(row: AssignmentsTable): Record<ItemKind, string[]> {
   return { word: JSON.parse(row.wordIds), sentence: JSON.parse(row.sentenceIds) };
 }
 

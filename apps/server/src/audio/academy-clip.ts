@@ -1,7 +1,7 @@
 import { createHash } from "node:crypto";
 import { makePlayable } from "./make-playable";
 
-export const MAX_CLIP_SECONDS = 60;
+const MAX_CLIP_SECONDS = 60;
 
 export interface Clip {
   /** Where the clip belongs in the file store. The same sound always gets the same key. */

@@ -15,8 +15,8 @@ export async function requireAcademyItem(
     .select(["items.english", "items.audioKey", "textbooks.academyId"])
     .where("items.id", "=", id)
     .where("items.kind", "=", kind)
-    .executeTakeFirst();
-  if (!item) throw notFound();
+    .executeTakeFirstOrThrow(notFound);
+
   if (item.academyId !== academyId) throw forbidden();
   return item;
 }

@@ -1,9 +1,9 @@
 import resample from "@audio/resample-polyphase";
 import { MAX_AUDIO_MS } from "@english-homework/core";
 import { SAMPLE_RATE } from "../speech/sample-rate";
+import { serveTasks } from "../workers/serve-tasks";
 import { decodeAudio } from "./decode-audio";
 import { encodeMp3, makePlayable } from "./make-playable";
-import { serveTasks } from "./serve-tasks";
 import { synthesise } from "./synthesise";
 
 const MAX_TAKE_SECONDS = MAX_AUDIO_MS / 1000;

@@ -3,10 +3,10 @@ import type { FastifyPluginAsyncZod } from "fastify-type-provider-zod";
 import type { Context } from "../context";
 import { SAMPLE_RATE } from "../speech/sample-rate";
 import type { SpeechTasks } from "../speech/speech-worker";
-import { ApiError } from "../http/errors";
+import { ApiError, busy } from "../http/errors";
+import { createWorkerPool, PoolBusy } from "../workers/worker-pool";
 import type { AudioTasks } from "./audio-worker";
 import { UnusableAudio } from "./unusable-audio";
-import { createWorkerPool, PoolBusy } from "./worker-pool";
 
 const MAX_AUDIO_TASKS = 200;
 /** A worker gets through this much audio well inside the app's 15 s timeout. */
@@ -52,8 +52,6 @@ export function createMediaWorkers(speechWorkers = defaultSpeechWorkers()) {
 }
 
 function refuse(error: unknown): never {
-  if (error instanceof PoolBusy) {
-    throw new ApiError(503, "busy", "The server is busy. Try again shortly", RETRY_AFTER_SECONDS);
-  }
+  if (error instanceof PoolBusy) throw busy(RETRY_AFTER_SECONDS);
   throw UnusableAudio.is(error) ? new ApiError(422, error.code, error.message) : error;
 }

@@ -9,23 +9,19 @@ export function selectTaughtClasses(db: Database, teacherId: string) {
 export async function requireTeacherOf(db: Database, classId: string, teacherId: string) {
   const found = await db
     .selectFrom("classes")
-    .select(["academyId", "teacherId"])
+    .select("teacherId")
     .where("id", "=", classId)
-    .executeTakeFirst();
-  if (!found) throw notFound();
+    .executeTakeFirstOrThrow(notFound);
   if (found.teacherId !== teacherId) throw forbidden();
-  return found;
 }
 
 /** Changes to a class's roster and assignments take turns, so that neither misses the other. */
-export async function lockClass(trx: Database, classId: string) {
-  const found = await trx
+export function lockClass(trx: Database, classId: string) {
+  return trx
     .selectFrom("classes")
     .innerJoin("academies", "academies.id", "classes.academyId")
     .select(["classes.academyId", "classes.teacherId", "academies.timeZone"])
     .where("classes.id", "=", classId)
     .forNoKeyUpdate("classes")
-    .executeTakeFirst();
-  if (!found) throw notFound();
-  return found;
+    .executeTakeFirstOrThrow(notFound);
 }

@@ -1,8 +1,7 @@
-import type { ClassSheet } from "@english-homework/core";
+import { groupBy, type ClassSheet } from "@english-homework/core";
 import { joinProgress } from "../assignments/homework";
 import { activitiesOf, toAssignment } from "../assignments/rows";
 import type { Database } from "../db/database";
-import { groupBy } from "../db/group-by";
 import { SUMMARY_COLUMNS, toProgress } from "../progress/rows";
 import { selectAssignmentsIn, selectHomeworkIn, type Scope } from "./scope";
 

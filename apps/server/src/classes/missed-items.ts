@@ -1,8 +1,7 @@
-import { normalise, type ItemResult, type MissedItem } from "@english-homework/core";
+import { groupBy, normalise, type ItemResult, type MissedItem } from "@english-homework/core";
 import { sql } from "kysely";
 import { joinProgress } from "../assignments/homework";
 import type { Database } from "../db/database";
-import { groupBy } from "../db/group-by";
 import { withQuotedItems } from "../textbooks/items";
 import { selectHomeworkIn, type Scope } from "./scope";
 

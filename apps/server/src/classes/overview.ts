@@ -1,6 +1,7 @@
 import {
   academyDay,
   activitiesOnSheet,
+  groupBy,
   totalsOf,
   type ClassOverview,
   type Day,
@@ -10,7 +11,6 @@ import type { Actor } from "../accounts/profiles";
 import { UNTIL_FINISHED } from "../assignments/hand-out";
 import type { Context } from "../context";
 import type { Database } from "../db/database";
-import { groupBy } from "../db/group-by";
 import { selectTaughtClasses } from "./access";
 import { loadClassSheet } from "./class-sheet";
 

@@ -1,4 +1,4 @@
-import { academyDay, type Day } from "@english-homework/core";
+import { academyDay, isNamedScope, type Day } from "@english-homework/core";
 import { sql } from "kysely";
 import type { Actor } from "../accounts/profiles";
 import { selectCurrentHomework } from "../assignments/homework";
@@ -23,7 +23,7 @@ export async function openScope(
 ): Promise<Scope> {
   await requireTeacherOf(db, classId, teacher.id);
   const scope = { classIds: [classId], name, today: academyDay(now(), teacher.timeZone) };
-  if (name !== "today" && name !== "overdue") {
+  if (!isNamedScope(name)) {
     await selectAssignmentsIn(db, scope).select("id").executeTakeFirstOrThrow(notFound);
   }
   return scope;
@@ -32,7 +32,7 @@ export async function openScope(
 /** One row for each student and assignment in the scope. */
 export function selectHomeworkIn(db: Database, { classIds, name, today }: Scope) {
   const current = selectCurrentHomework(db);
-  if (name !== "today" && name !== "overdue") {
+  if (!isNamedScope(name)) {
     return current.where("homework.assignmentId", "=", name);
   }
   // The `|| ''` keeps the planner off the due-date index, whose past side is the whole history.

@@ -1,4 +1,11 @@
-import type { ActivityType, ProgressStatus, RecordingStatus, Role } from "@english-homework/core";
+import type {
+  ActivityType,
+  Day,
+  ItemKind,
+  ProgressStatus,
+  RecordingStatus,
+  Role,
+} from "@english-homework/core";
 import type { Generated } from "kysely";
 
 // One set of types serves SQLite and PostgreSQL, so columns are only text and integers.
@@ -6,7 +13,6 @@ export type Flag = 0 | 1;
 type Json = string;
 /** UTC, as `Date.toISOString` writes it. */
 type Time = string;
-type Day = string;
 
 export interface AcademiesTable {
   id: string;
@@ -68,7 +74,7 @@ export interface UnitsTable {
 export interface ItemsTable {
   id: string;
   unitId: string;
-  kind: "word" | "sentence";
+  kind: ItemKind;
   position: number;
   english: string;
   translation: string;

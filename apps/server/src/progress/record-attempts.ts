@@ -1,8 +1,7 @@
-import type { AttemptOutcome, AttemptReceipt } from "@english-homework/core";
+import { groupBy, type AttemptOutcome, type AttemptReceipt } from "@english-homework/core";
 import type { Actor } from "../accounts/profiles";
 import type { Context } from "../context";
 import type { Database } from "../db/database";
-import { groupBy } from "../db/group-by";
 import { sharedTransaction } from "../db/transactions";
 import { markAttempts, type MarkedAttempt } from "./marking";
 import { findAttempt } from "./queries";

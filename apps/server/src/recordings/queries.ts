@@ -97,7 +97,7 @@ export async function listRecordings(
 
 export async function countRecordings(db: Database, viewer: Viewer): Promise<RecordingCounts> {
   const { submitted } = await visibleTo(db, viewer)
-    .select(({ fn }) => fn.countAll().as("submitted"))
+    .select(({ fn }) => fn.countAll<number>().as("submitted"))
     .where("recordings.status", "=", "submitted")
     .executeTakeFirstOrThrow();
   const newComments = await db
@@ -108,7 +108,7 @@ export async function countRecordings(db: Database, viewer: Viewer): Promise<Rec
     .where("status", "=", "reviewed")
     .where("comment", "is not", null)
     .execute();
-  return { submitted: Number(submitted), newCommentIds: newComments.map(({ id }) => id) };
+  return { submitted, newCommentIds: newComments.map(({ id }) => id) };
 }
 
 export async function markCommentsSeen(db: Database, studentId: string, ids: string[]) {

@@ -72,12 +72,12 @@ export async function submitRecording(
 async function requireRoom(db: Database, studentId: string, fields: RecordingFields) {
   const { count } = await db
     .selectFrom("recordings")
-    .select(({ fn }) => fn.countAll().as("count"))
+    .select(({ fn }) => fn.countAll<number>().as("count"))
     .where("assignmentId", "=", fields.assignmentId)
     .where("sentenceId", "=", fields.sentenceId)
     .where("studentId", "=", studentId)
     .executeTakeFirstOrThrow();
-  if (Number(count) >= MAX_RECORDINGS_PER_SENTENCE) {
+  if (count >= MAX_RECORDINGS_PER_SENTENCE) {
     throw new ApiError(409, "too_many_recordings", "This sentence has too many recordings");
   }
 }

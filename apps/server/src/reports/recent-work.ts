@@ -1,17 +1,18 @@
 import {
   academyDay,
+  groupBy,
   HARD_SENTENCE_FAILED_TAKES,
+  isFlaggedWhenWrong,
   roundedMean,
   type HardSentence,
   type TrendPoint,
   type WrongItem,
 } from "@english-homework/core";
 import type { Database } from "../db/database";
-import { groupBy } from "../db/group-by";
 import { withQuotedItems } from "../textbooks/items";
 
 /** The report looks this far back, so that its cost doesn't grow with the years. */
-export const REPORT_DAYS = 180;
+const REPORT_DAYS = 180;
 const MAX_WRONG_ITEMS = 30;
 const MAX_HARD_SENTENCES = 10;
 
@@ -38,7 +39,7 @@ export async function listWrongItems(db: Database, recent: RecentAttempts): Prom
     .execute();
   return withQuotedItems(
     db,
-    rows.map((row) => ({ ...row, flagged: row.activityType === "composition" })),
+    rows.map((row) => ({ ...row, flagged: isFlaggedWhenWrong(row.activityType) })),
   );
 }
 

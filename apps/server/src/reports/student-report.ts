@@ -1,5 +1,6 @@
 import {
   academyDay,
+  groupBy,
   roundedMean,
   totalsOf,
   type Day,
@@ -11,7 +12,6 @@ import type { Actor } from "../accounts/profiles";
 import { selectCurrentHomework, toHomework, withAssignments } from "../assignments/homework";
 import type { Context } from "../context";
 import type { Database } from "../db/database";
-import { groupBy } from "../db/group-by";
 import { badRequest, forbidden } from "../http/errors";
 import { SUMMARY_COLUMNS, toProgress } from "../progress/rows";
 import { listHardSentences, listWrongItems, loadTrend, recentAttempts } from "./recent-work";

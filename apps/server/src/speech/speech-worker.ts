@@ -1,4 +1,4 @@
-import { serveTasks } from "../audio/serve-tasks";
+import { serveTasks } from "../workers/serve-tasks";
 import { loadRecogniser } from "./recogniser";
 
 const tasks = { recognise: await loadRecogniser() };

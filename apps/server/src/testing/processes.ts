@@ -38,8 +38,6 @@ export async function untilHealthy(url: string, hasExited: () => boolean): Promi
   }
 }
 
-export type ServerProcess = Awaited<ReturnType<typeof spawnServer>>;
-
 /** `english-homework serve` in a process of its own, on a free port unless `PORT` is given. */
 export async function spawnServer(env: Env, args = ["serve"]) {
   const port = env.PORT ?? (await freePort());

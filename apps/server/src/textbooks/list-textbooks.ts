@@ -1,6 +1,5 @@
-import type { Textbook } from "@english-homework/core";
+import { groupBy, type ItemKind, type Textbook } from "@english-homework/core";
 import type { Database } from "../db/database";
-import { groupBy } from "../db/group-by";
 
 /** Units that have nothing left to assign are left out. */
 export async function listTextbooks(db: Database, academyId: string): Promise<Textbook[]> {
@@ -10,7 +9,7 @@ export async function listTextbooks(db: Database, academyId: string): Promise<Te
     .select(["units.id", "units.title", "units.position as order", "units.textbookId"])
     .select("textbooks.title as textbookTitle")
     .select((unit) => {
-      const countOf = (kind: "word" | "sentence") =>
+      const countOf = (kind: ItemKind) =>
         unit
           .selectFrom("items")
           .select((item) => item.fn.countAll<number>().as("count"))

@@ -1,4 +1,4 @@
-import type { MissedItem } from "@english-homework/core";
+import { isFlaggedWhenWrong, type MissedItem } from "@english-homework/core";
 import { memo, useState } from "react";
 import { View } from "react-native";
 import { Button } from "@/components/ui/button";
@@ -25,7 +25,7 @@ export const MissedCard = memo(function MissedCard({ entry, names }: MissedCardP
   const { activityType, item, answeredCount, wrongCount, wrongAnswers } = entry;
   const [expanded, setExpanded] = useState(false);
   const shown = expanded ? wrongAnswers : wrongAnswers.slice(0, FIRST_ANSWERS);
-  const flagged = activityType === "composition";
+  const flagged = isFlaggedWhenWrong(activityType);
   return (
     <Card testID="missed-item" className="gap-2">
       <ActivityHeading activityType={activityType}>

@@ -1,3 +1,4 @@
+import { isFlaggedWhenWrong } from "@english-homework/core";
 import type { Tone } from "@/constants/theme";
 import { dotted, feed, roster } from "@/constants/wording/classes";
 import { activityNames } from "@/constants/wording/common";
@@ -68,7 +69,7 @@ export function describeFeedRow(row: FeedRow): FeedLine {
   if (activityType === "vocab")
     return { icon: "close", tone: "danger", what: what(feed.didNotKnow), detail: item.english };
   const detail = feed.insteadOf(quoteAnswer(activityType, answer), item.english);
-  return activityType === "composition"
+  return isFlaggedWhenWrong(activityType)
     ? { icon: "flag-outline", tone: "warning", what: what(feed.flagged), detail }
     : { icon: "close", tone: "danger", what: what(feed.wrong), detail };
 }

@@ -1,4 +1,4 @@
-import type { FeedEntry } from "@english-homework/core";
+import { groupBy, type FeedEntry } from "@english-homework/core";
 
 /** One line of the feed: an entry, or all that one student's phone sent at once. */
 export type FeedRow = [latest: FeedEntry, ...earlier: FeedEntry[]];
@@ -10,13 +10,7 @@ const MOST_SHOWN_APART = 3;
 const SYNCED_AFTER_MS = 2 * 60_000;
 
 export function feedRowsOf(entries: FeedEntry[]): FeedRow[] {
-  const arrivals = new Map<string, FeedRow>();
-  for (const entry of entries) {
-    const key = `${entry.studentId} ${entry.receivedAt}`;
-    const arrival = arrivals.get(key);
-    if (arrival) arrival.push(entry);
-    else arrivals.set(key, [entry]);
-  }
+  const arrivals = groupBy(entries, (entry) => `${entry.studentId} ${entry.receivedAt}`);
   return [...arrivals.values()].flatMap((arrival) =>
     arrival.length > MOST_SHOWN_APART ? [arrival] : arrival.map((entry): FeedRow => [entry]),
   );

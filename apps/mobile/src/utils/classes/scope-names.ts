@@ -1,3 +1,4 @@
+import { isNamedScope } from "@english-homework/core";
 import { dotted, scopes } from "@/constants/wording/classes";
 import type { Figures, Scope } from "@/types/classes";
 import { formatDay } from "../dates";
@@ -6,7 +7,7 @@ const MOST_TITLES = 2;
 
 /** A scope's name, and the line beneath it. */
 export function nameScope(scope: Scope, assignments: Figures["assignments"] = []) {
-  if (scope === "today" || scope === "overdue") {
+  if (isNamedScope(scope)) {
     const titles = assignments.map((assignment) => assignment.title);
     return {
       title: scopes[scope],

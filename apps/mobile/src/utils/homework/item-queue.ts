@@ -1,8 +1,8 @@
-import type { ActivityType, StudentProgress } from "@english-homework/core";
+import { itemKindOf, type ActivityType, type StudentProgress } from "@english-homework/core";
 import type { HomeworkItems, Item } from "@/types/homework";
 
 export function itemsOf(items: HomeworkItems, activityType: ActivityType): Item[] {
-  return activityType === "vocab" ? items.words : items.sentences;
+  return itemKindOf(activityType) === "word" ? items.words : items.sentences;
 }
 
 export const englishOf = (item: Item) => ("term" in item ? item.term : item.english);

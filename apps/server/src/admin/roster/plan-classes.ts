@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto";
+import { groupBy } from "@english-homework/core";
 import type { Database } from "../../db/database";
-import { groupBy } from "../group-by";
 import { nameKey } from "../sheets/cell-text";
 import type { Problems } from "../sheets/problems";
 import type { Person } from "./plan-people";

@@ -1,9 +1,9 @@
 import { randomUUID } from "node:crypto";
+import { groupBy, type Group } from "@english-homework/core";
 import { loginKeyOf } from "../../accounts/login-key";
 import { chunksOf } from "../../db/chunks";
 import type { Database } from "../../db/database";
 import type { UsersTable } from "../../db/tables";
-import { groupBy, type Group } from "../group-by";
 import { nameKey } from "../sheets/cell-text";
 import type { Problems } from "../sheets/problems";
 import type { RosterRow } from "./roster-format";

@@ -1,7 +1,7 @@
 import { randomUUID } from "node:crypto";
+import { groupBy, type Group } from "@english-homework/core";
 import type { Database } from "../../db/database";
 import type { ItemsTable, TextbooksTable, UnitsTable } from "../../db/tables";
-import { groupBy, type Group } from "../group-by";
 import { nameKey } from "../sheets/cell-text";
 import type { TextbookRow } from "./textbook-format";
 

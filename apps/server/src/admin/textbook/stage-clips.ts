@@ -1,17 +1,17 @@
 import { mkdtemp, readdir, readFile, rm, stat, writeFile } from "node:fs/promises";
 import { tmpdir } from "node:os";
 import { basename, isAbsolute, join } from "node:path";
+import { groupBy, type Group } from "@english-homework/core";
 import { UnusableAudio } from "../../audio/unusable-audio";
 import type { FileStore } from "../../storage/file-store";
 import { AdminError } from "../admin-error";
-import { groupBy, type Group } from "../group-by";
 import { inParallel } from "../in-parallel";
 import { MEGABYTE } from "../sheets/limits";
 import type { Problems } from "../sheets/problems";
 import { withSlowTasks } from "../slow-tasks";
 import type { TextbookRow } from "./textbook-format";
 
-export const MAX_CLIP_BYTES = 20 * MEGABYTE;
+const MAX_CLIP_BYTES = 20 * MEGABYTE;
 
 export interface StagedClips {
   keyByName: ReadonlyMap<string, string>;

@@ -4,7 +4,7 @@ import { MAX_NAME_LENGTH } from "../sheets/limits";
 import { readBlankMarks } from "./blank-marks";
 
 /** Leaves a student room to type more than the sentence within the limit on an answer. */
-export const MAX_ITEM_LENGTH = 400;
+const MAX_ITEM_LENGTH = 400;
 
 const row = z
   .object({
