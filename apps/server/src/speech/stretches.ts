@@ -4,7 +4,7 @@ import { SAMPLE_RATE } from "./sample-rate";
 export const FRAME_SAMPLES = 512;
 const framesIn = (seconds: number) => Math.round((seconds * SAMPLE_RATE) / FRAME_SAMPLES);
 
-const SPEECH_PROBABILITY = 0.5;
+export const SPEECH_PROBABILITY = 0.5;
 /** A hum or a beep can pass for speech, but never with this much certainty. */
 const CERTAIN_PROBABILITY = 0.8;
 /** Anything shorter is a click or a tap. */
