@@ -47,7 +47,7 @@ test("a throttled sign-in says how long to wait", async () => {
   server.route("POST /auth/login", () => new Reply(429, undefined, { "retry-after": "250" }));
   await renderApp();
   await submitSignIn(student.loginId);
-  await screen.findByText(/Wait 5 minutes/);
+  expect(await screen.findByText(/Wait 5 minutes/)).toBeOnTheScreen();
 });
 
 test.each(["timeout", "offline"])("after %s, Retry signs in with what was typed", async (kind) => {
@@ -57,7 +57,7 @@ test.each(["timeout", "offline"])("after %s, Retry signs in with what was typed"
   await screen.findByRole("button", { name: "Retry" });
   server.recover();
   press("button", "Retry");
-  await screen.findByRole("tab", { name: "Today" });
+  expect(await screen.findByRole("tab", { name: "Today" })).toBeOnTheScreen();
 });
 
 test("an empty form is not sent", async () => {
@@ -73,14 +73,14 @@ test("the app reopens signed in with no network", async () => {
   screen.unmount();
   server.failWith("offline");
   await renderApp();
-  await screen.findByRole("tab", { name: "Today" });
+  expect(await screen.findByRole("tab", { name: "Today" })).toBeOnTheScreen();
 });
 
 test("an expired sign-in returns to the form and says so", async () => {
   await renderApp(student);
   server.expireSignIns();
   act(() => server.dropSockets());
-  await screen.findByText(/Please sign in again/);
+  expect(await screen.findByText(/Please sign in again/)).toBeOnTheScreen();
 });
 
 test("Settings shows the account, takes a deletion request and signs out", async () => {

@@ -1,15 +1,15 @@
 import type { Role } from "@english-homework/core";
 import type { Feature } from "@/services/session/user-session";
 import { clockFeature } from "@/stores/clock-store";
+import { recordingsFeature } from "@/stores/recordings-feature";
 import { studentFeature } from "@/stores/student-feature";
 import { teacherFeature } from "@/stores/teacher-feature";
 import { hideToast } from "@/stores/toast-store";
-import { voiceFeature } from "@/stores/voice-feature";
 
 const toastFeature: Feature = { start: (session) => session.onClose(hideToast) };
 
 /** What runs while a user is signed in. The clock comes first, since the others read it. */
 export const features: Record<Role, Feature[]> = {
-  student: [clockFeature, toastFeature, studentFeature, voiceFeature],
-  teacher: [clockFeature, toastFeature, teacherFeature, voiceFeature],
+  student: [clockFeature, toastFeature, studentFeature, recordingsFeature],
+  teacher: [clockFeature, toastFeature, teacherFeature, recordingsFeature],
 };

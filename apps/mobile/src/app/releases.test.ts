@@ -5,10 +5,10 @@ import { takeAudioUri } from "@/services/speaking/take-audio";
 import { runKeyOf, useDraftStore } from "@/stores/draft-store";
 import { homeworkServices } from "@/stores/homework-store";
 import { recordingQueueOf, useRecordingQueueStore } from "@/stores/recording-queue-store";
+import { recordingsFeature } from "@/stores/recordings-feature";
 import { currentSession } from "@/stores/session-store";
 import { studentFeature } from "@/stores/student-feature";
 import { useThemeStore } from "@/stores/theme-store";
-import { voiceFeature } from "@/stores/voice-feature";
 import { loadPhone } from "@/testing/releases/phone-folder";
 import { relayTo, repositoryPath, serveRelease } from "@/testing/releases/real-server";
 import { launch } from "@/testing/sessions";
@@ -29,7 +29,7 @@ describe.each(releases)("a phone that release %s left", (release) => {
     loadPhone(repositoryPath("fixtures", release, "phone"));
     relayTo(academy.url);
     server.failWith("offline");
-    await launch(studentFeature, voiceFeature);
+    await launch(studentFeature, recordingsFeature);
     const session = currentSession();
     return { session, ...homeworkServices(session) };
   }

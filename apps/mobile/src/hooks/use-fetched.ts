@@ -2,8 +2,8 @@ import { useFocusEffect } from "@react-navigation/native";
 import { useCallback, useLayoutEffect, useRef, useState } from "react";
 import type { Api } from "@/services/api/api";
 import { toApiError, type ApiError } from "@/services/api/api-error";
-import { onReconnect } from "@/services/connectivity";
-import { onForeground } from "@/services/foreground";
+import { onEveryChance } from "@/services/every-chance";
+import { useRefresh } from "./use-refresh";
 import { useSession } from "./use-session";
 
 export interface Fetched<T> {
@@ -31,7 +31,6 @@ interface Outcome<T> {
 export function useFetched<T>(key: string, load: (api: Api) => Promise<T>): Fetched<T> {
   const { api } = useSession();
   const [outcome, setOutcome] = useState<Outcome<T>>({ key });
-  const [refreshing, setRefreshing] = useState(false);
   const latestLoad = useRef(load);
   const turns = useRef({ started: 0, shown: 0 });
   useLayoutEffect(() => {
@@ -55,15 +54,11 @@ export function useFetched<T>(key: string, load: (api: Api) => Promise<T>): Fetc
   useFocusEffect(
     useCallback(() => {
       void refetch();
-      const stops = [onReconnect(refetch), onForeground(refetch)];
-      return () => stops.forEach((stop) => stop());
+      return onEveryChance(refetch);
     }, [refetch]),
   );
 
-  function refresh() {
-    setRefreshing(true);
-    void refetch().then(() => setRefreshing(false));
-  }
+  const { refreshing, refresh } = useRefresh(refetch);
 
   const { data, error }: Partial<Outcome<T>> = outcome.key === key ? outcome : {};
   return { data, error, refreshing, refresh, refetch };

@@ -3,6 +3,7 @@ import { useCallback, useRef } from "react";
 import { throttle } from "throttle-debounce";
 import type { Api } from "@/services/api/api";
 import { onCaughtUp } from "@/stores/classes-store";
+import { stopAll } from "@/utils/stop-all";
 import { useFetched, type Fetched } from "./use-fetched";
 import { useSession } from "./use-session";
 
@@ -36,7 +37,7 @@ export function useLiveFetched<T>(
   useFocusEffect(
     useCallback(() => {
       const refetchSoon = throttle(REFETCH_MS, () => void refetch());
-      const stops = [
+      return stopAll(
         live.on("progress:updated", (event) => {
           if (event.classId === classId || event.studentId === studentId) refetchSoon();
         }),
@@ -45,8 +46,7 @@ export function useLiveFetched<T>(
         }),
         onCaughtUp(refetchSoon),
         () => refetchSoon.cancel(),
-      ];
-      return () => stops.forEach((stop) => stop());
+      );
     }, [live, refetch, classId, studentId]),
   );
 

@@ -1,8 +1,9 @@
 import { useFocusEffect } from "@react-navigation/native";
-import { useCallback, useState } from "react";
+import { useCallback } from "react";
 import { playback } from "@/services/audio/playback";
 import { recordingQueueOf } from "@/stores/recording-queue-store";
 import { recordingsOf, useRecordingsStore } from "@/stores/recordings-store";
+import { useRefresh } from "./use-refresh";
 import { useSession } from "./use-session";
 
 /** The user's list of recordings: cached at first, then fetched and kept live while in view. */
@@ -10,7 +11,6 @@ export function useRecordingList() {
   const session = useSession();
   const data = useRecordingsStore((state) => state.list);
   const error = useRecordingsStore((state) => state.error);
-  const [refreshing, setRefreshing] = useState(false);
 
   useFocusEffect(
     useCallback(() => {
@@ -23,13 +23,10 @@ export function useRecordingList() {
     }, [session]),
   );
 
-  function refresh() {
-    setRefreshing(true);
+  const { refreshing, refresh } = useRefresh(() => {
     void recordingQueueOf(session).flush();
-    void recordingsOf(session)
-      .refresh()
-      .then(() => setRefreshing(false));
-  }
+    return recordingsOf(session).refresh();
+  });
 
   return { data, error, refreshing, refresh };
 }

@@ -5,6 +5,7 @@ import { fetchSheet } from "@/services/classes/teacher-api";
 import { onCaughtUp } from "@/stores/classes-store";
 import type { Figures, LiveClass, Scope } from "@/types/classes";
 import { figuresAfter, figuresOf } from "@/utils/classes/figures";
+import { stopAll } from "@/utils/stop-all";
 import { useSession } from "./use-session";
 
 interface Outcome {
@@ -42,13 +43,9 @@ export function useScopeFigures({ id: classId, today }: LiveClass, scope: Scope)
       refetch();
     };
     refetch();
-    const stops = [
-      live.on("progress:updated", copy.hear),
-      onCaughtUp(refetch),
-      copy.stop,
-      () => setOutcome({}),
-    ];
-    return () => stops.forEach((stop) => stop());
+    return stopAll(live.on("progress:updated", copy.hear), onCaughtUp(refetch), copy.stop, () =>
+      setOutcome({}),
+    );
   }, [api, live, classId, scope]);
 
   const {

@@ -1,11 +1,12 @@
 import { scoreSpeaking, scoreTake, SPEAKING_TAKES, type Sentence } from "@english-homework/core";
 import { useEffect, useRef } from "react";
 import { haptics } from "@/services/haptics";
-import { removeTakeAudio, takeAudioPrefix } from "@/services/speaking/take-audio";
+import { removeTakeAudio } from "@/services/speaking/take-audio";
 import { requestMicrophoneOnce } from "@/stores/microphone-store";
 import { showFailure } from "@/stores/toast-store";
 import type { ItemViewProps } from "@/types/item-view";
 import type { Take } from "@/types/speaking";
+import { takeAudioPrefix } from "@/utils/take-names";
 import { useSession } from "./use-session";
 import { useTakeRecorder } from "./use-take-recorder";
 

@@ -1,9 +1,9 @@
 import type { Homework } from "@english-homework/core";
-import { useState } from "react";
 import { useClockStore } from "@/stores/clock-store";
 import { homeworkServices, useDownloadStore, useHomeworkStore } from "@/stores/homework-store";
 import { nextActivity, planToday } from "@/utils/homework/today-plan";
 import { useOnline } from "./use-connection";
+import { useRefresh } from "./use-refresh";
 import { useSession } from "./use-session";
 import { useSpeakingAvailable } from "./use-speaking-available";
 
@@ -24,17 +24,15 @@ export function useNextActivity(assignments: readonly Homework[]) {
   return nextActivity(openable, speakingAvailable);
 }
 
-/** For a pull, or a press on Refresh or Retry. Refreshes of the app's own show no spinner. */
+/** The student's refresh. Those of the app's own show no spinner. */
 export function useHomeworkRefresh() {
   const { work } = homeworkServices(useSession());
   const failure = useHomeworkStore((state) => state.failure);
-  const [refreshing, setRefreshing] = useState(false);
 
-  function refresh() {
-    setRefreshing(true);
+  const { refreshing, refresh } = useRefresh(() => {
     void work.outbox.flush();
-    void work.refresh().then(() => setRefreshing(false));
-  }
+    return work.refresh();
+  });
 
   return { failure, refreshing, refresh };
 }

@@ -6,6 +6,7 @@ import { Row, RowGroup } from "@/components/ui/row-group";
 import { Screen } from "@/components/ui/screen";
 import { ScreenHeader } from "@/components/ui/screen-header";
 import { settings } from "@/constants/wording/account";
+import { dotted } from "@/constants/wording/common";
 import { useProfile } from "@/hooks/use-session";
 
 export function SettingsScreen() {
@@ -13,10 +14,7 @@ export function SettingsScreen() {
   return (
     <Screen
       header={
-        <ScreenHeader
-          title={settings.title}
-          subtitle={`${displayName} · ${settings.roles[role]}`}
-        />
+        <ScreenHeader title={settings.title} subtitle={dotted(displayName, settings.roles[role])} />
       }
     >
       <RowGroup title={settings.account}>

@@ -4,6 +4,7 @@ import { TodayList } from "@/components/today/today-list";
 import { TodaySkeleton } from "@/components/today/today-skeleton";
 import { Screen } from "@/components/ui/screen";
 import { ScreenHeader } from "@/components/ui/screen-header";
+import { dotted } from "@/constants/wording/common";
 import { today } from "@/constants/wording/today";
 import { useResumeAtStart } from "@/hooks/use-open-player";
 import { useProfile } from "@/hooks/use-session";
@@ -27,7 +28,7 @@ export function TodayScreen() {
       header={
         <ScreenHeader
           title={today.title}
-          subtitle={`${displayName} · ${formatDay(day)}`}
+          subtitle={dotted(displayName, formatDay(day))}
           pill={<SyncPill />}
           onRefresh={refresh}
           refreshing={refreshing}

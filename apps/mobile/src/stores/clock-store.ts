@@ -20,7 +20,7 @@ function readClock(timeZone: string): Clock {
   return { now, today: academyDay(now, timeZone), timeZone };
 }
 
-/** The app's one timer. Select `today` alone to redraw only at the academy's midnight. */
+/** Every time on screen follows this clock. Select `today` alone to redraw only at the academy's midnight. */
 export const useClockStore = create<Clock>(() => readClock("UTC"));
 
 export function onNewDay(listener: () => void): Unsubscribe {

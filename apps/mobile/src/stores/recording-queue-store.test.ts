@@ -6,8 +6,8 @@ import { launch, signInAs } from "@/testing/sessions";
 import { Reply, server } from "@/testing/stand-in-server";
 import { sibling, student } from "@/testing/users";
 import { recordingQueueOf, useRecordingQueueStore } from "./recording-queue-store";
+import { recordingsFeature } from "./recordings-feature";
 import { currentSession, sendBeforeSignOut, useSessionStore } from "./session-store";
-import { voiceFeature } from "./voice-feature";
 
 const files = audioFiles(student.id);
 const queue = () => recordingQueueOf(currentSession());
@@ -17,7 +17,7 @@ let academy;
 beforeEach(async () => {
   academy = serveRecordings();
   await files.wipe();
-  await launch(voiceFeature);
+  await launch(recordingsFeature);
   await signInAs(student);
 });
 
@@ -46,7 +46,7 @@ const received = () => academy.recordings.map(({ id }) => id);
 test("a failed upload survives a restart, goes out whole, and leaves nothing behind", async () => {
   server.failWith("offline");
   await submit(1);
-  await launch(voiceFeature);
+  await launch(recordingsFeature);
   expect(entries()).toMatchObject([{ id: "recording-1" }]);
   expect(await sendBeforeSignOut(currentSession())).toBe(1);
 
@@ -96,7 +96,7 @@ test.each([
   });
   server.recover();
   await queue().flush();
-  await launch(voiceFeature);
+  await launch(recordingsFeature);
   expect(entries().map((entry) => [entry.id, entry.refusal])).toEqual([["recording-2", refusal]]);
   expect(await files.names()).toEqual(["recording_recording-2.m4a"]);
 });
@@ -148,6 +148,6 @@ test("audio with no entry is swept, but never on a failed read", async () => {
   expect(await files.names()).toHaveLength(2);
 
   asyncStorage.failWhen(() => false);
-  await launch(voiceFeature);
+  await launch(recordingsFeature);
   await waitFor(async () => expect(await files.names()).toEqual(["recording_recording-1.m4a"]));
 });

@@ -3,15 +3,15 @@ import { sampleRecording, serveRecordings } from "@/testing/sample-recordings";
 import { launch, signInAs } from "@/testing/sessions";
 import { server } from "@/testing/stand-in-server";
 import { student, teacher } from "@/testing/users";
+import { recordingsFeature } from "./recordings-feature";
 import { recordingsOf, useRecordingsStore } from "./recordings-store";
-import { voiceFeature } from "./voice-feature";
 
 const state = () => useRecordingsStore.getState();
 const shown = () => state().list.recordings.map(({ id }) => id);
 const many = (length) => Array.from({ length }, (_, number) => sampleRecording(number));
 
 async function openList(user) {
-  await launch(voiceFeature);
+  await launch(recordingsFeature);
   const recordings = recordingsOf(await signInAs(user));
   recordings.watchList();
   await recordings.refresh();
@@ -20,7 +20,7 @@ async function openList(user) {
 
 test("the counts follow events without fetching the list, and open from the cache", async () => {
   const academy = serveRecordings(many(2));
-  await launch(voiceFeature);
+  await launch(recordingsFeature);
   await recordingsOf(await signInAs(teacher)).refresh();
   expect(state().submitted).toBe(2);
 
@@ -31,7 +31,7 @@ test("the counts follow events without fetching the list, and open from the cach
 
   await useRecordingsStore.save();
   server.failWith("offline");
-  await launch(voiceFeature);
+  await launch(recordingsFeature);
   expect(state().submitted).toBe(3);
 });
 

@@ -1,6 +1,6 @@
 import { audioFiles } from "@/services/audio/audio-files";
 import { playback } from "@/services/audio/playback";
-import { flushOnEveryChance } from "@/services/sending/flush-triggers";
+import { onEveryChance } from "@/services/every-chance";
 import type { Feature } from "@/services/session/user-session";
 import { onNewDay } from "./clock-store";
 import { dropRuns } from "./draft-store";
@@ -15,7 +15,7 @@ export const studentFeature: Feature = {
     session.live.onConnect(catchUp);
     session.live.on("homework:changed", work.refresh);
     session.live.on("progress:updated", work.receive);
-    session.onClose(flushOnEveryChance({ flush: catchUp }));
+    session.onClose(onEveryChance(catchUp));
     session.onClose(onNewDay(work.refresh));
     session.onClose(playback.stop);
     session.onClose(

@@ -33,11 +33,7 @@ const sentence = (
   audioPath: `/sentences/${id}/audio`,
 });
 
-export const words = [
-  word("rain", "rain", "비"),
-  word("tea", "tea", "차"),
-  word("bus", "bus", "버스"),
-];
+const words = [word("rain", "rain", "비"), word("tea", "tea", "차"), word("bus", "bus", "버스")];
 export const sentences = [
   sentence("raining", "It's raining.", "비가 와요.", [1]),
   sentence("green-tea", "I like green tea.", "나는 녹차를 좋아해요.", [1, 3]),

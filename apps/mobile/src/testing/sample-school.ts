@@ -9,8 +9,8 @@ import {
   type StudentProgress,
 } from "@english-homework/core";
 
-export const ITEMS_PER_ACTIVITY = 5;
-export const SCHOOL_ACTIVITIES: ActivityType[] = ["vocab", "dictation"];
+const ITEMS_PER_ACTIVITY = 5;
+const SCHOOL_ACTIVITIES: ActivityType[] = ["vocab", "dictation"];
 const NAMES = { mina: "Mina Kim", jun: "Jun Park", sora: "Sora Han" };
 
 /**

@@ -17,6 +17,16 @@ export const formatDay = (day: Day): string => format(parseISO(day), "EEE d MMM"
 /** `6 Jan` */
 export const formatShortDay = (day: Day): string => format(parseISO(day), "d MMM");
 
+const yearOf = (day: Day) => day.slice(0, 4);
+
+/** The ends of a chart's axis: one label for a single day, and years only where they differ. */
+export function formatDayRange(from: Day, to: Day): string[] {
+  const days = from === to ? [from] : [from, to];
+  return days.map((day) =>
+    yearOf(from) === yearOf(to) ? formatShortDay(day) : `${formatShortDay(day)} ${yearOf(day)}`,
+  );
+}
+
 /** `today`, `tomorrow`, `in 3 days`, `yesterday` or `3 days ago` */
 export function formatRelativeDay(day: Day, today: Day): string {
   const days = daysBetween(today, day);

@@ -3,7 +3,7 @@ import { useState } from "react";
 import { Row, RowGroup } from "@/components/ui/row-group";
 import { MenuSheet } from "@/components/ui/sheet";
 import { assign } from "@/constants/wording/assign";
-import { dotted } from "@/constants/wording/classes";
+import { dotted } from "@/constants/wording/common";
 import { Field } from "./field";
 
 interface UnitFieldProps {

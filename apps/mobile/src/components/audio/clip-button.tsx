@@ -5,12 +5,11 @@ import { PlayButton } from "./play-button";
 
 interface ClipButtonProps {
   item: Item;
-  label?: string;
   iconOnly?: boolean;
   disabled?: boolean;
 }
 
 /** Plays an item's model sound. */
-export function ClipButton({ item, label = audio.listen, ...props }: ClipButtonProps) {
-  return <PlayButton {...useClip(item)} label={label} {...props} />;
+export function ClipButton({ item, ...props }: ClipButtonProps) {
+  return <PlayButton {...useClip(item)} label={audio.listen} {...props} />;
 }

@@ -1,6 +1,7 @@
 import { isPractisingNow } from "@english-homework/core";
 import { ScreenHeader } from "@/components/ui/screen-header";
-import { dotted, home } from "@/constants/wording/classes";
+import { home } from "@/constants/wording/classes";
+import { dotted } from "@/constants/wording/common";
 import { refreshClasses, useClassesStore } from "@/stores/classes-store";
 import { useClockStore } from "@/stores/clock-store";
 import type { LiveClass } from "@/types/classes";

@@ -3,7 +3,7 @@ import { View } from "react-native";
 import { LazyPart } from "@/components/shared/lazy-part";
 import { Text } from "@/components/ui/text";
 import { report } from "@/constants/wording/report";
-import { formatDayRange } from "@/utils/classes/day-range";
+import { formatDayRange } from "@/utils/dates";
 import { ReportSection } from "./report-section";
 
 const loadChart = () => import("./trend-chart");

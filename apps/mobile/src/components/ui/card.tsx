@@ -8,26 +8,18 @@ interface CardProps {
   edge?: string;
   /** Makes the whole card one button, so it must then hold no other. */
   onPress?: () => void;
-  accessibilityLabel?: string;
   padded?: boolean;
   className?: string;
   testID?: string;
 }
 
-export function Card({
-  edge,
-  onPress,
-  accessibilityLabel,
-  padded = true,
-  className = "",
-  ...props
-}: CardProps) {
+export function Card({ edge, onPress, padded = true, className = "", ...props }: CardProps) {
   const look = {
     className: `rounded-2xl border border-border bg-card ${padded ? "p-4" : ""} ${className}`,
     style: edge ? { borderLeftWidth: 2, borderLeftColor: edge } : undefined,
   };
   return onPress ? (
-    <Touchable onPress={onPress} aria-label={accessibilityLabel} {...look} {...props} />
+    <Touchable onPress={onPress} {...look} {...props} />
   ) : (
     <View {...look} {...props} />
   );

@@ -12,19 +12,10 @@ interface ChipProps {
   role?: "checkbox" | "radio";
   icon?: IconName;
   compact?: boolean;
-  disabled?: boolean;
 }
 
 /** A choice or filter. Its touch target is taller than it looks, so rows of chips need no gap. */
-export function Chip({
-  label,
-  selected,
-  onPress,
-  role = "checkbox",
-  icon,
-  compact,
-  disabled,
-}: ChipProps) {
+export function Chip({ label, selected, onPress, role = "checkbox", icon, compact }: ChipProps) {
   const surface = selected ? "border-foreground bg-background" : "border-track bg-chip";
   const shownIcon = selected ? "checkmark" : icon;
   const tone = selected ? "default" : "secondary";
@@ -34,7 +25,6 @@ export function Chip({
       aria-checked={selected}
       aria-label={label}
       onPress={onPress}
-      disabled={disabled}
       className="min-h-touch min-w-touch max-w-full justify-center rounded-full"
     >
       <View

@@ -4,21 +4,17 @@ import { Icon } from "./icon";
 
 interface IconTileProps {
   icon: IconName;
-  /** A raw, bright colour such as `classColor(id)`. Grey without one. */
-  color?: string;
-  size?: number;
+  /** A raw, bright colour such as `classColor(id)`. */
+  color: string;
 }
 
-export function IconTile({ icon, color, size = 28 }: IconTileProps) {
+export function IconTile({ icon, color }: IconTileProps) {
   return (
     <View
-      className={`items-center justify-center ${color ? "" : "bg-border"}`}
-      style={[
-        { width: size, height: size, borderRadius: size * 0.29 },
-        color ? { backgroundColor: color } : null,
-      ]}
+      className="h-[28px] w-[28px] items-center justify-center rounded-lg"
+      style={{ backgroundColor: color }}
     >
-      <Icon name={icon} size={Math.round(size * 0.57)} tone={color ? "onBright" : "default"} />
+      <Icon name={icon} size={16} tone="onBright" />
     </View>
   );
 }

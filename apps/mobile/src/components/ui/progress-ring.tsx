@@ -1,6 +1,5 @@
 import { View } from "react-native";
 import Svg, { Circle } from "react-native-svg";
-import type { Meaning } from "@/constants/theme";
 import { common } from "@/constants/wording/common";
 import { useColors } from "@/hooks/use-theme";
 import { RingArc } from "./ring-arc";
@@ -13,18 +12,14 @@ interface ProgressRingProps {
   label: string;
   /** Shown in the centre in place of the percentage. */
   text?: string;
-  tone?: Meaning;
   size?: number;
-  testID?: string;
 }
 
 export function ProgressRing({
   percent,
   label,
   text = common.percent(percent),
-  tone,
   size = 72,
-  testID,
 }: ProgressRingProps) {
   const colors = useColors();
   const strokeWidth = Math.round(size / 10);
@@ -34,7 +29,6 @@ export function ProgressRing({
       accessible
       role="img"
       aria-label={`${label}: ${text}`}
-      testID={testID}
       className="items-center justify-center"
       style={{ width: size, height: size }}
     >
@@ -45,7 +39,7 @@ export function ProgressRing({
             <RingArc
               {...circle}
               fraction={percent / 100}
-              stroke={colors[tone ?? (percent === 100 ? "done" : "accent")]}
+              stroke={colors[percent === 100 ? "done" : "accent"]}
             />
           ) : null}
         </Svg>

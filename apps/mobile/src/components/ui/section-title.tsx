@@ -1,4 +1,3 @@
-import type { ReactNode } from "react";
 import { View } from "react-native";
 import type { Ink } from "@/constants/theme";
 import type { IconName } from "@/types/icon";
@@ -10,27 +9,18 @@ interface SectionTitleProps {
   title: string;
   icon?: IconName;
   tone?: Ink;
-  trailing?: ReactNode;
   /** With `onToggle`, makes the title the switch of a collapsible section. */
   expanded?: boolean;
   onToggle?: () => void;
 }
 
-export function SectionTitle({
-  title,
-  icon,
-  tone,
-  trailing,
-  expanded,
-  onToggle,
-}: SectionTitleProps) {
+export function SectionTitle({ title, icon, tone, expanded, onToggle }: SectionTitleProps) {
   const content = (
     <>
       {icon && <Icon name={icon} size={18} tone={tone} />}
       <Text variant="section" tone={tone} heading={onToggle ? undefined : 2} className="flex-1">
         {title}
       </Text>
-      {trailing}
     </>
   );
   if (!onToggle) return <View className="mt-2 flex-row items-center gap-1.5">{content}</View>;

@@ -1,6 +1,4 @@
 import type { ReactNode } from "react";
-import type { Ink } from "@/constants/theme";
-import type { IconName } from "@/types/icon";
 import { ModalFrame } from "./modal-frame";
 import { Row, RowGroup } from "./row-group";
 
@@ -19,8 +17,6 @@ export interface MenuItem {
   label: string;
   onPress: () => void;
   detail?: string;
-  icon?: IconName;
-  tone?: Ink;
   /** Set on every item where the menu picks one of them. */
   selected?: boolean;
 }

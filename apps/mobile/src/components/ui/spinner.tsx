@@ -6,13 +6,14 @@ import { useColors } from "@/hooks/use-theme";
 interface SpinnerProps {
   size?: "small" | "large";
   tone?: Ink;
-  label?: string;
 }
 
-export function Spinner({
-  size = "small",
-  tone = "secondary",
-  label = common.loading,
-}: SpinnerProps) {
-  return <ActivityIndicator size={size} color={useColors()[INK_TOKENS[tone]]} aria-label={label} />;
+export function Spinner({ size = "small", tone = "secondary" }: SpinnerProps) {
+  return (
+    <ActivityIndicator
+      size={size}
+      color={useColors()[INK_TOKENS[tone]]}
+      aria-label={common.loading}
+    />
+  );
 }

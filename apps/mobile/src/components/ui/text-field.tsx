@@ -5,7 +5,7 @@ import type { IconName } from "@/types/icon";
 import { Icon } from "./icon";
 import { Text } from "./text";
 
-interface TextFieldProps extends TextInputProps {
+interface TextFieldProps extends Omit<TextInputProps, "className" | "onFocus" | "onBlur"> {
   label: string;
   error?: string;
   icon?: IconName;
@@ -14,23 +14,14 @@ interface TextFieldProps extends TextInputProps {
   ref?: Ref<TextInput>;
 }
 
-export function TextField({
-  label,
-  error,
-  icon,
-  trailing,
-  className = "",
-  onFocus,
-  onBlur,
-  ...input
-}: TextFieldProps) {
+export function TextField({ label, error, icon, trailing, ...input }: TextFieldProps) {
   const colors = useColors();
   const scheme = useScheme();
   const errorId = useId();
   const [focused, setFocused] = useState(false);
   const restingBorder = error ? "border-danger" : "border-outline";
   return (
-    <View className={`gap-1.5 ${className}`}>
+    <View className="gap-1.5">
       <Text variant="label" tone="secondary">
         {label}
       </Text>
@@ -48,14 +39,8 @@ export function TextField({
           placeholderTextColor={colors.secondary}
           keyboardAppearance={scheme}
           textAlignVertical={input.multiline ? "top" : "center"}
-          onFocus={(event) => {
-            setFocused(true);
-            onFocus?.(event);
-          }}
-          onBlur={(event) => {
-            setFocused(false);
-            onBlur?.(event);
-          }}
+          onFocus={() => setFocused(true)}
+          onBlur={() => setFocused(false)}
           className={`min-w-0 flex-1 rounded-xl px-3 py-3 text-[1rem] text-foreground web:font-sans ${input.multiline ? "min-h-24" : "min-h-touch"}`}
           {...input}
         />

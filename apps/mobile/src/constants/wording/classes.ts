@@ -151,11 +151,6 @@ export const exported = {
     "Late",
   ],
   score: (activity: string) => `${activity} score`,
-  statuses: { notStarted: "Not started", inProgress: "In progress", done: "Done" },
   yes: "Yes",
   no: "No",
 };
-
-/** Joins the parts of a line that are present. */
-export const dotted = (...parts: (string | false | null | undefined)[]): string =>
-  parts.filter(Boolean).join(" · ");

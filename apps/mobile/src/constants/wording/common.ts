@@ -4,6 +4,10 @@ import type { ActivityType } from "@english-homework/core";
 export const count = (amount: number, one: string, many = `${one}s`): string =>
   `${amount} ${amount === 1 ? one : many}`;
 
+/** Joins the parts of a line that are present. */
+export const dotted = (...parts: (string | false | null | undefined)[]): string =>
+  parts.filter(Boolean).join(" · ");
+
 export const activityNames: Record<ActivityType, string> = {
   vocab: "Vocabulary",
   fillBlank: "Fill-blank",

@@ -41,6 +41,10 @@ export class ApiError extends Error {
 export const toApiError = (error: unknown): ApiError =>
   error instanceof ApiError ? error : new ApiError("retryable", { message: String(error) });
 
+/** After these, the next request would fare no better. */
+export const isLinkDown = (error: unknown): boolean =>
+  ["offline", "timeout", "dropped"].includes(toApiError(error).kind);
+
 export function explainFailure(error: unknown): { title: string; advice: string } {
   const { kind, code, message } = toApiError(error);
   if (kind === "offline" || kind === "timeout" || kind === "noAccess") return failures[kind];

@@ -1,5 +1,5 @@
 import { createAudioPlayer, type AudioPlayer } from "expo-audio";
-import { enterPlaybackMode } from "@/services/audio-mode";
+import { enterPlaybackMode } from "@/services/audio/audio-mode";
 import type { Sound } from "@/types/audio";
 
 export function startSound(uri: string, onEnd: () => void): Sound {

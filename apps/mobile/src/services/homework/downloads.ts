@@ -1,7 +1,9 @@
 import type { HomeworkDetail } from "@english-homework/core";
 import { createStore } from "zustand/vanilla";
+import { isLinkDown } from "@/services/api/api-error";
 import type { AudioFiles } from "@/types/audio";
 import type { HomeworkItems } from "@/types/homework";
+import { assignmentTakesPrefix } from "@/utils/take-names";
 import type { Api } from "../api/api";
 import { toApiError } from "../api/api-error";
 import { createFlusher } from "../sending/flusher";
@@ -41,10 +43,6 @@ interface DownloadsOptions {
 
 const audioPathsOf = ({ words, sentences }: HomeworkItems) =>
   [...words, ...sentences].map((item) => item.audioPath);
-
-/** After these, the next request would fare no better. */
-const isLinkDown = (error: unknown) =>
-  ["offline", "timeout", "dropped"].includes(toApiError(error).kind);
 
 /** Keeps assignments' items and clips on the device. Items never change once assigned. */
 export function createDownloads({ api, storage, files, plan }: DownloadsOptions) {
@@ -100,7 +98,7 @@ export function createDownloads({ api, storage, files, plan }: DownloadsOptions)
     const staying = await Promise.all(kept.map(storedItems));
     await clips.keepOnly(staying.flatMap((items) => (items ? audioPathsOf(items) : [])));
     for (const name of await files.names()) {
-      if (stale.some((id) => name.startsWith(`take_${id}_`))) await files.remove(name);
+      if (stale.some((id) => name.startsWith(assignmentTakesPrefix(id)))) await files.remove(name);
     }
     // Last, so that pruning that was cut short is taken up again.
     await storage.remove(stale.map((id) => ITEMS + id));

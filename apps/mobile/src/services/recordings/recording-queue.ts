@@ -1,6 +1,6 @@
 import type { Recording } from "@english-homework/core";
 import { recordings as wording } from "@/constants/wording/recordings";
-import { toApiError, type ApiError } from "@/services/api/api-error";
+import { isLinkDown, toApiError, type ApiError } from "@/services/api/api-error";
 import { audioFiles } from "@/services/audio/audio-files";
 import type { UserSession } from "@/services/session/user-session";
 import { takeAudioUri, withTakeAudioLock } from "@/services/speaking/take-audio";
@@ -90,7 +90,7 @@ export function openRecordingQueue({ user, api, storage }: UserSession) {
     for (const queued of await list()) {
       if (queued.refusal) continue;
       await sendOne(queued, onSent).catch((error: unknown) => (failure = toApiError(error)));
-      if (failure && ["offline", "timeout", "dropped"].includes(failure.kind)) break;
+      if (failure && isLinkDown(failure)) break;
     }
     if (failure) throw failure;
   }

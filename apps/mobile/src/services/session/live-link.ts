@@ -2,10 +2,10 @@ import type { ClientEvents, ServerEvents } from "@english-homework/core";
 import { io, type Socket } from "socket.io-client";
 import { createStore, type StoreApi } from "zustand/vanilla";
 import { REQUEST_TIMEOUT_MS } from "@/constants/timing";
+import { onEveryChance } from "@/services/every-chance";
 import { backOffMs } from "@/utils/back-off";
 import type { Unsubscribe } from "@/types/unsubscribe";
-import { noteServerAnswered, onReconnect, probeServer } from "../connectivity";
-import { onForeground } from "../foreground";
+import { noteServerAnswered, probeServer } from "../connectivity";
 import { serverUrl } from "../server-address";
 import type { AccessToken } from "./access-token";
 
@@ -75,9 +75,9 @@ export function createLiveLink(
   });
 
   const skipTheWait = () => timer !== undefined && connect();
-  const stops = [onReconnect(skipTheWait), onForeground(skipTheWait)];
+  const stopSkipping = onEveryChance(skipTheWait);
   closed.addEventListener("abort", () => {
-    stops.forEach((stop) => stop());
+    stopSkipping();
     clearTimeout(timer);
     socket.off().disconnect();
   });

@@ -1,7 +1,7 @@
 import { AudioModule, RecordingPresets, type AudioRecorder } from "expo-audio";
 import { File } from "expo-file-system";
 import { Platform } from "react-native";
-import { enterPlaybackMode, enterRecordingMode } from "@/services/audio-mode";
+import { enterPlaybackMode, enterRecordingMode } from "@/services/audio/audio-mode";
 import type { Recorded } from "@/types/speaking";
 
 const { android, ios, extension, sampleRate } = RecordingPresets.HIGH_QUALITY;

@@ -1,13 +1,6 @@
 import { audioFiles } from "@/services/audio/audio-files";
 import { withLock } from "@/services/locks";
 
-/** Files named so are also pruned with their assignment, when it leaves the device. */
-export const takeAudioPrefix = (
-  assignmentId: string,
-  sentenceId: string,
-  practice: boolean,
-): string => `take_${assignmentId}_${practice ? "practice" : "homework"}_${sentenceId}_`;
-
 /** Keeps a take from being removed while it is copied for sending. */
 export const withTakeAudioLock = (userId: string, task: () => Promise<void>): Promise<void> =>
   withLock(`take-audio/${userId}`, task);

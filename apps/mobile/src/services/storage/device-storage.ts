@@ -1,6 +1,6 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 
-/** Values are JSON, and in a browser may also hold Blobs. A failed read rejects. */
+/** Values are JSON. A failed read rejects. */
 export interface KeyValueStorage {
   get<T>(key: string): Promise<T | undefined>;
   /** Resolves once the value is stored. Android cannot read back one over about 2 MB. */

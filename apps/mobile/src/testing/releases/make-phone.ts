@@ -2,13 +2,13 @@
 import { readFileSync } from "node:fs";
 import { recordingQueueOf, useRecordingQueueStore } from "@/stores/recording-queue-store";
 import { startTake } from "@/services/speaking/take";
-import { takeAudioPrefix } from "@/services/speaking/take-audio";
 import { changeRun, runKeyOf, setResumePoint } from "@/stores/draft-store";
 import { homeworkServices, saveAnswer } from "@/stores/homework-store";
+import { recordingsFeature } from "@/stores/recordings-feature";
 import { currentSession, signIn } from "@/stores/session-store";
 import { studentFeature } from "@/stores/student-feature";
 import { chooseTheme } from "@/stores/theme-store";
-import { voiceFeature } from "@/stores/voice-feature";
+import { takeAudioPrefix } from "@/utils/take-names";
 import { phoneAudio } from "../doubles/expo-audio";
 import { launch } from "../sessions";
 import { server } from "../stand-in-server";
@@ -40,7 +40,7 @@ async function readAloud(assignmentId: string, sentenceId: string) {
 test("a student works online, then offline, and the app is killed", async () => {
   jest.useFakeTimers({ now: Date.parse("2027-03-10T07:00:00Z"), doNotFake: REAL });
   relayTo(process.env.FIXTURE_SERVER);
-  await launch(studentFeature, voiceFeature);
+  await launch(studentFeature, recordingsFeature);
   await signIn({ loginId: "0042", password: "fixture-password" });
   chooseTheme("dark");
 

@@ -2,6 +2,7 @@ import { ACTIVITY_TYPES, EXCEL_CSV, totalsOf } from "@english-homework/core";
 import { stringify } from "csv-stringify/browser/esm/sync";
 import { exported } from "@/constants/wording/classes";
 import { activityNames } from "@/constants/wording/common";
+import { statusNames } from "@/constants/wording/today";
 import type { Figures, RosterStudent } from "@/types/classes";
 import { standingsOf } from "./standing";
 import { sortStudents } from "./student-order";
@@ -19,7 +20,7 @@ export function classCsv(students: RosterStudent[], figures: Figures): string {
         const { status, itemsDone, itemsTotal, completion, late } = totalsOf(rows);
         const scores = types.map((type) => rows.find((row) => row.activityType === type)?.score);
         const work = [
-          exported.statuses[status],
+          statusNames[status],
           itemsDone,
           itemsTotal,
           completion,

@@ -1,7 +1,7 @@
 import { isFlaggedWhenWrong } from "@english-homework/core";
 import type { Tone } from "@/constants/theme";
-import { dotted, feed, roster } from "@/constants/wording/classes";
-import { activityNames } from "@/constants/wording/common";
+import { feed, roster } from "@/constants/wording/classes";
+import { activityNames, dotted } from "@/constants/wording/common";
 import type { IconName } from "@/types/icon";
 import type { FeedRow } from "./feed-rows";
 import { quoteAnswer } from "./quote-answer";

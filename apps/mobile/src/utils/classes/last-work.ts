@@ -1,6 +1,6 @@
 import { onlySpeakingLeft } from "@english-homework/core";
-import { dotted, roster } from "@/constants/wording/classes";
-import { activityNames } from "@/constants/wording/common";
+import { roster } from "@/constants/wording/classes";
+import { activityNames, dotted } from "@/constants/wording/common";
 import { formatAgo, formatMoment } from "../dates";
 import { hasWork, type Standing } from "./standing";
 

@@ -1,5 +1,6 @@
 import { isNamedScope } from "@english-homework/core";
-import { dotted, scopes } from "@/constants/wording/classes";
+import { scopes } from "@/constants/wording/classes";
+import { dotted } from "@/constants/wording/common";
 import type { Figures, Scope } from "@/types/classes";
 import { formatDay } from "../dates";
 

@@ -1,4 +1,4 @@
-import { flushOnEveryChance } from "@/services/sending/flush-triggers";
+import { onEveryChance } from "@/services/every-chance";
 import type { Feature } from "@/services/session/user-session";
 import { countCommentDrafts, dropCommentDrafts } from "./comment-draft-store";
 import { recordingQueueOf, useRecordingQueueStore } from "./recording-queue-store";
@@ -12,7 +12,7 @@ function dropStaleDrafts() {
   });
 }
 
-export const voiceFeature: Feature = {
+export const recordingsFeature: Feature = {
   async start(session) {
     const queue = recordingQueueOf(session);
     const { refresh } = recordingsOf(session);
@@ -21,7 +21,7 @@ export const voiceFeature: Feature = {
     session.live.onConnect(catchUp);
     session.live.on("recording:changed", refresh);
     session.live.on("classes:changed", refresh);
-    session.onClose(flushOnEveryChance({ flush: catchUp }));
+    session.onClose(onEveryChance(catchUp));
     if (session.user.role === "teacher") session.onClose(dropStaleDrafts());
     void catchUp();
     queue.sweep().catch(console.warn);
