@@ -1,9 +1,9 @@
 import { build } from "esbuild";
-import { readFileSync, rmSync } from "node:fs";
+import { rmSync } from "node:fs";
 import { join, relative, resolve, sep } from "node:path";
 import { APP_FOLDER, exportApp } from "./expo";
+import { digestOfContents, filesUnder } from "./files";
 import { precompress } from "./web/compress";
-import { digest, filesUnder } from "./web/files";
 import { trimIconFont } from "./web/icon-font";
 
 /** For all that a first visit fetches, the service worker's lazy chunks included. */
@@ -13,7 +13,7 @@ const outDir = resolve(process.argv[2] ?? "dist/web");
 
 async function writeServiceWorker() {
   const files = filesUnder(outDir);
-  const id = digest(files.map((file) => digest(readFileSync(file))).join());
+  const id = digestOfContents(files);
   const paths = files
     .map((file) => `/${relative(outDir, file).replaceAll(sep, "/")}`)
     .filter((path) => /^\/(_expo|assets)\//.test(path));

@@ -1,28 +1,18 @@
 import { execSync } from "node:child_process";
-import { createHash } from "node:crypto";
-import { existsSync, mkdirSync, readdirSync, readFileSync, writeFileSync } from "node:fs";
+import { existsSync, mkdirSync, readFileSync, writeFileSync } from "node:fs";
 import { join } from "node:path";
+import { digest, digestOfContents, filesUnder } from "./files";
 
 const WEB_SOURCES = ["apps/mobile", "packages/core/src", "scripts"];
 const WEB_STAMP = ".cache/web-sources.sha256";
 
 const run = (script: string) => execSync(`npm run --silent ${script}`, { stdio: "inherit" });
 
-function filesUnder(folder: string): string[] {
-  return readdirSync(folder, { withFileTypes: true })
-    .filter(({ name }) => name !== "node_modules" && !name.startsWith("."))
-    .flatMap((entry) => {
-      const path = join(folder, entry.name);
-      return entry.isDirectory() ? filesUnder(path) : [path];
-    });
-}
+const isGenerated = (name: string) => name === "node_modules" || name.startsWith(".");
 
 function webSourcesDigest(): string {
-  const hash = createHash("sha256");
-  for (const file of ["package-lock.json", ...WEB_SOURCES.flatMap(filesUnder)]) {
-    hash.update(file).update(readFileSync(file));
-  }
-  return hash.digest("hex");
+  const sources = WEB_SOURCES.flatMap((folder) => filesUnder(folder, isGenerated));
+  return digest(sources.join() + digestOfContents(["package-lock.json", ...sources]));
 }
 
 function webIsCurrent(): boolean {

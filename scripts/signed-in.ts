@@ -1,14 +1,13 @@
-import type { Credentials } from "@english-homework/core";
+import type { Credentials, Session } from "@english-homework/core";
+import { requestOk } from "../apps/server/src/testing/http";
+
+export function signIn(serverUrl: string, { loginId, password }: Credentials): Promise<Session> {
+  return requestOk(null, "POST", `${serverUrl}/auth/login`, { loginId, password });
+}
 
 /** A browser context's `storageState` in which the user has just signed in. */
-export async function signedInState(serverUrl: string, { loginId, password }: Credentials) {
-  const reply = await fetch(`${serverUrl}/auth/login`, {
-    method: "POST",
-    headers: { "content-type": "application/json" },
-    body: JSON.stringify({ loginId, password }),
-  });
-  if (!reply.ok) throw new Error(`${loginId} could not sign in: ${reply.status}`);
-  const value = JSON.stringify({ version: 1, session: await reply.json() });
+export async function signedInState(serverUrl: string, user: Credentials) {
+  const value = JSON.stringify({ version: 1, session: await signIn(serverUrl, user) });
   return {
     cookies: [],
     origins: [{ origin: serverUrl, localStorage: [{ name: "sign-in", value }] }],

@@ -16,7 +16,7 @@ export const feedback = (page: Page) => page.getByTestId("feedback");
 export const answerField = (page: Page) => page.getByLabel("Your answer", { exact: true });
 
 /** From Assignment Detail. */
-export async function pickActivity(page: Page, activity: ActivityName) {
+async function pickActivity(page: Page, activity: ActivityName) {
   await button(page, new RegExp(`^${activity}`)).click();
 }
 

@@ -2,7 +2,7 @@ import { mkdir, readFile, writeFile } from "node:fs/promises";
 import { join } from "node:path";
 import { promisify } from "node:util";
 import { brotliCompress, gzip } from "node:zlib";
-import { digest } from "./files";
+import { digest } from "../files";
 
 const CACHE = ".cache/brotli";
 const COMPRESSIBLE = /\.(html|js|css|json|webmanifest|svg|ttf|ico)$/;

@@ -3,7 +3,7 @@ import { createRequire } from "node:module";
 import { basename, dirname, join } from "node:path";
 import subsetFont from "subset-font";
 import { APP_FOLDER } from "../expo";
-import { digest, filesUnder } from "./files";
+import { digest, filesUnder } from "../files";
 
 const glyphs: Record<string, number> = createRequire(import.meta.url)(
   "@expo/vector-icons/build/vendor/react-native-vector-icons/glyphmaps/Ionicons.json",

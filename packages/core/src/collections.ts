@@ -15,3 +15,6 @@ export function groupBy<Item, Key>(items: readonly Item[], keyOf: (item: Item) =
 export function sumOf<Item>(items: readonly Item[], valueOf: (item: Item) => number): number {
   return items.reduce((sum, item) => sum + valueOf(item), 0);
 }
+
+/** Orders days, instants and ids, which need no locale. */
+export const compareText = (a: string, b: string): number => (a < b ? -1 : Number(a > b));

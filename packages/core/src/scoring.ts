@@ -30,12 +30,15 @@ function passingAt(passScore: number, reference: string, answer: string): Verdic
   return { score, correct: score >= passScore };
 }
 
+export function isSameText(a: string, b: string): boolean {
+  return normalise(a) === normalise(b);
+}
+
 function checkBlanks(sentence: BlankedSentence, answer: string) {
   const given = answer.split(BLANK_SEPARATOR);
   return blankSpans(sentence).map((span, index) => ({
     ...span,
-    matched:
-      normalise(sentence.english.slice(span.start, span.end)) === normalise(given[index] ?? ""),
+    matched: isSameText(sentence.english.slice(span.start, span.end), given[index] ?? ""),
   }));
 }
 
@@ -55,7 +58,7 @@ export function scoreDictation(reference: string, answer: string): Verdict {
 }
 
 export function scoreComposition(reference: string, answer: string): Verdict {
-  if (normalise(reference) === normalise(answer)) return { score: 100, correct: true };
+  if (isSameText(reference, answer)) return { score: 100, correct: true };
   return { score: wordAccuracy(alignWords(reference, answer)), correct: false };
 }
 
@@ -73,6 +76,12 @@ export function scoreSpeaking(reference: string, takes: string[]) {
     bestTakeIndex: verdicts.findIndex((verdict) => verdict.score === score),
     failedTakes: verdicts.filter((verdict) => !verdict.correct).length,
   };
+}
+
+/** What an attempt at a speaking item carries: every take, and the best one as its answer. */
+export function speakingAnswer(reference: string, takes: string[]) {
+  const best = takes[scoreSpeaking(reference, takes).bestTakeIndex] ?? "";
+  return { answer: best, recognisedText: best, takes };
 }
 
 export function takesOf({ answer, takes }: GivenAnswer): string[] {
@@ -101,10 +110,7 @@ export function scoreAnswer(item: BlankedSentence, given: GivenAnswer): Verdict 
 export function differsOnlyInPunctuation(reference: string, answer: string): boolean {
   const alignment = alignWords(reference, answer);
   const keysOf = (words: Alignment["answer"]) => words.map((word) => word.key).join(" ");
-  return (
-    normalise(reference) !== normalise(answer) &&
-    keysOf(alignment.reference) === keysOf(alignment.answer)
-  );
+  return !isSameText(reference, answer) && keysOf(alignment.reference) === keysOf(alignment.answer);
 }
 
 /** The model answer, with each word marked that any of the answers missed. */

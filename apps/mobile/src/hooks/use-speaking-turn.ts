@@ -1,4 +1,4 @@
-import { scoreSpeaking, scoreTake, SPEAKING_TAKES, type Sentence } from "@english-homework/core";
+import { scoreTake, SPEAKING_TAKES, speakingAnswer, type Sentence } from "@english-homework/core";
 import { useEffect, useRef } from "react";
 import { haptics } from "@/services/haptics";
 import { removeTakeAudio } from "@/services/speaking/take-audio";
@@ -35,8 +35,7 @@ export function useSpeakingTurn({
 
   function saveAttempt(all: Take[]) {
     const texts = all.map((take) => take.recognisedText);
-    const best = texts[scoreSpeaking(item.english, texts).bestTakeIndex] ?? "";
-    return save({ answer: best, recognisedText: best, takes: texts });
+    return save(speakingAnswer(item.english, texts));
   }
 
   const recorder = useTakeRecorder(item.id, audioPrefix, async (take) => {

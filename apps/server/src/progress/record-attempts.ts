@@ -1,4 +1,9 @@
-import { groupBy, type AttemptOutcome, type AttemptReceipt } from "@english-homework/core";
+import {
+  compareText,
+  groupBy,
+  type AttemptOutcome,
+  type AttemptReceipt,
+} from "@english-homework/core";
 import type { Actor } from "../accounts/profiles";
 import type { Context } from "../context";
 import type { Database } from "../db/database";
@@ -50,7 +55,7 @@ async function openWorksheets(trx: Database, student: Actor, attempts: MarkedAtt
   const byAssignment = [...groupBy(attempts, ({ key }) => key.id)];
   const stored = new Set<string>();
   const sheets = new Map<string, Worksheet>();
-  for (const [assignmentId, own] of byAssignment.sort(([a], [b]) => (a < b ? -1 : 1))) {
+  for (const [assignmentId, own] of byAssignment.sort(([a], [b]) => compareText(a, b))) {
     const sent = own.map(({ id }) => id);
     const sheet = await Worksheet.open(trx, student, own[0].key, { sent, stored });
     if (sheet) sheets.set(assignmentId, sheet);

@@ -1,9 +1,10 @@
-import type {
-  PageQuery,
-  Profile,
-  Recording,
-  RecordingCounts,
-  RecordingStatus,
+import {
+  compareText,
+  type PageQuery,
+  type Profile,
+  type Recording,
+  type RecordingCounts,
+  type RecordingStatus,
 } from "@english-homework/core";
 import { selectTaughtClasses } from "../classes/access";
 import type { Database } from "../db/database";
@@ -91,7 +92,7 @@ export async function listRecordings(
   const order = ({ createdAt, id }: Recording) => createdAt + id;
   return pages
     .flat()
-    .sort((a, b) => (order(a) < order(b) ? 1 : -1))
+    .sort((a, b) => compareText(order(b), order(a)))
     .slice(0, limit);
 }
 

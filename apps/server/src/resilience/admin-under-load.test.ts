@@ -1,9 +1,9 @@
 import { join } from "node:path";
 import { expect, test } from "vitest";
 import { scratchFolder } from "../admin/testing/admin-console";
+import { request } from "../testing/http";
 import { runCommand } from "../testing/processes";
 import { busyClass } from "./support/busy-class";
-import { request } from "./support/http";
 import { setScene } from "./support/scene";
 import { withData } from "./support/stored-data";
 

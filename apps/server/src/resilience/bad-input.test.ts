@@ -4,9 +4,9 @@ import { attemptSchema } from "@english-homework/core/schemas";
 import fc from "fast-check";
 import { afterAll, expect, test } from "vitest";
 import { z } from "zod";
+import { asText, headersFor, readReply } from "../testing/http";
 import { addressOf, CALLERS, callRoute, ROUTE_ACCESS, takesForm } from "./support/access-table";
 import { assembleCast } from "./support/cast";
-import { asText, headersFor, readReply } from "./support/http";
 import { spoilsFor, spoilt } from "./support/spoilt-values";
 import { contentsReader } from "./support/stored-data";
 

@@ -1,6 +1,6 @@
 import { expect, onTestFinished, test, vi } from "vitest";
+import { request } from "../testing/http";
 import { busyClass } from "./support/busy-class";
-import { request } from "./support/http";
 import { setScene } from "./support/scene";
 import { withData } from "./support/stored-data";
 import { CAN_START_POSTGRES, startThrowawayPostgres } from "./support/throwaway-postgres";

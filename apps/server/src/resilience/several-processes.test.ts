@@ -2,8 +2,8 @@ import { sql } from "kysely";
 import { io } from "socket.io-client";
 import { describe, expect, onTestFinished, test, vi } from "vitest";
 import { FAILURE_CAPS } from "../accounts/throttle";
+import { request } from "../testing/http";
 import { busyClass } from "./support/busy-class";
-import { request } from "./support/http";
 import { setScene } from "./support/scene";
 import { withData } from "./support/stored-data";
 
@@ -26,7 +26,7 @@ async function watchClass(url, { teacher, class: { id: classId } }) {
   });
   await vi.waitUntil(() => fetches > 0, 30_000);
   return {
-    async untilEqualToDatabase() {
+    async expectToEqualDatabase() {
       const stored = new Map((await fetchRows()).map(({ id, revision }) => [id, revision]));
       await expect.poll(() => revisions, { timeout: 30_000 }).toEqual(stored);
     },
@@ -69,7 +69,7 @@ describe.runIf(process.env.TEST_DATABASE_URL)("processes on one PostgreSQL datab
 
     expect(group.failedSends()).toBe(0);
     await withData(env, ({ db }) => group.expectNothingLostOrDoubled(db));
-    await screen.untilEqualToDatabase();
+    await screen.expectToEqualDatabase();
   });
 
   test("catch a teacher up when another dies with events that it never passed on", async () => {
@@ -83,7 +83,7 @@ describe.runIf(process.env.TEST_DATABASE_URL)("processes on one PostgreSQL datab
     // The last answers are acknowledged, so no phone will send them again.
     await group.finish();
     await students.stop("SIGKILL");
-    await screen.untilEqualToDatabase();
+    await screen.expectToEqualDatabase();
   });
 
   test("catch a teacher up when an event fails on its way between them", async () => {
@@ -100,7 +100,7 @@ describe.runIf(process.env.TEST_DATABASE_URL)("processes on one PostgreSQL datab
       attempts,
     });
     expect(status).toBe(200);
-    await screen.untilEqualToDatabase();
+    await screen.expectToEqualDatabase();
   });
 
   test("do not wait for ever for the locks of one that has frozen", async () => {

@@ -5,7 +5,7 @@ import { join } from "node:path";
 import { buffer } from "node:stream/consumers";
 import { expect, onTestFinished, test, vi } from "vitest";
 import { noise, wavOf } from "../audio/fixtures";
-import { formOf, headersFor, request } from "./support/http";
+import { formOf, headersFor, request } from "../testing/http";
 import { setScene } from "./support/scene";
 import { withData } from "./support/stored-data";
 

@@ -6,8 +6,7 @@ import { startServer } from "../server";
 import { readSettings } from "../settings";
 import { builders } from "./builders";
 import { freshData, type FreshData } from "./fresh-data";
-
-type Caller = { accessToken: string } | null;
+import { headersFor, type Caller } from "./http";
 
 export interface TestServerOptions extends AppOptions {
   /** Stops the clock at this time, until `setTime` moves it. */
@@ -37,8 +36,7 @@ export async function startTestServer({
 
   /** Calls the API as a user, or with `null` as nobody. `body` is the parsed reply. */
   async function call(as: Caller, method: InjectOptions["method"], url: string, payload?: object) {
-    const headers = as ? { authorization: `Bearer ${as.accessToken}` } : {};
-    const reply = await server.app.inject({ method, url, payload, headers });
+    const reply = await server.app.inject({ method, url, payload, headers: headersFor(as) });
     const isJson = String(reply.headers["content-type"]).includes("json") && reply.body !== "";
     return {
       status: reply.statusCode,

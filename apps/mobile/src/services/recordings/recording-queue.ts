@@ -1,11 +1,10 @@
-import type { Recording } from "@english-homework/core";
+import { compareText, type Recording } from "@english-homework/core";
 import { recordings as wording } from "@/constants/wording/recordings";
 import { isLinkDown, toApiError, type ApiError } from "@/services/api/api-error";
 import { audioFiles } from "@/services/audio/audio-files";
 import type { UserSession } from "@/services/session/user-session";
 import { takeAudioUri, withTakeAudioLock } from "@/services/speaking/take-audio";
 import type { QueuedRecording } from "@/types/recordings";
-import { compareText } from "@/utils/compare-text";
 import { postRecording } from "./recordings-api";
 
 // One stored value per recording, so that two tabs never overwrite each other's.

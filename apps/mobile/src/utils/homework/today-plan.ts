@@ -1,4 +1,5 @@
 import {
+  compareText,
   lastUpdated,
   todaySectionOf,
   totalsOf,
@@ -8,7 +9,6 @@ import {
   type TodaySection,
   type Totals,
 } from "@english-homework/core";
-import { compareText } from "../compare-text";
 
 export interface TodayPlan extends Record<TodaySection, Homework[]> {
   /** Of the work due today, or of the overdue work on a day with none due. */

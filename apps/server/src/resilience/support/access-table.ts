@@ -3,8 +3,8 @@ import { progressId } from "@english-homework/core";
 import { startSession } from "../../accounts/sessions";
 import { playbackPath } from "../../recordings/playback-links";
 import type { TestUser } from "../../testing/builders";
+import { asText, formOf, request } from "../../testing/http";
 import type { Cast } from "./cast";
-import { asText, formOf, request } from "./http";
 
 /** The columns. The foreign two are of another academy; `disabled` is the owner, then the teacher. */
 export const CALLERS = [

@@ -3,8 +3,8 @@ import type { Attempt, AttemptReceipt } from "@english-homework/core";
 import { expect, onTestFinished, vi } from "vitest";
 import type { Database } from "../../db/database";
 import type { TestUser } from "../../testing/builders";
+import { request } from "../../testing/http";
 import { middayZone } from "../../testing/midday-zone";
-import { request } from "./http";
 import type { OpenData } from "./stored-data";
 
 const ACTIVITY_TYPES = ["dictation", "composition"] as const;

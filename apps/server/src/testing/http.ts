@@ -1,4 +1,4 @@
-type Caller = { accessToken: string } | null;
+export type Caller = { accessToken: string } | null;
 
 export function headersFor(as: Caller): Record<string, string> {
   return as ? { authorization: `Bearer ${as.accessToken}` } : {};
@@ -18,6 +18,13 @@ export async function request(as: Caller, method: string, url: string, body?: un
   }
   headers["content-type"] = "application/json";
   return readReply(await fetch(url, { method, headers, body: JSON.stringify(body) }));
+}
+
+/** The reply's body, for a call that must succeed. */
+export async function requestOk(as: Caller, method: string, url: string, body?: unknown) {
+  const reply = await request(as, method, url, body);
+  if (reply.status !== 200) throw new Error(`${method} ${url} gave ${reply.status}: ${reply.text}`);
+  return reply.body;
 }
 
 export function formOf(fields: object): FormData {
