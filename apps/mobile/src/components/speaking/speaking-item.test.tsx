@@ -153,7 +153,7 @@ test("five takes outlast a restart and a way out, until Next, and make one attem
   expect(screen.getByLabelText("No takes left")).toBeDisabled();
 
   await press("Back");
-  fireEvent.press(await screen.findByText("Go back to your last takes"));
+  fireEvent.press(await screen.findByText("See your takes"));
   await screen.findByText("5 of 5 takes used");
   await press("Submit to teacher");
   await screen.findByText("Submitted");

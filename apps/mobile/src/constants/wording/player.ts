@@ -11,7 +11,7 @@ export const assignment = {
     message: "Well done! Its day is over, so it has left your list.",
   },
   backToToday: "Back to Today",
-  takesWaiting: "Go back to your last takes",
+  takesWaiting: "See your takes",
   seeResult: (activity: string, score: number) => `Score ${score}: see the ${activity} result`,
 };
 
