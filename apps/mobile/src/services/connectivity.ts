@@ -1,5 +1,5 @@
 import NetInfo from "@react-native-community/netinfo";
-import axios from "axios";
+import axios, { type AxiosResponse } from "axios";
 import { createStore } from "zustand/vanilla";
 import { backOffMs } from "@/utils/back-off";
 import type { Unsubscribe } from "@/types/unsubscribe";
@@ -41,15 +41,16 @@ export function noteServerUnreachable(): void {
   if (isOnline()) connectivity.setState({ online: false });
 }
 
+/** Our API never answers with a page: that is a Wi-Fi login page or a proxy standing in for it. */
+export const isPage = (reply: AxiosResponse): boolean =>
+  reply.status !== 413 && String(reply.headers["content-type"]).startsWith("text/html");
+
 /** Asks the server whether it is there. */
 export async function probeServer(): Promise<void> {
   const answersBefore = answers;
-  try {
-    await axios.get(HEALTH_URL, { timeout: PROBE_TIMEOUT_MS });
-    noteServerAnswered();
-  } catch {
-    if (answers === answersBefore) noteServerUnreachable();
-  }
+  const reply = await axios.get(HEALTH_URL, { timeout: PROBE_TIMEOUT_MS }).catch(() => null);
+  if (reply && !isPage(reply)) noteServerAnswered();
+  else if (answers === answersBefore) noteServerUnreachable();
 }
 
 /** Keeps `connectivity` true to the facts until stopped. */
