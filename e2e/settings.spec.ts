@@ -96,7 +96,11 @@ test("sign-out warns of unsent work, and sends it when it can", async ({
   await expect(page.getByRole("alertdialog", { name: "1 item not sent" })).toBeVisible();
   await button(page, "Stay signed in").click();
 
+  await button(page, "Sign out").click();
+  await expect(page.getByRole("alertdialog")).toBeVisible();
   await page.unroute("**/attempts");
+  await expect(page.getByText("Everything is sent")).toBeVisible({ timeout: 45_000 });
+  await expect(page.getByRole("alertdialog")).toBeHidden();
   await button(page, "Sign out").click();
   await expect(button(page, "Sign in")).toBeVisible();
   const { body } = await server.call(school.student, "GET", "/assignments?due=today");

@@ -118,6 +118,10 @@ export async function sendBeforeSignOut(session: UserSession): Promise<number> {
       resolve();
     });
   });
+  return countUnsent(session);
+}
+
+export async function countUnsent(session: UserSession): Promise<number> {
   const counts = await Promise.all(
     features[session.user.role].map((feature) => feature.countUnsent?.(session) ?? 0),
   );

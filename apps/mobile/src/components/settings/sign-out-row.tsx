@@ -1,15 +1,32 @@
-import { useState } from "react";
+import { useEffect, useState } from "react";
 import { ConfirmDialog } from "@/components/ui/confirm-dialog";
 import { Row } from "@/components/ui/row-group";
 import { settings } from "@/constants/wording/account";
 import { useSession } from "@/hooks/use-session";
-import { sendBeforeSignOut, signOut } from "@/stores/session-store";
+import { useUnsentRecordings } from "@/hooks/use-unsent-recordings";
+import { useOutboxStore } from "@/stores/homework-store";
+import { countUnsent, sendBeforeSignOut, signOut } from "@/stores/session-store";
 import { showToast } from "@/stores/toast-store";
 
 export function SignOutRow() {
   const session = useSession();
   const [busy, setBusy] = useState(false);
   const [unsent, setUnsent] = useState(0);
+  const warning = unsent > 0;
+  const answers = useOutboxStore((outbox) => outbox.waiting);
+  const recordings = useUnsentRecordings().length;
+
+  // Sending goes on behind the warning, whose count has to stay true.
+  useEffect(() => {
+    if (!warning) return;
+    let current = true;
+    void countUnsent(session).then((left) => {
+      if (!current || session.closed.aborted) return;
+      setUnsent(left);
+      if (left === 0) showToast(settings.allSent, "done");
+    });
+    return () => void (current = false);
+  }, [answers, recordings, session, warning]);
 
   function run(step: () => Promise<void>) {
     setBusy(true);
@@ -33,9 +50,9 @@ export function SignOutRow() {
         onPress={() => run(sendThenSignOut)}
       />
       <ConfirmDialog
-        visible={unsent > 0}
+        visible={warning}
         title={settings.signOutTitle(unsent)}
-        message={settings.signOutWarning(unsent)}
+        message={settings.signOutWarning[session.user.role](unsent)}
         confirmLabel={settings.signOutAnyway}
         cancelLabel={settings.staySignedIn}
         busy={busy}

@@ -33,8 +33,13 @@ export const settings = {
   leaving: "Sign out or leave",
   signOut: "Sign out",
   signOutTitle: (unsent: number) => `${count(unsent, "item")} not sent`,
-  signOutWarning: (unsent: number) =>
-    `Signing out deletes ${count(unsent, "unsent item")} from this device, and your teacher will not get ${unsent === 1 ? "it" : "them"}. To keep your work, stay signed in until you are online.`,
+  signOutWarning: {
+    student: (unsent: number) =>
+      `Signing out deletes ${count(unsent, "unsent item")} from this device, and your teacher will not get ${unsent === 1 ? "it" : "them"}. To keep your work, stay signed in until you are online.`,
+    teacher: (unsent: number) =>
+      `Signing out deletes ${count(unsent, "comment")} that you typed in Review and have not saved.`,
+  },
+  allSent: "Everything is sent. You can sign out now.",
   signOutAnyway: "Delete and sign out",
   staySignedIn: "Stay signed in",
   signOutFailed: "Could not sign out. Try again.",
