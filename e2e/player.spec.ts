@@ -30,7 +30,12 @@ test("check 3: one right blank of two scores 50, and the model answer is shown",
   await answerItems(page, [["raining"]]);
 
   await expect(page.getByLabel("Blank 1")).toBeFocused();
-  await page.keyboard.type("like\ncoffee\n");
+  await page.keyboard.type("like\ncoffee");
+  await page.keyboard.down("Enter");
+  await expect(feedback(page)).toBeVisible();
+  // The key is still held, so this is a repeat, which must not dismiss the feedback.
+  await page.keyboard.down("Enter");
+  await page.keyboard.up("Enter");
   await expect(feedback(page)).toContainText(/Incorrect.*Score 50/);
   await expect(page.getByTestId("model-answer")).toHaveText("I like green tea.");
   await expect(page.getByTestId("model-answer").getByRole("mark")).toHaveText(["tea"]);
@@ -137,8 +142,13 @@ test("unknown words come back until known, in the same order after a reload or a
   await button(first, /^Continue/).click();
   await prompt(first).click();
   await expect(prompt(first)).toHaveText("비");
+  await expect(prompt(first)).toHaveCSS("word-break", "keep-all");
   await expectAccessible(first);
-  await answerItems(first, [false, false, false]);
+  await answerItem(first, false);
+  await expect(feedback(first)).toContainText("Not yet");
+  await expectAccessible(first);
+  await nextItem(first);
+  await answerItems(first, [false, false]);
   await expect(prompt(first)).toHaveText("umbrella");
   await first.reload();
   await expect(prompt(first)).toHaveText("umbrella");

@@ -43,6 +43,7 @@ test("check 6: after five takes the record button is disabled and the best score
 
   await page.reload();
   await expect(page.getByText("2 of 5 takes used")).toBeVisible();
+  await expect(page.getByText(/^Last take: \d+$/)).toBeInViewport({ ratio: 1 });
   await expectToPlay(page, () => button(page, "Play take 1").click());
   for (let take = 3; take <= 5; take++) await say(page, HALF_RIGHT);
   await expect(button(page, "No takes left")).toBeDisabled();

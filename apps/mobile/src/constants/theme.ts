@@ -42,7 +42,7 @@ const light = {
   "info-tint": "#DFEAFC",
 };
 
-export type ColorToken = keyof typeof light;
+type ColorToken = keyof typeof light;
 export type Palette = Record<ColorToken, string>;
 
 const dark: Palette = {

@@ -1,11 +1,15 @@
+import { academyDay } from "@english-homework/core";
 import { act, fireEvent, screen, waitFor, within } from "@testing-library/react-native";
 import { audioFiles } from "@/services/audio/audio-files";
+import { useClockStore } from "@/stores/clock-store";
 import { asyncStorage } from "@/testing/doubles/async-storage";
 import { phoneAudio } from "@/testing/doubles/expo-audio";
 import { renderApp } from "@/testing/render-app";
-import { sampleHomework, serveHomework } from "@/testing/sample-homework";
+import { sampleHomework, sentences, serveHomework } from "@/testing/sample-homework";
 import { server } from "@/testing/stand-in-server";
 import { student } from "@/testing/users";
+
+const DAY_MS = 86_400_000;
 
 const press = async (name: string | RegExp) =>
   fireEvent.press(await screen.findByRole("button", { name, disabled: false }));
@@ -54,6 +58,43 @@ test("the app mounts and completes an activity, with the keyboard's Enter alone"
   await waitFor(() =>
     expect(academy.list[0].activities).toMatchObject([{ status: "done", score: 92 }]),
   );
+});
+
+test("every word right but a comma is Almost, and its score of 100 is not Perfect", async () => {
+  await begin("composition");
+  for (const [text, verdict] of [
+    ["It's raining", "Correct"],
+    ["I like green tea", "Correct"],
+    ["Yes I do", "Almost"],
+  ]) {
+    fireEvent.changeText(await field(), text);
+    await press("Check");
+    await screen.findByText(verdict);
+    await press("Next");
+  }
+  await screen.findByLabelText("Score: 100");
+  expect(screen.getByText("Great work!")).toBeTruthy();
+});
+
+test("homework withdrawn while it is open says No access, one tap from Today", async () => {
+  const academy = await begin("composition");
+  await field();
+  academy.list.pop();
+  act(() => server.emit("homework:changed"));
+  await screen.findByText("No access");
+  await press("Back to Today");
+  expect(await screen.findByText("No homework today")).toBeTruthy();
+});
+
+test("finished homework that leaves the list at midnight is not called No access", async () => {
+  const academy = await begin("composition");
+  for (const step of sentences.flatMap(() => ["I don't know", "Next"])) await press(step);
+  await screen.findByText("Sent to teacher");
+  academy.list.pop();
+  const clock = jest.spyOn(Date, "now").mockImplementation(() => +new Date() + DAY_MS);
+  act(() => useClockStore.setState({ today: academyDay(Date.now(), student.timeZone) }));
+  await screen.findByText("This homework is finished").finally(() => clock.mockRestore());
+  expect(screen.queryByText("No access")).toBeNull();
 });
 
 test("an answer that cannot be saved gets no feedback and is not lost", async () => {

@@ -1,3 +1,4 @@
+import type { StudentProgress } from "@english-homework/core";
 import { View } from "react-native";
 import { ClipButton } from "@/components/audio/clip-button";
 import { EmptyState } from "@/components/shared/empty-state";
@@ -18,15 +19,23 @@ import type { Item, PlayerPlace } from "@/types/homework";
 import { englishOf, translationOf } from "@/utils/homework/item-queue";
 import type { OpenActivity } from "./homework-gate";
 
-function ScoreCard({ score, right, total }: { score: number; right: number; total: number }) {
+interface ScoreCardProps {
+  activity: StudentProgress;
+  score: number;
+  wrong: number;
+}
+
+function ScoreCard({ activity: { activityType, itemsTotal }, score, wrong }: ScoreCardProps) {
+  // Speaking counts the best take, and a composition can score 100 without being correct.
+  const tally = activityType === "speaking" ? result.readWell : result.rightOf;
   return (
     <Card className="items-center gap-1 py-6">
       <ProgressRing percent={score} text={String(score)} label={result.score} size={120} />
       <Text variant="heading" className="mt-3 text-center">
-        {result.praise(score)}
+        {score === 100 && wrong === 0 ? result.perfect : result.praise(score)}
       </Text>
       <Text variant="caption" className="text-center">
-        {result.rightOf(right, total)}
+        {tally(itemsTotal - wrong, itemsTotal)}
       </Text>
     </Card>
   );
@@ -35,6 +44,13 @@ function ScoreCard({ score, right, total }: { score: number; right: number; tota
 function WrongItems({ items, onPractise }: { items: Item[]; onPractise: () => void }) {
   return (
     <View role="region" aria-label={result.wrongItems} className="gap-3">
+      {/* First, so that a long list cannot hide it. */}
+      <View className="gap-1.5">
+        <Button icon="repeat" label={result.practiseWrong} onPress={onPractise} />
+        <Text variant="caption" className="text-center">
+          {result.scoreStays}
+        </Text>
+      </View>
       <SectionTitle title={result.wrongItems} />
       <RowGroup>
         {items.map((item) => (
@@ -46,10 +62,6 @@ function WrongItems({ items, onPractise }: { items: Item[]; onPractise: () => vo
           />
         ))}
       </RowGroup>
-      <Button icon="repeat" label={result.practiseWrong} onPress={onPractise} />
-      <Text variant="caption" className="text-center">
-        {result.scoreStays}
-      </Text>
     </View>
   );
 }
@@ -66,14 +78,20 @@ export function ActivityResult({
   onPlay,
   onLeave,
 }: ActivityResultProps) {
-  const { assignmentId, activityType, score, results, itemsTotal } = activity;
+  const { assignmentId, activityType, score, results } = activity;
   const next = useNextActivity([homework]);
   const wrong = items.filter(({ id }) =>
     results.some(({ itemId, correct }) => itemId === id && !correct),
   );
   const practise = () =>
     onPlay({ assignmentId, activityType, practiceItemIds: wrong.map(({ id }) => id) });
-  const leave = <Button variant="secondary" label={result.backToHomework} onPress={onLeave} />;
+  const leave = (
+    <Button
+      variant={next || wrong.length > 0 ? "secondary" : "primary"}
+      label={result.backToHomework}
+      onPress={onLeave}
+    />
+  );
 
   return (
     <Screen
@@ -95,7 +113,7 @@ export function ActivityResult({
         />
       ) : (
         <>
-          <ScoreCard score={score} right={itemsTotal - wrong.length} total={itemsTotal} />
+          <ScoreCard score={score} activity={activity} wrong={wrong.length} />
           {wrong.length > 0 && <WrongItems items={wrong} onPractise={practise} />}
         </>
       )}

@@ -1,7 +1,7 @@
 import { totalsOf, type Homework } from "@english-homework/core";
 import { useNavigation } from "@react-navigation/native";
 import { View } from "react-native";
-import { FailureBanner, NoAccessState } from "@/components/shared/failure-state";
+import { FailureBanner } from "@/components/shared/failure-state";
 import { ContinueButton } from "@/components/today/continue-button";
 import { DuePill } from "@/components/today/due-pill";
 import { Banner } from "@/components/ui/banner";
@@ -17,7 +17,7 @@ import { useHomeworkItems } from "@/hooks/use-homework-items";
 import { useNextActivity } from "@/hooks/use-today";
 import { formatDay } from "@/utils/dates";
 import { ActivityRow } from "./activity-row";
-import { StandIn } from "./homework-gate";
+import { HomeworkGone } from "./homework-gate";
 
 export function AssignmentDetail({ homework }: { homework: Homework }) {
   const { id, title, textbookTitle, className, dueDate, activities } = homework;
@@ -26,13 +26,7 @@ export function AssignmentDetail({ homework }: { homework: Homework }) {
   const next = useNextActivity([homework]);
   const { itemsDone, itemsTotal, completion } = totalsOf(activities);
 
-  if (error?.kind === "noAccess") {
-    return (
-      <StandIn>
-        <NoAccessState />
-      </StandIn>
-    );
-  }
+  if (error?.kind === "noAccess") return <HomeworkGone />;
   return (
     <Screen
       footer={
@@ -47,7 +41,11 @@ export function AssignmentDetail({ homework }: { homework: Homework }) {
           back
           title={title}
           subtitle={`${textbookTitle} · ${className}`}
-          pill={<DuePill homework={homework} />}
+          pill={
+            <View className="max-w-full py-2">
+              <DuePill homework={homework} />
+            </View>
+          }
         />
       </View>
       {error?.kind === "offline" ? (
@@ -66,6 +64,11 @@ export function AssignmentDetail({ homework }: { homework: Homework }) {
       {activities.map((activity) => (
         <ActivityRow key={activity.id} activity={activity} />
       ))}
+      {activities.some(({ status }) => status === "done") && (
+        <Text variant="caption" className="text-center">
+          {assignment.practiceHint}
+        </Text>
+      )}
     </Screen>
   );
 }

@@ -1,19 +1,44 @@
-import type { Homework, StudentProgress } from "@english-homework/core";
-import type { ReactNode } from "react";
+import { todaySectionOf, type Homework, type StudentProgress } from "@english-homework/core";
+import { StackActions, useNavigation } from "@react-navigation/native";
+import { useState, type ReactNode } from "react";
+import { EmptyState } from "@/components/shared/empty-state";
 import { FailureState, NoAccessState } from "@/components/shared/failure-state";
 import { LoadingState } from "@/components/shared/loading-state";
+import { Button } from "@/components/ui/button";
 import { Screen } from "@/components/ui/screen";
 import { ScreenHeader } from "@/components/ui/screen-header";
 import { assignment } from "@/constants/wording/player";
 import { useHomeworkItems } from "@/hooks/use-homework-items";
 import { useHomeworkRefresh } from "@/hooks/use-today";
+import { useClockStore } from "@/stores/clock-store";
 import { useHomeworkStore } from "@/stores/homework-store";
 import type { ActivityKey, Item } from "@/types/homework";
 import { itemsOf } from "@/utils/homework/item-queue";
 
 /** The screen that stands in for homework that cannot be shown. */
-export function StandIn({ children }: { children: ReactNode }) {
+function StandIn({ children }: { children: ReactNode }) {
   return <Screen header={<ScreenHeader back title={assignment.title} />}>{children}</Screen>;
+}
+
+/** For homework that is off the list. Finished work leaves it at midnight, which is no refusal. */
+export function HomeworkGone({ lastSeen }: { lastSeen?: Homework }) {
+  const navigation = useNavigation();
+  const over = useClockStore(
+    ({ today, timeZone }) => lastSeen && todaySectionOf(lastSeen, today, timeZone) === null,
+  );
+  return (
+    <StandIn>
+      {over ? (
+        <EmptyState icon="checkmark-done" tone="done" {...assignment.over} />
+      ) : (
+        <NoAccessState />
+      )}
+      <Button
+        label={assignment.backToToday}
+        onPress={() => navigation.dispatch(StackActions.popToTop())}
+      />
+    </StandIn>
+  );
 }
 
 interface HomeworkGateProps {
@@ -28,13 +53,17 @@ export function HomeworkGate({ assignmentId, children }: HomeworkGateProps) {
     state.homework?.find(({ id }) => id === assignmentId),
   );
   const { failure, refresh, refreshing } = useHomeworkRefresh();
+  const [lastSeen, setLastSeen] = useState(homework);
+  if (homework && homework !== lastSeen) setLastSeen(homework);
+
   if (homework) return children(homework);
+  if (listed) return <HomeworkGone lastSeen={lastSeen} />;
   const unlisted = failure ? (
     <FailureState error={failure} onRetry={refresh} retrying={refreshing} />
   ) : (
     <LoadingState />
   );
-  return <StandIn>{listed ? <NoAccessState /> : unlisted}</StandIn>;
+  return <StandIn>{unlisted}</StandIn>;
 }
 
 export interface OpenActivity {

@@ -21,7 +21,8 @@ export function answerInputProps(onEnter: () => void): TextInputProps {
           )
             return;
           event.preventDefault();
-          onEnter();
+          // A held key would check the answer and leave its feedback unread.
+          if (!("repeat" in nativeEvent && nativeEvent.repeat)) onEnter();
         },
       },
       default: { submitBehavior: "submit", onSubmitEditing: onEnter },

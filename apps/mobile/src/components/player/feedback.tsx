@@ -8,8 +8,16 @@ import { feedback, player } from "@/constants/wording/player";
 import { useSettled } from "@/hooks/use-settled";
 import { haptics } from "@/services/haptics";
 
+const LOOKS = {
+  correct: { tone: "done", icon: "checkmark-circle" },
+  incorrect: { tone: "danger", icon: "close-circle" },
+  // Neither is correct, but a red cross would punish every right word, or an honest "Didn't know".
+  almost: { tone: "warning", icon: "alert-circle" },
+  notYet: { tone: "warning", icon: "refresh-circle" },
+} as const;
+
 interface FeedbackProps {
-  correct: boolean;
+  outcome: keyof typeof LOOKS;
   score?: number;
   /** The model answer. */
   children: ReactNode;
@@ -18,10 +26,11 @@ interface FeedbackProps {
 }
 
 /** Takes the footer's place once an answer is saved, so it shows above an open keyboard. */
-export function Feedback({ score, correct, children, note, onNext }: FeedbackProps) {
+export function Feedback({ score, outcome, children, note, onNext }: FeedbackProps) {
   const settled = useSettled();
-  const tone = correct ? "done" : "danger";
-  const verdict = correct ? feedback.correct : feedback.incorrect;
+  const { tone, icon } = LOOKS[outcome];
+  const correct = outcome === "correct";
+  const verdict = feedback.verdicts[outcome];
   const points = score === undefined ? "" : feedback.score(score);
 
   useEffect(() => {
@@ -35,11 +44,12 @@ export function Feedback({ score, correct, children, note, onNext }: FeedbackPro
         <ScrollView
           tabIndex={0}
           keyboardShouldPersistTaps="always"
+          persistentScrollbar
           className="max-h-[208px] rounded-2xl"
         >
           <View className="gap-1.5 px-4 py-3">
             <View className="flex-row flex-wrap items-center gap-1.5">
-              <Icon name={correct ? "checkmark-circle" : "close-circle"} size={22} tone={tone} />
+              <Icon name={icon} size={22} tone={tone} />
               <Text variant="section" tone={tone} className="grow">
                 {verdict}
               </Text>
@@ -59,14 +69,5 @@ export function Feedback({ score, correct, children, note, onNext }: FeedbackPro
         className="web:transition-opacity"
       />
     </>
-  );
-}
-
-export function FeedbackLine({ label, children }: { label: string; children: ReactNode }) {
-  return (
-    <View>
-      <Text variant="small">{label}</Text>
-      {children}
-    </View>
   );
 }

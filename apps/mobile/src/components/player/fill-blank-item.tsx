@@ -10,6 +10,7 @@ import { useTypedAnswer } from "@/hooks/use-typed-answer";
 import { playback } from "@/services/audio/playback";
 import type { ItemViewProps } from "@/types/item-view";
 import { layOutBlanks } from "@/utils/homework/blank-layout";
+import { isLongSentence } from "@/utils/long-sentence";
 import { BlankField } from "./blank-field";
 import { TypedFrame } from "./typed-frame";
 
@@ -26,6 +27,7 @@ export function FillBlankItem(props: ItemViewProps<Sentence>) {
   const typing = useTypedAnswer(props, blankCount);
   const inputs = useRef<(TextInput | null)[]>([]);
   const checked = typing.checked !== undefined;
+  const size = isLongSentence(item.english) ? "section" : "heading";
   usePlayOnOpening(item);
 
   function renderBlank(index: number, expected: string) {
@@ -51,13 +53,15 @@ export function FillBlankItem(props: ItemViewProps<Sentence>) {
 
   return (
     <TypedFrame activityType="fillBlank" item={item} task={player.fillBlankTask} typing={typing}>
+      {/* Above the sentence, where a keyboard cannot cover it. */}
+      <ClipButton item={item} />
       <Card className="gap-3">
         <View testID="prompt" className="flex-row flex-wrap items-center gap-x-1.5 gap-y-2">
           {layOutBlanks(item).map((group, position) => (
             <View key={position} className="max-w-full flex-row items-center gap-0.5">
               {group.map(({ text, blank }, index) =>
                 blank === undefined ? (
-                  <Text key={index} variant="heading" weight="semibold" className="shrink">
+                  <Text key={index} variant={size} weight="semibold" className="shrink">
                     {text}
                   </Text>
                 ) : (
@@ -69,7 +73,6 @@ export function FillBlankItem(props: ItemViewProps<Sentence>) {
         </View>
         <Text tone="secondary">{item.translation}</Text>
       </Card>
-      <ClipButton item={item} />
     </TypedFrame>
   );
 }

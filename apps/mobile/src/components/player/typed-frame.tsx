@@ -7,13 +7,15 @@ import {
   type Sentence,
 } from "@english-homework/core";
 import type { ReactNode } from "react";
+import { View } from "react-native";
 import { MarkedText } from "@/components/shared/marked-text";
 import { Button } from "@/components/ui/button";
 import { Text } from "@/components/ui/text";
 import { feedback, player } from "@/constants/wording/player";
 import { useSettled } from "@/hooks/use-settled";
 import type { TypedAnswer } from "@/hooks/use-typed-answer";
-import { Feedback, FeedbackLine } from "./feedback";
+import { isLongSentence } from "@/utils/long-sentence";
+import { Feedback } from "./feedback";
 import { ItemFrame } from "./item-frame";
 
 interface TypedFrameProps {
@@ -29,26 +31,31 @@ interface TypedFeedbackProps extends Pick<TypedFrameProps, "activityType" | "ite
   onNext: () => void;
 }
 
-function compositionNote(reference: string, answer: string) {
-  if (answer.trim() === "") return undefined;
-  return differsOnlyInPunctuation(reference, answer)
-    ? feedback.checkPunctuation
-    : feedback.teacherWillSee;
+function FeedbackLine({ label, children }: { label: string; children: ReactNode }) {
+  return (
+    <View>
+      <Text variant="small">{label}</Text>
+      {children}
+    </View>
+  );
 }
 
 function TypedFeedback({ activityType, item, answer, onNext }: TypedFeedbackProps) {
-  const verdict = scoreAnswer(item, { activityType, answer });
-  const flagged = activityType === "composition" && !verdict.correct;
+  const { correct, score } = scoreAnswer(item, { activityType, answer });
+  const flagged = activityType === "composition" && !correct && answer.trim() !== "";
+  const almost = flagged && differsOnlyInPunctuation(item.english, answer);
+  const flagNote = almost ? feedback.checkPunctuation : feedback.teacherWillSee;
   const written = activityType === "fillBlank" ? [] : markExtraWords(item.english, answer);
   return (
     <Feedback
-      {...verdict}
-      note={flagged ? compositionNote(item.english, answer) : undefined}
+      outcome={correct ? "correct" : almost ? "almost" : "incorrect"}
+      score={score}
+      note={flagged ? flagNote : undefined}
       onNext={onNext}
     >
       <FeedbackLine label={feedback.modelAnswer}>
         <MarkedText
-          variant="section"
+          variant={isLongSentence(item.english) ? "body" : "section"}
           weight="semibold"
           testID="model-answer"
           segments={markMissedWords(item, activityType, [answer])}
@@ -79,12 +86,12 @@ export function TypedFrame({ task, typing, children, ...subject }: TypedFramePro
       {children}
       {checked === undefined && empty && (
         <Button
-          variant="plain"
+          variant="secondary"
           compact
           label={player.giveUp}
           onPress={check}
           disabled={!settled}
-          className="self-center"
+          className="mt-1 self-center"
         />
       )}
     </ItemFrame>

@@ -7,7 +7,7 @@ import { Text } from "@/components/ui/text";
 import { feedback, player } from "@/constants/wording/player";
 import { useSettled } from "@/hooks/use-settled";
 import type { ItemViewProps } from "@/types/item-view";
-import { Feedback, FeedbackLine } from "./feedback";
+import { Feedback } from "./feedback";
 import { FlipCard } from "./flip-card";
 import { ItemFrame } from "./item-frame";
 
@@ -24,15 +24,18 @@ export function VocabItem({ item, save, next }: ItemViewProps<VocabWord>) {
   const footer = given ? (
     // No score: only a word's first response earns one.
     <Feedback
-      correct={scoreVocab(given).correct}
+      outcome={scoreVocab(given).correct ? "correct" : "notYet"}
       note={given === VOCAB_UNKNOWN ? feedback.comesBack : undefined}
       onNext={next}
     >
-      <FeedbackLine label={item.term}>
-        <Text variant="section" weight="semibold" testID="model-answer">
+      <View className="flex-row flex-wrap items-baseline gap-x-3">
+        <Text variant="section" className="max-w-full">
+          {item.term}
+        </Text>
+        <Text testID="model-answer" className="max-w-full">
           {item.meaning}
         </Text>
-      </FeedbackLine>
+      </View>
     </Feedback>
   ) : (
     <View className="flex-row flex-wrap gap-2">

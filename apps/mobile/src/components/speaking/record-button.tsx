@@ -12,12 +12,21 @@ interface RecordButtonProps {
   phase: TakePhase | null;
   takesUsed: number;
   microphone: MicrophoneStatus | null;
+  /** Another take is allowed, but no longer the main action. */
+  optional: boolean;
   start: () => void;
   stop: () => void;
 }
 
 /** One button through every stage of a take, so that it keeps its place and the focus. */
-export function RecordButton({ phase, takesUsed, microphone, start, stop }: RecordButtonProps) {
+export function RecordButton({
+  phase,
+  takesUsed,
+  microphone,
+  optional,
+  start,
+  stop,
+}: RecordButtonProps) {
   const online = useOnline();
   // A browser can forget its permission while the item is open.
   const begin = microphone === "granted" ? start : () => void requestMicrophone();
@@ -32,6 +41,7 @@ export function RecordButton({ phase, takesUsed, microphone, start, stop }: Reco
     return {
       label: takesUsed > 0 ? speaking.recordAgain : speaking.record,
       icon: "mic",
+      variant: optional ? "secondary" : "primary",
       disabled: microphone === null,
     };
   }

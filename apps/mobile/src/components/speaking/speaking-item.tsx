@@ -15,10 +15,12 @@ import { Card } from "@/components/ui/card";
 import { Text } from "@/components/ui/text";
 import { player } from "@/constants/wording/player";
 import { speaking } from "@/constants/wording/speaking";
+import { useOnline } from "@/hooks/use-connection";
 import { useMicrophone } from "@/hooks/use-microphone";
 import { useSettled } from "@/hooks/use-settled";
 import { useSpeakingTurn } from "@/hooks/use-speaking-turn";
 import type { ItemViewProps } from "@/types/item-view";
+import { isLongSentence } from "@/utils/long-sentence";
 import { MicrophoneNeeded } from "./microphone-needed";
 import { RecordButton } from "./record-button";
 import { SubmitTake } from "./submit-take";
@@ -31,11 +33,12 @@ export function SpeakingItem(props: ItemViewProps<Sentence>) {
   const { takes, recorder, finish } = useSpeakingTurn(props);
   const microphone = useMicrophone();
   const settled = useSettled();
+  const online = useOnline();
   // A choice lasts until the next take.
   const [choice, setChoice] = useState<{ index: number; among: number }>();
 
   const chosenIndex = choice?.among === takes.length ? choice.index : undefined;
-  const { bestTakeIndex } = scoreSpeaking(
+  const { bestTakeIndex, correct: passed } = scoreSpeaking(
     item.english,
     takes.map((take) => take.recognisedText),
   );
@@ -47,6 +50,7 @@ export function SpeakingItem(props: ItemViewProps<Sentence>) {
   const takesLeft = takes.length < SPEAKING_TAKES;
   const blockedBy =
     takesLeft && (microphone === "denied" || microphone === "unavailable") ? microphone : null;
+  const timeToGoOn = shown !== undefined && (passed || !takesLeft || !online);
   const heard = shown && !busy ? [shown.recognisedText] : [];
 
   const footer = (
@@ -55,14 +59,23 @@ export function SpeakingItem(props: ItemViewProps<Sentence>) {
         <Banner message={speaking.uncounted[recorder.uncounted]} />
       )}
       {!blockedBy && (
-        <TakeStatus recording={recorder.phase === "recording"} takesUsed={takes.length} />
+        <TakeStatus
+          recording={recorder.phase === "recording"}
+          english={item.english}
+          takes={takes}
+        />
       )}
       <View className="flex-row flex-wrap gap-2">
         {!blockedBy && (
-          <RecordButton {...recorder} takesUsed={takes.length} microphone={microphone} />
+          <RecordButton
+            {...recorder}
+            takesUsed={takes.length}
+            microphone={microphone}
+            optional={timeToGoOn}
+          />
         )}
         <Button
-          variant={takesLeft ? "secondary" : "primary"}
+          variant={timeToGoOn ? "primary" : "secondary"}
           label={shown ? player.next : speaking.skip}
           onPress={shown ? finish : skip}
           disabled={busy || !settled}
@@ -75,16 +88,19 @@ export function SpeakingItem(props: ItemViewProps<Sentence>) {
   return (
     <ItemFrame footer={footer}>
       <Card className="gap-2">
-        <Text variant="caption">{speaking.instruction}</Text>
+        <View className="flex-row flex-wrap items-center justify-between gap-2">
+          <Text tone="secondary" className="max-w-full">
+            {speaking.instruction}
+          </Text>
+          <ClipButton item={item} disabled={busy} />
+        </View>
         <MarkedText
-          variant="display"
+          variant={isLongSentence(item.english) ? "section" : "display"}
+          weight="semibold"
           testID="sentence"
           segments={markMissedWords(item, "speaking", heard)}
         />
         <Text tone="secondary">{item.translation}</Text>
-        <View className="mt-1 items-start">
-          <ClipButton item={item} disabled={busy} />
-        </View>
       </Card>
       {blockedBy && <MicrophoneNeeded status={blockedBy} />}
       {/* Gone during a take, which brings the sentence back into view on a small screen. */}

@@ -1,10 +1,11 @@
-import { TAKE_LIMIT_MS } from "@english-homework/core";
+import { scoreTake, TAKE_LIMIT_MS } from "@english-homework/core";
 import { useEffect, useState } from "react";
 import { View } from "react-native";
 import { Icon } from "@/components/ui/icon";
 import { ProgressBar } from "@/components/ui/progress-bar";
 import { Text } from "@/components/ui/text";
 import { speaking } from "@/constants/wording/speaking";
+import type { Take } from "@/types/speaking";
 
 const LIMIT_SECONDS = TAKE_LIMIT_MS / 1000;
 
@@ -29,16 +30,31 @@ function Countdown() {
   );
 }
 
-/** The line above the record button. */
-export function TakeStatus({ recording, takesUsed }: { recording: boolean; takesUsed: number }) {
+interface TakeStatusProps {
+  recording: boolean;
+  english: string;
+  takes: Take[];
+}
+
+/** The line above the record button. On a small phone, the result itself may be out of view. */
+export function TakeStatus({ recording, english, takes }: TakeStatusProps) {
+  const lastTake = takes.at(-1);
+  const last = lastTake && scoreTake(english, lastTake.recognisedText);
   return (
     <View className="min-h-6 justify-center">
       {recording ? (
         <Countdown />
       ) : (
-        <Text variant="caption" className="text-center">
-          {takesUsed > 0 ? speaking.takesUsed(takesUsed) : speaking.hint}
-        </Text>
+        <View className="flex-row flex-wrap justify-center gap-x-3">
+          {last && (
+            <Text variant="caption" weight="semibold" tone={last.correct ? "done" : "danger"}>
+              {speaking.lastTake(last.score)}
+            </Text>
+          )}
+          <Text variant="caption" className="max-w-full text-center">
+            {last ? speaking.takesUsed(takes.length) : speaking.hint}
+          </Text>
+        </View>
       )}
     </View>
   );

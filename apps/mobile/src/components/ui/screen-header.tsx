@@ -60,7 +60,7 @@ export function ScreenHeader({
             heading={1}
             // Already large, and every line of it is taken from the content beneath.
             maxFontSizeMultiplier={1.5}
-            className={`max-w-full ${isLong ? "" : "web:text-[length:min(1.875rem,45px)] web:leading-[1.2]"}`}
+            className={`max-w-full ${isLong ? "py-1.5" : "web:text-[length:min(1.875rem,45px)] web:leading-[1.2]"}`}
           >
             {title}
           </Text>
@@ -79,7 +79,7 @@ export function ScreenHeader({
           pointerEvents="box-none"
           className="-mb-1 -mt-2.5 min-h-touch flex-row flex-wrap content-center items-center justify-between gap-x-2"
         >
-          <Text variant="caption" className="max-w-full py-2">
+          <Text variant="caption" className="max-w-full grow basis-28 py-2">
             {subtitle}
           </Text>
           {pill}

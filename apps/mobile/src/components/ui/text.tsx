@@ -37,7 +37,7 @@ const VARIANTS = {
 
 const HANGUL = /[\uac00-\ud7a3]/;
 
-export type TextVariant = keyof typeof VARIANTS;
+type TextVariant = keyof typeof VARIANTS;
 
 interface SpanProps extends NativeTextProps {
   tone?: Ink;

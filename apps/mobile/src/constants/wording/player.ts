@@ -5,7 +5,7 @@ export const assignment = {
   activities: "Activities",
   needsDownload: "This homework is not downloaded yet. Connect to the internet to open it.",
   score: "Score",
-  practiceHint: "Tap a finished activity to practise it, or its score to see the result.",
+  practiceHint: "Tap a finished activity to practise it.\nTap its score to see the result.",
   over: {
     title: "This homework is finished",
     message: "Well done! Its day is over, so it has left your list.",

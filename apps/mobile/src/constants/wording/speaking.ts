@@ -11,6 +11,7 @@ export const speaking = {
   speakNow: "Speak now",
   secondsLeft: (seconds: number) => `${seconds} s left`,
   takesUsed: (used: number) => `${used} of ${SPEAKING_TAKES} takes used`,
+  lastTake: (score: number) => `Last take: ${score}`,
   hint: `You have ${SPEAKING_TAKES} takes, and your best one counts.`,
   skip: "Skip",
 

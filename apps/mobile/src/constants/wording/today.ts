@@ -21,7 +21,7 @@ export const today = {
   goOutLater: (answers: number) =>
     `${count(answers, "answer goes", "answers go")} out when you are online`,
   continueWith: (activity: string, position: number, total: number) =>
-    `Continue: ${activity} ${position} / ${total}`,
+    `Continue: ${activity} ${position}\u00a0/\u00a0${total}`,
   restNeedsConnection: "The rest needs a connection.",
   restNeedsMicrophone: "Only speaking is left. It needs the microphone.",
   newComments: (comments: number) => `${count(comments, "new comment")} from your teacher`,

@@ -2,8 +2,13 @@ import type { ApiErrorBody } from "@english-homework/core";
 import axios, { isAxiosError, type AxiosRequestConfig, type AxiosResponse } from "axios";
 import axiosRetry, { isIdempotentRequestError } from "axios-retry";
 import { REQUEST_TIMEOUT_MS } from "@/constants/timing";
-import { isPage, noteServerAnswered, noteServerUnreachable, probeServer } from "../connectivity";
-import { serverUrl } from "../server-address";
+import {
+  isPage,
+  noteServerAnswered,
+  noteServerUnreachable,
+  probeServer,
+} from "@/services/connectivity";
+import { serverUrl } from "@/services/server-address";
 import { ApiError } from "./api-error";
 
 const RETRY_STEP_MS = 150;
