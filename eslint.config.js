@@ -53,11 +53,18 @@ export default defineConfig(
       "import/no-restricted-paths": [
         "error",
         {
-          zones: APP_LAYERS.slice(1).map((layer, index) => ({
-            target: inApp(layer),
-            from: inApp(APP_LAYERS.slice(0, index + 1).flat()),
-            message: "Imports run only down the layers; see docs/architecture.md.",
-          })),
+          zones: [
+            ...APP_LAYERS.slice(1).map((layer, index) => ({
+              target: inApp(layer),
+              from: inApp(APP_LAYERS.slice(0, index + 1).flat()),
+              message: "Imports run only down the layers; see docs/architecture.md.",
+            })),
+            {
+              target: inApp(APP_LAYERS.flat()),
+              from: inApp(["testing"]),
+              message: "Stand-ins and sample data are for tests only.",
+            },
+          ],
         },
       ],
     },

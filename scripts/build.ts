@@ -1,6 +1,5 @@
 import { execSync } from "node:child_process";
 import { existsSync, mkdirSync, readFileSync, writeFileSync } from "node:fs";
-import { join } from "node:path";
 import { digest, digestOfContents, filesUnder } from "./files";
 
 const WEB_SOURCES = ["apps/mobile", "packages/core/src", "scripts"];

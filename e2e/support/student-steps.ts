@@ -1,6 +1,6 @@
 import { expect, type Page } from "@playwright/test";
 
-export type ActivityName = "Vocabulary" | "Fill-blank" | "Dictation" | "Composition" | "Speaking";
+type ActivityName = "Vocabulary" | "Fill-blank" | "Dictation" | "Composition" | "Speaking";
 
 /** `true` or `false` for a word known or not, a list for blanks, and text for a whole sentence. */
 export type Answer = boolean | string | string[];

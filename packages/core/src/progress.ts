@@ -10,7 +10,7 @@ export interface ScoredAnswer extends Verdict {
   createdAt: string;
 }
 
-export interface Deadline {
+interface Deadline {
   dueDate: Day;
   timeZone: string;
 }

@@ -17,7 +17,7 @@ import { assignable } from "@/utils/classes/unit-items";
 import { useClassChoices } from "./use-class-choices";
 import { useSession } from "./use-session";
 
-export interface AssignFields {
+interface AssignFields {
   classId: string;
   textbookId: string;
   unitId: string;

@@ -1,7 +1,7 @@
 import { useShallow } from "zustand/react/shallow";
 import { useClassesStore } from "@/stores/classes-store";
 
-export interface ClassChoice {
+interface ClassChoice {
   id: string;
   name: string;
   size: number;

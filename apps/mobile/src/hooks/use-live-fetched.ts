@@ -16,7 +16,7 @@ interface Subject {
   studentId?: string;
 }
 
-export interface LiveFetched<T> extends Fetched<T> {
+interface LiveFetched<T> extends Fetched<T> {
   showMore: () => void;
 }
 

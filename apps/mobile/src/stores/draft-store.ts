@@ -4,7 +4,7 @@ import type { ItemDraft } from "@/types/item-view";
 import { createUserStore } from "./user-store";
 
 /** What a run through an activity keeps on this device beside its answers. */
-export interface RunDraft {
+interface RunDraft {
   /** The items sent to the back of the queue, in that order. */
   putOff: string[];
   items: Record<string, ItemDraft>;

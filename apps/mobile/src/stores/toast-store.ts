@@ -3,7 +3,7 @@ import { create } from "zustand";
 import { TOAST_MS } from "@/constants/timing";
 import { failureMessage, toApiError } from "@/services/api/api-error";
 
-export type ToastTone = "done" | "danger" | "info";
+export type ToastTone = "done" | "danger";
 
 export const useToastStore = create<{ toast: { message: string; tone: ToastTone } | null }>(() => ({
   toast: null,

@@ -13,7 +13,7 @@ interface UserStoreOptions<State> {
   saveDelayMs?: number;
 }
 
-export type UserStore<State> = UseBoundStore<StoreApi<State>> & {
+type UserStore<State> = UseBoundStore<StoreApi<State>> & {
   /** Saves now, and resolves once the state is on disk. */
   save(): Promise<void>;
 };

@@ -3,7 +3,7 @@ import { AxiosError, CanceledError, type InternalAxiosRequestConfig } from "axio
 import { EventEmitter } from "node:events";
 import { PASSWORD, sibling, student, teacher } from "./users";
 
-export interface StandInRequest {
+interface StandInRequest {
   /** As `POST /attempts`. */
   line: string;
   user: Profile;

@@ -23,7 +23,7 @@ export function selectAccounts(db: Database) {
     ]);
 }
 
-export type Account = InferResult<ReturnType<typeof selectAccounts>>[number];
+type Account = InferResult<ReturnType<typeof selectAccounts>>[number];
 
 export function isActive(account: Account): boolean {
   return account.active === 1 && account.academyActive === 1;

@@ -3,7 +3,7 @@ import { makePlayable } from "./make-playable";
 
 const MAX_CLIP_SECONDS = 60;
 
-export interface Clip {
+interface Clip {
   /** Where the clip belongs in the file store. The same sound always gets the same key. */
   key: string;
   bytes: Uint8Array;

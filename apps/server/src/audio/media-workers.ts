@@ -14,7 +14,7 @@ const QUEUED_SECONDS_PER_WORKER = 80;
 const MIN_TAKE_SECONDS = 3;
 const RETRY_AFTER_SECONDS = 2;
 
-export type MediaWorkers = ReturnType<typeof createMediaWorkers>;
+type MediaWorkers = ReturnType<typeof createMediaWorkers>;
 export type MediaRoutes = FastifyPluginAsyncZod<{ context: Context; workers: MediaWorkers }>;
 
 /** Half the cores by default, which leaves the rest to answers and live updates. */

@@ -4,7 +4,7 @@ const MESSAGES = {
   audio_truncated: "The audio file is incomplete",
   audio_too_long: "The audio is too long",
 };
-export type AudioFault = keyof typeof MESSAGES;
+type AudioFault = keyof typeof MESSAGES;
 
 export class UnusableAudio extends Error {
   constructor(

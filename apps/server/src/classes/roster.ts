@@ -5,7 +5,7 @@ import { writeTransaction } from "../db/transactions";
 import { recordChange } from "../live/changes";
 import { lockClass } from "./access";
 
-export interface Enrolment {
+interface Enrolment {
   classId: string;
   studentId: string;
 }

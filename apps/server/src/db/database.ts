@@ -7,7 +7,7 @@ import type { Tables } from "./tables";
 /** A database or an open transaction on it. */
 export type Database = Kysely<Tables>;
 
-export interface DatabaseSettings {
+interface DatabaseSettings {
   dataDir: string;
   databaseUrl?: string | undefined;
 }

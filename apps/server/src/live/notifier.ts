@@ -1,7 +1,7 @@
 import { EventEmitter } from "node:events";
 import type { ServerEvents } from "@english-homework/core";
 
-export interface Audience {
+interface Audience {
   userIds?: string[];
   /** Reaches the class's current teacher, on the sockets that joined it. */
   classId?: string | undefined;

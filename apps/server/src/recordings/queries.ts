@@ -11,7 +11,7 @@ import type { Database } from "../db/database";
 import { badRequest, forbidden, notFound } from "../http/errors";
 
 export type Viewer = Pick<Profile, "id" | "role" | "academyId">;
-export type StoredRecording = Recording & { filePath: string };
+type StoredRecording = Recording & { filePath: string };
 
 /** The one access rule: a student's own, or those of the students now in a teacher's classes. */
 function visibleTo(db: Database, viewer: Viewer) {

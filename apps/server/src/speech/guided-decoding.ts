@@ -11,7 +11,7 @@ const BONUS = { whenNoneFits: 1.25, whenAllFits: 3.5 };
 const SPARE_LETTERS = 2;
 const PENALTY_PER_EXTRA_LETTER = 2;
 
-export interface Guidance {
+interface Guidance {
   sentence: string;
   /** What the take's earlier stretches said. */
   heardBefore: string;

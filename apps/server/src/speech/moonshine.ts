@@ -16,7 +16,7 @@ export interface Prediction {
 }
 
 /** Encodes the audio once, and predicts the first token. */
-export type Moonshine = (samples: Float32Array) => Promise<Prediction>;
+type Moonshine = (samples: Float32Array) => Promise<Prediction>;
 
 type Cache = Record<string, Tensor>;
 

@@ -6,7 +6,7 @@ import { loadSpeechDetector } from "./speech-detector";
 import { FRAME_SAMPLES, stretchesOf } from "./stretches";
 
 /** What was said in 16 kHz audio by someone asked to read `sentence`. Empty for no speech. */
-export type Recogniser = (samples: Float32Array, sentence: string) => Promise<string>;
+type Recogniser = (samples: Float32Array, sentence: string) => Promise<string>;
 
 export async function loadRecogniser(): Promise<Recogniser> {
   const detectSpeech = await loadSpeechDetector();

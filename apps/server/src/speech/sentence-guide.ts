@@ -3,7 +3,7 @@ import { tokensOf } from "./tokens";
 
 const WORDS_AHEAD = 3;
 
-export interface Position {
+interface Position {
   matchedCount: number;
   /** The next few words of the sentence, in lower case. */
   expectedWords: string[];
@@ -12,7 +12,7 @@ export interface Position {
 }
 
 /** Says how far into the sentence some finished words have come, by the app's own alignment. */
-export type SentenceGuide = (heard: string) => Position;
+type SentenceGuide = (heard: string) => Position;
 
 export function guideFor(sentence: string): SentenceGuide {
   const spellings = splitWords(sentence).map(({ key }) =>

@@ -9,7 +9,7 @@ const CONTEXT_SAMPLES = 64;
 const FRAMES_BEFORE_FRESH_START = 16;
 
 /** Gives, for each frame, the probability that someone is speaking in it. */
-export type SpeechDetector = (samples: Float32Array) => Promise<number[]>;
+type SpeechDetector = (samples: Float32Array) => Promise<number[]>;
 
 export async function loadSpeechDetector(): Promise<SpeechDetector> {
   const model = await loadModel(speechFiles.detector);

@@ -16,7 +16,7 @@ const CUT_AT_A_PAUSE_OVER = framesIn(8);
 const CUT_ANYWHERE_OVER = framesIn(12);
 
 /** Frames from `start` up to, but not including, `end`. */
-export interface Stretch {
+interface Stretch {
   start: number;
   end: number;
 }

@@ -1,7 +1,7 @@
 import type { Readable } from "node:stream";
 
 /** Both ends are included, as in an HTTP `Range` header. */
-export interface ByteRange {
+interface ByteRange {
   start: number;
   end: number;
 }

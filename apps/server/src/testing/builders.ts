@@ -22,7 +22,7 @@ let sharedHash: Promise<string> | undefined;
 const uniqueName = (prefix: string) => `${prefix}-${randomUUID().slice(0, 8)}`;
 
 type HasId = { id: string };
-export type Builders = ReturnType<typeof builders>;
+type Builders = ReturnType<typeof builders>;
 export type TestUser = Awaited<ReturnType<Builders["student"]>>;
 export type School = Awaited<ReturnType<Builders["school"]>>;
 

@@ -10,7 +10,7 @@ export class PoolBusy extends Error {}
 
 type Tasks = Record<string, (...args: never[]) => unknown>;
 
-export interface WorkerPool<T extends Tasks> {
+interface WorkerPool<T extends Tasks> {
   /** Rejects with `PoolBusy` when the queue is full or the pool is closing. */
   run<Name extends keyof T & string>(
     name: Name,

@@ -1,6 +1,6 @@
 import { splitWords, type Word } from "./words";
 
-export interface AlignedWord extends Word {
+interface AlignedWord extends Word {
   matched: boolean;
 }
 

@@ -1,15 +1,13 @@
 import type { ReactNode } from "react";
 import { EmptyState } from "@/components/shared/empty-state";
-import { FailureState } from "@/components/shared/failure-state";
-import { LoadingState } from "@/components/shared/loading-state";
+import { PendingState } from "@/components/shared/pending-state";
 import { home } from "@/constants/wording/classes";
 import { refreshClasses, useClassesStore } from "@/stores/classes-store";
 
 export function ClassesPlaceholder() {
   const failure = useClassesStore((state) => state.failure);
   const refreshing = useClassesStore((state) => state.refreshing);
-  if (!failure) return <LoadingState />;
-  return <FailureState error={failure} onRetry={refreshClasses} retrying={refreshing} />;
+  return <PendingState error={failure} refresh={refreshClasses} refreshing={refreshing} />;
 }
 
 /** Shows its children once the teacher is known to have a class. */

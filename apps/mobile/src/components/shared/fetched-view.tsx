@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import type { Fetched } from "@/hooks/use-fetched";
-import { FailureBanner, FailureState } from "./failure-state";
-import { LoadingState } from "./loading-state";
+import { FailureBanner } from "./failure-state";
+import { PendingState } from "./pending-state";
 
 interface FetchedViewProps<T> {
   fetched: Pick<Fetched<T>, "data" | "error" | "refresh" | "refreshing">;
@@ -10,14 +10,8 @@ interface FetchedViewProps<T> {
 
 /** Shows fetched data, or the spinner, failure or No access that stands in for it. */
 export function FetchedView<T>({ fetched, children }: FetchedViewProps<T>) {
-  const { data, error, refresh, refreshing } = fetched;
-  if (data === undefined) {
-    return error ? (
-      <FailureState error={error} onRetry={refresh} retrying={refreshing} />
-    ) : (
-      <LoadingState />
-    );
-  }
+  const { data, error, refresh } = fetched;
+  if (data === undefined) return <PendingState {...fetched} />;
   return (
     <>
       {error && <FailureBanner error={error} onRetry={refresh} />}

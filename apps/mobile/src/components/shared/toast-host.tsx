@@ -8,7 +8,6 @@ import type { IconName } from "@/types/icon";
 const ICONS: Record<ToastTone, IconName> = {
   done: "checkmark-circle",
   danger: "alert-circle",
-  info: "information-circle",
 };
 
 /** Clears the tab bar or a screen's footer. */

@@ -13,7 +13,7 @@ export function Sheet(props: SheetProps & { children: ReactNode }) {
   return <ModalFrame kind="sheet" {...props} />;
 }
 
-export interface MenuItem {
+interface MenuItem {
   label: string;
   onPress: () => void;
   detail?: string;

@@ -1,5 +1,5 @@
 import type { AxiosRequestConfig, AxiosResponse } from "axios";
-import type { AccessToken } from "../session/access-token";
+import type { AccessToken } from "@/services/session/access-token";
 import { ApiError } from "./api-error";
 import { send } from "./http";
 

@@ -2,7 +2,7 @@ import { createStore } from "zustand/vanilla";
 import type { Sound } from "@/types/audio";
 import { startSound } from "./sound";
 
-export type PlaybackStatus = "idle" | "loading" | "playing" | "failed";
+type PlaybackStatus = "idle" | "loading" | "playing" | "failed";
 export type SoundSource = () => Promise<string>;
 
 /** What is playing. `key` names the sound, so that its button can show it. */

@@ -1,6 +1,6 @@
 import { createAudioPlayer, type AudioPlayer } from "expo-audio";
-import { enterPlaybackMode } from "@/services/audio/audio-mode";
 import type { Sound } from "@/types/audio";
+import { enterPlaybackMode } from "./audio-mode";
 
 export function startSound(uri: string, onEnd: () => void): Sound {
   let player: AudioPlayer | undefined;

@@ -6,7 +6,7 @@ import {
 } from "@english-homework/core";
 import { feedRowsOf } from "@/utils/classes/feed-rows";
 
-export interface Feed {
+interface Feed {
   entries: FeedEntry[];
   /** Whether the server has earlier entries. */
   hasMore: boolean;

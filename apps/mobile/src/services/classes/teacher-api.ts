@@ -11,8 +11,8 @@ import {
   type StudentReport,
   type Textbook,
 } from "@english-homework/core";
+import type { Api } from "@/services/api/api";
 import type { Scope } from "@/types/classes";
-import type { Api } from "../api/api";
 
 // On the web an id can come from the address bar.
 const classPath = (classId: string) => `/classes/${encodeURIComponent(classId)}`;

@@ -1,6 +1,6 @@
+import type { Api } from "@/services/api/api";
 import type { AudioFiles } from "@/types/audio";
 import { extensionOf } from "@/utils/audio-formats";
-import type { Api } from "../api/api";
 
 const PREFIX = "clip_";
 

@@ -1,13 +1,12 @@
 import type { HomeworkDetail } from "@english-homework/core";
 import { createStore } from "zustand/vanilla";
-import { isLinkDown } from "@/services/api/api-error";
+import type { Api } from "@/services/api/api";
+import { isLinkDown, toApiError } from "@/services/api/api-error";
+import { createFlusher } from "@/services/sending/flusher";
+import type { KeyValueStorage } from "@/services/storage/device-storage";
 import type { AudioFiles } from "@/types/audio";
 import type { HomeworkItems } from "@/types/homework";
 import { assignmentTakesPrefix } from "@/utils/take-names";
-import type { Api } from "../api/api";
-import { toApiError } from "../api/api-error";
-import { createFlusher } from "../sending/flusher";
-import type { KeyValueStorage } from "../storage/device-storage";
 import { createClips } from "./clips";
 
 const VERSION = 1;
@@ -17,7 +16,7 @@ const COMPLETE = "downloaded/";
 /** Leaves most of a browser's six connections free for answers. */
 const CLIPS_AT_ONCE = 2;
 
-export interface DownloadState {
+interface DownloadState {
   /** The assignments that open and play offline. */
   complete: ReadonlySet<string>;
   /** Those that are being fetched or are next in line. */
@@ -26,7 +25,7 @@ export interface DownloadState {
 
 export const NO_DOWNLOADS: DownloadState = { complete: new Set(), underWay: new Set() };
 
-export interface DownloadPlan {
+interface DownloadPlan {
   /** Most urgent first. */
   wanted: string[];
   /** Every assignment on the list. What belongs to none of them is removed. */

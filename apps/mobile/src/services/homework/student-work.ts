@@ -1,12 +1,12 @@
 import type { Homework, StudentProgress } from "@english-homework/core";
 import { createStore } from "zustand/vanilla";
+import type { Api } from "@/services/api/api";
+import { toApiError, type ApiError } from "@/services/api/api-error";
+import { createFlusher } from "@/services/sending/flusher";
+import { createOutbox } from "@/services/sending/outbox";
+import type { KeyValueStorage } from "@/services/storage/device-storage";
 import type { UnsentAnswer } from "@/types/homework";
 import { withAnswers, withRows } from "@/utils/homework/overlay";
-import type { Api } from "../api/api";
-import { toApiError, type ApiError } from "../api/api-error";
-import { createFlusher } from "../sending/flusher";
-import { createOutbox } from "../sending/outbox";
-import type { KeyValueStorage } from "../storage/device-storage";
 
 const KEY = "homework";
 const VERSION = 1;
@@ -20,7 +20,7 @@ interface ServerCopy {
   sentAt: number | null;
 }
 
-export interface WorkState {
+interface WorkState {
   /** The server's list with the unsent answers laid over it. Null until it was first fetched. */
   homework: Homework[] | null;
   fetchedAt: number | null;

@@ -1,6 +1,6 @@
 import { sumOf } from "@english-homework/core";
-import { withLock } from "../locks";
-import type { KeyValueStorage } from "../storage/device-storage";
+import { withLock } from "@/services/locks";
+import type { KeyValueStorage } from "@/services/storage/device-storage";
 
 const VERSION = 1;
 /** Fifty of the longest possible answers are still far below Android's 2 MB for one value. */

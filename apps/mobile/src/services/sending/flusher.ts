@@ -1,6 +1,6 @@
+import { toApiError } from "@/services/api/api-error";
+import { withLock } from "@/services/locks";
 import { backOffMs } from "@/utils/back-off";
-import { toApiError } from "../api/api-error";
-import { withLock } from "../locks";
 
 const FIRST_RETRY_MS = 1000;
 const SLOWEST_RETRY_MS = 30_000;
@@ -11,7 +11,7 @@ interface FlusherOptions {
   lockName?: string;
 }
 
-export interface Flusher {
+interface Flusher {
   /** Settles after a run that began later than this call. Never rejects. */
   flush(): Promise<void>;
   stop(): void;

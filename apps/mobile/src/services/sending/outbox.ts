@@ -4,17 +4,17 @@ import {
   type StudentProgress,
 } from "@english-homework/core";
 import { createStore } from "zustand/vanilla";
+import type { Api } from "@/services/api/api";
+import { toApiError, type ApiError } from "@/services/api/api-error";
+import type { KeyValueStorage } from "@/services/storage/device-storage";
 import type { SetAsideAnswer, UnsentAnswer } from "@/types/homework";
-import type { Api } from "../api/api";
-import { toApiError, type ApiError } from "../api/api-error";
-import type { KeyValueStorage } from "../storage/device-storage";
 import { createChunkedList } from "./chunked-list";
 import { createFlusher } from "./flusher";
 
 /** So that a long queue also gets through a link too slow for a full batch within the timeout. */
 const SMALLEST_BATCH = 10;
 
-export interface OutboxState {
+interface OutboxState {
   waiting: number;
   setAside: SetAsideAnswer[];
   /** Some saved answers cannot be read just now. They are left untouched and tried again. */

@@ -1,6 +1,6 @@
 import type { Session } from "@english-homework/core";
-import { ApiError, toApiError } from "../api/api-error";
-import { send } from "../api/http";
+import { ApiError, toApiError } from "@/services/api/api-error";
+import { send } from "@/services/api/http";
 import { readSignIn, withSignInLock, writeSignIn } from "./saved-sign-in";
 import { tokenStorage } from "./token-storage";
 

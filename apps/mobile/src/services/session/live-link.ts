@@ -2,11 +2,11 @@ import type { ClientEvents, ServerEvents } from "@english-homework/core";
 import { io, type Socket } from "socket.io-client";
 import { createStore, type StoreApi } from "zustand/vanilla";
 import { REQUEST_TIMEOUT_MS } from "@/constants/timing";
+import { noteServerAnswered, probeServer } from "@/services/connectivity";
 import { onEveryChance } from "@/services/every-chance";
+import { serverUrl } from "@/services/server-address";
 import { backOffMs } from "@/utils/back-off";
 import type { Unsubscribe } from "@/types/unsubscribe";
-import { noteServerAnswered, probeServer } from "../connectivity";
-import { serverUrl } from "../server-address";
 import type { AccessToken } from "./access-token";
 
 const FIRST_RETRY_MS = 500;
@@ -14,7 +14,7 @@ const SLOWEST_RETRY_MS = 10_000;
 /** A connection that lasted this long was sound, so the back-off starts afresh. */
 const SOUND_AFTER_MS = 3000;
 
-export type LiveStatus = "connecting" | "live" | "reconnecting";
+type LiveStatus = "connecting" | "live" | "reconnecting";
 
 /** One user's socket. Its listeners all end with the session. */
 export interface LiveLink {

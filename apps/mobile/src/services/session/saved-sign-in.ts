@@ -1,5 +1,5 @@
 import type { Profile, Session } from "@english-homework/core";
-import { withLock } from "../locks";
+import { withLock } from "@/services/locks";
 import { tokenStorage } from "./token-storage";
 
 const VERSION = 1;

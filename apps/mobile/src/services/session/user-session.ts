@@ -1,6 +1,6 @@
 import type { Profile, Session } from "@english-homework/core";
-import { createApi, type Api } from "../api/api";
-import { openUserStorage, type UserStorage } from "../storage/user-storage";
+import { createApi, type Api } from "@/services/api/api";
+import { openUserStorage, type UserStorage } from "@/services/storage/user-storage";
 import { createAccessToken, type EndReason } from "./access-token";
 import { createLiveLink, type LiveLink } from "./live-link";
 

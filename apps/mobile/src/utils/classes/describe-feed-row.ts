@@ -6,7 +6,7 @@ import type { IconName } from "@/types/icon";
 import type { FeedRow } from "./feed-rows";
 import { quoteAnswer } from "./quote-answer";
 
-export interface FeedLine {
+interface FeedLine {
   icon: IconName;
   tone: Tone;
   what: string;

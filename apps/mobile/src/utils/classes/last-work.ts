@@ -1,7 +1,7 @@
 import { onlySpeakingLeft } from "@english-homework/core";
 import { roster } from "@/constants/wording/classes";
 import { activityNames, dotted } from "@/constants/wording/common";
-import { formatAgo, formatMoment } from "../dates";
+import { formatAgo, formatMoment } from "@/utils/dates";
 import { hasWork, type Standing } from "./standing";
 
 function trouble({ stuckOn }: Standing): string | undefined {

@@ -2,7 +2,7 @@ import { isNamedScope } from "@english-homework/core";
 import { scopes } from "@/constants/wording/classes";
 import { dotted } from "@/constants/wording/common";
 import type { Figures, Scope } from "@/types/classes";
-import { formatDay } from "../dates";
+import { formatDay } from "@/utils/dates";
 
 const MOST_TITLES = 2;
 

@@ -1,6 +1,6 @@
 import { blankSegments, type BlankedSentence } from "@english-homework/core";
 
-export interface Piece {
+interface Piece {
   text: string;
   /** Which blank this is, from 0. Missing for plain text. */
   blank?: number;

@@ -21,7 +21,7 @@ interface FileOptions {
   worksheet?: string;
 }
 
-export interface TableFormat<Row> {
+interface TableFormat<Row> {
   required: readonly string[];
   optional: readonly string[];
   /** Takes a cell for each column; those of a missing column are empty. */

@@ -1,7 +1,7 @@
 import { strToU8, zipSync } from "fflate";
 
 /** A number can carry the format that shows it as `0042`, or as a date. */
-export type Cell = string | number | boolean | null | { number: number; shown: "padded" | "date" };
+type Cell = string | number | boolean | null | { number: number; shown: "padded" | "date" };
 
 const MAIN = 'xmlns="http://schemas.openxmlformats.org/spreadsheetml/2006/main"';
 const LINKS = "http://schemas.openxmlformats.org/officeDocument/2006/relationships";

@@ -13,7 +13,7 @@ import type { TextbookRow } from "./textbook-format";
 
 const MAX_CLIP_BYTES = 20 * MEGABYTE;
 
-export interface StagedClips {
+interface StagedClips {
   keyByName: ReadonlyMap<string, string>;
   store(files: FileStore): Promise<void>;
 }

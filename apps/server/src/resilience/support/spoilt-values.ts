@@ -5,7 +5,7 @@ type Schema = z.core.JSONSchema.JSONSchema;
 type Path = (string | number)[];
 
 /** One place in a value, and what to put there. `undefined` leaves the field out. */
-export interface Spoil {
+interface Spoil {
   path: Path;
   value: unknown;
 }

@@ -4,7 +4,7 @@ import { readSettings } from "../../settings";
 import { builders } from "../../testing/builders";
 
 /** Opens a server's data from the test's own process. Its tokens outlast any test. */
-export async function openData(env: Record<string, string>) {
+async function openData(env: Record<string, string>) {
   const context = await openContext(readSettings({ ACCESS_TOKEN_SECONDS: "86400", ...env }));
   return { ...context, make: builders(context) };
 }
