@@ -30,7 +30,7 @@ function passingAt(passScore: number, reference: string, answer: string): Verdic
   return { score, correct: score >= passScore };
 }
 
-function isSameText(a: string, b: string): boolean {
+export function isSameText(a: string, b: string): boolean {
   return normalise(a) === normalise(b);
 }
 

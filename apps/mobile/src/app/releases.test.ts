@@ -6,12 +6,11 @@ import { runKeyOf, useDraftStore } from "@/stores/draft-store";
 import { homeworkServices } from "@/stores/homework-store";
 import { recordingQueueOf, useRecordingQueueStore } from "@/stores/recording-queue-store";
 import { recordingsFeature } from "@/stores/recordings-feature";
-import { currentSession } from "@/stores/session-store";
 import { studentFeature } from "@/stores/student-feature";
 import { useThemeStore } from "@/stores/theme-store";
 import { loadPhone } from "@/testing/releases/phone-folder";
 import { relayTo, repositoryPath, serveRelease } from "@/testing/releases/real-server";
-import { launch } from "@/testing/sessions";
+import { currentSession, launch } from "@/testing/sessions";
 import { server } from "@/testing/stand-in-server";
 
 const releases = readdirSync(repositoryPath("fixtures"), { withFileTypes: true })

@@ -95,6 +95,8 @@ export type Ink = keyof typeof INK_TOKENS;
 // No pink or red, which would pass for overdue.
 const CLASS_PASTELS = ["#60A5FA", "#A78BFA", "#34D399", "#22D3EE", "#9CCC65", "#E879F9"];
 
+export const OVERDUE_PASTEL = dark["danger-ink"];
+
 /** The same pastel for a class on every screen and phone. */
 export function classColor(classId: string): string {
   let hash = 0;

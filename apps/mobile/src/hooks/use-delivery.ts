@@ -1,7 +1,7 @@
+import { useOnline } from "@/hooks/use-online";
 import { useRecordingQueueStore } from "@/stores/recording-queue-store";
 import { useRecordingsStore } from "@/stores/recordings-store";
 import type { Delivery } from "@/types/recordings";
-import { useOnline } from "./use-connection";
 
 /** How far a take has got on its way to the teacher. Undefined if it was never submitted. */
 export function useDelivery(takeId: string): Delivery | undefined {

@@ -1,5 +1,5 @@
-import { useOnline } from "./use-connection";
 import { useMicrophone } from "./use-microphone";
+import { useOnline } from "./use-online";
 
 /** True too before permission has been asked: opening a speaking item is what asks. */
 export function useSpeakingAvailable(): boolean {

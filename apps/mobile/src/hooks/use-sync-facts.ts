@@ -3,7 +3,7 @@ import { useClockStore } from "@/stores/clock-store";
 import { useHomeworkStore, useOutboxStore } from "@/stores/homework-store";
 import { formatMoment } from "@/utils/dates";
 import type { SyncFacts } from "@/utils/homework/sync-status";
-import { useOnline } from "./use-connection";
+import { useOnline } from "./use-online";
 import { useUnsentRecordings } from "./use-unsent-recordings";
 
 export function useSyncFacts(): SyncFacts {

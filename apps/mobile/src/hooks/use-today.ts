@@ -2,7 +2,7 @@ import type { Homework } from "@english-homework/core";
 import { useClockStore } from "@/stores/clock-store";
 import { homeworkServices, useDownloadStore, useHomeworkStore } from "@/stores/homework-store";
 import { nextActivity, planToday } from "@/utils/homework/today-plan";
-import { useOnline } from "./use-connection";
+import { useOnline } from "./use-online";
 import { useRefresh } from "./use-refresh";
 import { useSession } from "./use-session";
 import { useSpeakingAvailable } from "./use-speaking-available";

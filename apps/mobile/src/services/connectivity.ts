@@ -3,6 +3,7 @@ import axios, { type AxiosResponse } from "axios";
 import { createStore } from "zustand/vanilla";
 import { backOffMs } from "@/utils/back-off";
 import type { Unsubscribe } from "@/types/unsubscribe";
+import { stopAll } from "@/utils/stop-all";
 import { onForeground } from "./foreground";
 import { serverUrl } from "./server-address";
 
@@ -70,12 +71,12 @@ export function watchConnectivity(): Unsubscribe {
   const probeIfInDoubt = (connected: boolean | null) => {
     if (connected === false || !isOnline()) void probeServer();
   };
-  const stops = [
+  const stop = stopAll(
     connectivity.subscribe(() => probeWhileOffline()),
     NetInfo.addEventListener(({ isConnected }) => probeIfInDoubt(isConnected)),
     onForeground(() => probeIfInDoubt(null)),
     () => clearTimeout(timer),
-  ];
+  );
   probeWhileOffline();
-  return () => stops.forEach((stop) => stop());
+  return stop;
 }

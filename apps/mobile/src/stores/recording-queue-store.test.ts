@@ -2,12 +2,12 @@ import { waitFor } from "@testing-library/react-native";
 import { audioFiles } from "@/services/audio/audio-files";
 import { asyncStorage } from "@/testing/doubles/async-storage";
 import { readForm, sampleRecording, serveRecordings } from "@/testing/sample-recordings";
-import { launch, signInAs } from "@/testing/sessions";
+import { currentSession, launch, signInAs } from "@/testing/sessions";
 import { Reply, server } from "@/testing/stand-in-server";
 import { sibling, student } from "@/testing/users";
 import { recordingQueueOf, useRecordingQueueStore } from "./recording-queue-store";
 import { recordingsFeature } from "./recordings-feature";
-import { currentSession, sendBeforeSignOut, useSessionStore } from "./session-store";
+import { sendBeforeSignOut, useSessionStore } from "./session-store";
 
 const files = audioFiles(student.id);
 const queue = () => recordingQueueOf(currentSession());

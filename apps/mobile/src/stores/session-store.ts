@@ -1,4 +1,10 @@
-import type { Credentials, Profile, Role, Session } from "@english-homework/core";
+import {
+  sumOf,
+  type Credentials,
+  type Profile,
+  type Role,
+  type Session,
+} from "@english-homework/core";
 import { create } from "zustand";
 import { fetchProfile, logIn, logOut, postDeletionRequest } from "@/services/api/account-api";
 import type { EndReason } from "@/services/session/access-token";
@@ -38,12 +44,6 @@ export const useSessionStore = create<SessionState>(() => ({ ready: false, ...SI
 
 let features: Record<Role, Feature[]> = { student: [], teacher: [] };
 let opened: SessionControls | undefined;
-
-/** For store actions. Take it once, at the start, and keep to that one across every await. */
-export function currentSession(): UserSession {
-  if (!opened) throw new Error("Nobody is signed in");
-  return opened.session;
-}
 
 function closeSession(ended: EndReason | null = null) {
   const closing = opened;
@@ -125,7 +125,7 @@ export async function countUnsent(session: UserSession): Promise<number> {
   const counts = await Promise.all(
     features[session.user.role].map((feature) => feature.countUnsent?.(session) ?? 0),
   );
-  return counts.reduce((sum, count) => sum + count, 0);
+  return sumOf(counts, (count) => count);
 }
 
 /** Ends the session, revokes its tokens and removes the user's data from the device. */

@@ -4,7 +4,7 @@ import { appState } from "@/testing/doubles/app-state";
 import { asyncStorage } from "@/testing/doubles/async-storage";
 import { network } from "@/testing/doubles/net-info";
 import { sampleHomework, sentences, serveHomework } from "@/testing/sample-homework";
-import { launch, signInAs } from "@/testing/sessions";
+import { currentSession, launch, signInAs } from "@/testing/sessions";
 import { Reply, server } from "@/testing/stand-in-server";
 import { sibling, student } from "@/testing/users";
 import {
@@ -14,7 +14,7 @@ import {
   useHomeworkStore,
   useOutboxStore,
 } from "./homework-store";
-import { currentSession, sendBeforeSignOut, signOut, useSessionStore } from "./session-store";
+import { sendBeforeSignOut, signOut, useSessionStore } from "./session-store";
 import { studentFeature } from "./student-feature";
 
 const until = (check: () => void) => waitFor(check, { interval: 5, timeout: 15_000 });

@@ -3,7 +3,7 @@ import { waitFor } from "@testing-library/react-native";
 import { noteServerAnswered, watchConnectivity } from "@/services/connectivity";
 import type { Feature } from "@/services/session/user-session";
 import { clockFeature } from "@/stores/clock-store";
-import { currentSession, signIn, startSessions, useSessionStore } from "@/stores/session-store";
+import { signIn, startSessions, useSessionStore } from "@/stores/session-store";
 import { PASSWORD } from "./users";
 
 let stops: (() => void)[] = [];
@@ -22,6 +22,12 @@ export async function launch(...features: Feature[]) {
   const running = [clockFeature, ...features];
   stops = [watchConnectivity(), startSessions({ student: running, teacher: running })];
   await waitFor(() => expect(useSessionStore.getState().ready).toBe(true), { interval: 1 });
+}
+
+export function currentSession() {
+  const { session } = useSessionStore.getState();
+  if (!session) throw new Error("Nobody is signed in");
+  return session;
 }
 
 export async function signInAs({ loginId }: Profile) {

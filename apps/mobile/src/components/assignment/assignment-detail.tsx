@@ -11,6 +11,7 @@ import { Screen } from "@/components/ui/screen";
 import { ScreenHeader } from "@/components/ui/screen-header";
 import { SectionTitle } from "@/components/ui/section-title";
 import { Text } from "@/components/ui/text";
+import { dotted } from "@/constants/wording/common";
 import { assignment } from "@/constants/wording/player";
 import { card, today } from "@/constants/wording/today";
 import { useHomeworkItems } from "@/hooks/use-homework-items";
@@ -40,7 +41,7 @@ export function AssignmentDetail({ homework }: { homework: Homework }) {
         <ScreenHeader
           back
           title={title}
-          subtitle={`${textbookTitle} · ${className}`}
+          subtitle={dotted(textbookTitle, className)}
           pill={
             <View className="max-w-full py-2">
               <DuePill homework={homework} />

@@ -2,8 +2,8 @@ import { todaySectionOf, type Homework, type StudentProgress } from "@english-ho
 import { StackActions, useNavigation } from "@react-navigation/native";
 import { useState, type ReactNode } from "react";
 import { EmptyState } from "@/components/shared/empty-state";
-import { FailureState, NoAccessState } from "@/components/shared/failure-state";
-import { LoadingState } from "@/components/shared/loading-state";
+import { NoAccessState } from "@/components/shared/failure-state";
+import { PendingState } from "@/components/shared/pending-state";
 import { Button } from "@/components/ui/button";
 import { Screen } from "@/components/ui/screen";
 import { ScreenHeader } from "@/components/ui/screen-header";
@@ -52,18 +52,17 @@ export function HomeworkGate({ assignmentId, children }: HomeworkGateProps) {
   const homework = useHomeworkStore((state) =>
     state.homework?.find(({ id }) => id === assignmentId),
   );
-  const { failure, refresh, refreshing } = useHomeworkRefresh();
+  const { failure, ...retry } = useHomeworkRefresh();
   const [lastSeen, setLastSeen] = useState(homework);
   if (homework && homework !== lastSeen) setLastSeen(homework);
 
   if (homework) return children(homework);
   if (listed) return <HomeworkGone lastSeen={lastSeen} />;
-  const unlisted = failure ? (
-    <FailureState error={failure} onRetry={refresh} retrying={refreshing} />
-  ) : (
-    <LoadingState />
+  return (
+    <StandIn>
+      <PendingState error={failure} {...retry} />
+    </StandIn>
   );
-  return <StandIn>{unlisted}</StandIn>;
 }
 
 export interface OpenActivity {
@@ -78,19 +77,14 @@ interface ActivityGateProps extends ActivityKey {
 
 /** The same for one activity, together with its items. */
 export function ActivityGate({ assignmentId, activityType, children }: ActivityGateProps) {
-  const { data, error, refresh, refreshing } = useHomeworkItems(assignmentId);
-  const withoutItems = error ? (
-    <FailureState error={error} onRetry={refresh} retrying={refreshing} />
-  ) : (
-    <LoadingState />
-  );
+  const { data, ...pending } = useHomeworkItems(assignmentId);
   return (
     <HomeworkGate assignmentId={assignmentId}>
       {(homework) => {
         const activity = homework.activities.find((row) => row.activityType === activityType);
         if (activity && data)
           return children({ homework, activity, items: itemsOf(data, activityType) });
-        return <StandIn>{activity ? withoutItems : <NoAccessState />}</StandIn>;
+        return <StandIn>{activity ? <PendingState {...pending} /> : <NoAccessState />}</StandIn>;
       }}
     </HomeworkGate>
   );

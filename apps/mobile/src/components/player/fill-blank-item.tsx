@@ -1,4 +1,4 @@
-import { blankSpans, MAX_ANSWER_LENGTH, normalise, type Sentence } from "@english-homework/core";
+import { blankSpans, isSameText, MAX_ANSWER_LENGTH, type Sentence } from "@english-homework/core";
 import { useEffect, useEffectEvent, useRef } from "react";
 import { View, type TextInput } from "react-native";
 import { ClipButton } from "@/components/audio/clip-button";
@@ -33,7 +33,7 @@ export function FillBlankItem(props: ItemViewProps<Sentence>) {
   function renderBlank(index: number, expected: string) {
     const value = typing.fields[index] ?? "";
     const movesOn = !checked && index < blankCount - 1;
-    const mark = normalise(value) === normalise(expected) ? "right" : "wrong";
+    const mark = isSameText(value, expected) ? "right" : "wrong";
     return (
       <BlankField
         key={`blank ${index}`}

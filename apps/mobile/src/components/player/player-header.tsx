@@ -1,15 +1,14 @@
 import type { Progress } from "@english-homework/core";
-import { useNavigation } from "@react-navigation/native";
 import { View } from "react-native";
+import { BackButton } from "@/components/ui/back-button";
 import { Banner } from "@/components/ui/banner";
-import { IconButton } from "@/components/ui/icon-button";
 import { Pill } from "@/components/ui/pill";
 import { ProgressBar } from "@/components/ui/progress-bar";
 import { Text } from "@/components/ui/text";
-import { activityNames, common } from "@/constants/wording/common";
+import { activityNames } from "@/constants/wording/common";
 import { player } from "@/constants/wording/player";
 import { sync } from "@/constants/wording/today";
-import { useOnline } from "@/hooks/use-connection";
+import { useOnline } from "@/hooks/use-online";
 
 interface PlayerHeaderProps {
   progress: Progress;
@@ -20,20 +19,12 @@ interface PlayerHeaderProps {
 
 /** Lower than other screens' headers, to leave room for a keyboard. */
 export function PlayerHeader({ progress, position, practice, saveFailed }: PlayerHeaderProps) {
-  const navigation = useNavigation();
   const online = useOnline();
   const { activityType, itemsDone, itemsTotal } = progress;
   return (
     <View className="gap-1 pb-3 pt-1">
       <View className="flex-row items-center gap-2">
-        <IconButton
-          icon="chevron-back"
-          size={24}
-          tone="default"
-          label={common.back}
-          onPress={() => navigation.goBack()}
-          className="-ml-3.5 -mr-3"
-        />
+        <BackButton className="-ml-3.5 -mr-3" />
         <View className="flex-1 flex-row flex-wrap items-center gap-x-2">
           <Text variant="section" heading={1}>
             {activityNames[activityType]}

@@ -1,5 +1,6 @@
 import {
   differsOnlyInPunctuation,
+  isFlaggedWhenWrong,
   markExtraWords,
   markMissedWords,
   scoreAnswer,
@@ -42,7 +43,7 @@ function FeedbackLine({ label, children }: { label: string; children: ReactNode 
 
 function TypedFeedback({ activityType, item, answer, onNext }: TypedFeedbackProps) {
   const { correct, score } = scoreAnswer(item, { activityType, answer });
-  const flagged = activityType === "composition" && !correct && answer.trim() !== "";
+  const flagged = isFlaggedWhenWrong(activityType) && !correct && answer.trim() !== "";
   const almost = flagged && differsOnlyInPunctuation(item.english, answer);
   const flagNote = almost ? feedback.checkPunctuation : feedback.teacherWillSee;
   const written = activityType === "fillBlank" ? [] : markExtraWords(item.english, answer);

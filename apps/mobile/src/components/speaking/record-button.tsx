@@ -3,7 +3,7 @@ import type { ComponentProps } from "react";
 import { Button } from "@/components/ui/button";
 import { common } from "@/constants/wording/common";
 import { speaking } from "@/constants/wording/speaking";
-import { useOnline } from "@/hooks/use-connection";
+import { useOnline } from "@/hooks/use-online";
 import { requestMicrophone } from "@/stores/microphone-store";
 import type { MicrophoneStatus } from "@/types/microphone";
 import type { TakePhase } from "@/types/speaking";

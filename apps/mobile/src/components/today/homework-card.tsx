@@ -6,8 +6,8 @@ import { Icon } from "@/components/ui/icon";
 import { IconTile } from "@/components/ui/icon-tile";
 import { ProgressBar } from "@/components/ui/progress-bar";
 import { Span, Text } from "@/components/ui/text";
-import { classColor, palettes } from "@/constants/theme";
-import { common } from "@/constants/wording/common";
+import { classColor, OVERDUE_PASTEL } from "@/constants/theme";
+import { common, dotted } from "@/constants/wording/common";
 import { card } from "@/constants/wording/today";
 import { haptics } from "@/services/haptics";
 import { useClockStore } from "@/stores/clock-store";
@@ -15,8 +15,6 @@ import { useDownloadStore } from "@/stores/homework-store";
 import { formatShortDay } from "@/utils/dates";
 import { ActivityMarks } from "./activity-marks";
 import { DuePill } from "./due-pill";
-
-const OVERDUE_PASTEL = palettes.dark["danger-ink"];
 
 function Note({
   icon,
@@ -61,7 +59,7 @@ export function HomeworkCard({ homework }: { homework: Homework }) {
         <View className="grow basis-32 flex-row items-center gap-2">
           <IconTile icon="book-outline" color={color} />
           <Text variant="caption" numberOfLines={2} className="flex-1">
-            {textbookTitle} · {className}
+            {dotted(textbookTitle, className)}
           </Text>
         </View>
         <DuePill homework={homework} />

@@ -1,4 +1,4 @@
-import type { Homework } from "@english-homework/core";
+import { groupBy, type Homework } from "@english-homework/core";
 import { useState, type ReactNode } from "react";
 import { View } from "react-native";
 import { Button } from "@/components/ui/button";
@@ -51,8 +51,7 @@ function FirstFew({ list, count, children }: FirstFewProps) {
 }
 
 function Timeline({ list }: SectionProps) {
-  const days = [...new Set(list.map((homework) => homework.dueDate))];
-  return days.map((day) => (
+  return [...groupBy(list, (homework) => homework.dueDate)].map(([day, due]) => (
     <View key={day} className="gap-2">
       <View className="flex-row items-center gap-3">
         <View className="size-2.5 rounded-full bg-info" />
@@ -60,9 +59,7 @@ function Timeline({ list }: SectionProps) {
           {formatDay(day)}
         </Text>
       </View>
-      <View className="ml-1 gap-2.5 border-l-2 border-border pl-4">
-        {cardsOf(list.filter((homework) => homework.dueDate === day))}
-      </View>
+      <View className="ml-1 gap-2.5 border-l-2 border-border pl-4">{cardsOf(due)}</View>
     </View>
   ));
 }

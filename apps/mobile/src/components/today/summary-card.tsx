@@ -3,8 +3,9 @@ import { Card } from "@/components/ui/card";
 import { Icon } from "@/components/ui/icon";
 import { ProgressRing } from "@/components/ui/progress-ring";
 import { Text } from "@/components/ui/text";
+import { dotted } from "@/constants/wording/common";
 import { today } from "@/constants/wording/today";
-import { useOnline } from "@/hooks/use-connection";
+import { useOnline } from "@/hooks/use-online";
 import { useOpenPlayer } from "@/hooks/use-open-player";
 import { useNextActivity } from "@/hooks/use-today";
 import { useOutboxStore } from "@/stores/homework-store";
@@ -19,7 +20,7 @@ function captionOf({ totals, overdueCount, today: dueToday }: TodayPlan, heldBac
   }
   const left =
     dueToday.length > 0 ? today.left(totals.itemsTotal - totals.itemsDone) : today.nothingNew;
-  return overdueCount > 0 ? `${left} · ${today.overdueCount(overdueCount)}` : left;
+  return dotted(left, overdueCount > 0 && today.overdueCount(overdueCount));
 }
 
 export function SummaryCard({ plan }: { plan: TodayPlan }) {

@@ -2,7 +2,7 @@ import { EmptyState } from "@/components/shared/empty-state";
 import { Card } from "@/components/ui/card";
 import { common } from "@/constants/wording/common";
 import { today } from "@/constants/wording/today";
-import { useOnline } from "@/hooks/use-connection";
+import { useOnline } from "@/hooks/use-online";
 import { isFinished, type TodayPlan } from "@/utils/homework/today-plan";
 import { CommentsRow } from "./comments-row";
 import { DueTodaySection, OverdueSection, UpcomingSection } from "./homework-sections";

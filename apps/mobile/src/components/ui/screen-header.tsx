@@ -1,7 +1,7 @@
-import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
 import { Platform, View } from "react-native";
 import { common } from "@/constants/wording/common";
+import { BackButton } from "./back-button";
 import { IconButton } from "./icon-button";
 import { Text } from "./text";
 
@@ -31,7 +31,6 @@ export function ScreenHeader({
   onRefresh,
   refreshing,
 }: ScreenHeaderProps) {
-  const navigation = useNavigation();
   const isLong = title.length > LONG_TITLE;
   const refreshButton = Platform.OS === "web" && onRefresh && (
     <IconButton
@@ -45,14 +44,7 @@ export function ScreenHeader({
     <View className="pt-3">
       <View className="min-h-touch flex-row items-center">
         {back && (
-          <IconButton
-            icon="chevron-back"
-            size={24}
-            tone="default"
-            label={common.back}
-            onPress={back === true ? () => navigation.goBack() : back}
-            className="-ml-3.5 -mr-1"
-          />
+          <BackButton onPress={back === true ? undefined : back} className="-ml-3.5 -mr-1" />
         )}
         <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-2">
           <Text
