@@ -56,7 +56,7 @@ for (const width of [320, 390, 1280]) {
     await expect(classCard(page, "Willow")).toContainText("No students yet");
     await expect(maple.getByRole("listitem")).toHaveCount(9);
     await expect(studentLine(page, LONG_NAME).getByLabel("Needs help")).toBeVisible();
-    await press(page, "Show all 12");
+    await press(page, "Show all 12 · 3 more unfinished");
     await expect(maple.getByRole("listitem")).toHaveCount(12);
     const [first, second] = await Promise.all([
       classCard(page, "Birch").boundingBox(),

@@ -8,7 +8,7 @@ import { classColor } from "@/constants/theme";
 import { home } from "@/constants/wording/classes";
 import { useHeldOrder } from "@/hooks/use-held-order";
 import type { LiveClass } from "@/types/classes";
-import { standingsOf, summaryOf } from "@/utils/classes/standing";
+import { standingsOf, summaryOf, unfinishedNames } from "@/utils/classes/standing";
 import { sortStudents } from "@/utils/classes/student-order";
 import { ClassCardHeader } from "./class-card-header";
 import { StudentLine } from "./student-line";
@@ -34,6 +34,8 @@ export const ClassCard = memo(function ClassCard({ liveClass, visit }: ClassCard
   const shown = rows.filter(
     (row, index) => !isLong || expanded || index < FIRST_ROWS || row.stuckOn,
   );
+  // Rows hold their places, so those on show may all finish before the folded ones start.
+  const foldedUnfinished = unfinishedNames(rows).length - unfinishedNames(shown).length;
 
   return (
     <Card edge={classColor(id)} padded={false} testID="class-card">
@@ -52,7 +54,7 @@ export const ClassCard = memo(function ClassCard({ liveClass, visit }: ClassCard
               className="mt-2 min-h-touch flex-row items-center justify-center gap-1 rounded-b-2xl border-t border-border"
             >
               <Text variant="label" tone="secondary">
-                {expanded ? home.showFewer : home.showAll(rows.length)}
+                {expanded ? home.showFewer : home.showAll(rows.length, foldedUnfinished)}
               </Text>
               <Icon name={expanded ? "chevron-up" : "chevron-down"} size={16} tone="secondary" />
             </Touchable>

@@ -1,12 +1,14 @@
 import type { ReactNode } from "react";
-import { Platform, View } from "react-native";
+import { Platform, useWindowDimensions, View } from "react-native";
 import { common } from "@/constants/wording/common";
 import { BackButton } from "./back-button";
 import { IconButton } from "./icon-button";
 import { Text } from "./text";
 
-/** Beyond this many characters a title is set smaller, or it would fill a small phone. */
-const LONG_TITLE = 18;
+// Rough widths. A title that would not fit its line is set smaller, or it would fill a small phone.
+const TITLE_CHARACTER = 17;
+const MARGINS_AND_BUTTON = 60;
+const PILL_AND_BUTTON = 110;
 
 interface ScreenHeaderProps {
   title: string;
@@ -31,7 +33,9 @@ export function ScreenHeader({
   onRefresh,
   refreshing,
 }: ScreenHeaderProps) {
-  const isLong = title.length > LONG_TITLE;
+  const { width } = useWindowDimensions();
+  const room = width - MARGINS_AND_BUTTON - (pill && !subtitle ? PILL_AND_BUTTON : 0);
+  const isLong = title.length * TITLE_CHARACTER > room;
   const refreshButton = Platform.OS === "web" && onRefresh && (
     <IconButton
       icon="refresh-outline"

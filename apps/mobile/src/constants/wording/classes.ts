@@ -1,5 +1,5 @@
 import type { ProgressStatus } from "@english-homework/core";
-import { count } from "./common";
+import { count, dotted } from "./common";
 
 export const link = {
   live: "Live",
@@ -23,7 +23,8 @@ export const home = {
   completion: (className: string) => `${className}, completion`,
   assign: "Assign",
   assignTo: (className: string) => `Assign homework to ${className}`,
-  showAll: (students: number) => `Show all ${students}`,
+  showAll: (students: number, unfinished: number) =>
+    dotted(`Show all ${students}`, unfinished > 0 && `${unfinished} more unfinished`),
   showFewer: "Show fewer",
 };
 
