@@ -6,6 +6,7 @@ export default defineConfig({
   resolve: { alias: { "@/": fileURLToPath(new URL("apps/mobile/src/", import.meta.url)) } },
   test: {
     include: ["packages/*/src/**/*.test.ts", "apps/server/**/*.test.ts"],
+    globalSetup: "scripts/build-for-tests.ts",
     testTimeout: 60_000,
     hookTimeout: 60_000,
   },

@@ -9,11 +9,7 @@ type Env = Record<string, string>;
 
 const START_LIMIT_MS = 90_000;
 
-/** The command from source, or with `BUILT=1` the build, as benchmarks need. */
-function commandLine(args: string[]): string[] {
-  if (process.env.BUILT) return [packagePath("dist/cli.js"), ...args];
-  return ["--import", "tsx", packagePath("apps/server/src/cli.ts"), ...args];
-}
+const commandLine = (args: string[]) => [packagePath("dist/cli.js"), ...args];
 
 const optionsFor = (env: Env) => ({ cwd: packagePath(), env: { ...process.env, ...env } });
 
