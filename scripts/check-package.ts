@@ -33,7 +33,7 @@ const SOURCES: Record<string, (folder: string) => string> = {
   git: () => `git+${pathToFileURL(packagePath()).href}`,
 };
 
-async function useDemo(url: string): Promise<void> {
+async function tryDemo(url: string): Promise<void> {
   const headers = new Headers();
   async function ask(path: string, options?: RequestInit): Promise<Response> {
     const reply = await fetch(url + path, { headers, ...options });
@@ -84,7 +84,7 @@ async function checkInstall(folder: string, source: string): Promise<void> {
   const exited = once(demo, "exit");
   try {
     await untilHealthy(url, () => demo.exitCode !== null);
-    await useDemo(url);
+    await tryDemo(url);
   } finally {
     demo.kill();
     await exited;
