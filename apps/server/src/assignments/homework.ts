@@ -16,17 +16,11 @@ import { findProgress } from "../progress/queries";
 import { toStudentProgress, withUntouched } from "../progress/rows";
 import { loadItems, toSentence, toVocabWord } from "../textbooks/items";
 import { activitiesOf, itemIdsOf, toAssignment } from "./rows";
+import { selectHomework } from "./select-homework";
 
 /** Homework that still counts: not withdrawn, and its student still in the class. */
 export function selectCurrentHomework(db: Database) {
-  return db
-    .selectFrom("homework")
-    .innerJoin("assignments", "assignments.id", "homework.assignmentId")
-    .innerJoin("enrolments", (join) =>
-      join
-        .onRef("enrolments.classId", "=", "homework.classId")
-        .onRef("enrolments.studentId", "=", "homework.studentId"),
-    )
+  return selectHomework(db)
     .where("assignments.withdrawnAt", "is", null)
     .where("enrolments.leftAt", "is", null);
 }

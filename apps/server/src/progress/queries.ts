@@ -1,5 +1,6 @@
 import type { Day, StudentProgress } from "@english-homework/core";
 import { sql, type Insertable, type RawBuilder } from "kysely";
+import { selectHomework } from "../assignments/select-homework";
 import { isPostgres, type Database } from "../db/database";
 import { prepared } from "../db/prepared";
 import { flag, type AttemptsTable, type ProgressTable } from "../db/tables";
@@ -30,14 +31,7 @@ function sentBefore(db: Database, studentId: RawBuilder<string>, ids: RawBuilder
 }
 
 const findHomework = prepared<HomeworkKey & { attemptIds: string }>()((db, slot) =>
-  db
-    .selectFrom("homework")
-    .innerJoin("assignments", "assignments.id", "homework.assignmentId")
-    .innerJoin("enrolments", (join) =>
-      join
-        .onRef("enrolments.classId", "=", "homework.classId")
-        .onRef("enrolments.studentId", "=", "homework.studentId"),
-    )
+  selectHomework(db)
     .leftJoin("progress", (join) =>
       join
         .onRef("progress.assignmentId", "=", "homework.assignmentId")
