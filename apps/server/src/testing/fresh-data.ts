@@ -2,7 +2,7 @@ import { randomUUID } from "node:crypto";
 import { mkdtemp, rm } from "node:fs/promises";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
-import pg from "pg";
+import { askPostgres } from "./ask-postgres";
 
 export interface FreshData {
   /** `DATA_DIR`, and `DATABASE_URL` on PostgreSQL: for `readSettings` or a child process. */
@@ -17,20 +17,14 @@ export async function freshData(postgresUrl = process.env.TEST_DATABASE_URL): Pr
   if (!postgresUrl) return { env: { DATA_DIR }, remove: removeFolder };
 
   const name = `test_${randomUUID().replaceAll("-", "")}`;
-  await runOn(postgresUrl, `create database ${name}`);
+  await askPostgres(postgresUrl, `create database ${name}`);
   const url = new URL(postgresUrl);
   url.pathname = name;
   return {
     env: { DATA_DIR, DATABASE_URL: url.href },
     async remove() {
-      await runOn(postgresUrl, `drop database ${name} with (force)`);
+      await askPostgres(postgresUrl, `drop database ${name} with (force)`);
       await removeFolder();
     },
   };
-}
-
-async function runOn(url: string, statement: string): Promise<void> {
-  const client = new pg.Client(url);
-  await client.connect();
-  await client.query(statement).finally(() => client.end());
 }

@@ -34,12 +34,17 @@ export async function untilHealthy(url: string, hasExited: () => boolean): Promi
   }
 }
 
-/** `english-homework serve` in a process of its own, on a free port unless `PORT` is given. */
-export async function spawnServer(env: Env, args = ["serve"]) {
+/** `english-homework serve` in a process of its own. */
+export function spawnServer(env: Env, args = ["serve"]) {
+  return spawnListener(commandLine(args), { LOG_LEVEL: "error", ...env });
+}
+
+/** Runs a Node program until its `/health` answers, on a free port unless `PORT` is given. */
+export async function spawnListener(nodeArgs: string[], env: Env) {
   const port = env.PORT ?? (await freePort());
   const url = `http://127.0.0.1:${port}`;
-  const child = spawn(process.execPath, commandLine(args), {
-    ...optionsFor({ LOG_LEVEL: "error", ...env, PORT: port }),
+  const child = spawn(process.execPath, nodeArgs, {
+    ...optionsFor({ ...env, PORT: port }),
     stdio: ["ignore", "ignore", "inherit"],
   });
   const exited = once(child, "exit");

@@ -1,11 +1,10 @@
-import type { ClientEvents, ServerEvents } from "@english-homework/core";
 import type { InjectOptions } from "fastify";
-import { io, type Socket } from "socket.io-client";
 import type { AppOptions } from "../app";
 import { startServer } from "../server";
 import { readSettings } from "../settings";
 import { builders } from "./builders";
 import { freshData, type FreshData } from "./fresh-data";
+import { openSocket, type ClientSocket } from "./open-socket";
 import { headersFor, type Caller } from "./http";
 
 export interface TestServerOptions extends AppOptions {
@@ -32,7 +31,7 @@ export async function startTestServer({
     ...options,
     now: () => (time ? new Date(time) : new Date()),
   });
-  const sockets: Socket[] = [];
+  const sockets: ClientSocket[] = [];
 
   /** Calls the API as a user, or with `null` as nobody. `body` is the parsed reply. */
   async function call(as: Caller, method: InjectOptions["method"], url: string, payload?: object) {
@@ -47,17 +46,10 @@ export async function startTestServer({
 
   /** An open socket, with every event so far in `heard`. Rejects if the server refuses it. */
   async function connect(as: Caller) {
-    const socket: Socket<ServerEvents, ClientEvents> = io(server.url, {
-      auth: { token: as?.accessToken },
-      transports: ["websocket"],
-      reconnection: false,
-      forceNew: true,
-    });
-    sockets.push(socket);
     const heard: { event: string; payload: unknown }[] = [];
-    socket.onAny((event, payload) => heard.push({ event, payload }));
-    await new Promise<void>((resolve, reject) => {
-      socket.once("connect", resolve).once("connect_error", reject);
+    const socket = await openSocket(server.url, as?.accessToken, (opening) => {
+      sockets.push(opening);
+      opening.onAny((event, payload) => heard.push({ event, payload }));
     });
     const join = ({ id }: { id: string }) => socket.emitWithAck("class:join", { classId: id });
     return { socket, heard, join };
