@@ -12,9 +12,44 @@ const APP_LAYERS = [
   ["services"],
   ["utils", "constants", "types"],
 ];
+// The same for the server.
+const SERVER_LAYERS = [
+  ["cli.ts"],
+  ["demo"],
+  ["serve-command.ts"],
+  ["server.ts"],
+  ["app.ts"],
+  ["media-routes.ts"],
+  ["console"],
+  ["admin"],
+  ["live"],
+  ["reports"],
+  ["gradebook"],
+  ["plans"],
+  ["corrections"],
+  ["tracks"],
+  ["recordings"],
+  ["media"],
+  ["voice"],
+  ["classes"],
+  ["progress"],
+  ["assignments"],
+  ["textbooks"],
+  ["speech"],
+  ["audio"],
+  ["accounts"],
+  ["http"],
+  ["context.ts"],
+  ["events"],
+  ["settings.ts"],
+  ["db", "storage", "workers"],
+];
 const TESTS = ["**/*.test.{ts,tsx}", "e2e/**"];
 const BROWSER_ONLY = ["crypto", "document", "indexedDB", "localStorage", "location", "window"];
 const inApp = (folders) => folders.map((folder) => `./apps/mobile/src/${folder}`);
+const inServer = (folders) => folders.map((folder) => `./apps/server/src/${folder}`);
+const DOWN_ONLY = "Imports run only down the layers; see docs/architecture.md.";
+const FOR_TESTS = "Stand-ins and sample data are for tests only.";
 
 export default defineConfig(
   globalIgnores([
@@ -57,13 +92,32 @@ export default defineConfig(
             ...APP_LAYERS.slice(1).map((layer, index) => ({
               target: inApp(layer),
               from: inApp(APP_LAYERS.slice(0, index + 1).flat()),
-              message: "Imports run only down the layers; see docs/architecture.md.",
+              message: DOWN_ONLY,
             })),
             {
               target: inApp(APP_LAYERS.flat()),
               from: inApp(["testing"]),
-              message: "Stand-ins and sample data are for tests only.",
+              message: FOR_TESTS,
             },
+          ],
+        },
+      ],
+    },
+  },
+  {
+    files: ["apps/server/src/**"],
+    ignores: TESTS,
+    rules: {
+      "import/no-restricted-paths": [
+        "error",
+        {
+          zones: [
+            ...SERVER_LAYERS.slice(1).map((layer, index) => ({
+              target: inServer(layer),
+              from: inServer(SERVER_LAYERS.slice(0, index + 1).flat()),
+              message: DOWN_ONLY,
+            })),
+            { target: "./apps/server/src", from: "./apps/server/test", message: FOR_TESTS },
           ],
         },
       ],

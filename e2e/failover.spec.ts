@@ -1,11 +1,11 @@
 import { test as base, expect, type Browser, type Page } from "@playwright/test";
-import { withData } from "../apps/server/src/resilience/support/stored-data";
+import { withData } from "../apps/server/test/support/stored-data";
 import {
   CAN_START_POSTGRES,
   startThrowawayPostgres,
-} from "../apps/server/src/resilience/support/throwaway-postgres";
-import { freshData } from "../apps/server/src/testing/fresh-data";
-import { spawnServer } from "../apps/server/src/testing/processes";
+} from "../apps/server/test/resilience/support/throwaway-postgres";
+import { freshData } from "../apps/server/test/support/fresh-data";
+import { spawnServer } from "../apps/server/test/support/processes";
 import { signedInState } from "../scripts/signed-in";
 import { answerItems, openActivity } from "./support/student-steps";
 import {

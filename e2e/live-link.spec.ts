@@ -1,4 +1,4 @@
-import { startTestServer } from "../apps/server/src/testing/test-server";
+import { startTestServer } from "../apps/server/test/support/test-server";
 import { expectAccessible } from "./support/accessibility";
 import { expect, test } from "./support/fixtures";
 import { answerItems, finishActivity, openActivity } from "./support/student-steps";

@@ -1,5 +1,5 @@
 import type { Page } from "@playwright/test";
-import { middayZone } from "../apps/server/src/testing/midday-zone";
+import { middayZone } from "../apps/server/test/support/midday-zone";
 import { expectAccessible, expectNothingClipped } from "./support/accessibility";
 import { expect } from "./support/fixtures";
 import { button } from "./support/student-steps";

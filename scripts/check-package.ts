@@ -15,7 +15,7 @@ import { join } from "node:path";
 import { pathToFileURL } from "node:url";
 import { SAMPLE_PASSWORD, SHOWCASE_STUDENT } from "../apps/server/src/demo/sample-timetable";
 import { packagePath } from "../apps/server/src/package-path";
-import { freePort, untilHealthy } from "../apps/server/src/testing/processes";
+import { freePort, untilHealthy } from "../apps/server/test/support/processes";
 import manifest from "../package.json";
 
 // `npm run` hands its own settings down, and a user's install has none of them.

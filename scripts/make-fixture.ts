@@ -11,7 +11,7 @@ import { backUp } from "../apps/server/src/admin/copy/backup";
 import { importRoster } from "../apps/server/src/admin/roster/import-roster";
 import { importTextbook } from "../apps/server/src/admin/textbook/import-textbook";
 import { packagePath } from "../apps/server/src/package-path";
-import { startTestServer, type TestServer } from "../apps/server/src/testing/test-server";
+import { startTestServer, type TestServer } from "../apps/server/test/support/test-server";
 import { APP_FOLDER } from "./expo";
 
 const { version } = JSON.parse(readFileSync(packagePath("package.json"), "utf8"));
@@ -27,7 +27,7 @@ async function importAcademy({ context }: TestServer) {
   await importRoster(context, packagePath("scripts/fixture/roster.csv"), { academy });
   await importTextbook(context, packagePath("scripts/fixture/textbook.csv"), {
     academy,
-    audio: packagePath("apps/server/src/audio/fixtures"),
+    audio: packagePath("apps/server/test/support/audio"),
   });
 }
 

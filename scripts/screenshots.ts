@@ -8,8 +8,8 @@ import {
   SAMPLE_TEACHER,
   SHOWCASE_STUDENT,
 } from "../apps/server/src/demo/sample-timetable";
-import { middayZone } from "../apps/server/src/testing/midday-zone";
-import { spawnServer } from "../apps/server/src/testing/processes";
+import { middayZone } from "../apps/server/test/support/midday-zone";
+import { spawnServer } from "../apps/server/test/support/processes";
 import { chromiumOptions } from "./chromium";
 import { signedInState } from "./signed-in";
 

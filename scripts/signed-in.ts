@@ -1,5 +1,5 @@
 import type { Credentials, Session } from "@english-homework/core";
-import { requestOk } from "../apps/server/src/testing/http";
+import { requestOk } from "../apps/server/test/support/http";
 
 export function signIn(serverUrl: string, { loginId, password }: Credentials): Promise<Session> {
   return requestOk(null, "POST", `${serverUrl}/auth/login`, { loginId, password });

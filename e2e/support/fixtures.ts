@@ -1,14 +1,14 @@
 import { test as base, expect, type BrowserContextOptions, type Page } from "@playwright/test";
 import type { Credentials } from "@english-homework/core";
-import type { School } from "../../apps/server/src/testing/builders";
-import { freshData } from "../../apps/server/src/testing/fresh-data";
-import { middayZone } from "../../apps/server/src/testing/midday-zone";
-import { runCommand } from "../../apps/server/src/testing/processes";
+import type { School } from "../../apps/server/test/support/builders";
+import { freshData } from "../../apps/server/test/support/fresh-data";
+import { middayZone } from "../../apps/server/test/support/midday-zone";
+import { runCommand } from "../../apps/server/test/support/processes";
 import {
   startTestServer,
   type TestServer,
   type TestServerOptions,
-} from "../../apps/server/src/testing/test-server";
+} from "../../apps/server/test/support/test-server";
 import { signedInState } from "../../scripts/signed-in";
 
 type OpenOptions = BrowserContextOptions & { prepare?: (page: Page) => Promise<unknown> };

@@ -1,10 +1,10 @@
 import { expect, type Page } from "@playwright/test";
 import type { ActivityType } from "@english-homework/core";
 import { recordAttempts } from "../../apps/server/src/progress/record-attempts";
-import type { TestUser } from "../../apps/server/src/testing/builders";
-import { middayZone } from "../../apps/server/src/testing/midday-zone";
-import type { TestServer } from "../../apps/server/src/testing/test-server";
-import type { UnitContent } from "../../apps/server/src/testing/unit-builder";
+import type { TestUser } from "../../apps/server/test/support/builders";
+import { middayZone } from "../../apps/server/test/support/midday-zone";
+import type { TestServer } from "../../apps/server/test/support/test-server";
+import type { UnitContent } from "../../apps/server/test/support/unit-builder";
 
 // Screens beneath the one on show stay in the page.
 const shown = (page: Page, testId: string, hasText?: string) =>

@@ -1,6 +1,6 @@
 import { randomBytes } from "node:crypto";
 import { openDatabase, type Database } from "./db/database";
-import { LiveNotifier } from "./live/notifier";
+import { LiveNotifier } from "./events/notifier";
 import type { Settings } from "./settings";
 import type { FileStore } from "./storage/file-store";
 import { openFileStore } from "./storage/open-file-store";

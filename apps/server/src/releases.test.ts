@@ -1,11 +1,11 @@
 import { readFileSync } from "node:fs";
 import { describe, expect, onTestFinished, test } from "vitest";
-import { runAdmin } from "./admin/testing/admin-console";
-import { fixture } from "./audio/fixtures";
+import { runAdmin } from "../test/support/admin/admin-console";
+import { fixture } from "../test/support/audio";
 import { packagePath } from "./package-path";
-import { freshData } from "./testing/fresh-data";
-import { copyOfData, DAY_AFTER_FIXTURES, releases } from "./testing/releases";
-import { startTestServer } from "./testing/test-server";
+import { freshData } from "../test/support/fresh-data";
+import { copyOfData, DAY_AFTER_FIXTURES, releases } from "../test/support/releases";
+import { startTestServer } from "../test/support/test-server";
 
 const { version } = JSON.parse(readFileSync(packagePath("package.json"), "utf8"));
 

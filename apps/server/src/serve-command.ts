@@ -1,6 +1,6 @@
 import { setFlagsFromString } from "node:v8";
 import { Command } from "commander";
-import { isDemoFolder } from "./demo/demo-folder";
+import { isDemoFolder } from "./admin/demo-folder";
 import type { RunningServer } from "./server";
 import { readSettings, SettingsError } from "./settings";
 

@@ -8,7 +8,7 @@ import { json } from "node:stream/consumers";
 import { brotliCompressSync, gunzipSync } from "node:zlib";
 import { sql } from "kysely";
 import { afterAll, describe, expect, onTestFinished, test } from "vitest";
-import { startTestServer } from "./testing/test-server";
+import { startTestServer } from "../test/support/test-server";
 
 const BUNDLE = "_expo/static/js/web/index-0123456789abcdef0123456789abcdef.js";
 const WEB_DIR = await mkdtemp(join(tmpdir(), "web-"));

@@ -17,7 +17,7 @@ const releases = readdirSync(repositoryPath("fixtures"), { withFileTypes: true }
   .filter((entry) => entry.isDirectory())
   .map(({ name }) => name);
 
-const spoken = readFileSync(repositoryPath("apps/server/src/audio/fixtures/phone.m4a"));
+const spoken = readFileSync(repositoryPath("apps/server/test/support/audio/phone.m4a"));
 
 describe.each(releases)("a phone that release %s left", (release) => {
   let academy;

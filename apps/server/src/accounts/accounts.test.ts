@@ -1,5 +1,5 @@
 import { afterAll, beforeEach, describe, expect, test } from "vitest";
-import { startTestServer } from "../testing/test-server";
+import { startTestServer } from "../../test/support/test-server";
 import { hashPassword } from "./passwords";
 import { revokeSessions, startSession } from "./sessions";
 import { MAX_WAITING_SIGN_INS, passwordChecks } from "./sign-in";

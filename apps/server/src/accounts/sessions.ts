@@ -5,7 +5,7 @@ import type { Database } from "../db/database";
 import { prepared } from "../db/prepared";
 import { writeTransaction } from "../db/transactions";
 import { ApiError, unauthorised } from "../http/errors";
-import { recordChange } from "../live/changes";
+import { recordChange } from "../events/changes";
 import { sessionIdOf, signAccessToken } from "./access-tokens";
 import { isActive, selectAccounts, toProfile } from "./profiles";
 

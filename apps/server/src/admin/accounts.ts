@@ -4,7 +4,7 @@ import { revokeSessions } from "../accounts/sessions";
 import type { Database } from "../db/database";
 import { flag, type UsersTable } from "../db/tables";
 import { writeTransaction } from "../db/transactions";
-import { recordChange } from "../live/changes";
+import { recordChange } from "../events/changes";
 import { AdminError } from "./admin-error";
 import { generatePassword } from "./generate-password";
 

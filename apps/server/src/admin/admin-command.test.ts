@@ -1,8 +1,8 @@
 import { afterAll, beforeAll, expect, test, vi } from "vitest";
-import { runCommand } from "../testing/processes";
-import { startTestServer } from "../testing/test-server";
+import { runCommand } from "../../test/support/processes";
+import { startTestServer } from "../../test/support/test-server";
 import { adminCommand } from "./admin-command";
-import { rowsOf, runAdmin } from "./testing/admin-console";
+import { rowsOf, runAdmin } from "../../test/support/admin/admin-console";
 
 let server;
 const admin = (...args) => runAdmin(server.data.env, ...args);

@@ -3,10 +3,10 @@ import { join } from "node:path";
 import { afterEach, beforeEach, expect, test } from "vitest";
 import { enrol } from "../classes/roster";
 import { recordingsFolderOf } from "../recordings/submit-recording";
-import { startTestServer } from "../testing/test-server";
-import { COPIED_TABLES } from "./copy/copy-data";
-import { rowsOf, runAdmin } from "./testing/admin-console";
-import { addHistory, play, tracesIn } from "./testing/history";
+import { startTestServer } from "../../test/support/test-server";
+import { contentsReader } from "../../test/support/stored-data";
+import { rowsOf, runAdmin } from "../../test/support/admin/admin-console";
+import { addHistory, play, tracesIn } from "../../test/support/admin/history";
 
 let server, school;
 const admin = (...args) => runAdmin(server.data.env, ...args);
@@ -19,12 +19,9 @@ afterEach(() => server.close());
 
 /** Which of the texts are in any row, or in any byte of the data folder. */
 async function traces(texts) {
-  const { db, settings } = server.context;
-  const rows = [];
-  for (const { table } of COPIED_TABLES)
-    rows.push(await db.selectFrom(table).selectAll().execute());
-  const onDisk = await tracesIn(settings.dataDir, texts);
-  return texts.filter((text) => onDisk.includes(text) || JSON.stringify(rows).includes(text));
+  const rows = await (await contentsReader(server.context))();
+  const onDisk = await tracesIn(server.context.settings.dataDir, texts);
+  return texts.filter((text) => onDisk.includes(text) || rows.join().includes(text));
 }
 
 test("after an erase, the name and answers are nowhere, and a classmate's are intact", async () => {

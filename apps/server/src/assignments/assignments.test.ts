@@ -1,6 +1,6 @@
 import { afterAll, beforeEach, describe, expect, test } from "vitest";
 import { enrol, unenrol } from "../classes/roster";
-import { startTestServer } from "../testing/test-server";
+import { startTestServer } from "../../test/support/test-server";
 
 // 01:00 on 10 March in Seoul, and still 9 March in UTC.
 const START = "2027-03-09T16:00:00Z";

@@ -1,7 +1,7 @@
 import { academyDay, isLate, type Assignment, type Day } from "@english-homework/core";
 import type { Actor } from "../accounts/profiles";
-import { lockClass } from "../classes/access";
-import { recordClassChange } from "../classes/roster";
+import { lockClass } from "../accounts/class-access";
+import { recordClassChange } from "../events/changes";
 import type { Context } from "../context";
 import type { Database } from "../db/database";
 import { flag, type AssignmentsTable } from "../db/tables";

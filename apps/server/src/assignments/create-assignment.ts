@@ -7,8 +7,8 @@ import {
   type ItemKind,
   type NewAssignment,
 } from "@english-homework/core";
-import { lockClass } from "../classes/access";
-import { recordClassChange } from "../classes/roster";
+import { lockClass } from "../accounts/class-access";
+import { recordClassChange } from "../events/changes";
 import type { Context } from "../context";
 import type { Database } from "../db/database";
 import { writeTransaction } from "../db/transactions";

@@ -2,9 +2,9 @@ import fc from "fast-check";
 import { describe, expect, test } from "vitest";
 import { checkClip } from "./academy-clip";
 import { decodeAudio } from "./decode-audio";
-import { fixture, silence, wavOf } from "./fixtures";
+import { fixture, silence, wavOf } from "../../test/support/audio";
 import { encodeMp3, makePlayable } from "./make-playable";
-import { synthesise } from "./synthesise";
+import { synthesise } from "../voice/synthesise";
 import { UnusableAudio } from "./unusable-audio";
 
 const wav = await synthesise("We go to school by bus.");

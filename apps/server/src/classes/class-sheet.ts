@@ -2,7 +2,7 @@ import { groupBy, type ClassSheet } from "@english-homework/core";
 import { joinProgress } from "../assignments/homework";
 import { activitiesOf, toAssignment } from "../assignments/rows";
 import type { Database } from "../db/database";
-import { SUMMARY_COLUMNS, toProgress } from "../progress/rows";
+import { SUMMARY_COLUMNS, toProgress } from "../assignments/progress-rows";
 import { selectAssignmentsIn, selectHomeworkIn, type Scope } from "./scope";
 
 export async function loadClassSheet(db: Database, scope: Scope): Promise<ClassSheet> {

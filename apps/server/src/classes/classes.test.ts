@@ -1,5 +1,5 @@
 import { afterAll, beforeEach, expect, test } from "vitest";
-import { startTestServer } from "../testing/test-server";
+import { startTestServer } from "../../test/support/test-server";
 import { enrol, setTeacher, unenrol } from "./roster";
 
 const START = "2027-03-10T03:00:00Z";

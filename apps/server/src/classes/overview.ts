@@ -11,7 +11,7 @@ import type { Actor } from "../accounts/profiles";
 import { UNTIL_FINISHED } from "../assignments/hand-out";
 import type { Context } from "../context";
 import type { Database } from "../db/database";
-import { selectTaughtClasses } from "./access";
+import { selectTaughtClasses } from "../accounts/class-access";
 import { loadClassSheet } from "./class-sheet";
 
 /** A teacher's classes with today's figures, in the same few queries however many there are. */

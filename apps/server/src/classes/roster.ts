@@ -2,8 +2,8 @@ import { academyDay } from "@english-homework/core";
 import { handOut } from "../assignments/hand-out";
 import type { Database } from "../db/database";
 import { writeTransaction } from "../db/transactions";
-import { recordChange } from "../live/changes";
-import { lockClass } from "./access";
+import { recordChange } from "../events/changes";
+import { lockClass } from "../accounts/class-access";
 
 interface Enrolment {
   classId: string;
@@ -58,15 +58,4 @@ export function setTeacher(db: Database, classId: string, teacherId: string | nu
     await recordChange(trx, [previous, teacherId]);
     return true;
   });
-}
-
-/** Tells the class's teacher and students that its assignments changed. */
-export async function recordClassChange(trx: Database, classId: string, teacherId: string) {
-  const students = await trx
-    .selectFrom("enrolments")
-    .select("studentId")
-    .where("classId", "=", classId)
-    .where("leftAt", "is", null)
-    .execute();
-  await recordChange(trx, [teacherId, ...students.map((student) => student.studentId)]);
 }

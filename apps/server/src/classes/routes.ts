@@ -11,7 +11,7 @@ import {
 } from "@english-homework/core/schemas";
 import { z } from "zod";
 import type { Routes } from "../http/routes";
-import { requireTeacherOf } from "./access";
+import { requireTeacherOf } from "../accounts/class-access";
 import { listClassAssignments } from "./class-assignments";
 import { loadClassSheet } from "./class-sheet";
 import { listFeed } from "./feed";

@@ -5,7 +5,7 @@ import { selectCurrentHomework } from "../assignments/homework";
 import type { Context } from "../context";
 import type { Database } from "../db/database";
 import { notFound } from "../http/errors";
-import { requireTeacherOf } from "./access";
+import { requireTeacherOf } from "../accounts/class-access";
 
 /** The part of some classes' homework that a teacher is looking at. */
 export interface Scope {

@@ -3,7 +3,7 @@ import { promisify } from "node:util";
 import { sql } from "kysely";
 import { afterAll, expect, test } from "vitest";
 import { readSettings } from "../settings";
-import { freshData } from "../testing/fresh-data";
+import { freshData } from "../../test/support/fresh-data";
 import { isPostgres, openDatabase } from "./database";
 import { prepared } from "./prepared";
 import { sharedTransaction, writeTransaction } from "./transactions";

@@ -1,8 +1,11 @@
-import { Kysely, Migrator, PostgresAdapter } from "kysely";
-import { initialSchema } from "./migrations/001-initial-schema";
+import { Kysely, Migrator } from "kysely";
+import { isPostgres } from "./is-postgres";
+import { loadMigrations } from "./migrations";
 import { postgresDialect } from "./postgres";
 import { sqliteDialect } from "./sqlite";
 import type { Tables } from "./tables";
+
+export { isPostgres };
 
 /** A database or an open transaction on it. */
 export type Database = Kysely<Tables>;
@@ -16,18 +19,13 @@ interface DatabaseSettings {
 export async function openDatabase({ dataDir, databaseUrl }: DatabaseSettings): Promise<Database> {
   const dialect = databaseUrl ? postgresDialect(databaseUrl) : await sqliteDialect(dataDir);
   const db = new Kysely<Tables>({ dialect });
-  const migrations = { "001-initial-schema": initialSchema(isPostgres(db)) };
   const { error } = await new Migrator({
     db,
-    provider: { getMigrations: async () => migrations },
+    provider: { getMigrations: () => loadMigrations(isPostgres(db)) },
   }).migrateToLatest();
   if (error) {
     await db.destroy();
     throw error;
   }
   return db;
-}
-
-export function isPostgres(db: Database): boolean {
-  return db.getExecutor().adapter instanceof PostgresAdapter;
 }

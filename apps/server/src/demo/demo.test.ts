@@ -3,10 +3,10 @@ import { readdir } from "node:fs/promises";
 import { join } from "node:path";
 import { activitiesOnSheet, needsHelpWith, onlySpeakingLeft } from "@english-homework/core";
 import { expect, onTestFinished, test } from "vitest";
-import { scratchFolder } from "../admin/testing/admin-console";
-import { runCommand } from "../testing/processes";
-import { startTestServer } from "../testing/test-server";
-import { readMarker, writeMarker } from "./demo-folder";
+import { scratchFolder } from "../../test/support/admin/admin-console";
+import { runCommand } from "../../test/support/processes";
+import { startTestServer } from "../../test/support/test-server";
+import { readMarker, writeMarker } from "../admin/demo-folder";
 import { simulateClass } from "./simulate-class";
 import { startDemo } from "./start-demo";
 

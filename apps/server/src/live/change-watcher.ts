@@ -2,7 +2,7 @@ import type { FastifyBaseLogger } from "fastify";
 import { validSessionIds } from "../accounts/sessions";
 import type { Context } from "../context";
 import { chunksOf } from "../db/chunks";
-import { CLASS_ROOM_PREFIX, classRoom } from "./notifier";
+import { CLASS_ROOM_PREFIX, classRoom } from "../events/notifier";
 import type { LiveServer, LiveSocket } from "./socket-types";
 
 const POLL_MS = 500;

@@ -3,11 +3,11 @@ import type { FastifyBaseLogger, FastifyInstance } from "fastify";
 import { Server } from "socket.io";
 import { z } from "zod";
 import { authenticate } from "../accounts/sessions";
-import { selectTaughtClasses } from "../classes/access";
+import { selectTaughtClasses } from "../accounts/class-access";
 import type { Context } from "../context";
 import { ApiError } from "../http/errors";
 import { watchChanges } from "./change-watcher";
-import { classRoom, userRoom, type LiveMessage } from "./notifier";
+import { classRoom, userRoom, type LiveMessage } from "../events/notifier";
 import { linkPeers } from "./peers";
 import type { LiveServer, LiveSocket } from "./socket-types";
 

@@ -3,7 +3,7 @@ import { afterAll, describe, expect, test, vi } from "vitest";
 import { revokeSessions } from "../accounts/sessions";
 import { enrol, setTeacher, unenrol } from "../classes/roster";
 import { openDatabase } from "../db/database";
-import { startTestServer } from "../testing/test-server";
+import { startTestServer } from "../../test/support/test-server";
 import { JOINS_PER_MINUTE } from "./live-link";
 
 const server = await startTestServer({ time: "2027-03-10T03:00:00Z" });

@@ -1,5 +1,5 @@
 import { randomUUID } from "node:crypto";
-import type { LiveMessage } from "./notifier";
+import type { LiveMessage } from "../events/notifier";
 
 /** Messages gather this long and share one NOTIFY, of which PostgreSQL commits one at a time. */
 export const GATHER_MS = 10;

@@ -4,7 +4,7 @@ import { createAdapter } from "@socket.io/postgres-adapter";
 import type { FastifyBaseLogger } from "fastify";
 import pg from "pg";
 import { CONNECTION_OPTIONS, openPool } from "../db/postgres";
-import type { LiveMessage } from "./notifier";
+import type { LiveMessage } from "../events/notifier";
 import { exchangePosts, GATHER_MS } from "./peer-posts";
 import type { LiveServer } from "./socket-types";
 

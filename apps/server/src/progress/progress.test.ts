@@ -3,7 +3,7 @@ import { attemptBatchSchema } from "@english-homework/core/schemas";
 import fc from "fast-check";
 import { afterAll, beforeEach, describe, expect, test } from "vitest";
 import { unenrol } from "../classes/roster";
-import { startTestServer } from "../testing/test-server";
+import { startTestServer } from "../../test/support/test-server";
 
 const START = "2027-03-10T03:00:00Z";
 const server = await startTestServer({ time: START });

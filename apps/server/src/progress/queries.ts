@@ -4,7 +4,7 @@ import { selectHomework } from "../assignments/select-homework";
 import { isPostgres, type Database } from "../db/database";
 import { prepared } from "../db/prepared";
 import { flag, type AttemptsTable, type ProgressTable } from "../db/tables";
-import { toStudentProgress } from "./rows";
+import { toStudentProgress } from "../assignments/progress-rows";
 
 export interface HomeworkKey {
   assignmentId: string;
@@ -62,14 +62,6 @@ export async function lockAndReadHomework(trx: Database, key: HomeworkKey, attem
   const storedIds = standing.storedIds?.split(",") ?? [];
   return { standing, storedIds, started: started.map(toStudentProgress) };
 }
-
-export const findProgress = prepared<HomeworkKey>()((db, slot) =>
-  db
-    .selectFrom("progress")
-    .selectAll()
-    .where("assignmentId", "=", slot("assignmentId"))
-    .where("studentId", "=", slot("studentId")),
-);
 
 export const findAttempt = prepared<{ id: string; studentId: string }>()((db, slot) =>
   db

@@ -3,7 +3,7 @@ import fc from "fast-check";
 import { afterAll, beforeAll, expect, test, vi } from "vitest";
 import { ApiError } from "../../../mobile/src/services/api/api-error";
 import { createStudentWork } from "../../../mobile/src/services/homework/student-work";
-import { startTestServer } from "../testing/test-server";
+import { startTestServer } from "../../test/support/test-server";
 
 let server;
 beforeAll(async () => void (server = await startTestServer()));

@@ -15,7 +15,7 @@ import { flag } from "../db/tables";
 import type { MarkedAttempt } from "./marking";
 import { insertAttempt, lockAndReadHomework, markFinished, saveProgress } from "./queries";
 import { rejected } from "./rejections";
-import { withUntouched } from "./rows";
+import { withUntouched } from "../assignments/progress-rows";
 
 interface Standing {
   dueDate: Day;

@@ -1,6 +1,6 @@
 import { idParamsSchema, playbackSchema } from "@english-homework/core/schemas";
 import { isActive, selectAccounts } from "../accounts/profiles";
-import type { MediaRoutes } from "../audio/media-workers";
+import type { MediaRoutes } from "../media/media-workers";
 import { extensionOf } from "../audio/playable-formats";
 import { sendAudio } from "../audio/send-audio";
 import { ApiError, forbidden } from "../http/errors";

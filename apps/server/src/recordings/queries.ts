@@ -6,7 +6,7 @@ import {
   type RecordingCounts,
   type RecordingStatus,
 } from "@english-homework/core";
-import { selectTaughtClasses } from "../classes/access";
+import { selectTaughtClasses } from "../accounts/class-access";
 import type { Database } from "../db/database";
 import { badRequest, forbidden, notFound } from "../http/errors";
 

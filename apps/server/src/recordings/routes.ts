@@ -8,7 +8,7 @@ import {
   seenCommentsSchema,
 } from "@english-homework/core/schemas";
 import { z } from "zod";
-import type { MediaRoutes } from "../audio/media-workers";
+import type { MediaRoutes } from "../media/media-workers";
 import { audioPart, readUpload } from "../audio/upload";
 import { noContent } from "../http/routes";
 import { countRecordings, listRecordings, markCommentsSeen, requireRecording } from "./queries";

@@ -1,7 +1,7 @@
 import { afterAll, beforeEach, expect, test } from "vitest";
 import { unenrol } from "../classes/roster";
 import { recordAttempts } from "../progress/record-attempts";
-import { startTestServer } from "../testing/test-server";
+import { startTestServer } from "../../test/support/test-server";
 
 const START = "2027-03-10T03:00:00Z";
 const server = await startTestServer({ time: START });

@@ -13,7 +13,7 @@ import { selectCurrentHomework, toHomework, withAssignments } from "../assignmen
 import type { Context } from "../context";
 import type { Database } from "../db/database";
 import { badRequest, forbidden } from "../http/errors";
-import { SUMMARY_COLUMNS, toProgress } from "../progress/rows";
+import { SUMMARY_COLUMNS, toProgress } from "../assignments/progress-rows";
 import { listHardSentences, listWrongItems, loadTrend, recentAttempts } from "./recent-work";
 
 /** Covers only the classes in which this teacher teaches the student now. */

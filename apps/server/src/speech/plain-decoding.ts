@@ -1,5 +1,5 @@
 import type { Prediction } from "./moonshine";
-import { SAMPLE_RATE } from "./sample-rate";
+import { SAMPLE_RATE } from "../audio/sample-rate";
 import { END_TOKEN, textOf } from "./tokens";
 
 const TOKENS_PER_SECOND = 6.5;

@@ -1,5 +1,5 @@
 import { floats, floatsOf, integer, loadModel, outputOf } from "./onnx";
-import { SAMPLE_RATE } from "./sample-rate";
+import { SAMPLE_RATE } from "../audio/sample-rate";
 import { speechFiles } from "./speech-files";
 import { FRAME_SAMPLES, SPEECH_PROBABILITY } from "./stretches";
 

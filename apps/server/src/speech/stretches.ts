@@ -1,4 +1,4 @@
-import { SAMPLE_RATE } from "./sample-rate";
+import { SAMPLE_RATE } from "../audio/sample-rate";
 
 /** The detector's unit: 32 ms. */
 export const FRAME_SAMPLES = 512;

@@ -25,7 +25,7 @@ const TAKE_MS = 500;
 async function readAloud(assignmentId: string, sentenceId: string) {
   phoneAudio.permission = "granted";
   phoneAudio.sound = Uint8Array.from(
-    readFileSync(repositoryPath("apps/server/src/audio/fixtures/phone.m4a")),
+    readFileSync(repositoryPath("apps/server/test/support/audio/phone.m4a")),
   );
   const running = startTake(currentSession(), {
     sentenceId,

@@ -49,7 +49,7 @@ export function relayTo(url: string) {
 
 /** The real server, in a process of its own, on a copy of a release's data folder. */
 export async function serveRelease(release: string) {
-  const script = "apps/server/src/testing/serve-release.ts";
+  const script = "apps/server/test/support/serve-release.ts";
   const child = spawn(process.execPath, ["--import", "tsx", script, release], {
     cwd: repositoryPath(),
     stdio: ["pipe", "pipe", "inherit"],

@@ -1,37 +1,13 @@
 import { buffer } from "node:stream/consumers";
 import { CompiledQuery, sql } from "kysely";
 import { isPostgres, type Database } from "../../db/database";
-import type { Tables } from "../../db/tables";
 import { writeTransaction } from "../../db/transactions";
 import type { FileStore } from "../../storage/file-store";
 import { AdminError } from "../admin-error";
 import { inParallel } from "../in-parallel";
+import { copiedTables } from "./copied-tables";
 
-// Backup, restore and the move to PostgreSQL are all this one copy, between any two databases.
-
-/** Each table's primary key, in foreign-key order. `null` marks what lasts only minutes. */
-const PRIMARY_KEYS: { [Name in keyof Tables]: (keyof Tables[Name] & string)[] | null } = {
-  academies: ["id"],
-  users: ["id"],
-  sessions: ["id"],
-  classes: ["id"],
-  enrolments: ["classId", "studentId"],
-  textbooks: ["id"],
-  units: ["id"],
-  items: ["id"],
-  assignments: ["id"],
-  homework: ["assignmentId", "studentId"],
-  progress: ["assignmentId", "studentId", "activityType"],
-  attempts: ["seq"],
-  recordings: ["id"],
-  secrets: ["name"],
-  signInFailures: null,
-  changes: null,
-};
-
-export const COPIED_TABLES = Object.entries(PRIMARY_KEYS).flatMap(([table, key]) =>
-  key ? [{ table, key }] : [],
-);
+// Backup, restore and the move to PostgreSQL are all this one copy, with SQLite on at least one side.
 
 const PAGE_ROWS = 1000;
 const INDEX_CACHE_KB = 128 * 1024;
@@ -73,20 +49,23 @@ export function copyRows(source: Database, target: Database): Promise<number> {
     await trx.deleteFrom("secrets").execute();
 
     let total = 0;
-    for (const { table, key } of COPIED_TABLES) {
+    for (const { table, key, numbered } of await copiedTables(isPostgres(trx) ? source : trx)) {
       for await (const rows of pagesOf(source, table, key)) {
         await insertRows(trx, table, rows);
         total += rows.length;
         if (total % 200_000 < rows.length) console.error(`Copying rows: ${total}`);
       }
-    }
-    if (isPostgres(trx)) {
-      await sql`select setval(pg_get_serial_sequence('attempts', 'seq'), max(seq)) from attempts`.execute(
-        trx,
-      );
+      if (numbered && isPostgres(trx)) await continueNumbering(trx, table, key.join());
     }
     return total;
   });
+}
+
+function continueNumbering(db: Database, table: string, column: string) {
+  return sql`
+    select setval(pg_get_serial_sequence(quote_ident(${table}), ${column}), max(${sql.ref(column)}))
+    from ${sql.table(table)}
+  `.execute(db);
 }
 
 async function* pagesOf(db: Database, table: string, key: string[]): AsyncGenerator<Row[]> {

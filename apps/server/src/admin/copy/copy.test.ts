@@ -2,11 +2,17 @@ import { randomUUID } from "node:crypto";
 import { appendFile, rm } from "node:fs/promises";
 import { join } from "node:path";
 import { describe, expect, onTestFinished, test } from "vitest";
-import { freshData } from "../../testing/fresh-data";
-import { startTestServer } from "../../testing/test-server";
-import { rowsOf, runAdmin, scratchFile, scratchFolder } from "../testing/admin-console";
-import { addHistory, play } from "../testing/history";
-import { COPIED_TABLES, withSnapshot } from "./copy-data";
+import { freshData } from "../../../test/support/fresh-data";
+import { startTestServer } from "../../../test/support/test-server";
+import {
+  rowsOf,
+  runAdmin,
+  scratchFile,
+  scratchFolder,
+} from "../../../test/support/admin/admin-console";
+import { addHistory, play } from "../../../test/support/admin/history";
+import { contentsReader } from "../../../test/support/stored-data";
+import { withSnapshot } from "./copy-data";
 
 const POSTGRES = process.env.TEST_DATABASE_URL ?? "";
 
@@ -64,11 +70,7 @@ async function busyAcademy(kind) {
 }
 
 async function everythingOn(server, { school, recording }) {
-  const tables = {};
-  for (const { table, key } of COPIED_TABLES) {
-    const query = server.context.db.selectFrom(table).selectAll();
-    tables[table] = await key.reduce((ordered, column) => ordered.orderBy(column), query).execute();
-  }
+  const tables = await (await contentsReader(server.context))();
   const report = await server.call(school.teacher, "GET", `/students/${school.student.id}/report`);
   expect(report.body.wrongItems).toHaveLength(3);
   return { tables, report: report.body, sound: await play(server, school.teacher, recording) };

@@ -7,7 +7,8 @@ import { writeTransaction } from "../../db/transactions";
 import { openFileStore } from "../../storage/open-file-store";
 import { AdminError } from "../admin-error";
 import { withSqlite } from "./backup";
-import { COPIED_TABLES, copyFiles, copyRows, fileKeysOf, refuseExistingData } from "./copy-data";
+import { copiedTables } from "./copied-tables";
+import { copyFiles, copyRows, fileKeysOf, refuseExistingData } from "./copy-data";
 
 /** Moves the SQLite data in `DATA_DIR` to the context's PostgreSQL database and file store. */
 export async function moveToPostgres({ db, files, settings: { dataDir } }: Context) {
@@ -36,7 +37,7 @@ export async function moveToPostgres({ db, files, settings: { dataDir } }: Conte
 /** A server left running on the old file then fails its writes, and phones keep their answers. */
 async function seal(db: Database): Promise<void> {
   // Every process offers a secret as it opens the file, and `backup` must still open this one.
-  for (const { table } of COPIED_TABLES.filter(({ table }) => table !== "secrets")) {
+  for (const { table } of (await copiedTables(db)).filter(({ table }) => table !== "secrets")) {
     for (const action of ["insert", "update", "delete"]) {
       await sql`
         create trigger if not exists ${sql.id(`moved_${table}_${action}`)}

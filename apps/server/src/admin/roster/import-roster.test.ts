@@ -3,9 +3,14 @@ import { readFile } from "node:fs/promises";
 import { join } from "node:path";
 import { afterEach, beforeEach, expect, test } from "vitest";
 import { packagePath } from "../../package-path";
-import { startTestServer } from "../../testing/test-server";
+import { startTestServer } from "../../../test/support/test-server";
 import { WORKERS_FROM } from "../slow-tasks";
-import { rowsOf, runAdmin, scratchFile, scratchFolder } from "../testing/admin-console";
+import {
+  rowsOf,
+  runAdmin,
+  scratchFile,
+  scratchFolder,
+} from "../../../test/support/admin/admin-console";
 
 let server;
 const admin = (...args) => runAdmin(server.data.env, ...args);

@@ -4,7 +4,7 @@ import { chunksOf } from "../../db/chunks";
 import type { Database } from "../../db/database";
 import { flag } from "../../db/tables";
 import { writeTransaction } from "../../db/transactions";
-import { recordChange } from "../../live/changes";
+import { recordChange } from "../../events/changes";
 import { requireAcademy } from "../academies";
 import { recordAccountChange } from "../accounts";
 import { AdminError } from "../admin-error";

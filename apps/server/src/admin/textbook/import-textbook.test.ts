@@ -1,10 +1,15 @@
 import { join } from "node:path";
 import { afterAll, beforeAll, beforeEach, expect, test } from "vitest";
-import { synthesise } from "../../audio/synthesise";
+import { synthesise } from "../../voice/synthesise";
 import { packagePath } from "../../package-path";
-import { startTestServer } from "../../testing/test-server";
+import { startTestServer } from "../../../test/support/test-server";
 import { WORKERS_FROM } from "../slow-tasks";
-import { rowsOf, runAdmin, scratchFile, scratchFolder } from "../testing/admin-console";
+import {
+  rowsOf,
+  runAdmin,
+  scratchFile,
+  scratchFolder,
+} from "../../../test/support/admin/admin-console";
 
 let server, academy, teacher, student, group;
 const admin = (...args) => runAdmin(server.data.env, ...args, "--academy", academy.id);

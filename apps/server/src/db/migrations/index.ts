@@ -1,0 +1,9 @@
+import type { Migration } from "kysely";
+import { initialSchema } from "./001-initial-schema";
+
+/** They run in the order of their names. Each module after the first exports `up`. */
+export async function loadMigrations(postgres: boolean): Promise<Record<string, Migration>> {
+  return {
+    "001-initial-schema": initialSchema(postgres),
+  };
+}

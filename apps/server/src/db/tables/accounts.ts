@@ -1,0 +1,44 @@
+import type { Role } from "@english-homework/core";
+import type { Flag, Time } from "./columns";
+
+export interface AcademiesTable {
+  id: string;
+  name: string;
+  timeZone: string;
+  active: Flag;
+}
+
+export interface UsersTable {
+  id: string;
+  academyId: string;
+  loginId: string;
+  /** The login ID as it is compared: trimmed and in lower case. */
+  loginKey: string;
+  displayName: string;
+  role: Role;
+  passwordHash: string;
+  active: Flag;
+  deletionRequestedAt: Time | null;
+  erasedAt: Time | null;
+  createdAt: Time;
+}
+
+export interface SessionsTable {
+  id: string;
+  userId: string;
+  refreshTokenHash: string;
+  expiresAt: Time;
+}
+
+export interface SignInFailuresTable {
+  key: string;
+  count: number;
+  expiresAt: Time;
+}
+
+export interface AccountTables {
+  academies: AcademiesTable;
+  users: UsersTable;
+  sessions: SessionsTable;
+  signInFailures: SignInFailuresTable;
+}

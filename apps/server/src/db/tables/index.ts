@@ -1,0 +1,26 @@
+import type { AccountTables } from "./accounts";
+import type { AssignmentTables } from "./assignments";
+import type { ClassTables } from "./classes";
+import type { HousekeepingTables } from "./housekeeping";
+import type { ProgressTables } from "./progress";
+import type { RecordingTables } from "./recordings";
+import type { TextbookTables } from "./textbooks";
+
+export * from "./columns";
+export type * from "./accounts";
+export type * from "./assignments";
+export type * from "./classes";
+export type * from "./housekeeping";
+export type * from "./progress";
+export type * from "./recordings";
+export type * from "./textbooks";
+
+export interface Tables
+  extends
+    AccountTables,
+    AssignmentTables,
+    ClassTables,
+    HousekeepingTables,
+    ProgressTables,
+    RecordingTables,
+    TextbookTables {}

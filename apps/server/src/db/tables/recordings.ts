@@ -1,0 +1,23 @@
+import type { RecordingStatus } from "@english-homework/core";
+import type { Flag, Time } from "./columns";
+
+export interface RecordingsTable {
+  id: string;
+  studentId: string;
+  classId: string;
+  assignmentId: string;
+  sentenceId: string;
+  /** The key in the file store. */
+  filePath: string;
+  durationMs: number;
+  autoScore: number;
+  status: RecordingStatus;
+  comment: string | null;
+  commentSeen: Flag;
+  createdAt: Time;
+  reviewedAt: Time | null;
+}
+
+export interface RecordingTables {
+  recordings: RecordingsTable;
+}

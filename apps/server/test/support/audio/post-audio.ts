@@ -1,0 +1,15 @@
+import { formOf, headersFor } from "../http";
+
+/** Posts a multipart form over real HTTP, under a name and type that say nothing of the content. */
+export function postAudio(
+  url: string,
+  as: { accessToken: string },
+  fields: Record<string, string | number>,
+  audio?: Uint8Array,
+): Promise<Response> {
+  return fetch(url, {
+    method: "POST",
+    body: formOf({ ...fields, audio }),
+    headers: headersFor(as),
+  });
+}
