@@ -1,3 +1,4 @@
+export * from "./api";
 export * from "./class-sheet";
 export * from "./collections";
 export * from "./days";

@@ -75,7 +75,7 @@ describe.each(releases)("a phone that release %s left", (release) => {
     expect(work.outbox.state.getState()).toMatchObject({ waiting: 0, setAside: [{}] });
     expect(useRecordingQueueStore.getState().entries).toEqual([]);
 
-    const [{ activities }] = await session.api.get("/assignments");
+    const [{ activities }] = await session.api.call("GET /assignments");
     expect(activities).toMatchObject([
       { activityType: "vocab", status: "done", score: 50 },
       { activityType: "fillBlank", status: "done", score: 75 },
@@ -83,7 +83,7 @@ describe.each(releases)("a phone that release %s left", (release) => {
       { activityType: "composition", itemsDone: 1, results: [{ score: 100, correct: true }] },
       { activityType: "speaking", itemsDone: 1, results: [{ score: 100 }] },
     ]);
-    expect(await session.api.get("/recordings")).toMatchObject([
+    expect(await session.api.call("GET /recordings")).toMatchObject([
       { status: "submitted", autoScore: 100 },
       { status: "reviewed", comment: "잘했어요! Well read." },
     ]);

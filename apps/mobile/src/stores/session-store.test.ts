@@ -35,7 +35,10 @@ describe("an expired access token", () => {
 
     server.expireAccessTokens();
     server.dropSockets();
-    const calls = Promise.all([session.api.get("/assignments"), session.api.post("/attempts")]);
+    const calls = Promise.all([
+      session.api.call("GET /assignments"),
+      session.api.call("POST /attempts"),
+    ]);
     await new Promise((resolve) => server.emitter.once("refused", resolve));
     release();
 
@@ -56,9 +59,9 @@ describe("an expired access token", () => {
     const { api } = await start();
     server.expireAccessTokens();
     server.failWith(failure, "POST /auth/refresh");
-    expect(await kindOf(api.get("/assignments"))).toBe(kind);
+    expect(await kindOf(api.call("GET /assignments"))).toBe(kind);
     server.recover();
-    expect(await api.get("/assignments")).toEqual([]);
+    expect(await api.call("GET /assignments")).toEqual([]);
   });
 
   test.each([
@@ -69,7 +72,7 @@ describe("an expired access token", () => {
     await storage.set("queue", [1, 2]);
     server.expireAccessTokens();
     server.failWith(status, "POST /auth/refresh");
-    expect(await kindOf(api.get("/assignments"))).toBe("dropped");
+    expect(await kindOf(api.call("GET /assignments"))).toBe("dropped");
     expect(useSessionStore.getState()).toMatchObject({ session: null, ended });
     expect(keychain.values.size).toBe(0);
 
@@ -82,14 +85,14 @@ describe("after a sibling signs in", () => {
   test("a late reply is dropped, and the old session sends nothing", async () => {
     const first = await start();
     const release = server.hold("GET /assignments");
-    const late = kindOf(first.api.get("/assignments"));
+    const late = kindOf(first.api.call("GET /assignments"));
     await until(() => expect(server.count("GET /assignments")).toBe(1));
     await signOut(first);
     await signInAs(sibling);
     release();
 
     expect(await late).toBe("dropped");
-    expect(await kindOf(first.api.post("/attempts"))).toBe("dropped");
+    expect(await kindOf(first.api.call("POST /attempts"))).toBe("dropped");
     expect(server.count("POST /attempts")).toBe(0);
   });
 
@@ -97,7 +100,7 @@ describe("after a sibling signs in", () => {
     const first = await start();
     server.route("POST /attempts", () => new Reply(401));
     const release = server.hold("POST /attempts");
-    const late = kindOf(first.api.post("/attempts"));
+    const late = kindOf(first.api.call("POST /attempts"));
     await until(() => expect(server.count("POST /attempts")).toBe(1));
     await signInAs(sibling);
     release();
@@ -140,7 +143,10 @@ test("sign-out sends first, counts what is left, then removes that user's data f
 });
 
 test("a sign-in that expires during the last send keeps its queue", async () => {
-  const session = await start({ start() {}, flush: ({ api }) => kindOf(api.post("/attempts")) });
+  const session = await start({
+    start() {},
+    flush: ({ api }) => kindOf(api.call("POST /attempts")),
+  });
   await session.storage.set("queue", 1);
   server.expireSignIns();
   await sendBeforeSignOut(session);
@@ -159,13 +165,13 @@ test.each([
 ])("reply %j counts as %s", async (reply, kind) => {
   const { api } = await start();
   server.route("POST /attempts", () => reply);
-  expect(await kindOf(api.post("/attempts"))).toBe(kind);
+  expect(await kindOf(api.call("POST /attempts"))).toBe(kind);
 });
 
 test("a lost reply is retried for a read, and not for a write", async () => {
   const { api } = await start();
   server.failWith("lostReply");
-  await Promise.all([kindOf(api.get("/classes")), kindOf(api.post("/attempts"))]);
+  await Promise.all([kindOf(api.call("GET /classes")), kindOf(api.call("POST /attempts"))]);
   expect([server.count("GET /classes"), server.count("POST /attempts")]).toEqual([3, 1]);
 });
 

@@ -6,7 +6,7 @@ import {
   type Session,
 } from "@english-homework/core";
 import { create } from "zustand";
-import { fetchProfile, logIn, logOut, postDeletionRequest } from "@/services/api/account-api";
+import { callPublic } from "@/services/api/http";
 import type { EndReason } from "@/services/session/access-token";
 import {
   forgetSignIn,
@@ -71,7 +71,8 @@ async function openSession(signIn: Session) {
   useSessionStore.setState({ ready: true, session, profile: signIn.user, ended: null });
   session.live.onConnect(
     () =>
-      void fetchProfile(session.api)
+      void session.api
+        .call("GET /me")
         .then(setProfile)
         .catch(() => {}),
   );
@@ -104,7 +105,7 @@ export function startSessions(featuresByRole: Record<Role, Feature[]>): Unsubscr
 }
 
 export async function signIn(credentials: Credentials): Promise<void> {
-  const reply = await logIn(credentials);
+  const reply = await callPublic("POST /auth/login", { body: credentials });
   await withSignInLock(() => writeSignIn(reply));
   await openSession(reply);
 }
@@ -136,7 +137,8 @@ export async function signOut(session: UserSession): Promise<void> {
   try {
     const forgotten = await forgetSignIn(session.user.id);
     // Offline, the token is gone from the device and lapses on the server.
-    if (forgotten) logOut(forgotten.refreshToken).catch(() => {});
+    const body = forgotten && { refreshToken: forgotten.refreshToken };
+    if (body) callPublic("POST /auth/logout", { body }).catch(() => {});
     await eachFeature(session, (feature) => feature.wipe?.(session));
     await session.storage.wipe();
   } finally {
@@ -145,5 +147,5 @@ export async function signOut(session: UserSession): Promise<void> {
 }
 
 export async function requestDeletion(session: UserSession): Promise<void> {
-  await setProfile(await postDeletionRequest(session.api));
+  await setProfile(await session.api.call("POST /account/deletion-request"));
 }

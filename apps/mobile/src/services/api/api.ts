@@ -1,21 +1,21 @@
+import {
+  requestOf,
+  type CallArguments,
+  type ReplyOf,
+  type Route,
+  type RouteInput,
+} from "@english-homework/core";
 import type { AxiosRequestConfig, AxiosResponse } from "axios";
 import type { AccessToken } from "@/services/session/access-token";
 import { ApiError } from "./api-error";
 import { send } from "./http";
 
-type Options = Pick<AxiosRequestConfig, "params" | "timeout">;
+type Options = Pick<AxiosRequestConfig, "timeout">;
 
 /** One user's way to the server. Every call fails with an ApiError. */
 export interface Api {
-  get<T>(path: string, options?: Options): Promise<T>;
-  /** `body` is JSON, or FormData for an upload. */
-  post<T>(path: string, body?: unknown, options?: Options): Promise<T>;
-  patch<T>(path: string, body?: unknown, options?: Options): Promise<T>;
-  delete<T>(path: string, options?: Options): Promise<T>;
-  download(
-    path: string,
-    options?: Options,
-  ): Promise<{ bytes: Uint8Array<ArrayBuffer>; contentType: string }>;
+  call<R extends Route>(route: R, ...input: CallArguments<R, Options>): Promise<ReplyOf<R>>;
+  download(path: string): Promise<{ bytes: Uint8Array<ArrayBuffer>; contentType: string }>;
 }
 
 const isUnauthorised = (error: unknown) => error instanceof ApiError && error.status === 401;
@@ -43,14 +43,13 @@ export function createApi(token: AccessToken, closed: AbortSignal): Api {
     });
   }
 
-  const json = async <T>(config: AxiosRequestConfig) => (await request<T>(config)).data;
   return {
-    get: (url, options) => json({ ...options, url }),
-    post: (url, data = {}, options) => json({ ...options, method: "POST", url, data }),
-    patch: (url, data = {}, options) => json({ ...options, method: "PATCH", url, data }),
-    delete: (url, options) => json({ ...options, method: "DELETE", url }),
-    async download(url, options) {
-      const reply = await request<ArrayBuffer>({ ...options, url, responseType: "arraybuffer" });
+    async call<R extends Route>(route: R, input: RouteInput & Options = {}) {
+      const config = { ...requestOf(route, input), timeout: input.timeout };
+      return (await request<ReplyOf<R>>(config)).data;
+    },
+    async download(url) {
+      const reply = await request<ArrayBuffer>({ url, responseType: "arraybuffer" });
       return {
         bytes: new Uint8Array(reply.data),
         contentType: String(reply.headers["content-type"]),

@@ -1,4 +1,11 @@
-import type { ApiErrorBody } from "@english-homework/core";
+import {
+  requestOf,
+  type ApiErrorBody,
+  type CallArguments,
+  type ReplyOf,
+  type Route,
+  type RouteInput,
+} from "@english-homework/core";
 import axios, { isAxiosError, type AxiosRequestConfig, type AxiosResponse } from "axios";
 import axiosRetry, { isIdempotentRequestError } from "axios-retry";
 import { REQUEST_TIMEOUT_MS } from "@/constants/timing";
@@ -60,4 +67,13 @@ export async function send<T>(config: AxiosRequestConfig): Promise<AxiosResponse
   noteServerAnswered();
   if (reply.status >= 400) throw classifyReply(reply as AxiosResponse);
   return reply;
+}
+
+/** Calls a route that needs no sign-in. */
+export async function callPublic<R extends Route>(
+  route: R,
+  ...[input]: CallArguments<R, { signal?: AbortSignal }>
+): Promise<ReplyOf<R>> {
+  const config = { ...requestOf(route, input as RouteInput), signal: input?.signal };
+  return (await send<ReplyOf<R>>(config)).data;
 }

@@ -1,43 +1,33 @@
 import {
   DEFAULT_PAGE_SIZE,
-  type Assignment,
-  type ClassOverview,
-  type ClassSheet,
   type Day,
-  type FeedEntry,
-  type MissedItem,
   type NewAssignment,
   type PageQuery,
-  type StudentReport,
-  type Textbook,
 } from "@english-homework/core";
 import type { Api } from "@/services/api/api";
 import type { Scope } from "@/types/classes";
 
-// On the web an id can come from the address bar.
-const classPath = (classId: string) => `/classes/${encodeURIComponent(classId)}`;
-
-export const fetchClasses = (api: Api) => api.get<ClassOverview[]>("/classes");
+export const fetchClasses = (api: Api) => api.call("GET /classes");
 
 export const fetchSheet = (api: Api, classId: string, scope: Scope) =>
-  api.get<ClassSheet>(`${classPath(classId)}/progress`, { params: { scope } });
+  api.call("GET /classes/:id/progress", { params: { id: classId }, query: { scope } });
 
 export const fetchMissed = (api: Api, classId: string, scope: Scope) =>
-  api.get<MissedItem[]>(`${classPath(classId)}/missed`, { params: { scope } });
+  api.call("GET /classes/:id/missed", { params: { id: classId }, query: { scope } });
 
 export const fetchFeedPage = (api: Api, classId: string, scope: Scope, page: PageQuery) =>
-  api.get<FeedEntry[]>(`${classPath(classId)}/activity`, { params: { scope, ...page } });
+  api.call("GET /classes/:id/activity", { params: { id: classId }, query: { scope, ...page } });
 
-export const fetchTextbooks = (api: Api) => api.get<Textbook[]>("/textbooks");
+export const fetchTextbooks = (api: Api) => api.call("GET /textbooks");
 
 export const postAssignment = (api: Api, assignment: NewAssignment) =>
-  api.post<Assignment>("/assignments", assignment);
+  api.call("POST /assignments", { body: assignment });
 
 export const patchDueDate = (api: Api, assignmentId: string, dueDate: Day) =>
-  api.patch<Assignment>(`/assignments/${assignmentId}`, { dueDate });
+  api.call("PATCH /assignments/:id", { params: { id: assignmentId }, body: { dueDate } });
 
 export const deleteAssignment = (api: Api, assignmentId: string) =>
-  api.delete(`/assignments/${assignmentId}`);
+  api.call("DELETE /assignments/:id", { params: { id: assignmentId } });
 
 /** The first `pageCount` pages of a list, and whether it may go on. */
 async function fetchPages<Item extends { id: string }>(
@@ -55,15 +45,15 @@ async function fetchPages<Item extends { id: string }>(
 }
 
 export const fetchClassAssignments = (api: Api, classId: string, pageCount: number) =>
-  fetchPages(pageCount, DEFAULT_PAGE_SIZE, (params) =>
-    api.get<Assignment[]>(`${classPath(classId)}/assignments`, { params }),
+  fetchPages(pageCount, DEFAULT_PAGE_SIZE, (query) =>
+    api.call("GET /classes/:id/assignments", { params: { id: classId }, query }),
   );
 
 const REPORT_PAGE_SIZE = 10;
 
 export async function fetchReport(api: Api, studentId: string, pageCount: number) {
-  const fetchPage = (params: PageQuery) =>
-    api.get<StudentReport>(`/students/${encodeURIComponent(studentId)}/report`, { params });
+  const fetchPage = (query: PageQuery) =>
+    api.call("GET /students/:id/report", { params: { id: studentId }, query });
   const first = await fetchPage({ limit: REPORT_PAGE_SIZE });
   const { items, hasMore } = await fetchPages(pageCount, REPORT_PAGE_SIZE, async (page) =>
     page.before ? (await fetchPage(page)).assignments : first.assignments,

@@ -1,4 +1,3 @@
-import type { HomeworkDetail } from "@english-homework/core";
 import { createStore } from "zustand/vanilla";
 import type { Api } from "@/services/api/api";
 import { isLinkDown, toApiError } from "@/services/api/api-error";
@@ -33,7 +32,7 @@ interface DownloadPlan {
 }
 
 interface DownloadsOptions {
-  api: Pick<Api, "get" | "download">;
+  api: Api;
   storage: KeyValueStorage;
   files: AudioFiles;
   /** Null while the list is unknown. */
@@ -64,9 +63,7 @@ export function createDownloads({ api, storage, files, plan }: DownloadsOptions)
   }
 
   async function fetchItems(id: string): Promise<HomeworkItems> {
-    const { sentences, words } = await api.get<HomeworkDetail>(
-      `/assignments/${encodeURIComponent(id)}`,
-    );
+    const { sentences, words } = await api.call("GET /assignments/:id", { params: { id } });
     return { sentences, words };
   }
 

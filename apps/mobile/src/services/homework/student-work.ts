@@ -33,7 +33,7 @@ export const NO_WORK: WorkState = { homework: null, fetchedAt: null, sentAt: nul
 
 interface StudentWorkOptions {
   user: { id: string; timeZone: string };
-  api: Pick<Api, "get" | "post">;
+  api: Pick<Api, "call">;
   storage: KeyValueStorage;
 }
 
@@ -98,7 +98,7 @@ export function createStudentWork({ user, api, storage }: StudentWorkOptions) {
       try {
         // The reply replaces the copy and is not merged with it: it brings a moved due date's
         // lateness, and the lower revisions of a server that was restored from a backup.
-        const list = withRows(await api.get<Homework[]>("/assignments"), arrived);
+        const list = withRows(await api.call("GET /assignments"), arrived);
         copy = { version: VERSION, list, fetchedAt: Date.now(), sentAt: copy?.sentAt ?? null };
       } catch (error) {
         const failure = toApiError(error);

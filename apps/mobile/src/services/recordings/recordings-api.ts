@@ -1,8 +1,6 @@
 import {
   DEFAULT_PAGE_SIZE,
-  type Playback,
   type Recording,
-  type RecordingCounts,
   type RecordingFields,
   type Review,
 } from "@english-homework/core";
@@ -23,37 +21,34 @@ export async function fetchRecordings(
   before?: string,
 ): Promise<RecordingPage> {
   const status = user.role === "teacher" ? "submitted" : undefined;
-  const params = { status, before, limit: DEFAULT_PAGE_SIZE + 1 };
-  const found = await api.get<Recording[]>("/recordings", { params });
+  const query = { status, before, limit: DEFAULT_PAGE_SIZE + 1 } as const;
+  const found = await api.call("GET /recordings", { query });
   return {
     recordings: found.slice(0, DEFAULT_PAGE_SIZE),
     hasMore: found.length > DEFAULT_PAGE_SIZE,
   };
 }
 
-export const fetchRecordingCounts = (api: Api) => api.get<RecordingCounts>("/recordings/counts");
+export const fetchRecordingCounts = (api: Api) => api.call("GET /recordings/counts");
 
-export const postSeenComments = (api: Api, ids: string[]) => api.post("/recordings/seen", { ids });
+export const postSeenComments = (api: Api, ids: string[]) =>
+  api.call("POST /recordings/seen", { body: { ids } });
 
 export function patchReview(api: Api, id: string, comment: string): Promise<Recording> {
   const review: Review = { comment: comment.trim() || null, status: "reviewed" };
-  return api.patch(`/recordings/${id}`, review);
+  return api.call("PATCH /recordings/:id", { params: { id }, body: review });
 }
 
 /** The link lasts a minute, so it is asked for on each play. */
 export async function fetchPlaybackUrl(api: Api, id: string): Promise<string> {
-  return (await api.get<Playback>(`/recordings/${id}/playback`)).url;
+  return (await api.call("GET /recordings/:id/playback", { params: { id } })).url;
 }
 
 export function postRecording(
   api: Api,
-  fields: Required<RecordingFields>,
+  { id, sentenceId, assignmentId, durationMs, autoScore }: Required<RecordingFields>,
   audio: Blob,
 ): Promise<Recording> {
-  const form = new FormData();
-  for (const name of ["id", "sentenceId", "assignmentId", "durationMs", "autoScore"] as const) {
-    form.append(name, String(fields[name]));
-  }
-  form.append("audio", audio);
-  return api.post("/recordings", form, { timeout: UPLOAD_TIMEOUT_MS });
+  const form = { id, sentenceId, assignmentId, durationMs, autoScore, audio };
+  return api.call("POST /recordings", { form, timeout: UPLOAD_TIMEOUT_MS });
 }

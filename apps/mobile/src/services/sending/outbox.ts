@@ -32,7 +32,7 @@ export const EMPTY_OUTBOX: OutboxState = {
 
 interface OutboxOptions {
   userId: string;
-  api: Pick<Api, "post">;
+  api: Pick<Api, "call">;
   storage: KeyValueStorage;
   /** Awaited before the answers leave the queue, so that progress is never held by neither. */
   onReceipt: (rows: StudentProgress[]) => Promise<void>;
@@ -67,7 +67,7 @@ export function createOutbox({ userId, api, storage, onReceipt, onChange }: Outb
 
   async function sendBatch(batch: UnsentAnswer[]) {
     const attempts = batch.map((answer) => answer.attempt);
-    const receipt = await api.post<AttemptReceipt>("/attempts", { attempts });
+    const receipt = await api.call("POST /attempts", { body: { attempts } });
     const judged = new Set(receipt.results.map(({ id }) => id));
     if (!attempts.some(({ id }) => judged.has(id))) throw new Error("The receipt names no answer");
     await setAside(batch, receipt);

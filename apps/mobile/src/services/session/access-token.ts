@@ -1,6 +1,6 @@
 import type { Session } from "@english-homework/core";
 import { ApiError, toApiError } from "@/services/api/api-error";
-import { send } from "@/services/api/http";
+import { callPublic } from "@/services/api/http";
 import { readSignIn, withSignInLock, writeSignIn } from "./saved-sign-in";
 import { tokenStorage } from "./token-storage";
 
@@ -30,15 +30,10 @@ export function createAccessToken(
     const saved = await readSignIn();
     if (saved?.user.id !== signIn.user.id) end("expired");
     try {
-      const data = { refreshToken: saved.refreshToken };
-      const reply = await send<Session>({
-        method: "POST",
-        url: "/auth/refresh",
-        data,
-        signal: closed,
-      });
-      await writeSignIn(reply.data);
-      accessToken = reply.data.accessToken;
+      const body = { refreshToken: saved.refreshToken };
+      const renewed = await callPublic("POST /auth/refresh", { body, signal: closed });
+      await writeSignIn(renewed);
+      accessToken = renewed.accessToken;
     } catch (error) {
       const { kind, status, code } = toApiError(error);
       if (code && (status === 401 || status === 403)) {

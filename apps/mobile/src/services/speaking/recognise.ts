@@ -1,4 +1,4 @@
-import { MAX_ANSWER_LENGTH, type Recognition } from "@english-homework/core";
+import { MAX_ANSWER_LENGTH } from "@english-homework/core";
 import { REQUEST_TIMEOUT_MS } from "@/constants/timing";
 import type { Api } from "@/services/api/api";
 import { toApiError } from "@/services/api/api-error";
@@ -10,13 +10,11 @@ export async function recognise(
   audio: Blob,
   abandoned: AbortSignal,
 ): Promise<string> {
-  const form = new FormData();
-  form.append("sentenceId", sentenceId);
-  form.append("audio", audio);
+  const form = { sentenceId, audio };
   const giveUpAt = Date.now() + REQUEST_TIMEOUT_MS;
   for (;;) {
     try {
-      const { recognisedText } = await api.post<Recognition>("/speech/score", form);
+      const { recognisedText } = await api.call("POST /speech/score", { form });
       // A longer text would have the whole attempt rejected.
       return recognisedText.trim().slice(0, MAX_ANSWER_LENGTH);
     } catch (error) {

@@ -1,0 +1,44 @@
+import { z } from "zod";
+import {
+  assignmentSchema,
+  classOverviewSchema,
+  classSheetSchema,
+  feedEntrySchema,
+  feedQuerySchema,
+  missedItemSchema,
+  pageQuerySchema,
+  scopeQuerySchema,
+} from "../schemas";
+import type { Endpoints } from "./endpoint";
+
+export const classEndpoints = {
+  "GET /classes": {
+    summary: "The teacher's classes with today's figures",
+    access: "teacher",
+    reply: z.array(classOverviewSchema),
+  },
+  "GET /classes/:id/assignments": {
+    summary: "A class's assignments, latest due date first",
+    access: "teacher",
+    query: pageQuerySchema,
+    reply: z.array(assignmentSchema),
+  },
+  "GET /classes/:id/progress": {
+    summary: "Who was given what, and how far each has come",
+    access: "teacher",
+    query: scopeQuerySchema,
+    reply: classSheetSchema,
+  },
+  "GET /classes/:id/missed": {
+    summary: "The items that the class got wrong, worst first",
+    access: "teacher",
+    query: scopeQuerySchema,
+    reply: z.array(missedItemSchema),
+  },
+  "GET /classes/:id/activity": {
+    summary: "Answers, finished activities and recordings, latest first",
+    access: "teacher",
+    query: feedQuerySchema,
+    reply: z.array(feedEntrySchema),
+  },
+} satisfies Endpoints;

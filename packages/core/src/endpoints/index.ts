@@ -1,0 +1,10 @@
+// Every export here whose name ends in "Endpoints" becomes part of the typed API.
+export * from "./accounts";
+export * from "./assignments";
+export * from "./classes";
+export * from "./endpoint";
+export * from "./progress";
+export * from "./recordings";
+export * from "./reports";
+export * from "./speech";
+export * from "./textbooks";

@@ -1,0 +1,45 @@
+import { z } from "zod";
+import {
+  playbackSchema,
+  recordingCountsSchema,
+  recordingFieldsSchema,
+  recordingSchema,
+  recordingsQuerySchema,
+  reviewSchema,
+  seenCommentsSchema,
+} from "../schemas";
+import { filePart, type Endpoints } from "./endpoint";
+
+export const recordingEndpoints = {
+  "POST /recordings": {
+    summary: "Submit a take to the teacher. Repeating an id makes no second one",
+    access: "student",
+    form: recordingFieldsSchema.extend({ audio: filePart }),
+    reply: recordingSchema,
+  },
+  "GET /recordings": {
+    summary: "A student's own recordings, or those of a teacher's classes, newest first",
+    query: recordingsQuerySchema,
+    reply: z.array(recordingSchema),
+  },
+  "GET /recordings/counts": {
+    summary: "How many recordings await review, and which comments are new",
+    reply: recordingCountsSchema,
+  },
+  "POST /recordings/seen": {
+    summary: "Mark comments as seen",
+    access: "student",
+    body: seenCommentsSchema,
+  },
+  "GET /recordings/:id": { summary: "One recording", reply: recordingSchema },
+  "PATCH /recordings/:id": {
+    summary: "Comment on a recording and mark it reviewed",
+    access: "teacher",
+    body: reviewSchema,
+    reply: recordingSchema,
+  },
+  "GET /recordings/:id/playback": {
+    summary: "A link to a recording's audio that lasts 60 seconds",
+    reply: playbackSchema,
+  },
+} satisfies Endpoints;
