@@ -1,70 +1,30 @@
-import {
-  credentialsSchema,
-  profileSchema,
-  refreshRequestSchema,
-  sessionSchema,
-} from "@english-homework/core/schemas";
-import { noContent, type Routes } from "../http/routes";
+import { accountEndpoints } from "@english-homework/core/endpoints";
+import type { Routes } from "../http/routes";
+import { serving } from "../http/serving";
 import { endSession, refreshSession } from "./sessions";
 import { signIn } from "./sign-in";
 
 export const accountRoutes: Routes = async (app, { context }) => {
-  const config = { access: "public" } as const;
+  const serve = serving(app, accountEndpoints);
 
-  app.post(
-    "/auth/login",
-    {
-      config,
-      schema: { summary: "Sign in", body: credentialsSchema, response: { 200: sessionSchema } },
-    },
-    (request) => signIn(context, request.body, request.ip),
-  );
+  serve("POST /auth/login", (request) => signIn(context, request.body, request.ip));
 
-  app.post(
-    "/auth/refresh",
-    {
-      config,
-      schema: {
-        summary: "Get a new access token",
-        body: refreshRequestSchema,
-        response: { 200: sessionSchema },
-      },
-    },
-    (request) => refreshSession(context, request.body.refreshToken),
-  );
+  serve("POST /auth/refresh", (request) => refreshSession(context, request.body.refreshToken));
 
-  app.post(
-    "/auth/logout",
-    { config, schema: { summary: "Sign out", body: refreshRequestSchema, response: noContent } },
-    async (request, reply) => {
-      await endSession(context.db, request.body.refreshToken);
-      context.live.deliverChanges();
-      reply.code(204);
-    },
-  );
+  serve("POST /auth/logout", async (request) => {
+    await endSession(context.db, request.body.refreshToken);
+    context.live.deliverChanges();
+  });
 
-  app.get(
-    "/me",
-    { schema: { summary: "The signed-in user", response: { 200: profileSchema } } },
-    async (request) => request.user,
-  );
+  serve("GET /me", async (request) => request.user);
 
-  app.post(
-    "/account/deletion-request",
-    {
-      schema: {
-        summary: "Ask the academy to delete the account",
-        response: { 200: profileSchema },
-      },
-    },
-    async ({ user }) => {
-      await context.db
-        .updateTable("users")
-        .set({ deletionRequestedAt: context.now().toISOString() })
-        .where("id", "=", user.id)
-        .where("deletionRequestedAt", "is", null)
-        .execute();
-      return { ...user, deletionRequested: true };
-    },
-  );
+  serve("POST /account/deletion-request", async ({ user }) => {
+    await context.db
+      .updateTable("users")
+      .set({ deletionRequestedAt: context.now().toISOString() })
+      .where("id", "=", user.id)
+      .where("deletionRequestedAt", "is", null)
+      .execute();
+    return { ...user, deletionRequested: true };
+  });
 };

@@ -1,18 +1,10 @@
 import { MAX_AUDIO_BYTES } from "@english-homework/core";
 import type { FastifyRequest } from "fastify";
-import { z } from "zod";
 import { ApiError, badRequest } from "../http/errors";
 
 export const UPLOAD_LIMITS = { fileSize: MAX_AUDIO_BYTES, files: 1, fields: 10, fieldSize: 1024 };
 /** Room for the fields and the multipart framing around the file. */
 const MAX_FORM_BYTES = MAX_AUDIO_BYTES + 64 * 1024;
-
-/** The form's `audio` part, to add to a route's fields. */
-export const audioPart = {
-  audio: z
-    .custom<Buffer>(Buffer.isBuffer, "must be an audio file")
-    .meta({ type: "string", format: "binary" }),
-};
 
 const tooLarge = () =>
   new ApiError(413, "audio_too_large", `The audio is over ${MAX_AUDIO_BYTES / 2 ** 20} MB`);

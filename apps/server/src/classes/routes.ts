@@ -1,17 +1,7 @@
-import {
-  assignmentSchema,
-  classOverviewSchema,
-  classSheetSchema,
-  feedEntrySchema,
-  feedQuerySchema,
-  idParamsSchema,
-  missedItemSchema,
-  pageQuerySchema,
-  scopeQuerySchema,
-} from "@english-homework/core/schemas";
-import { z } from "zod";
+import { classEndpoints } from "@english-homework/core/endpoints";
 import type { Routes } from "../http/routes";
 import { requireTeacherOf } from "../accounts/class-access";
+import { serving } from "../http/serving";
 import { listClassAssignments } from "./class-assignments";
 import { loadClassSheet } from "./class-sheet";
 import { listFeed } from "./feed";
@@ -20,80 +10,25 @@ import { listClasses } from "./overview";
 import { openScope } from "./scope";
 
 export const classRoutes: Routes = async (app, { context }) => {
+  const serve = serving(app, classEndpoints);
   const { db } = context;
-  const config = { access: "teacher" } as const;
 
-  app.get(
-    "/classes",
-    {
-      config,
-      schema: {
-        summary: "The teacher's classes with today's figures",
-        response: { 200: z.array(classOverviewSchema) },
-      },
-    },
-    ({ user }) => listClasses(context, user),
+  serve("GET /classes", ({ user }) => listClasses(context, user));
+
+  serve("GET /classes/:id/assignments", async ({ user, params, query }) => {
+    await requireTeacherOf(db, params.id, user.id);
+    return listClassAssignments(db, params.id, query);
+  });
+
+  serve("GET /classes/:id/progress", async ({ user, params, query }) =>
+    loadClassSheet(db, await openScope(context, user, params.id, query.scope)),
   );
 
-  app.get(
-    "/classes/:id/assignments",
-    {
-      config,
-      schema: {
-        summary: "A class's assignments, latest due date first",
-        params: idParamsSchema,
-        querystring: pageQuerySchema,
-        response: { 200: z.array(assignmentSchema) },
-      },
-    },
-    async ({ user, params, query }) => {
-      await requireTeacherOf(db, params.id, user.id);
-      return listClassAssignments(db, params.id, query);
-    },
+  serve("GET /classes/:id/missed", async ({ user, params, query }) =>
+    listMissedItems(db, await openScope(context, user, params.id, query.scope)),
   );
 
-  app.get(
-    "/classes/:id/progress",
-    {
-      config,
-      schema: {
-        summary: "Who was given what, and how far each has come",
-        params: idParamsSchema,
-        querystring: scopeQuerySchema,
-        response: { 200: classSheetSchema },
-      },
-    },
-    async ({ user, params, query }) =>
-      loadClassSheet(db, await openScope(context, user, params.id, query.scope)),
-  );
-
-  app.get(
-    "/classes/:id/missed",
-    {
-      config,
-      schema: {
-        summary: "The items that the class got wrong, worst first",
-        params: idParamsSchema,
-        querystring: scopeQuerySchema,
-        response: { 200: z.array(missedItemSchema) },
-      },
-    },
-    async ({ user, params, query }) =>
-      listMissedItems(db, await openScope(context, user, params.id, query.scope)),
-  );
-
-  app.get(
-    "/classes/:id/activity",
-    {
-      config,
-      schema: {
-        summary: "Answers, finished activities and recordings, latest first",
-        params: idParamsSchema,
-        querystring: feedQuerySchema,
-        response: { 200: z.array(feedEntrySchema) },
-      },
-    },
-    async ({ user, params, query }) =>
-      listFeed(db, await openScope(context, user, params.id, query.scope), query),
+  serve("GET /classes/:id/activity", async ({ user, params, query }) =>
+    listFeed(db, await openScope(context, user, params.id, query.scope), query),
   );
 };

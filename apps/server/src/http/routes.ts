@@ -1,12 +1,9 @@
 import type { Profile, Role } from "@english-homework/core";
 import type { FastifyPluginAsyncZod } from "fastify-type-provider-zod";
-import { z } from "zod";
 import type { Context } from "../context";
 
 /** One subject's routes. */
 export type Routes = FastifyPluginAsyncZod<{ context: Context }>;
-
-export const noContent = { 204: z.undefined().describe("Done") };
 
 declare module "fastify" {
   interface FastifyContextConfig {

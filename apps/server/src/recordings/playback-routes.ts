@@ -1,5 +1,6 @@
-import { idParamsSchema, playbackSchema } from "@english-homework/core/schemas";
+import { recordingEndpoints } from "@english-homework/core/endpoints";
 import { isActive, selectAccounts } from "../accounts/profiles";
+import { serving } from "../http/serving";
 import type { MediaRoutes } from "../media/media-workers";
 import { extensionOf } from "../audio/playable-formats";
 import { sendAudio } from "../audio/send-audio";
@@ -8,23 +9,14 @@ import { isValidLink, LINK_ROUTE, linkSchema, playbackPath } from "./playback-li
 import { requireRecording } from "./queries";
 
 export const playbackRoutes: MediaRoutes = async (app, { context }) => {
+  const serve = serving(app, recordingEndpoints);
   const { db, files } = context;
 
-  app.get(
-    "/recordings/:id/playback",
-    {
-      schema: {
-        summary: "A link to a recording's audio that lasts 60 seconds",
-        params: idParamsSchema,
-        response: { 200: playbackSchema },
-      },
-    },
-    async ({ params: { id }, user, protocol, host }) => {
-      const { filePath } = await requireRecording(db, user, id);
-      const path = playbackPath(context, { id, viewerId: user.id }, extensionOf(filePath));
-      return { url: `${protocol}://${host}${path}` };
-    },
-  );
+  serve("GET /recordings/:id/playback", async ({ params: { id }, user, protocol, host }) => {
+    const { filePath } = await requireRecording(db, user, id);
+    const path = playbackPath(context, { id, viewerId: user.id }, extensionOf(filePath));
+    return { url: `${protocol}://${host}${path}` };
+  });
 
   app.get(
     LINK_ROUTE,

@@ -1,23 +1,11 @@
-import {
-  idParamsSchema,
-  pageQuerySchema,
-  studentReportSchema,
-} from "@english-homework/core/schemas";
+import { reportEndpoints } from "@english-homework/core/endpoints";
 import type { Routes } from "../http/routes";
+import { serving } from "../http/serving";
 import { loadStudentReport } from "./student-report";
 
 export const reportRoutes: Routes = async (app, { context }) => {
-  app.get(
-    "/students/:id/report",
-    {
-      config: { access: "teacher" },
-      schema: {
-        summary: "One student's scores, wrong items, hard sentences and trend",
-        params: idParamsSchema,
-        querystring: pageQuerySchema,
-        response: { 200: studentReportSchema },
-      },
-    },
-    ({ user, params, query }) => loadStudentReport(context, user, params.id, query),
+  const serve = serving(app, reportEndpoints);
+  serve("GET /students/:id/report", ({ user, params, query }) =>
+    loadStudentReport(context, user, params.id, query),
   );
 };
