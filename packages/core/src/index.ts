@@ -1,5 +1,5 @@
 export * from "./api";
-export * from "./class-sheet";
+export * from "./class-progress";
 export * from "./collections";
 export * from "./days";
 export * from "./limits";

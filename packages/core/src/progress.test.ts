@@ -1,7 +1,7 @@
 import fc from "fast-check";
 import { describe, expect, it } from "vitest";
 import {
-  activitiesOnSheet,
+  studentActivities,
   applyAnswer,
   isPractisingNow,
   needsHelpWith,
@@ -121,8 +121,8 @@ describe("totals", () => {
   it("fill a class sheet only for the students who have the assignment", () => {
     const sheet = [{ ...assignment, activities: [vocab, speaking], studentIds: ["s"] }];
     const find = (id) => (id === vocab.id ? vocab : undefined);
-    expect(activitiesOnSheet(sheet, "s", find)).toEqual([vocab, speaking]);
-    expect(activitiesOnSheet(sheet, "joiner", find)).toEqual([]);
+    expect(studentActivities(sheet, "s", find)).toEqual([vocab, speaking]);
+    expect(studentActivities(sheet, "joiner", find)).toEqual([]);
   });
 
   it("count two minutes as practising now", () => {

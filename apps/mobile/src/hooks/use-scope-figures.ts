@@ -1,7 +1,7 @@
 import { useEffect, useRef, useState } from "react";
 import { toApiError, type ApiError } from "@/services/api/api-error";
 import { createLiveCopy } from "@/services/classes/live-copy";
-import { fetchSheet } from "@/services/classes/teacher-api";
+import { fetchClassProgress } from "@/services/classes/teacher-api";
 import { onCaughtUp } from "@/stores/classes-store";
 import type { Figures, LiveClass, Scope } from "@/types/classes";
 import { figuresAfter, figuresOf } from "@/utils/classes/figures";
@@ -29,7 +29,7 @@ export function useScopeFigures({ id: classId, today }: LiveClass, scope: Scope)
     if (scope === "today") return;
     const update = (change: Outcome) => setOutcome((before) => ({ ...before, scope, ...change }));
     const copy = createLiveCopy({
-      load: async () => figuresOf(await fetchSheet(api, classId, scope)),
+      load: async () => figuresOf(await fetchClassProgress(api, classId, scope)),
       after: figuresAfter,
       show: (data) => update({ data }),
       onFetched: () => update({ asOf: Date.now(), error: undefined, refreshing: false }),

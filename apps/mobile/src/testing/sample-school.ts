@@ -1,11 +1,11 @@
 import {
-  activitiesOnSheet,
+  studentActivities,
   applyAnswer,
   totalsOf,
   type ActivityType,
   type ClassOverview,
   type ProgressEvent,
-  type SheetAssignment,
+  type ClassAssignment,
   type StudentProgress,
 } from "@english-homework/core";
 
@@ -26,7 +26,7 @@ export function sampleSchool(day = "2027-03-10") {
   const lastAnswers = new Map<string, string>();
   let clock = Date.now() - 60_000;
 
-  const assignmentOf = (classId: string, due: "today" | "overdue"): SheetAssignment => ({
+  const assignmentOf = (classId: string, due: "today" | "overdue"): ClassAssignment => ({
     id: `${classId}-${due}`,
     classId,
     unitId: "unit",
@@ -42,8 +42,8 @@ export function sampleSchool(day = "2027-03-10") {
     })),
     studentIds: [...classes.find((each) => each.id === classId).studentIds],
   });
-  const activitiesOf = (assignment: SheetAssignment, studentId: string) =>
-    activitiesOnSheet([assignment], studentId, (id) => rows.get(id)) as StudentProgress[];
+  const activitiesOf = (assignment: ClassAssignment, studentId: string) =>
+    studentActivities([assignment], studentId, (id) => rows.get(id)) as StudentProgress[];
 
   function answer(
     classId: string,

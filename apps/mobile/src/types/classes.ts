@@ -1,11 +1,11 @@
-import type { ClassStudent, Day, Progress, SheetAssignment } from "@english-homework/core";
+import type { ClassStudent, Day, Progress, ClassAssignment } from "@english-homework/core";
 
 /** `today`, `overdue` or an assignment's id. */
 export type Scope = string;
 
 /** A set of assignments, with each student's activities on them. */
 export interface Figures {
-  assignments: SheetAssignment[];
+  assignments: ClassAssignment[];
   /** By student id. A student who has none of the assignments has no entry. */
   activities: Partial<Record<string, Progress[]>>;
 }

@@ -1,6 +1,6 @@
 import {
   academyDay,
-  activitiesOnSheet,
+  studentActivities,
   groupBy,
   totalsOf,
   type ClassOverview,
@@ -12,7 +12,7 @@ import { UNTIL_FINISHED } from "../assignments/hand-out";
 import type { Context } from "../context";
 import type { Database } from "../db/database";
 import { selectTaughtClasses } from "../accounts/class-access";
-import { loadClassSheet } from "./class-sheet";
+import { loadClassProgress } from "./class-progress";
 
 /** A teacher's classes with today's figures, in the same few queries however many there are. */
 export async function listClasses({ db, now }: Context, teacher: Actor): Promise<ClassOverview[]> {
@@ -20,19 +20,19 @@ export async function listClasses({ db, now }: Context, teacher: Actor): Promise
   if (classes.length === 0) return [];
   const classIds = classes.map(({ id }) => id);
   const today = academyDay(now(), teacher.timeZone);
-  const [enrolled, sheet] = await Promise.all([
+  const [enrolled, dueToday] = await Promise.all([
     loadEnrolled(db, classIds, today),
-    loadClassSheet(db, { classIds, today, name: "today" }),
+    loadClassProgress(db, { classIds, today, name: "today" }),
   ]);
   const rosters = groupBy(enrolled, (row) => row.classId);
-  const progressOn = groupBy(sheet.progress, (row) => row.assignmentId);
-  const progressById = new Map(sheet.progress.map((row) => [row.id, row]));
+  const progressOn = groupBy(dueToday.progress, (row) => row.assignmentId);
+  const progressById = new Map(dueToday.progress.map((row) => [row.id, row]));
 
   return classes.map(({ id: classId, name }) => {
-    const assignments = sheet.assignments.filter((assignment) => assignment.classId === classId);
+    const assignments = dueToday.assignments.filter((assignment) => assignment.classId === classId);
     const roster = (rosters.get(classId) ?? []).map((student) => ({
       student,
-      activities: activitiesOnSheet(assignments, student.id, (id) => progressById.get(id)),
+      activities: studentActivities(assignments, student.id, (id) => progressById.get(id)),
     }));
     return {
       id: classId,

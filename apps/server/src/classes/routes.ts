@@ -3,7 +3,7 @@ import type { Routes } from "../http/routes";
 import { requireTeacherOf } from "../accounts/class-access";
 import { serving } from "../http/serving";
 import { listClassAssignments } from "./class-assignments";
-import { loadClassSheet } from "./class-sheet";
+import { loadClassProgress } from "./class-progress";
 import { listFeed } from "./feed";
 import { listMissedItems } from "./missed-items";
 import { listClasses } from "./overview";
@@ -21,7 +21,7 @@ export const classRoutes: Routes = async (app, { context }) => {
   });
 
   serve("GET /classes/:id/progress", async ({ user, params, query }) =>
-    loadClassSheet(db, await openScope(context, user, params.id, query.scope)),
+    loadClassProgress(db, await openScope(context, user, params.id, query.scope)),
   );
 
   serve("GET /classes/:id/missed", async ({ user, params, query }) =>

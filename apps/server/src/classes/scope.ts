@@ -46,11 +46,15 @@ export function selectHomeworkIn(db: Database, { classIds, name, today }: Scope)
 }
 
 export function selectAssignmentsIn(db: Database, scope: Scope) {
-  const standing = db.selectFrom("assignments").where("withdrawnAt", "is", null);
+  const notWithdrawn = db.selectFrom("assignments").where("withdrawnAt", "is", null);
   if (scope.name === "overdue") {
-    return standing.where("id", "in", selectHomeworkIn(db, scope).select("homework.assignmentId"));
+    return notWithdrawn.where(
+      "id",
+      "in",
+      selectHomeworkIn(db, scope).select("homework.assignmentId"),
+    );
   }
-  const inClasses = standing.where("classId", "in", scope.classIds);
+  const inClasses = notWithdrawn.where("classId", "in", scope.classIds);
   return scope.name === "today"
     ? inClasses.where("dueDate", "=", scope.today)
     : inClasses.where("id", "=", scope.name);

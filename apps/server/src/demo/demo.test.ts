@@ -1,7 +1,7 @@
 import { existsSync } from "node:fs";
 import { readdir } from "node:fs/promises";
 import { join } from "node:path";
-import { activitiesOnSheet, needsHelpWith, onlySpeakingLeft } from "@english-homework/core";
+import { studentActivities, needsHelpWith, onlySpeakingLeft } from "@english-homework/core";
 import { expect, onTestFinished, test } from "vitest";
 import { scratchFolder } from "../../test/support/admin/admin-console";
 import { runCommand } from "../../test/support/processes";
@@ -39,7 +39,7 @@ async function expectAFullDay(demo, today) {
   const find = (id) => sheet.progress.find((row) => row.id === id);
   const who = (matches) =>
     students
-      .filter(({ id }) => matches(activitiesOnSheet(sheet.assignments, id, find)))
+      .filter(({ id }) => matches(studentActivities(sheet.assignments, id, find)))
       .map(({ displayName }) => displayName);
   expect(who((activities) => activities.some(needsHelpWith))).toEqual(["Sora Han"]);
   expect(who(onlySpeakingLeft)).toEqual(["Yuna Seo"]);

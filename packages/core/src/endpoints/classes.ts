@@ -2,7 +2,7 @@ import { z } from "zod";
 import {
   assignmentSchema,
   classOverviewSchema,
-  classSheetSchema,
+  classProgressSchema,
   feedEntrySchema,
   feedQuerySchema,
   missedItemSchema,
@@ -27,7 +27,7 @@ export const classEndpoints = {
     summary: "Who was given what, and how far each has come",
     access: "teacher",
     query: scopeQuerySchema,
-    reply: classSheetSchema,
+    reply: classProgressSchema,
   },
   "GET /classes/:id/missed": {
     summary: "The items that the class got wrong, worst first",

@@ -11,21 +11,21 @@ import {
 import { progressSchema } from "./progress";
 import { quotedItemSchema } from "./textbooks";
 
-export const sheetAssignmentSchema = assignmentSchema.extend({
+export const classAssignmentSchema = assignmentSchema.extend({
   activities: z.array(z.object({ activityType: activityTypeSchema, itemsTotal: z.int() })),
   studentIds: z.array(idSchema).describe("The enrolled students who have this assignment."),
 });
-export type SheetAssignment = z.infer<typeof sheetAssignmentSchema>;
+export type ClassAssignment = z.infer<typeof classAssignmentSchema>;
 
 /**
  * `GET /classes/:id/progress`: what a class's figures are worked out from. In the overdue scope,
  * `studentIds` holds only those who still see the assignment on Today.
  */
-export const classSheetSchema = z.object({
-  assignments: z.array(sheetAssignmentSchema),
+export const classProgressSchema = z.object({
+  assignments: z.array(classAssignmentSchema),
   progress: z.array(progressSchema).describe("Started activities only."),
 });
-export type ClassSheet = z.infer<typeof classSheetSchema>;
+export type ClassProgress = z.infer<typeof classProgressSchema>;
 
 export const classStudentSchema = z.object({
   id: idSchema,
@@ -43,7 +43,7 @@ export const classOverviewSchema = z.object({
   day: daySchema.describe("The academy's date that the figures are for."),
   completion: scoreSchema.nullable(),
   students: z.array(classStudentSchema),
-  today: classSheetSchema,
+  today: classProgressSchema,
 });
 export type ClassOverview = z.infer<typeof classOverviewSchema>;
 

@@ -9,7 +9,7 @@ import type { Scope } from "@/types/classes";
 
 export const fetchClasses = (api: Api) => api.call("GET /classes");
 
-export const fetchSheet = (api: Api, classId: string, scope: Scope) =>
+export const fetchClassProgress = (api: Api, classId: string, scope: Scope) =>
   api.call("GET /classes/:id/progress", { params: { id: classId }, query: { scope } });
 
 export const fetchMissed = (api: Api, classId: string, scope: Scope) =>

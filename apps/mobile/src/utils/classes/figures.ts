@@ -1,19 +1,19 @@
 import {
-  activitiesOnSheet,
+  studentActivities,
   newerProgress,
   type ClassOverview,
-  type ClassSheet,
+  type ClassProgress,
   type ProgressEvent,
 } from "@english-homework/core";
 import type { Figures, LiveClass, RosterStudent } from "@/types/classes";
 
 // Whatever an event leaves unchanged keeps its identity, so that only the changed rows redraw.
 
-export function figuresOf({ assignments, progress }: ClassSheet): Figures {
+export function figuresOf({ assignments, progress }: ClassProgress): Figures {
   const started = new Map(progress.map((row) => [row.id, row]));
   const studentIds = new Set(assignments.flatMap((assignment) => assignment.studentIds));
   const entries = [...studentIds].map(
-    (id) => [id, activitiesOnSheet(assignments, id, (rowId) => started.get(rowId))] as const,
+    (id) => [id, studentActivities(assignments, id, (rowId) => started.get(rowId))] as const,
   );
   return { assignments, activities: Object.fromEntries(entries) };
 }

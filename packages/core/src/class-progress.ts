@@ -1,6 +1,6 @@
 import type { Instant } from "./days";
 import { progressId, untouchedProgress } from "./progress";
-import type { Progress, SheetAssignment } from "./schemas";
+import type { Progress, ClassAssignment } from "./schemas";
 import { PRACTISING_NOW_MS } from "./teaching";
 
 /** A class is viewed by one of these names, or else by an assignment's id. */
@@ -8,9 +8,9 @@ export function isNamedScope(scope: string): scope is "today" | "overdue" {
   return scope === "today" || scope === "overdue";
 }
 
-/** One student's activities on a class sheet, in order, with the untouched ones filled in. */
-export function activitiesOnSheet(
-  assignments: readonly SheetAssignment[],
+/** One student's activities on these assignments, in order, with the untouched ones filled in. */
+export function studentActivities(
+  assignments: readonly ClassAssignment[],
   studentId: string,
   findProgress: (id: string) => Progress | undefined,
 ): Progress[] {

@@ -1,11 +1,11 @@
-import { groupBy, type ClassSheet } from "@english-homework/core";
+import { groupBy, type ClassProgress } from "@english-homework/core";
 import { joinProgress } from "../assignments/homework";
 import { activitiesOf, toAssignment } from "../assignments/rows";
 import type { Database } from "../db/database";
 import { SUMMARY_COLUMNS, toProgress } from "../assignments/progress-rows";
 import { selectAssignmentsIn, selectHomeworkIn, type Scope } from "./scope";
 
-export async function loadClassSheet(db: Database, scope: Scope): Promise<ClassSheet> {
+export async function loadClassProgress(db: Database, scope: Scope): Promise<ClassProgress> {
   const homework = selectHomeworkIn(db, scope);
   const [assignments, given, started] = await Promise.all([
     selectAssignmentsIn(db, scope).selectAll().orderBy("dueDate").orderBy("createdAt").execute(),
