@@ -1,7 +1,6 @@
 import { mkdir } from "node:fs/promises";
 import { join } from "node:path";
 import { setTimeout } from "node:timers/promises";
-import Sqlite from "better-sqlite3";
 import {
   CompiledQuery,
   SqliteAdapter,
@@ -12,9 +11,10 @@ import {
   type Dialect,
   type SelectModifierNode,
 } from "kysely";
-import { LRUCache } from "lru-cache";
+import { forKysely, isLocked, openSqliteFile, type SqliteFile } from "./sqlite-file";
 
 const LOCK_WAIT_MS = 15_000;
+const PAGE_CACHE_KB = 16_000;
 
 export function sqlitePath(dataDir: string): string {
   return join(dataDir, "homework.db");
@@ -43,21 +43,16 @@ class TransactionalAdapter extends SqliteAdapter {
 
 export async function sqliteDialect(dataDir: string): Promise<Dialect> {
   await mkdir(dataDir, { recursive: true, mode: 0o700 });
-  const file = new Sqlite(sqlitePath(dataDir), { timeout: LOCK_WAIT_MS });
+  const file = openSqliteFile(sqlitePath(dataDir), LOCK_WAIT_MS);
   await switchToWriteAheadLog(file);
-  file.pragma("synchronous = FULL");
-  file.pragma("foreign_keys = ON");
-  file.pragma("secure_delete = ON");
-
-  const statements = new LRUCache<string, Sqlite.Statement>({
-    max: 300,
-    maxSize: 500_000,
-    sizeCalculation: (_, text) => text.length,
-    memoMethod: (text) => file.prepare(text),
-  });
-  const database = { prepare: (text: string) => statements.memo(text), close: () => file.close() };
+  file.exec(`
+    pragma synchronous = FULL;
+    pragma foreign_keys = ON;
+    pragma secure_delete = ON;
+    pragma cache_size = -${PAGE_CACHE_KB};
+  `);
   return {
-    createDriver: () => new ImmediateDriver({ database }),
+    createDriver: () => new ImmediateDriver({ database: forKysely(file) }),
     createQueryCompiler: () => new LocklessCompiler(),
     createAdapter: () => new TransactionalAdapter(),
     createIntrospector: (db) => new SqliteIntrospector(db),
@@ -65,15 +60,14 @@ export async function sqliteDialect(dataDir: string): Promise<Dialect> {
 }
 
 /** Two processes that switch a new file at once get SQLITE_BUSY without the usual wait. */
-async function switchToWriteAheadLog(file: Sqlite.Database): Promise<void> {
+async function switchToWriteAheadLog(file: SqliteFile): Promise<void> {
   const deadline = Date.now() + LOCK_WAIT_MS;
   for (;;) {
     try {
-      file.pragma("journal_mode = WAL");
+      file.exec("pragma journal_mode = WAL");
       return;
     } catch (error) {
-      const busy = error instanceof Sqlite.SqliteError && error.code === "SQLITE_BUSY";
-      if (!busy || Date.now() > deadline) throw error;
+      if (!isLocked(error) || Date.now() > deadline) throw error;
       await setTimeout(20);
     }
   }

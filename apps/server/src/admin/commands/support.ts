@@ -1,7 +1,7 @@
-import Sqlite from "better-sqlite3";
 import { Command } from "commander";
 import pg from "pg";
 import { openContext, type Context } from "../../context";
+import { isSqliteError } from "../../db/sqlite-file";
 import { readSettings } from "../../settings";
 import { AdminError } from "../admin-error";
 
@@ -20,7 +20,7 @@ export function withData<Args extends unknown[]>(
       const context = await openContext(readSettings());
       await action(context, ...args).finally(() => context.close());
     } catch (error) {
-      if (!(error instanceof pg.DatabaseError || error instanceof Sqlite.SqliteError)) throw error;
+      if (!(error instanceof pg.DatabaseError || isSqliteError(error))) throw error;
       throw new AdminError(`The database refused: ${error.message}`);
     }
   };
