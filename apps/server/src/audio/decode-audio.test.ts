@@ -1,7 +1,7 @@
 import fc from "fast-check";
 import { describe, expect, test } from "vitest";
 import { checkClip } from "./academy-clip";
-import { decodeAudio } from "./decode-audio";
+import { decodeAudio, secondsOf } from "./decode-audio";
 import { fixture, silence, wavOf } from "../../test/support/audio";
 import { encodeMp3, makePlayable } from "./make-playable";
 import { synthesise } from "../voice/synthesise";
@@ -58,6 +58,12 @@ test.each([
   ["a WAV just over the limit", wavOf(silence(25.01)), "audio_too_long"],
 ])("refuses %s", async (_, bytes, code) => {
   await expect(decodeAudio(bytes, 25)).rejects.toMatchObject({ code });
+});
+
+test("takes Opus in 2.5 ms packets, as Safari records it, up to the limit", async () => {
+  const safari = fixture("short-packets.webm");
+  expect(secondsOf(await decodeAudio(safari, 8.1))).toBeCloseTo(8, 1);
+  await expect(decodeAudio(safari, 7)).rejects.toMatchObject({ code: "audio_too_long" });
 });
 
 test("takes audio of exactly the limit", async () => {

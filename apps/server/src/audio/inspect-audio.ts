@@ -1,10 +1,14 @@
+import type { InputAudioTrack } from "mediabunny";
 import type { PlayableExtension } from "./playable-formats";
 import { UnusableAudio } from "./unusable-audio";
 
 const MAX_CHANNELS = 2;
 const SAMPLE_RATES = { lowest: 8_000, highest: 96_000 };
-/** Bounds the decoding of a file whose timestamps understate its length. */
-const MAX_PACKETS_PER_SECOND = 100;
+/**
+ * Bounds the decoding of a file whose timestamps understate its length. Opus's shortest packets,
+ * which Safari records, last 2.5 ms.
+ */
+const MAX_PACKETS_PER_SECOND = 400;
 const UNKNOWN_WAV_SIZES = [0, 0xffffffff];
 
 export interface AudioFacts {
@@ -16,7 +20,10 @@ export interface AudioFacts {
 }
 
 /** Reads the container alone, so a wrong or overlong file is refused before anything is decoded. */
-export async function inspectAudio(bytes: Uint8Array, maxSeconds: number): Promise<AudioFacts> {
+export async function inspectAudio(
+  bytes: Uint8Array,
+  maxSeconds: number,
+): Promise<{ facts: AudioFacts; track: InputAudioTrack }> {
   // Imported here so that only the processes that handle audio hold it in memory.
   const media = await import("mediabunny");
   const { ADTS, BufferSource, EncodedPacketSink, Input, MATROSKA, MP3, MP4, WAVE, WEBM } = media;
@@ -56,11 +63,12 @@ export async function inspectAudio(bytes: Uint8Array, maxSeconds: number): Promi
     }
   }
 
-  return {
+  const facts = {
     container: kind.container,
     playableAs: kind.playable !== null && kind.playable === codec ? kind.container : null,
     declaredSeconds: await track.getDurationFromMetadata(),
   };
+  return { facts, track };
 }
 
 const unreadable = () => new UnusableAudio("audio_unreadable");
