@@ -150,6 +150,19 @@ export default defineConfig(
     },
   },
   {
+    files: ["apps/mobile/src/**"],
+    rules: {
+      "no-restricted-syntax": [
+        "error",
+        {
+          selector:
+            ":matches(TaggedTemplateExpression[tag.name=t], CallExpression[callee.name=/^(t|plural)$/]):not(:function *, TaggedTemplateExpression *)",
+          message: "No language is loaded yet when a module starts. Use msg, or a function.",
+        },
+      ],
+    },
+  },
+  {
     files: ["apps/mobile/src/services/**", "packages/core/**"],
     ignores: TESTS,
     rules: { "no-restricted-imports": ["error", "react"] },

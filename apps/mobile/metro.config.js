@@ -3,6 +3,9 @@ const { withNativeWind } = require("nativewind/metro");
 
 const config = getDefaultConfig(__dirname);
 
+config.transformer.babelTransformerPath = require.resolve("@lingui/metro-transformer/expo");
+config.resolver.sourceExts.push("po");
+
 // Paper reaches for a Material icon font of over 1 MB. The app draws Ionicons only.
 const MATERIAL_ICONS = /material-design-icons|MaterialCommunityIcons$/;
 config.resolver.resolveRequest = (context, name, platform) =>

@@ -8,6 +8,7 @@ import { SessionContext } from "@/hooks/use-session";
 import { SignInScreen } from "@/screens/sign-in-screen";
 import { watchConnectivity } from "@/services/connectivity";
 import { keepShellOffline } from "@/services/offline-shell";
+import { startLanguage, useLanguageStore } from "@/stores/language-store";
 import { startSessions, useSessionStore } from "@/stores/session-store";
 import { useThemeStore } from "@/stores/theme-store";
 import { features } from "./features";
@@ -18,12 +19,15 @@ import { ThemeProvider } from "./theme-provider";
 void SplashScreen.preventAutoHideAsync();
 
 export function App() {
-  const ready = useSessionStore((state) => state.ready);
+  const restored = useSessionStore((state) => state.ready);
+  const worded = useLanguageStore((state) => state.language !== null);
+  const ready = restored && worded;
   const session = useSessionStore((state) => state.session);
   const choice = useThemeStore((state) => state.choice);
   const systemScheme = useColorScheme() === "dark" ? "dark" : "light";
   const chosenScheme = choice === "system" ? systemScheme : choice;
 
+  useEffect(() => void startLanguage(), []);
   useEffect(() => keepShellOffline(), []);
   useEffect(() => watchConnectivity(), []);
   useEffect(() => startSessions(features), []);

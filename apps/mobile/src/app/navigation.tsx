@@ -7,8 +7,8 @@ import { Platform, View } from "react-native";
 import { Portal } from "react-native-paper";
 import { enableScreens } from "react-native-screens";
 import { FaultBoundary } from "@/components/shared/fault-boundary";
+import { InLanguage } from "@/components/shared/in-language";
 import { PAGE_ID } from "@/constants/page";
-import { common } from "@/constants/wording/common";
 import { useColors, useScheme } from "@/hooks/use-theme";
 import { AssignScreen } from "@/screens/assign-screen";
 import { AssignmentScreen } from "@/screens/assignment-screen";
@@ -32,10 +32,16 @@ const Stack = createNativeStackNavigator<StackParams>();
 const Tabs = createBottomTabNavigator<TabParams>();
 
 const NO_HEADER = { headerShown: false };
-const DOCUMENT_TITLE = { formatter: () => common.appName };
-const renderTabBar = (props: BottomTabBarProps) => <TabBar {...props} />;
+const DOCUMENT_TITLE = { enabled: false };
+const renderTabBar = (props: BottomTabBarProps) => (
+  <InLanguage>
+    <TabBar {...props} />
+  </InLanguage>
+);
 const guardTab = ({ children }: { children: ReactNode }) => (
-  <FaultBoundary>{children}</FaultBoundary>
+  <InLanguage>
+    <FaultBoundary>{children}</FaultBoundary>
+  </InLanguage>
 );
 const guardStacked = ({ children }: { children: ReactNode }) => (
   <FaultBoundary canGoBack>{children}</FaultBoundary>

@@ -3,7 +3,6 @@ import { act, fireEvent, render, screen, waitFor } from "@testing-library/react-
 import { BackHandler, Platform } from "react-native";
 import { SafeAreaInsetsContext } from "react-native-safe-area-context";
 import { Screen } from "@/components/ui/screen";
-import { player } from "@/constants/wording/player";
 import { renderApp } from "@/testing/render-app";
 import { sampleHomework, serveHomework } from "@/testing/sample-homework";
 import { student } from "@/testing/users";
@@ -61,7 +60,7 @@ test("an answer field asks for a keyboard that gives no help, and keeps it on En
   serveHomework(sampleHomework("one", 0, ["composition"]));
   await renderApp(student);
   fireEvent.press(await screen.findByLabelText(/^(Continue|Start)/));
-  const field = await screen.findByPlaceholderText(player.typeHere);
+  const field = await screen.findByPlaceholderText("Type in English");
   expect(field.props).toMatchObject({
     keyboardType: Platform.OS === "ios" ? "ascii-capable" : "visible-password",
     autoCapitalize: "none",

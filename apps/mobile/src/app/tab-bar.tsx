@@ -1,3 +1,5 @@
+import { i18n, type MessageDescriptor } from "@lingui/core";
+import { msg, t } from "@lingui/core/macro";
 import {
   BottomTabBarHeightCallbackContext,
   type BottomTabBarProps,
@@ -7,7 +9,6 @@ import { View } from "react-native";
 import { Icon } from "@/components/ui/icon";
 import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
-import { tabNames } from "@/constants/wording/common";
 import { useReviewCount } from "@/hooks/use-review-count";
 import { haptics } from "@/services/haptics";
 import type { IconName } from "@/types/icon";
@@ -22,6 +23,15 @@ const ICONS: Record<keyof TabParams, IconName> = {
   Settings: "settings-outline",
 };
 
+const NAMES: Record<keyof TabParams, MessageDescriptor> = {
+  Today: msg`Today`,
+  Recordings: msg`Recordings`,
+  Classes: msg`Classes`,
+  Review: msg`Review`,
+  Assign: msg`Assign`,
+  Settings: msg`Settings`,
+};
+
 interface TabProps {
   name: keyof TabParams;
   selected: boolean;
@@ -30,12 +40,13 @@ interface TabProps {
 
 function Tab({ name, selected, onPress, badge = 0 }: TabProps & { badge?: number }) {
   const tone = selected ? "default" : "secondary";
+  const tab = i18n.t(NAMES[name]);
   const waiting = badge > 99 ? "99+" : String(badge);
   return (
     <Touchable
       role="tab"
       aria-selected={selected}
-      aria-label={badge > 0 ? tabNames.withBadge(tabNames[name], waiting) : tabNames[name]}
+      aria-label={badge > 0 ? t`${tab}, ${waiting} waiting` : tab}
       onPress={onPress}
       className="min-h-[60px] flex-1 items-center justify-center gap-0.5 rounded-xl py-[6px]"
     >
@@ -48,7 +59,7 @@ function Tab({ name, selected, onPress, badge = 0 }: TabProps & { badge?: number
         maxFontSizeMultiplier={1.4}
         className="max-w-full web:text-[length:min(0.75rem,17px)] web:leading-[1.34]"
       >
-        {tabNames[name]}
+        {tab}
       </Text>
       {/* After the name, so that the visible text is in the order of the spoken label. */}
       {badge > 0 && (
@@ -79,7 +90,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
     <View
       role="navigation"
       onLayout={({ nativeEvent }) => reportHeight?.(nativeEvent.layout.height)}
-      aria-label={tabNames.navigation}
+      aria-label={t`Main`}
       className="border-t border-border bg-background"
       style={{ paddingBottom: insets.bottom, paddingLeft: insets.left, paddingRight: insets.right }}
     >

@@ -5,9 +5,9 @@ import {
   type Day,
   type Textbook,
 } from "@english-homework/core";
+import { t } from "@lingui/core/macro";
 import { useState } from "react";
 import { useForm, useWatch, type FieldErrors } from "react-hook-form";
-import { assign } from "@/constants/wording/assign";
 import { failureMessage } from "@/services/api/api-error";
 import { postAssignment } from "@/services/classes/teacher-api";
 import { newId } from "@/services/ids";
@@ -68,9 +68,11 @@ export function useAssignForm(
       const { forClass, textbook, unit, activityTypes } = resolve(values);
       const missing = (message: string) => ({ type: "required", message });
       const errors: FieldErrors<AssignFields> = {
-        ...(!forClass && { classId: missing(assign.classMissing) }),
-        ...(!unit && { unitId: missing(textbook ? assign.unitMissing : assign.textbookMissing) }),
-        ...(activityTypes.length === 0 && { activityTypes: missing(assign.activitiesMissing) }),
+        ...(!forClass && { classId: missing(t`Choose a class`) }),
+        ...(!unit && { unitId: missing(textbook ? t`Choose a unit` : t`Choose a textbook`) }),
+        ...(activityTypes.length === 0 && {
+          activityTypes: missing(t`Choose at least one activity`),
+        }),
       };
       return Object.keys(errors).length > 0 ? { values: {}, errors } : { values, errors: {} };
     },

@@ -1,10 +1,10 @@
+import { t } from "@lingui/core/macro";
 import { AssignForm } from "@/components/assign/assign-form";
 import { WithClasses } from "@/components/classes/with-classes";
 import { EmptyState } from "@/components/shared/empty-state";
 import { FetchedView } from "@/components/shared/fetched-view";
 import { Screen } from "@/components/ui/screen";
 import { ScreenHeader } from "@/components/ui/screen-header";
-import { assign } from "@/constants/wording/assign";
 import { useFetched } from "@/hooks/use-fetched";
 import { fetchTextbooks } from "@/services/classes/teacher-api";
 import { useClassesStore } from "@/stores/classes-store";
@@ -21,21 +21,21 @@ export function AssignScreen({ route, navigation }: TabProps<"Assign">) {
         textbooks={textbooks.data}
         preset={route.params}
         onAssigned={({ title }, className) => {
-          showToast(assign.assigned(title, className));
+          showToast(t`${title} assigned to ${className}`);
           navigation.navigate("Classes");
         }}
       />
     );
   }
   return (
-    <Screen header={<ScreenHeader title={assign.title} />}>
+    <Screen header={<ScreenHeader title={t`Assign homework`} />}>
       <WithClasses>
         <FetchedView fetched={textbooks}>
           {() => (
             <EmptyState
               icon="book-outline"
-              title={assign.noTextbooks}
-              message={assign.noTextbooksAdvice}
+              title={t`No textbooks yet`}
+              message={t`Ask your academy to load a textbook.`}
             />
           )}
         </FetchedView>

@@ -1,9 +1,9 @@
+import { t } from "@lingui/core/macro";
 import { ClassView } from "@/components/class/class-view";
 import { ClassesPlaceholder } from "@/components/classes/with-classes";
 import { NoAccessState } from "@/components/shared/failure-state";
 import { Screen } from "@/components/ui/screen";
 import { ScreenHeader } from "@/components/ui/screen-header";
-import { classView } from "@/constants/wording/classes";
 import { useClassesStore } from "@/stores/classes-store";
 import type { StackProps } from "@/types/navigation";
 
@@ -24,7 +24,7 @@ export function ClassScreen({ route, navigation }: StackProps<"Class">) {
     );
   }
   return (
-    <Screen wide header={<ScreenHeader back title={classView.title} />}>
+    <Screen wide header={<ScreenHeader back title={t`Class`} />}>
       {fetched ? <NoAccessState /> : <ClassesPlaceholder />}
     </Screen>
   );

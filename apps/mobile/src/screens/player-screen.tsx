@@ -1,7 +1,7 @@
 import type { StudentProgress } from "@english-homework/core";
+import { t } from "@lingui/core/macro";
 import { ActivityGate } from "@/components/assignment/homework-gate";
 import { ActivityPlayer } from "@/components/player/activity-player";
-import { player } from "@/constants/wording/player";
 import { runKeyOf } from "@/stores/draft-store";
 import { showToast } from "@/stores/toast-store";
 import type { StackProps } from "@/types/navigation";
@@ -14,7 +14,7 @@ export function PlayerScreen({ route, navigation }: StackProps<"Player">) {
     if (status !== "done") return navigation.popTo("Assignment", { assignmentId });
     if (place.practiceItemIds) {
       showToast(
-        player.practiceOver(results.filter(({ correct }) => correct).length, results.length),
+        t`Practice finished: ${{ right: results.filter(({ correct }) => correct).length }} of ${{ total: results.length }} right`,
       );
     }
     navigation.replace("Result", { assignmentId, activityType });

@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { RecordingCard } from "@/components/recordings/recording-card";
 import { ShowMore } from "@/components/recordings/show-more";
 import { UnsentCard } from "@/components/recordings/unsent-card";
@@ -5,7 +6,6 @@ import { EmptyState } from "@/components/shared/empty-state";
 import { FetchedView } from "@/components/shared/fetched-view";
 import { Screen } from "@/components/ui/screen";
 import { ScreenHeader } from "@/components/ui/screen-header";
-import { recordings as wording } from "@/constants/wording/recordings";
 import { useNewComments } from "@/hooks/use-new-comments";
 import { useRecordingList } from "@/hooks/use-recording-list";
 import { useUnsentRecordings } from "@/hooks/use-unsent-recordings";
@@ -21,7 +21,7 @@ export function RecordingsScreen() {
   const isNew = ({ id }: { id: string }) => newIds.includes(id);
 
   return (
-    <Screen header={<ScreenHeader title={wording.title} {...refresh} />} {...refresh}>
+    <Screen header={<ScreenHeader title={t`My Recordings`} {...refresh} />} {...refresh}>
       {unsent.map((entry) => (
         <UnsentCard key={entry.id} entry={entry} />
       ))}
@@ -29,7 +29,11 @@ export function RecordingsScreen() {
         {({ recordings, hasMore }) => (
           <>
             {recordings.length + unsent.length === 0 && (
-              <EmptyState icon="mic-outline" {...wording.empty} />
+              <EmptyState
+                icon="mic-outline"
+                title={t`No recordings yet`}
+                message={t`In a speaking activity, tap “Submit to teacher”. Your teacher's comments appear here.`}
+              />
             )}
             {[...recordings.filter(isNew), ...recordings.filter((entry) => !isNew(entry))].map(
               (recording) => (

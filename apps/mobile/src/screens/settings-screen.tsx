@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { DeletionRow } from "@/components/settings/deletion-row";
 import { MicrophoneRow } from "@/components/settings/microphone-row";
 import { SignOutRow } from "@/components/settings/sign-out-row";
@@ -5,27 +6,29 @@ import { ThemeRows } from "@/components/settings/theme-rows";
 import { Row, RowGroup } from "@/components/ui/row-group";
 import { Screen } from "@/components/ui/screen";
 import { ScreenHeader } from "@/components/ui/screen-header";
-import { settings } from "@/constants/wording/account";
-import { dotted } from "@/constants/wording/common";
 import { useProfile } from "@/hooks/use-session";
+import { dotted } from "@/utils/wording";
 
 export function SettingsScreen() {
   const { displayName, role, loginId, academyName } = useProfile();
   return (
     <Screen
       header={
-        <ScreenHeader title={settings.title} subtitle={dotted(displayName, settings.roles[role])} />
+        <ScreenHeader
+          title={t`Settings`}
+          subtitle={dotted(displayName, role === "student" ? t`Student` : t`Teacher`)}
+        />
       }
     >
-      <RowGroup title={settings.account}>
-        <Row icon="person-outline" label={settings.id} value={loginId} />
-        <Row icon="school-outline" label={settings.academy} value={academyName} />
+      <RowGroup title={t`Account`}>
+        <Row icon="person-outline" label={t`Account ID`} value={loginId} />
+        <Row icon="school-outline" label={t`Academy`} value={academyName} />
       </RowGroup>
-      <RowGroup title={settings.device}>
+      <RowGroup title={t`This device`}>
         <MicrophoneRow />
       </RowGroup>
       <ThemeRows />
-      <RowGroup title={settings.leaving}>
+      <RowGroup title={t`Sign out or leave`}>
         <SignOutRow />
         <DeletionRow />
       </RowGroup>

@@ -1,9 +1,9 @@
+import { t } from "@lingui/core/macro";
 import { LinkPill } from "@/components/classes/link-pill";
 import { ReportBody } from "@/components/report/report-body";
 import { FetchedView } from "@/components/shared/fetched-view";
 import { Screen } from "@/components/ui/screen";
 import { ScreenHeader } from "@/components/ui/screen-header";
-import { report as wording } from "@/constants/wording/report";
 import { useLiveFetched } from "@/hooks/use-live-fetched";
 import { fetchReport } from "@/services/classes/teacher-api";
 import { useClassesStore } from "@/stores/classes-store";
@@ -19,7 +19,7 @@ export function StudentReportScreen({ route }: StackProps<"StudentReport">) {
     ({ classes }) =>
       classes?.flatMap((each) => each.students).find((each) => each.id === studentId)?.displayName,
   );
-  const title = data?.student.displayName ?? knownName ?? wording.title;
+  const title = data?.student.displayName ?? knownName ?? t`Student report`;
   return (
     <Screen
       wide

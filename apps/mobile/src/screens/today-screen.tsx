@@ -1,16 +1,16 @@
+import { t } from "@lingui/core/macro";
 import { FailureBanner, FailureState } from "@/components/shared/failure-state";
 import { SyncPill } from "@/components/today/sync-pill";
 import { TodayList } from "@/components/today/today-list";
 import { TodaySkeleton } from "@/components/today/today-skeleton";
 import { Screen } from "@/components/ui/screen";
 import { ScreenHeader } from "@/components/ui/screen-header";
-import { dotted } from "@/constants/wording/common";
-import { today } from "@/constants/wording/today";
 import { useResumeAtStart } from "@/hooks/use-open-player";
 import { useProfile } from "@/hooks/use-session";
 import { useHomeworkRefresh, useTodayPlan } from "@/hooks/use-today";
 import { useClockStore } from "@/stores/clock-store";
 import { formatDay } from "@/utils/dates";
+import { dotted } from "@/utils/wording";
 
 export function TodayScreen() {
   const { displayName } = useProfile();
@@ -27,7 +27,7 @@ export function TodayScreen() {
       refreshing={refreshing}
       header={
         <ScreenHeader
-          title={today.title}
+          title={t`Today`}
           subtitle={dotted(displayName, formatDay(day))}
           pill={<SyncPill />}
           onRefresh={refresh}

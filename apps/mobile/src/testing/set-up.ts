@@ -1,6 +1,8 @@
 import "react-native-gesture-handler/jestSetup";
 import "./doubles/form-data";
 import "./doubles/hermes";
+import "@/services/language/plural-rules";
+import { i18n } from "@lingui/core";
 import axios from "axios";
 import { setMaxListeners } from "node:events";
 import { appState } from "./doubles/app-state";
@@ -14,6 +16,8 @@ jest.mock("@react-native-async-storage/async-storage", () =>
   jest.requireActual("./doubles/async-storage"),
 );
 jest.mock("@react-native-community/netinfo", () => jest.requireActual("./doubles/net-info"));
+jest.mock("@/services/language/catalogues", () => jest.requireActual("./doubles/catalogues"));
+jest.mock("expo-localization", () => ({ getLocales: jest.fn(() => [{ languageCode: "en" }]) }));
 jest.mock("expo-audio", () => jest.requireActual("./doubles/expo-audio"));
 jest.mock("expo-secure-store", () => jest.requireActual("./doubles/secure-store"));
 jest.mock("expo-crypto", () => ({
@@ -29,6 +33,8 @@ jest.mock(
   () => jest.requireActual("react-native-safe-area-context/jest/mock").default,
 );
 
+// Outside a production build, each message carries its English.
+i18n.loadAndActivate({ locale: "en", locales: ["en-GB"], messages: {} });
 axios.defaults.adapter = server.adapter;
 // Node, unlike a phone, warns when a session has more than ten clean-ups.
 setMaxListeners(100);

@@ -1,9 +1,10 @@
 import { ACTIVITY_TYPES, itemKindOf, type ActivityType, type Unit } from "@english-homework/core";
+import { t } from "@lingui/core/macro";
 import { Row, RowGroup } from "@/components/ui/row-group";
 import { activityIcons } from "@/constants/activity-icons";
-import { assign } from "@/constants/wording/assign";
-import { activityNames } from "@/constants/wording/common";
+import { countSentences, countWords } from "@/utils/classes/count-items";
 import { itemCountOf } from "@/utils/classes/unit-items";
+import { activityName } from "@/utils/wording";
 import { Field } from "./field";
 
 interface ActivitiesFieldProps {
@@ -17,17 +18,17 @@ export function ActivitiesField({ unit, value, error, onChange }: ActivitiesFiel
   const toggle = (type: ActivityType) =>
     onChange(ACTIVITY_TYPES.filter((each) => value.includes(each) !== (each === type)));
   return (
-    <Field title={assign.activities} error={error}>
+    <Field title={t`Activities`} error={error}>
       <RowGroup>
         {ACTIVITY_TYPES.map((type) => {
           const items = unit && itemCountOf(unit, type);
-          const describe = itemKindOf(type) === "word" ? assign.words : assign.sentences;
+          const describe = itemKindOf(type) === "word" ? countWords : countSentences;
           return (
             <Row
               key={type}
               role="checkbox"
               icon={activityIcons[type]}
-              label={activityNames[type]}
+              label={activityName(type)}
               value={items === undefined ? undefined : describe(items)}
               selected={value.includes(type)}
               disabled={items === 0}

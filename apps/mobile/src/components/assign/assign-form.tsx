@@ -1,4 +1,5 @@
 import { sumOf, type Assignment, type Textbook } from "@english-homework/core";
+import { plural, t } from "@lingui/core/macro";
 import { useEffect } from "react";
 import { useFormState } from "react-hook-form";
 import { View } from "react-native";
@@ -8,7 +9,6 @@ import { Chip } from "@/components/ui/chip";
 import { Screen } from "@/components/ui/screen";
 import { ScreenHeader } from "@/components/ui/screen-header";
 import { Text } from "@/components/ui/text";
-import { assign } from "@/constants/wording/assign";
 import { useAssignForm } from "@/hooks/use-assign-form";
 import { itemCountOf } from "@/utils/classes/unit-items";
 import { ActivitiesField } from "./activities-field";
@@ -44,20 +44,17 @@ export function AssignForm({ textbooks, preset, onAssigned }: AssignFormProps) {
         forClass &&
         unit && (
           <Text variant="caption" className="text-center">
-            {assign.summary(
-              sumOf(activityTypes, (type) => itemCountOf(unit, type)),
-              forClass.size,
-            )}
+            {t`${plural({ items: sumOf(activityTypes, (type) => itemCountOf(unit, type)) }, { one: "# item", other: "# items" })} for ${plural({ students: forClass.size }, { one: "# student", other: "# students" })}`}
           </Text>
         )
       )}
-      <Button label={assign.submit} busy={isSubmitting} onPress={submit} />
+      <Button label={t`Assign`} busy={isSubmitting} onPress={submit} />
     </>
   );
 
   return (
-    <Screen header={<ScreenHeader title={assign.title} />} footer={footer}>
-      <Field role="radiogroup" title={assign.class} error={errors.classId?.message}>
+    <Screen header={<ScreenHeader title={t`Assign homework`} />} footer={footer}>
+      <Field role="radiogroup" title={t`Class`} error={errors.classId?.message}>
         <View className="-my-1 flex-row flex-wrap gap-x-2">
           {classes.map(({ id, name }) => (
             <Chip

@@ -1,9 +1,9 @@
 import type { Day } from "@english-homework/core";
+import { t } from "@lingui/core/macro";
 import { useState } from "react";
 import { Banner } from "@/components/ui/banner";
 import { Row, RowGroup } from "@/components/ui/row-group";
 import { Sheet } from "@/components/ui/sheet";
-import { assign } from "@/constants/wording/assign";
 import { useClockStore } from "@/stores/clock-store";
 import { formatDay, formatRelativeDay } from "@/utils/dates";
 import { DayPicker } from "./day-picker";
@@ -13,7 +13,7 @@ export function DueDateField({ value, onChange }: { value: Day; onChange: (day: 
   const today = useClockStore((clock) => clock.today);
   const [choosing, setChoosing] = useState(false);
   return (
-    <Field title={assign.dueDate}>
+    <Field title={t`Due date`}>
       <RowGroup>
         <Row
           icon="calendar-outline"
@@ -22,8 +22,10 @@ export function DueDateField({ value, onChange }: { value: Day; onChange: (day: 
           onPress={() => setChoosing(true)}
         />
       </RowGroup>
-      {value < today && <Banner message={assign.pastDate} />}
-      <Sheet visible={choosing} title={assign.dueDate} onClose={() => setChoosing(false)}>
+      {value < today && (
+        <Banner message={t`This date has passed, so the homework will show as overdue.`} />
+      )}
+      <Sheet visible={choosing} title={t`Due date`} onClose={() => setChoosing(false)}>
         <DayPicker
           value={value}
           onChange={(day) => {

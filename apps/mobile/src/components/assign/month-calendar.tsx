@@ -1,14 +1,13 @@
 import type { Day } from "@english-homework/core";
-import { format } from "date-fns/format";
+import { t } from "@lingui/core/macro";
 import { View } from "react-native";
 import Calendar from "react-native-calendars/src/calendar";
 import type { DateData } from "react-native-calendars";
 import { IconButton } from "@/components/ui/icon-button";
 import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
-import { calendar } from "@/constants/wording/assign";
 import { useClockStore } from "@/stores/clock-store";
-import { formatDay } from "@/utils/dates";
+import { formatDay, formatMonth, weekdayNames } from "@/utils/dates";
 
 // The library's own header and days are too small to tap, are not labelled for the web, and take
 // "today" from the device's zone. It keeps the month and lays out the weeks.
@@ -22,18 +21,14 @@ function MonthHeader({ month, addMonth }: MonthHeaderProps) {
   return (
     <View>
       <View className="flex-row items-center">
-        <IconButton
-          icon="chevron-back"
-          label={calendar.previousMonth}
-          onPress={() => addMonth(-1)}
-        />
+        <IconButton icon="chevron-back" label={t`Previous month`} onPress={() => addMonth(-1)} />
         <Text variant="cardTitle" aria-live="polite" className="flex-1 text-center">
-          {format(new Date(month.getFullYear(), month.getMonth()), "MMMM yyyy")}
+          {formatMonth(new Date(month.getFullYear(), month.getMonth()))}
         </Text>
-        <IconButton icon="chevron-forward" label={calendar.nextMonth} onPress={() => addMonth(1)} />
+        <IconButton icon="chevron-forward" label={t`Next month`} onPress={() => addMonth(1)} />
       </View>
       <View aria-hidden className="flex-row py-1">
-        {calendar.weekdays.map((weekday) => (
+        {weekdayNames().map((weekday) => (
           <Text
             key={weekday}
             variant="small"
@@ -64,7 +59,7 @@ function DayCell({ date, marking, onPress }: DayCellProps) {
     <Touchable
       role="radio"
       aria-checked={selected}
-      aria-label={isToday ? calendar.today(name) : name}
+      aria-label={isToday ? t`${{ day: name }}, today` : name}
       onPress={() => onPress?.(date)}
       className="min-h-touch w-full items-center justify-center rounded-full"
     >

@@ -1,9 +1,10 @@
 import type { Textbook, Unit } from "@english-homework/core";
+import { plural, t } from "@lingui/core/macro";
 import { useState } from "react";
 import { Row, RowGroup } from "@/components/ui/row-group";
 import { MenuSheet } from "@/components/ui/sheet";
-import { assign } from "@/constants/wording/assign";
-import { dotted } from "@/constants/wording/common";
+import { countSentences, countWords } from "@/utils/classes/count-items";
+import { dotted } from "@/utils/wording";
 import { Field } from "./field";
 
 interface UnitFieldProps {
@@ -26,29 +27,29 @@ export function UnitField({
   const [choosing, setChoosing] = useState<"textbook" | "unit">();
   const close = () => setChoosing(undefined);
   return (
-    <Field title={assign.material} error={error}>
+    <Field title={t`Lesson`} error={error}>
       <RowGroup>
         <Row
           icon="book-outline"
-          label={assign.textbook}
-          value={textbook?.title ?? assign.choose}
+          label={t`Textbook`}
+          value={textbook?.title ?? t`Choose`}
           onPress={() => setChoosing("textbook")}
         />
         <Row
           icon="bookmark-outline"
-          label={assign.unit}
-          value={unit?.title ?? assign.choose}
+          label={t`Unit`}
+          value={unit?.title ?? t`Choose`}
           onPress={() => setChoosing(textbook ? "unit" : "textbook")}
         />
       </RowGroup>
       {choosing === "textbook" && (
         <MenuSheet
           visible
-          title={assign.textbookMissing}
+          title={t`Choose a textbook`}
           onClose={close}
           items={textbooks.map(({ id, title, units }) => ({
             label: title,
-            detail: assign.units(units.length),
+            detail: plural({ units: units.length }, { one: "# unit", other: "# units" }),
             selected: id === textbook?.id,
             onPress: () => {
               onTextbook(id);
@@ -60,11 +61,11 @@ export function UnitField({
       {choosing === "unit" && textbook && (
         <MenuSheet
           visible
-          title={assign.unitMissing}
+          title={t`Choose a unit`}
           onClose={close}
           items={textbook.units.map(({ id, title, wordCount, sentenceCount }) => ({
             label: title,
-            detail: dotted(assign.words(wordCount), assign.sentences(sentenceCount)),
+            detail: dotted(countWords(wordCount), countSentences(sentenceCount)),
             selected: id === unit?.id,
             onPress: () => onUnit(id),
           }))}

@@ -1,4 +1,5 @@
 import type { StudentProgress } from "@english-homework/core";
+import { t } from "@lingui/core/macro";
 import { View } from "react-native";
 import { ClipButton } from "@/components/audio/clip-button";
 import { EmptyState } from "@/components/shared/empty-state";
@@ -12,11 +13,10 @@ import { Screen } from "@/components/ui/screen";
 import { ScreenHeader } from "@/components/ui/screen-header";
 import { SectionTitle } from "@/components/ui/section-title";
 import { Text } from "@/components/ui/text";
-import { activityNames } from "@/constants/wording/common";
-import { result } from "@/constants/wording/player";
 import { useNextActivity } from "@/hooks/use-today";
 import type { Item, PlayerPlace } from "@/types/homework";
 import { englishOf, translationOf } from "@/utils/homework/item-queue";
+import { activityName } from "@/utils/wording";
 import type { OpenActivity } from "./homework-gate";
 
 interface ScoreCardProps {
@@ -25,17 +25,30 @@ interface ScoreCardProps {
   wrong: number;
 }
 
-function ScoreCard({ activity: { activityType, itemsTotal }, score, wrong }: ScoreCardProps) {
+function praiseFor(score: number): string {
+  if (score >= 80) return t`Great work!`;
+  return score >= 50 ? t`Good effort!` : t`Keep practising!`;
+}
+
+function ScoreCard({
+  activity: { activityType, itemsTotal: total },
+  score,
+  wrong,
+}: ScoreCardProps) {
+  const right = total - wrong;
   // Speaking counts the best take, and a composition can score 100 without being correct.
-  const tally = activityType === "speaking" ? result.readWell : result.rightOf;
+  const tally =
+    activityType === "speaking"
+      ? t`${right} of ${total} well read`
+      : t`${right} of ${total} right the first time`;
   return (
     <Card className="items-center gap-1 py-6">
-      <ProgressRing percent={score} text={String(score)} label={result.score} size={120} />
+      <ProgressRing percent={score} text={String(score)} label={t`Score`} size={120} />
       <Text variant="heading" className="mt-3 text-center">
-        {score === 100 && wrong === 0 ? result.perfect : result.praise(score)}
+        {score === 100 && wrong === 0 ? t`Perfect!` : praiseFor(score)}
       </Text>
       <Text variant="caption" className="text-center">
-        {tally(itemsTotal - wrong, itemsTotal)}
+        {tally}
       </Text>
     </Card>
   );
@@ -43,15 +56,15 @@ function ScoreCard({ activity: { activityType, itemsTotal }, score, wrong }: Sco
 
 function WrongItems({ items, onPractise }: { items: Item[]; onPractise: () => void }) {
   return (
-    <View role="region" aria-label={result.wrongItems} className="gap-3">
+    <View role="region" aria-label={t`Wrong items`} className="gap-3">
       {/* First, so that a long list cannot hide it. */}
       <View className="gap-1.5">
-        <Button icon="repeat" label={result.practiseWrong} onPress={onPractise} />
+        <Button icon="repeat" label={t`Practise wrong items again`} onPress={onPractise} />
         <Text variant="caption" className="text-center">
-          {result.scoreStays}
+          {t`Practice does not change your score.`}
         </Text>
       </View>
-      <SectionTitle title={result.wrongItems} />
+      <SectionTitle title={t`Wrong items`} />
       <RowGroup>
         {items.map((item) => (
           <Row
@@ -88,7 +101,7 @@ export function ActivityResult({
   const leave = (
     <Button
       variant={next || wrong.length > 0 ? "secondary" : "primary"}
-      label={result.backToHomework}
+      label={t`Back to homework`}
       onPress={onLeave}
     />
   );
@@ -98,8 +111,8 @@ export function ActivityResult({
       header={
         <ScreenHeader
           back={onLeave}
-          title={result.title}
-          subtitle={activityNames[activityType]}
+          title={t`Result`}
+          subtitle={activityName(activityType)}
           pill={<SyncPill />}
         />
       }
@@ -108,8 +121,8 @@ export function ActivityResult({
       {score === null ? (
         <EmptyState
           icon="hourglass-outline"
-          title={result.unfinished}
-          message={result.unfinishedNote}
+          title={t`Not finished yet`}
+          message={t`Your score shows here when every item is done.`}
         />
       ) : (
         <>

@@ -1,4 +1,5 @@
 import type { StudentProgress } from "@english-homework/core";
+import { t } from "@lingui/core/macro";
 import { useNavigation } from "@react-navigation/native";
 import { View } from "react-native";
 import { STATUS_LOOKS } from "@/components/today/activity-marks";
@@ -8,16 +9,14 @@ import { Text } from "@/components/ui/text";
 import { TINTS } from "@/components/ui/tones";
 import { Touchable } from "@/components/ui/touchable";
 import { activityIcons } from "@/constants/activity-icons";
-import { activityNames } from "@/constants/wording/common";
-import { assignment } from "@/constants/wording/player";
-import { card, statusNames } from "@/constants/wording/today";
 import { itemAwaitingNext, NEW_RUN, runKeyOf, useDraftStore } from "@/stores/draft-store";
+import { activityName, formatFraction, statusName } from "@/utils/wording";
 
 /** Opens the player: for the items that are left, or for practice once the activity is done. */
 export function ActivityRow({ activity }: { activity: StudentProgress }) {
   const { assignmentId, activityType, status, itemsDone, itemsTotal, score, results } = activity;
   const navigation = useNavigation();
-  const name = activityNames[activityType];
+  const name = activityName(activityType);
   const { tone } = STATUS_LOOKS[status];
   const key = { assignmentId, activityType };
   const hasTakesWaiting = useDraftStore(
@@ -40,22 +39,22 @@ export function ActivityRow({ activity }: { activity: StudentProgress }) {
         <View className="shrink grow">
           <Text variant="cardTitle">{name}</Text>
           <View className="flex-row flex-wrap gap-x-1">
-            <Text variant="caption">{card.fraction(itemsDone, itemsTotal)} ·</Text>
+            <Text variant="caption">{formatFraction(itemsDone, itemsTotal)} ·</Text>
             <Text variant="caption" weight="semibold" tone={tone}>
-              {statusNames[status]}
+              {statusName(status)}
             </Text>
           </View>
-          {hasTakesWaiting && <Text variant="caption">{assignment.takesWaiting}</Text>}
+          {hasTakesWaiting && <Text variant="caption">{t`See your takes`}</Text>}
         </View>
         {score === null && <Icon name="chevron-forward" size={18} tone="secondary" />}
       </Touchable>
       {score !== null && (
         <Touchable
-          aria-label={assignment.seeResult(name, score)}
+          aria-label={t`Score ${score}: see the ${{ activity: name }} result`}
           onPress={() => navigation.navigate("Result", key)}
           className="my-3 ml-auto min-w-[76px] items-center justify-center border-l border-border px-3"
         >
-          <Text variant="small">{assignment.score}</Text>
+          <Text variant="small">{t`Score`}</Text>
           <Text variant="heading">{score}</Text>
         </Touchable>
       )}

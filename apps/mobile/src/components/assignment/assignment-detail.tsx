@@ -1,4 +1,5 @@
 import { totalsOf, type Homework } from "@english-homework/core";
+import { t } from "@lingui/core/macro";
 import { useNavigation } from "@react-navigation/native";
 import { View } from "react-native";
 import { FailureBanner } from "@/components/shared/failure-state";
@@ -11,12 +12,10 @@ import { Screen } from "@/components/ui/screen";
 import { ScreenHeader } from "@/components/ui/screen-header";
 import { SectionTitle } from "@/components/ui/section-title";
 import { Text } from "@/components/ui/text";
-import { dotted } from "@/constants/wording/common";
-import { assignment } from "@/constants/wording/player";
-import { card, today } from "@/constants/wording/today";
 import { useHomeworkItems } from "@/hooks/use-homework-items";
 import { useNextActivity } from "@/hooks/use-today";
 import { formatDay } from "@/utils/dates";
+import { dotted } from "@/utils/wording";
 import { ActivityRow } from "./activity-row";
 import { HomeworkGone } from "./homework-gate";
 
@@ -50,24 +49,27 @@ export function AssignmentDetail({ homework }: { homework: Homework }) {
         />
       </View>
       {error?.kind === "offline" ? (
-        <Banner icon="cloud-offline-outline" message={assignment.needsDownload} />
+        <Banner
+          icon="cloud-offline-outline"
+          message={t`This homework is not downloaded yet. Connect to the internet to open it.`}
+        />
       ) : (
         error && <FailureBanner error={error} onRetry={refresh} />
       )}
       <Card className="flex-row items-center gap-4">
-        <ProgressRing percent={completion} label={today.ring} />
+        <ProgressRing percent={completion} label={t`Homework done`} />
         <View className="flex-1 gap-0.5">
-          <Text variant="heading">{today.doneOf(itemsDone, itemsTotal)}</Text>
-          <Text variant="caption">{card.due(formatDay(dueDate))}</Text>
+          <Text variant="heading">{t`${{ done: itemsDone }} of ${{ total: itemsTotal }} done`}</Text>
+          <Text variant="caption">{t`Due ${{ day: formatDay(dueDate) }}`}</Text>
         </View>
       </Card>
-      <SectionTitle title={assignment.activities} />
+      <SectionTitle title={t`Activities`} />
       {activities.map((activity) => (
         <ActivityRow key={activity.id} activity={activity} />
       ))}
       {activities.some(({ status }) => status === "done") && (
         <Text variant="caption" className="text-center">
-          {assignment.practiceHint}
+          {t`Tap a finished activity to practise it.\nTap its score to see the result.`}
         </Text>
       )}
     </Screen>

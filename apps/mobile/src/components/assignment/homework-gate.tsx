@@ -1,4 +1,5 @@
 import { todaySectionOf, type Homework, type StudentProgress } from "@english-homework/core";
+import { t } from "@lingui/core/macro";
 import { StackActions, useNavigation } from "@react-navigation/native";
 import { useState, type ReactNode } from "react";
 import { EmptyState } from "@/components/shared/empty-state";
@@ -7,7 +8,6 @@ import { PendingState } from "@/components/shared/pending-state";
 import { Button } from "@/components/ui/button";
 import { Screen } from "@/components/ui/screen";
 import { ScreenHeader } from "@/components/ui/screen-header";
-import { assignment } from "@/constants/wording/player";
 import { useHomeworkItems } from "@/hooks/use-homework-items";
 import { useHomeworkRefresh } from "@/hooks/use-today";
 import { useClockStore } from "@/stores/clock-store";
@@ -17,7 +17,7 @@ import { itemsOf } from "@/utils/homework/item-queue";
 
 /** The screen that stands in for homework that cannot be shown. */
 function StandIn({ children }: { children: ReactNode }) {
-  return <Screen header={<ScreenHeader back title={assignment.title} />}>{children}</Screen>;
+  return <Screen header={<ScreenHeader back title={t`Homework`} />}>{children}</Screen>;
 }
 
 /** For homework that is off the list. Finished work leaves it at midnight, which is no refusal. */
@@ -29,12 +29,17 @@ export function HomeworkGone({ lastSeen }: { lastSeen?: Homework }) {
   return (
     <StandIn>
       {over ? (
-        <EmptyState icon="checkmark-done" tone="done" {...assignment.over} />
+        <EmptyState
+          icon="checkmark-done"
+          tone="done"
+          title={t`This homework is finished`}
+          message={t`Well done! Its day is over, so it has left your list.`}
+        />
       ) : (
         <NoAccessState />
       )}
       <Button
-        label={assignment.backToToday}
+        label={t`Back to Today`}
         onPress={() => navigation.dispatch(StackActions.popToTop())}
       />
     </StandIn>

@@ -1,4 +1,4 @@
-import { audio } from "@/constants/wording/audio";
+import { t } from "@lingui/core/macro";
 import { useClip } from "@/hooks/use-clip";
 import type { Item } from "@/types/homework";
 import { PlayButton } from "./play-button";
@@ -11,5 +11,5 @@ interface ClipButtonProps {
 
 /** Plays an item's model sound. */
 export function ClipButton({ item, ...props }: ClipButtonProps) {
-  return <PlayButton {...useClip(item)} label={audio.listen} {...props} />;
+  return <PlayButton {...useClip(item)} label={t`Listen`} {...props} />;
 }

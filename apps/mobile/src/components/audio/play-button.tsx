@@ -1,8 +1,8 @@
+import { t } from "@lingui/core/macro";
 import { View } from "react-native";
 import { Button } from "@/components/ui/button";
 import { IconButton } from "@/components/ui/icon-button";
 import { Text } from "@/components/ui/text";
-import { audio } from "@/constants/wording/audio";
 import { usePlayback } from "@/hooks/use-playback";
 import type { SoundSource } from "@/services/audio/playback";
 
@@ -28,7 +28,13 @@ export function PlayButton({ soundKey, source, label, iconOnly, disabled }: Play
         {...shared}
         icon={failed ? "alert-circle-outline" : icon}
         tone={failed ? "danger" : "default"}
-        label={active ? audio.stop : failed ? `${label}. ${audio.failed}` : label}
+        label={
+          active
+            ? t`Stop`
+            : failed
+              ? t`${label}. The sound didn't play. Check your connection and try again.`
+              : label
+        }
       />
     );
   }
@@ -39,7 +45,7 @@ export function PlayButton({ soundKey, source, label, iconOnly, disabled }: Play
         compact
         variant="secondary"
         icon={icon}
-        label={active ? audio.stop : label}
+        label={active ? t`Stop` : label}
       />
       {failed && <PlaybackFailure />}
     </View>
@@ -49,7 +55,7 @@ export function PlayButton({ soundKey, source, label, iconOnly, disabled }: Play
 export function PlaybackFailure() {
   return (
     <Text role="alert" variant="caption" tone="danger" className="text-center">
-      {audio.failed}
+      {t`The sound didn't play. Check your connection and try again.`}
     </Text>
   );
 }

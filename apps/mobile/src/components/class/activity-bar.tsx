@@ -4,8 +4,8 @@ import { View } from "react-native";
 import { Icon } from "@/components/ui/icon";
 import { ProgressBar } from "@/components/ui/progress-bar";
 import { activityIcons } from "@/constants/activity-icons";
-import { activityNames } from "@/constants/wording/common";
 import type { Figures } from "@/types/classes";
+import { activityName } from "@/utils/wording";
 
 /** Beyond this many, segments are too thin to read and the bar is drawn whole. */
 const MOST_SEGMENTS = 20;
@@ -40,7 +40,7 @@ export function ActivityKey({ assignments }: Pick<Figures, "assignments">) {
     <View className="flex-row gap-1 border-b border-border pb-2">
       {types.map((type, index) => (
         <View key={index} className="flex-1 items-center">
-          <Icon name={activityIcons[type]} size={16} tone="secondary" label={activityNames[type]} />
+          <Icon name={activityIcons[type]} size={16} tone="secondary" label={activityName(type)} />
         </View>
       ))}
     </View>

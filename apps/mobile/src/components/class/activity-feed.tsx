@@ -1,10 +1,10 @@
 import type { FeedEntry } from "@english-homework/core";
+import { t } from "@lingui/core/macro";
 import { memo, useDeferredValue, useRef } from "react";
 import { View } from "react-native";
 import { EmptyState } from "@/components/shared/empty-state";
 import { FetchedView } from "@/components/shared/fetched-view";
 import { Button } from "@/components/ui/button";
-import { classView, feed } from "@/constants/wording/classes";
 import { useLiveFetched } from "@/hooks/use-live-fetched";
 import { useStudentNames } from "@/hooks/use-student-names";
 import { loadFeed } from "@/services/classes/feed-loader";
@@ -42,7 +42,11 @@ export const ActivityFeed = memo(function ActivityFeed({
         {({ entries, hasMore }) => (
           <>
             {entries.length === 0 ? (
-              <EmptyState icon="pulse-outline" title={feed.empty} message={feed.emptyAdvice} />
+              <EmptyState
+                icon="pulse-outline"
+                title={t`No activity yet`}
+                message={t`Answers, finished activities and recordings appear here as they arrive.`}
+              />
             ) : (
               <View role="list" className="-mt-2">
                 {feedRowsOf(entries).map((row) => (
@@ -53,7 +57,7 @@ export const ActivityFeed = memo(function ActivityFeed({
             {hasMore && (
               <Button
                 variant="plain"
-                label={classView.showEarlier}
+                label={t`Show earlier`}
                 busy={fetched.refreshing}
                 onPress={fetched.showMore}
               />

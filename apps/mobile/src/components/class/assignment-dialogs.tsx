@@ -1,4 +1,5 @@
 import type { Assignment } from "@english-homework/core";
+import { t } from "@lingui/core/macro";
 import { useState } from "react";
 import { DayPicker } from "@/components/assign/day-picker";
 import { Banner } from "@/components/ui/banner";
@@ -6,11 +7,10 @@ import { Button } from "@/components/ui/button";
 import { ConfirmDialog } from "@/components/ui/confirm-dialog";
 import { Sheet } from "@/components/ui/sheet";
 import { Text } from "@/components/ui/text";
-import { classOptions, scopes } from "@/constants/wording/classes";
-import { dotted } from "@/constants/wording/common";
 import { useAssignmentChange } from "@/hooks/use-assignment-change";
 import { deleteAssignment, patchDueDate } from "@/services/classes/teacher-api";
 import { formatDay } from "@/utils/dates";
+import { dotted } from "@/utils/wording";
 
 interface DialogProps {
   assignment: Assignment;
@@ -22,18 +22,21 @@ export function DueDateSheet({ assignment, onClose }: DialogProps) {
   const { busy, error, send } = useAssignmentChange(onClose);
   const unchanged = day === assignment.dueDate;
   return (
-    <Sheet visible title={classOptions.changeDueDate} onClose={onClose}>
+    <Sheet visible title={t`Change due date`} onClose={onClose}>
       <Text variant="caption">
-        {dotted(assignment.title, scopes.due(formatDay(assignment.dueDate)))}
+        {dotted(assignment.title, t`Due ${{ day: formatDay(assignment.dueDate) }}`)}
       </Text>
       <DayPicker value={day} onChange={setDay} />
       {error ? <Banner tone="danger" message={error} /> : null}
       <Button
-        label={unchanged ? classOptions.chooseDueDate : classOptions.saveDueDate(formatDay(day))}
+        label={unchanged ? t`Choose another day` : t`Move to ${{ day: formatDay(day) }}`}
         disabled={unchanged}
         busy={busy}
         onPress={() =>
-          send((api) => patchDueDate(api, assignment.id, day), classOptions.moved(formatDay(day)))
+          send(
+            (api) => patchDueDate(api, assignment.id, day),
+            t`Now due ${{ day: formatDay(day) }}`,
+          )
         }
       />
     </Sheet>
@@ -49,13 +52,13 @@ export function WithdrawDialog({
   return (
     <ConfirmDialog
       visible
-      title={classOptions.withdrawTitle(assignment.title)}
-      message={classOptions.withdrawMessage}
-      confirmLabel={classOptions.withdraw}
+      title={t`Withdraw ${{ title: assignment.title }}?`}
+      message={t`It disappears from your students' lists. The answers they have given are kept.`}
+      confirmLabel={t`Withdraw`}
       busy={busy}
       error={error}
       onCancel={onClose}
-      onConfirm={() => send((api) => deleteAssignment(api, assignment.id), classOptions.withdrawn)}
+      onConfirm={() => send((api) => deleteAssignment(api, assignment.id), t`Homework withdrawn`)}
     />
   );
 }

@@ -1,9 +1,9 @@
 import type { Assignment } from "@english-homework/core";
+import { t } from "@lingui/core/macro";
 import { useState } from "react";
 import { IconButton } from "@/components/ui/icon-button";
 import { Row, RowGroup } from "@/components/ui/row-group";
 import { Sheet } from "@/components/ui/sheet";
-import { classOptions } from "@/constants/wording/classes";
 import { useOpenAssign } from "@/hooks/use-open-assign";
 import { exportClass } from "@/services/classes/export-class";
 import { showToast } from "@/stores/toast-store";
@@ -28,7 +28,7 @@ export function ClassOptions({ liveClass, figures, scopeTitle, onWithdrawn }: Cl
   function exportCsv(shown: Figures) {
     close();
     exportClass(liveClass, shown, scopeTitle).catch(() =>
-      showToast(classOptions.exportFailed, "danger"),
+      showToast(t`The file could not be exported. Try again.`, "danger"),
     );
   }
 
@@ -36,23 +36,23 @@ export function ClassOptions({ liveClass, figures, scopeTitle, onWithdrawn }: Cl
     <>
       <IconButton
         icon="ellipsis-horizontal"
-        label={classOptions.open}
+        label={t`Class options`}
         onPress={() => setOpen({ kind: "menu" })}
       />
       {open?.kind === "menu" && (
-        <Sheet visible title={classOptions.open} onClose={close}>
+        <Sheet visible title={t`Class options`} onClose={close}>
           <RowGroup>
             {figures && figures.assignments.length > 0 && (
               <Row
                 icon="download-outline"
-                label={classOptions.exportCsv}
+                label={t`Export as CSV`}
                 detail={scopeTitle}
                 onPress={() => exportCsv(figures)}
               />
             )}
             <Row
               icon="add-circle-outline"
-              label={classOptions.assign}
+              label={t`Assign homework`}
               onPress={() => {
                 close();
                 openAssign();
@@ -63,14 +63,14 @@ export function ClassOptions({ liveClass, figures, scopeTitle, onWithdrawn }: Cl
             <RowGroup key={assignment.id} title={assignment.title}>
               <Row
                 icon="calendar-outline"
-                label={classOptions.changeDueDate}
+                label={t`Change due date`}
                 value={formatDay(assignment.dueDate)}
                 onPress={() => setOpen({ kind: "dueDate", assignment })}
               />
               <Row
                 icon="trash-outline"
                 tone="danger"
-                label={classOptions.withdraw}
+                label={t`Withdraw`}
                 onPress={() => setOpen({ kind: "withdraw", assignment })}
               />
             </RowGroup>

@@ -1,11 +1,14 @@
+import { i18n } from "@lingui/core";
+import { msg, t } from "@lingui/core/macro";
 import { useState, type ReactNode } from "react";
 import { View } from "react-native";
 import { SectionTitle } from "@/components/ui/section-title";
 import { SegmentedControl } from "@/components/ui/segmented-control";
-import { classView } from "@/constants/wording/classes";
 import { useColumns } from "@/hooks/use-columns";
 
 type Panel = "students" | "missed" | "activity";
+
+const TITLES = { students: msg`Students`, missed: msg`Most missed`, activity: msg`Activity` };
 
 /** The panels of each column, for one, two and three columns. */
 const LAYOUTS: Panel[][][] = [
@@ -39,13 +42,13 @@ export function ClassPanels({
           <View key={column} className="flex-1 gap-3">
             {panels.length > 1 ? (
               <SegmentedControl
-                label={classView.views}
-                options={panels.map((value) => ({ value, label: classView[value] }))}
+                label={t`Views`}
+                options={panels.map((value) => ({ value, label: i18n.t(TITLES[value]) }))}
                 value={shown}
                 onChange={choice.onChoose}
               />
             ) : (
-              <SectionTitle title={classView[shown]} />
+              <SectionTitle title={i18n.t(TITLES[shown])} />
             )}
             {content[shown]}
           </View>

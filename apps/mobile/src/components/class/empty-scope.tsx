@@ -1,5 +1,5 @@
+import { t } from "@lingui/core/macro";
 import { EmptyState } from "@/components/shared/empty-state";
-import { classOptions, classView, home } from "@/constants/wording/classes";
 import { useOpenAssign } from "@/hooks/use-open-assign";
 import type { LiveClass, Scope } from "@/types/classes";
 
@@ -10,8 +10,8 @@ export function EmptyScope({ liveClass, scope }: { liveClass: LiveClass; scope: 
     return (
       <EmptyState
         icon="people-outline"
-        title={home.noStudents}
-        message={classView.noStudentsAdvice}
+        title={t`No students yet`}
+        message={t`Your academy adds students to the class. They will appear here by themselves.`}
       />
     );
   }
@@ -19,9 +19,9 @@ export function EmptyScope({ liveClass, scope }: { liveClass: LiveClass; scope: 
     return (
       <EmptyState
         icon="today-outline"
-        title={home.nothingDue}
-        message={classView.nothingDueAdvice}
-        action={{ label: classOptions.assign, onPress: openAssign }}
+        title={t`Nothing due today`}
+        message={t`Assign homework, or choose an earlier assignment above.`}
+        action={{ label: t`Assign homework`, onPress: openAssign }}
       />
     );
   }
@@ -29,14 +29,14 @@ export function EmptyScope({ liveClass, scope }: { liveClass: LiveClass; scope: 
     <EmptyState
       icon="checkmark-done"
       tone="done"
-      title={classView.nothingOverdue}
-      message={classView.nothingOverdueAdvice}
+      title={t`Nothing overdue`}
+      message={t`Everyone is up to date.`}
     />
   ) : (
     <EmptyState
       icon="people-outline"
-      title={classView.nobodyAssigned}
-      message={classView.nobodyAssignedAdvice}
+      title={t`Nobody has this homework`}
+      message={t`Its students have left the class.`}
     />
   );
 }

@@ -1,9 +1,9 @@
+import { t } from "@lingui/core/macro";
 import { memo } from "react";
 import { View } from "react-native";
 import { Icon } from "@/components/ui/icon";
 import { Text } from "@/components/ui/text";
 import { TINTS } from "@/components/ui/tones";
-import { feed } from "@/constants/wording/classes";
 import { useClockStore } from "@/stores/clock-store";
 import { describeFeedRow } from "@/utils/classes/describe-feed-row";
 import { wasDoneOffline, type FeedRow } from "@/utils/classes/feed-rows";
@@ -49,7 +49,7 @@ export const FeedItem = memo(function FeedItem({ row, studentName }: FeedItemPro
         {detail ? <Text variant="caption">{detail}</Text> : null}
         {doneAt && (
           <Text variant="caption" tone="info">
-            {feed.doneAt(doneAt)}
+            {t`Done ${{ when: doneAt }}, sent later`}
           </Text>
         )}
       </View>

@@ -1,13 +1,14 @@
 import { isFlaggedWhenWrong, type MissedItem } from "@english-homework/core";
+import { plural, t } from "@lingui/core/macro";
 import { memo, useState } from "react";
 import { View } from "react-native";
 import { Button } from "@/components/ui/button";
 import { Card } from "@/components/ui/card";
 import { Pill } from "@/components/ui/pill";
 import { Text } from "@/components/ui/text";
-import { missed } from "@/constants/wording/classes";
 import type { StudentNames } from "@/hooks/use-student-names";
 import { quoteAnswer } from "@/utils/classes/quote-answer";
+import { formatList } from "@/utils/wording";
 import { ActivityHeading, ModelAnswer } from "./quoted-item";
 
 const FIRST_ANSWERS = 4;
@@ -30,9 +31,16 @@ export const MissedCard = memo(function MissedCard({ entry, names }: MissedCardP
     <Card testID="missed-item" className="gap-2">
       <ActivityHeading activityType={activityType}>
         {flagged ? (
-          <Pill tone="warning" icon="flag" label={missed.flagged(wrongCount, answeredCount)} />
+          <Pill
+            tone="warning"
+            icon="flag"
+            label={t`${{ flagged: wrongCount }} of ${{ answered: answeredCount }} flagged`}
+          />
         ) : (
-          <Pill tone="danger" label={missed.wrong(wrongCount, answeredCount)} />
+          <Pill
+            tone="danger"
+            label={t`${{ wrong: wrongCount }} of ${{ answered: answeredCount }} wrong`}
+          />
         )}
       </ActivityHeading>
       <ModelAnswer
@@ -47,7 +55,7 @@ export const MissedCard = memo(function MissedCard({ entry, names }: MissedCardP
               {quoteAnswer(activityType, answer)}
             </Text>
             <Text variant="caption" className="max-w-full">
-              {studentIds.flatMap((id) => names[id] ?? []).join(", ")}
+              {formatList(studentIds.flatMap((id) => names[id] ?? []))}
             </Text>
           </View>
         ))}
@@ -56,7 +64,10 @@ export const MissedCard = memo(function MissedCard({ entry, names }: MissedCardP
         <Button
           compact
           variant="plain"
-          label={missed.moreAnswers(wrongAnswers.length - shown.length)}
+          label={plural(
+            { more: wrongAnswers.length - shown.length },
+            { one: "# more answer", other: "# more answers" },
+          )}
           onPress={() => setExpanded(true)}
           className="-my-3 self-start"
         />

@@ -1,9 +1,9 @@
+import { t } from "@lingui/core/macro";
 import { memo, useDeferredValue, useState } from "react";
 import { View } from "react-native";
 import { EmptyState } from "@/components/shared/empty-state";
 import { FetchedView } from "@/components/shared/fetched-view";
 import { Button } from "@/components/ui/button";
-import { classView, missed } from "@/constants/wording/classes";
 import { useLiveFetched } from "@/hooks/use-live-fetched";
 import { useStudentNames } from "@/hooks/use-student-names";
 import { fetchMissed } from "@/services/classes/teacher-api";
@@ -33,8 +33,8 @@ export const MostMissed = memo(function MostMissed({
             {entries.length === 0 && (
               <EmptyState
                 icon="sparkles-outline"
-                title={missed.empty}
-                message={missed.emptyAdvice}
+                title={t`Nothing missed yet`}
+                message={t`Wrong answers appear here as they arrive, worst first.`}
               />
             )}
             {entries.slice(0, shownCount).map((entry) => (
@@ -47,7 +47,7 @@ export const MostMissed = memo(function MostMissed({
             {entries.length > shownCount && (
               <Button
                 variant="plain"
-                label={classView.showMore}
+                label={t`Show more`}
                 onPress={() => setShownCount(shownCount + CARDS_AT_A_TIME)}
               />
             )}

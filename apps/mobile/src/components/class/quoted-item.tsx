@@ -5,7 +5,7 @@ import { MarkedText } from "@/components/shared/marked-text";
 import { Icon } from "@/components/ui/icon";
 import { Span, Text } from "@/components/ui/text";
 import { activityIcons } from "@/constants/activity-icons";
-import { activityNames } from "@/constants/wording/common";
+import { activityName } from "@/utils/wording";
 
 export function ActivityHeading({
   activityType,
@@ -18,7 +18,7 @@ export function ActivityHeading({
     <View className="flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1">
       <View className="flex-row items-center gap-2">
         <Icon name={activityIcons[activityType]} size={16} tone="secondary" />
-        <Text variant="caption">{activityNames[activityType]}</Text>
+        <Text variant="caption">{activityName(activityType)}</Text>
       </View>
       {children}
     </View>

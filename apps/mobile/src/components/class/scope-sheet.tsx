@@ -1,13 +1,13 @@
+import { t } from "@lingui/core/macro";
 import { FetchedView } from "@/components/shared/fetched-view";
 import { Button } from "@/components/ui/button";
 import { Row, RowGroup } from "@/components/ui/row-group";
 import { Sheet } from "@/components/ui/sheet";
-import { classView, scopes } from "@/constants/wording/classes";
-import { dotted } from "@/constants/wording/common";
 import { useLiveFetched } from "@/hooks/use-live-fetched";
 import { fetchClassAssignments } from "@/services/classes/teacher-api";
 import type { Scope } from "@/types/classes";
 import { formatDay } from "@/utils/dates";
+import { dotted } from "@/utils/wording";
 
 interface ScopeSheetProps {
   classId: string;
@@ -28,21 +28,23 @@ export function ScopeSheet({ classId, scope, onChoose, onClose }: ScopeSheetProp
     },
   });
   return (
-    <Sheet visible title={scopes.choose} onClose={onClose}>
+    <Sheet visible title={t`Choose what to show`} onClose={onClose}>
       <RowGroup>
-        <Row icon="today-outline" label={scopes.today} {...choice("today")} />
-        <Row icon="time-outline" label={scopes.overdue} {...choice("overdue")} />
+        <Row icon="today-outline" label={t`Due today`} {...choice("today")} />
+        <Row icon="time-outline" label={t`Overdue`} {...choice("overdue")} />
       </RowGroup>
       <FetchedView fetched={assignments}>
         {({ items, hasMore }) => (
           <>
-            <RowGroup title={scopes.assignments}>
-              {items.length === 0 && <Row tone="secondary" label={scopes.none} />}
+            <RowGroup title={t`Assignments`}>
+              {items.length === 0 && (
+                <Row tone="secondary" label={t`Nothing has been assigned to this class yet.`} />
+              )}
               {items.map(({ id, title, textbookTitle, dueDate }) => (
                 <Row
                   key={id}
                   label={title}
-                  detail={dotted(scopes.due(formatDay(dueDate)), textbookTitle)}
+                  detail={dotted(t`Due ${{ day: formatDay(dueDate) }}`, textbookTitle)}
                   {...choice(id)}
                 />
               ))}
@@ -50,7 +52,7 @@ export function ScopeSheet({ classId, scope, onChoose, onClose }: ScopeSheetProp
             {hasMore && (
               <Button
                 variant="plain"
-                label={classView.showEarlier}
+                label={t`Show earlier`}
                 busy={assignments.refreshing}
                 onPress={assignments.showMore}
               />

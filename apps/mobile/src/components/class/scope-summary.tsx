@@ -1,4 +1,5 @@
 import type { ProgressStatus } from "@english-homework/core";
+import { t } from "@lingui/core/macro";
 import { View } from "react-native";
 import { Card } from "@/components/ui/card";
 import { Chip } from "@/components/ui/chip";
@@ -7,11 +8,16 @@ import { ProgressRing } from "@/components/ui/progress-ring";
 import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
 import { classColor } from "@/constants/theme";
-import { scopes, statusCounts } from "@/constants/wording/classes";
 import { useColumns } from "@/hooks/use-columns";
 import type { ClassSummary } from "@/utils/classes/standing";
 
 const STATUSES: ProgressStatus[] = ["notStarted", "inProgress", "done"];
+
+const STATUS_COUNTS: Record<ProgressStatus, (students: number) => string> = {
+  notStarted: (students) => t`${students} to start`,
+  inProgress: (students) => t`${students} started`,
+  done: (students) => t`${students} done`,
+};
 
 interface ScopeSummaryProps {
   classId: string;
@@ -42,14 +48,10 @@ export function ScopeSummary({
     >
       <Touchable
         onPress={onChooseScope}
-        accessibilityHint={scopes.choose}
+        accessibilityHint={t`Choose what to show`}
         className={`flex-row items-center gap-3.5 rounded-2xl px-4 py-3 ${wide ? "flex-1" : ""}`}
       >
-        <ProgressRing
-          percent={summary.completion}
-          size={wide ? 64 : 56}
-          label={scopes.completion}
-        />
+        <ProgressRing percent={summary.completion} size={wide ? 64 : 56} label={t`Completion`} />
         <View className="flex-1">
           <View className="flex-row items-center gap-1.5">
             <Text variant="section" className="min-w-0 shrink">
@@ -70,7 +72,7 @@ export function ScopeSummary({
             <View key={status} className="max-w-full grow">
               <Chip
                 compact={!wide}
-                label={statusCounts[status](summary.counts[status])}
+                label={STATUS_COUNTS[status](summary.counts[status])}
                 selected={status === filter}
                 onPress={() => onFilter(status === filter ? undefined : status)}
               />

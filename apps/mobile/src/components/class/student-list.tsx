@@ -1,4 +1,6 @@
 import type { ProgressStatus } from "@english-homework/core";
+import { i18n } from "@lingui/core";
+import { msg, plural, t } from "@lingui/core/macro";
 import { setStringAsync } from "expo-clipboard";
 import { useState } from "react";
 import { useWindowDimensions, View } from "react-native";
@@ -7,16 +9,22 @@ import { Button } from "@/components/ui/button";
 import { IconButton } from "@/components/ui/icon-button";
 import { Pill } from "@/components/ui/pill";
 import { MenuSheet } from "@/components/ui/sheet";
-import { roster } from "@/constants/wording/classes";
 import { useHeldOrder } from "@/hooks/use-held-order";
 import { showToast } from "@/stores/toast-store";
 import type { Figures } from "@/types/classes";
 import { hasWork, unfinishedNames, type Standing } from "@/utils/classes/standing";
 import { sortStudents, STUDENT_SORTS, type StudentSort } from "@/utils/classes/student-order";
+import { formatList } from "@/utils/wording";
 import { ActivityKey } from "./activity-bar";
 import { StudentRow } from "./student-row";
 
 const NARROW_PHONE = 375;
+
+const SORT_NAMES = {
+  leastDone: msg`Least done first`,
+  name: msg`By name`,
+  score: msg`Lowest score first`,
+};
 
 export interface Arrangement {
   sort: StudentSort;
@@ -31,9 +39,10 @@ interface StudentListProps {
 }
 
 async function copyNames(names: string[]) {
-  const copied = await setStringAsync(names.join(", ")).catch(() => false);
-  if (copied) showToast(roster.copied(names.length));
-  else showToast(roster.copyFailed, "danger");
+  const copied = await setStringAsync(formatList(names)).catch(() => false);
+  if (copied)
+    showToast(plural({ names: names.length }, { one: "Copied # name", other: "Copied # names" }));
+  else showToast(t`The names could not be copied.`, "danger");
 }
 
 export function StudentList({ standings, assignments, arrangement, onArrange }: StudentListProps) {
@@ -59,18 +68,18 @@ export function StudentList({ standings, assignments, arrangement, onArrange }: 
               <IconButton
                 icon="swap-vertical"
                 size={16}
-                label={roster.sortBy}
+                label={t`Sort students`}
                 onPress={() => setChoosingSort(true)}
                 className="-ml-4"
               />
-              <Pill tone="info" label={roster.sortAgain} onPress={sortAgain} />
+              <Pill tone="info" label={t`Sort again`} onPress={sortAgain} />
             </>
           ) : (
             <Button
               compact
               variant="plain"
               icon="swap-vertical"
-              label={roster.sorts[sort]}
+              label={i18n.t(SORT_NAMES[sort])}
               className="max-w-full"
               onPress={() => setChoosingSort(true)}
             />
@@ -80,8 +89,8 @@ export function StudentList({ standings, assignments, arrangement, onArrange }: 
           compact
           variant="plain"
           icon="copy-outline"
-          label={narrow ? roster.copyShort : roster.copy}
-          accessibilityLabel={roster.copy}
+          label={narrow ? t`Copy unfinished` : t`Copy unfinished names`}
+          accessibilityLabel={t`Copy unfinished names`}
           disabled={unfinished.length === 0}
           onPress={() => void copyNames(unfinished)}
           className="max-w-full"
@@ -90,9 +99,9 @@ export function StudentList({ standings, assignments, arrangement, onArrange }: 
       {rows.length === 0 ? (
         <EmptyState
           icon="funnel-outline"
-          title={roster.nobody}
-          message={roster.nobodyAdvice}
-          action={{ label: roster.showEveryone, onPress: () => onArrange({ sort }) }}
+          title={t`Nobody here`}
+          message={t`No student matches this filter.`}
+          action={{ label: t`Show everyone`, onPress: () => onArrange({ sort }) }}
         />
       ) : (
         <>
@@ -106,10 +115,10 @@ export function StudentList({ standings, assignments, arrangement, onArrange }: 
       )}
       <MenuSheet
         visible={choosingSort}
-        title={roster.sortBy}
+        title={t`Sort students`}
         onClose={() => setChoosingSort(false)}
         items={STUDENT_SORTS.map((each) => ({
-          label: roster.sorts[each],
+          label: i18n.t(SORT_NAMES[each]),
           selected: each === sort,
           onPress: () => {
             sortAgain();

@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { useNavigation } from "@react-navigation/native";
 import { memo } from "react";
 import { View } from "react-native";
@@ -7,11 +8,10 @@ import { Icon } from "@/components/ui/icon";
 import { Pill } from "@/components/ui/pill";
 import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
-import { marks, roster } from "@/constants/wording/classes";
-import { common } from "@/constants/wording/common";
 import { useClockStore } from "@/stores/clock-store";
 import { describeLastWork } from "@/utils/classes/last-work";
 import { hasWork, type Standing } from "@/utils/classes/standing";
+import { formatPercent } from "@/utils/wording";
 import { ActivityBar } from "./activity-bar";
 
 /** Apart from its row, so that the clock's tick redraws this line alone. */
@@ -44,22 +44,28 @@ export const StudentRow = memo(function StudentRow({ standing }: { standing: Sta
               </Text>
               <PractisingDot lastAnswerAt={lastAnswerAt} />
               {status === "done" && (
-                <Icon name="checkmark-circle" size={17} tone="done" label={marks.finished} />
+                <Icon name="checkmark-circle" size={17} tone="done" label={t`Finished`} />
               )}
-              {stuckOn && <Pill tone="danger" icon="help-buoy-outline" label={marks.needsHelp} />}
-              {late && <Pill tone="warning" label={marks.late} />}
+              {stuckOn && <Pill tone="danger" icon="help-buoy-outline" label={t`Needs help`} />}
+              {late && <Pill tone="warning" label={t`Late`} />}
               {overdue > 0 && (
-                <Pill tone="danger" icon="time-outline" label={marks.overdue(overdue)} />
+                <Pill
+                  tone="danger"
+                  icon="time-outline"
+                  label={t`${{ assignments: overdue }} overdue`}
+                />
               )}
             </View>
             <Text weight="bold" tabular>
-              {common.percent(completion)}
+              {formatPercent(completion)}
             </Text>
           </View>
           {hasWork(standing) && <ActivityBar activities={activities} />}
           <View className="flex-row items-start gap-3">
             <LastWork standing={standing} />
-            {latestScore !== null && <Text variant="caption">{roster.score(latestScore)}</Text>}
+            {latestScore !== null && (
+              <Text variant="caption">{t`Score ${{ score: latestScore }}`}</Text>
+            )}
           </View>
         </Touchable>
       </View>

@@ -1,3 +1,4 @@
+import { plural, t } from "@lingui/core/macro";
 import { useNavigation } from "@react-navigation/native";
 import { View } from "react-native";
 import { Button } from "@/components/ui/button";
@@ -6,7 +7,6 @@ import { ProgressRing } from "@/components/ui/progress-ring";
 import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
 import type { Tone } from "@/constants/theme";
-import { home } from "@/constants/wording/classes";
 import { useOpenAssign } from "@/hooks/use-open-assign";
 import type { LiveClass } from "@/types/classes";
 import type { IconName } from "@/types/icon";
@@ -25,9 +25,13 @@ function Tally({ icon, tone, label }: { icon: IconName; tone: Tone; label: strin
 }
 
 function describe({ assigned, counts }: ClassSummary, enrolled: number): string {
-  if (enrolled === 0) return home.noStudents;
-  if (assigned === 0) return `${home.nothingDue}\n${home.students(enrolled)}`;
-  return home.finished(counts.done, assigned);
+  if (enrolled === 0) return t`No students yet`;
+  if (assigned === 0)
+    return [
+      t`Nothing due today`,
+      plural({ students: enrolled }, { one: "# student", other: "# students" }),
+    ].join("\n");
+  return t`${{ done: counts.done }} of ${assigned} finished`;
 }
 
 export function ClassCardHeader({
@@ -49,19 +53,34 @@ export function ClassCardHeader({
         onPress={() => navigation.navigate("Class", { classId })}
         className={`min-h-[96px] shrink grow basis-44 flex-row items-center gap-3 rounded-2xl py-3 pl-4 ${offersAssign ? "pr-1" : "pr-4"}`}
       >
-        <ProgressRing percent={completion} size={56} label={home.completion(name)} />
+        <ProgressRing
+          percent={completion}
+          size={56}
+          label={t`${{ className: name }}, completion`}
+        />
         <View className="flex-1 gap-0.5">
           <Text variant="section">{name}</Text>
           <Text variant="caption">{describe(summary, students.length)}</Text>
           <View className="flex-row flex-wrap gap-x-3">
             {completion === 100 && (
-              <Tally icon="checkmark-circle" tone="done" label={home.everyoneDone} />
+              <Tally icon="checkmark-circle" tone="done" label={t`Everyone is done`} />
             )}
             {needingHelp > 0 && (
-              <Tally icon="help-buoy-outline" tone="danger" label={home.needingHelp(needingHelp)} />
+              <Tally
+                icon="help-buoy-outline"
+                tone="danger"
+                label={plural(
+                  { students: needingHelp },
+                  { one: "# needs help", other: "# need help" },
+                )}
+              />
             )}
             {withOverdue > 0 && (
-              <Tally icon="time-outline" tone="danger" label={home.withOverdue(withOverdue)} />
+              <Tally
+                icon="time-outline"
+                tone="danger"
+                label={t`${{ students: withOverdue }} overdue`}
+              />
             )}
           </View>
         </View>
@@ -71,8 +90,8 @@ export function ClassCardHeader({
         <Button
           compact
           variant="secondary"
-          label={home.assign}
-          accessibilityLabel={home.assignTo(name)}
+          label={t`Assign`}
+          accessibilityLabel={t`Assign homework to ${{ className: name }}`}
           onPress={openAssign}
           className="my-2 mr-4"
         />

@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { memo, useState } from "react";
 import { View } from "react-native";
 import { Card } from "@/components/ui/card";
@@ -5,11 +6,11 @@ import { Icon } from "@/components/ui/icon";
 import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
 import { classColor } from "@/constants/theme";
-import { home } from "@/constants/wording/classes";
 import { useHeldOrder } from "@/hooks/use-held-order";
 import type { LiveClass } from "@/types/classes";
 import { standingsOf, summaryOf, unfinishedNames } from "@/utils/classes/standing";
 import { sortStudents } from "@/utils/classes/student-order";
+import { dotted } from "@/utils/wording";
 import { ClassCardHeader } from "./class-card-header";
 import { StudentLine } from "./student-line";
 
@@ -54,7 +55,12 @@ export const ClassCard = memo(function ClassCard({ liveClass, visit }: ClassCard
               className="mt-2 min-h-touch flex-row items-center justify-center gap-1 rounded-b-2xl border-t border-border"
             >
               <Text variant="label" tone="secondary">
-                {expanded ? home.showFewer : home.showAll(rows.length, foldedUnfinished)}
+                {expanded
+                  ? t`Show fewer`
+                  : dotted(
+                      t`Show all ${{ students: rows.length }}`,
+                      foldedUnfinished > 0 && t`${{ students: foldedUnfinished }} more unfinished`,
+                    )}
               </Text>
               <Icon name={expanded ? "chevron-up" : "chevron-down"} size={16} tone="secondary" />
             </Touchable>

@@ -1,11 +1,11 @@
 import { isPractisingNow } from "@english-homework/core";
+import { t } from "@lingui/core/macro";
 import { ScreenHeader } from "@/components/ui/screen-header";
-import { home } from "@/constants/wording/classes";
-import { dotted } from "@/constants/wording/common";
 import { refreshClasses, useClassesStore } from "@/stores/classes-store";
 import { useClockStore } from "@/stores/clock-store";
 import type { LiveClass } from "@/types/classes";
 import { formatDay } from "@/utils/dates";
+import { dotted } from "@/utils/wording";
 import { LinkPill } from "./link-pill";
 
 /** A student in two classes is one student. */
@@ -22,8 +22,11 @@ export function ClassesHeader() {
   const refreshing = useClassesStore((state) => state.refreshing);
   return (
     <ScreenHeader
-      title={home.title}
-      subtitle={dotted(formatDay(today), practising > 0 && home.practising(practising))}
+      title={t`Classes`}
+      subtitle={dotted(
+        formatDay(today),
+        practising > 0 && t`${{ students: practising }} practising now`,
+      )}
       pill={<LinkPill />}
       onRefresh={refreshClasses}
       refreshing={refreshing}

@@ -1,6 +1,6 @@
 import { isPractisingNow } from "@english-homework/core";
+import { t } from "@lingui/core/macro";
 import { View } from "react-native";
-import { marks } from "@/constants/wording/classes";
 import { useClockStore } from "@/stores/clock-store";
 
 export function PractisingDot({ lastAnswerAt }: { lastAnswerAt: string | null }) {
@@ -10,7 +10,7 @@ export function PractisingDot({ lastAnswerAt }: { lastAnswerAt: string | null })
     <View
       accessible
       role="img"
-      aria-label={marks.practising}
+      aria-label={t`Practising now`}
       className="h-2 w-2 rounded-full bg-done-ink"
     />
   );

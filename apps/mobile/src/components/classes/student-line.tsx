@@ -1,11 +1,11 @@
+import { t } from "@lingui/core/macro";
 import { memo } from "react";
 import { View } from "react-native";
 import { Icon } from "@/components/ui/icon";
 import { ProgressBar } from "@/components/ui/progress-bar";
 import { Text } from "@/components/ui/text";
-import { marks } from "@/constants/wording/classes";
-import { common } from "@/constants/wording/common";
 import type { Standing } from "@/utils/classes/standing";
+import { formatPercent } from "@/utils/wording";
 import { ChangeFlash } from "./change-flash";
 import { PractisingDot } from "./practising-dot";
 
@@ -24,16 +24,19 @@ export const StudentLine = memo(function StudentLine({ standing }: { standing: S
           {student.displayName}
         </Text>
         <PractisingDot lastAnswerAt={student.lastAnswerAt} />
-        {stuckOn && (
-          <Icon name="help-buoy-outline" size={15} tone="danger" label={marks.needsHelp} />
-        )}
+        {stuckOn && <Icon name="help-buoy-outline" size={15} tone="danger" label={t`Needs help`} />}
         {overdue > 0 && (
-          <Icon name="time-outline" size={15} tone="danger" label={marks.overdue(overdue)} />
+          <Icon
+            name="time-outline"
+            size={15}
+            tone="danger"
+            label={t`${{ assignments: overdue }} overdue`}
+          />
         )}
       </View>
       <ProgressBar value={completion ?? 0} className="flex-1" />
       <Text variant="label" weight="bold" tabular className="min-w-11 text-right">
-        {common.percent(completion)}
+        {formatPercent(completion)}
       </Text>
     </View>
   );

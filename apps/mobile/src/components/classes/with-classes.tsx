@@ -1,7 +1,7 @@
+import { t } from "@lingui/core/macro";
 import type { ReactNode } from "react";
 import { EmptyState } from "@/components/shared/empty-state";
 import { PendingState } from "@/components/shared/pending-state";
-import { home } from "@/constants/wording/classes";
 import { refreshClasses, useClassesStore } from "@/stores/classes-store";
 
 export function ClassesPlaceholder() {
@@ -15,5 +15,11 @@ export function WithClasses({ children }: { children: ReactNode }) {
   const classCount = useClassesStore((state) => state.classes?.length);
   if (classCount === undefined) return <ClassesPlaceholder />;
   if (classCount > 0) return children;
-  return <EmptyState icon="people-outline" title={home.noClasses} message={home.noClassesAdvice} />;
+  return (
+    <EmptyState
+      icon="people-outline"
+      title={t`No classes yet`}
+      message={t`Ask your academy to add you to a class. It will appear here by itself.`}
+    />
+  );
 }

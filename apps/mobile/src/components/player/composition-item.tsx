@@ -1,7 +1,7 @@
 import type { Sentence } from "@english-homework/core";
+import { t } from "@lingui/core/macro";
 import { Card } from "@/components/ui/card";
 import { Text } from "@/components/ui/text";
-import { player } from "@/constants/wording/player";
 import { useTypedAnswer } from "@/hooks/use-typed-answer";
 import type { ItemViewProps } from "@/types/item-view";
 import { SentenceField } from "./sentence-field";
@@ -13,7 +13,7 @@ export function CompositionItem(props: ItemViewProps<Sentence>) {
     <TypedFrame
       activityType="composition"
       item={props.item}
-      task={player.compositionTask}
+      task={t`Write this in English.`}
       typing={typing}
     >
       <Card>

@@ -1,11 +1,11 @@
 import { DICTATION_PLAYS, type Sentence } from "@english-homework/core";
+import { plural, t } from "@lingui/core/macro";
 import { View } from "react-native";
 import { ClipButton } from "@/components/audio/clip-button";
 import { PlaybackFailure } from "@/components/audio/play-button";
 import { Button } from "@/components/ui/button";
 import { Card } from "@/components/ui/card";
 import { Text } from "@/components/ui/text";
-import { player } from "@/constants/wording/player";
 import { useClip } from "@/hooks/use-clip";
 import { usePlayback } from "@/hooks/use-playback";
 import { useTypedAnswer } from "@/hooks/use-typed-answer";
@@ -25,14 +25,17 @@ function LimitedPlay({ item, draft, saveDraft }: ItemViewProps<Sentence>) {
         {/* It cannot stop the sound: a second tap would throw a play away. */}
         <Button
           icon="volume-high"
-          label={status === "playing" ? player.playing : player.play}
+          label={status === "playing" ? t`Playing` : t`Play`}
           onPress={toggle}
           busy={status === "loading"}
           disabled={active || left <= 0}
           className="grow"
         />
         <Text variant="label" tone="secondary" className="min-w-24 text-right">
-          {player.playsLeft(left)}
+          {plural(
+            { plays: left },
+            { 0: "No plays left", one: "# play left", other: "# plays left" },
+          )}
         </Text>
       </View>
       {status === "failed" && <PlaybackFailure />}
@@ -44,7 +47,12 @@ export function DictationItem(props: ItemViewProps<Sentence>) {
   const { item } = props;
   const typing = useTypedAnswer(props);
   return (
-    <TypedFrame activityType="dictation" item={item} task={player.dictationTask} typing={typing}>
+    <TypedFrame
+      activityType="dictation"
+      item={item}
+      task={t`Listen, and type the whole sentence.`}
+      typing={typing}
+    >
       <Card className="gap-2">
         {typing.checked === undefined ? (
           <LimitedPlay {...props} />

@@ -1,19 +1,20 @@
+import { i18n } from "@lingui/core";
+import { msg, t } from "@lingui/core/macro";
 import { useEffect, type ReactNode } from "react";
 import { AccessibilityInfo, ScrollView, View } from "react-native";
 import { Button } from "@/components/ui/button";
 import { Icon } from "@/components/ui/icon";
 import { Text } from "@/components/ui/text";
 import { TINTS } from "@/components/ui/tones";
-import { feedback, player } from "@/constants/wording/player";
 import { useSettled } from "@/hooks/use-settled";
 import { haptics } from "@/services/haptics";
 
 const LOOKS = {
-  correct: { tone: "done", icon: "checkmark-circle" },
-  incorrect: { tone: "danger", icon: "close-circle" },
+  correct: { name: msg`Correct`, tone: "done", icon: "checkmark-circle" },
+  incorrect: { name: msg`Incorrect`, tone: "danger", icon: "close-circle" },
   // Neither is correct, but a red cross would punish every right word, or an honest "Didn't know".
-  almost: { tone: "warning", icon: "alert-circle" },
-  notYet: { tone: "warning", icon: "refresh-circle" },
+  almost: { name: msg`Almost`, tone: "warning", icon: "alert-circle" },
+  notYet: { name: msg`Not yet`, tone: "warning", icon: "refresh-circle" },
 } as const;
 
 interface FeedbackProps {
@@ -28,10 +29,10 @@ interface FeedbackProps {
 /** Takes the footer's place once an answer is saved, so it shows above an open keyboard. */
 export function Feedback({ score, outcome, children, note, onNext }: FeedbackProps) {
   const settled = useSettled();
-  const { tone, icon } = LOOKS[outcome];
+  const { name, tone, icon } = LOOKS[outcome];
   const correct = outcome === "correct";
-  const verdict = feedback.verdicts[outcome];
-  const points = score === undefined ? "" : feedback.score(score);
+  const verdict = i18n.t(name);
+  const points = score === undefined ? "" : t`Score ${score}`;
 
   useEffect(() => {
     (correct ? haptics.success : haptics.error)();
@@ -63,7 +64,7 @@ export function Feedback({ score, outcome, children, note, onNext }: FeedbackPro
         </ScrollView>
       </View>
       <Button
-        label={player.next}
+        label={t`Next`}
         onPress={onNext}
         disabled={!settled}
         className="web:transition-opacity"

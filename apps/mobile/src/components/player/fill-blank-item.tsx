@@ -1,10 +1,10 @@
 import { blankSpans, isSameText, MAX_ANSWER_LENGTH, type Sentence } from "@english-homework/core";
+import { t } from "@lingui/core/macro";
 import { useEffect, useEffectEvent, useRef } from "react";
 import { View, type TextInput } from "react-native";
 import { ClipButton } from "@/components/audio/clip-button";
 import { Card } from "@/components/ui/card";
 import { Text } from "@/components/ui/text";
-import { player } from "@/constants/wording/player";
 import { useClip } from "@/hooks/use-clip";
 import { useTypedAnswer } from "@/hooks/use-typed-answer";
 import { playback } from "@/services/audio/playback";
@@ -39,7 +39,7 @@ export function FillBlankItem(props: ItemViewProps<Sentence>) {
         key={`blank ${index}`}
         onEnter={() => (movesOn ? inputs.current[index + 1]?.focus() : typing.enter())}
         ref={(input) => void (inputs.current[index] = input)}
-        aria-label={player.blank(index + 1)}
+        aria-label={t`Blank ${{ position: index + 1 }}`}
         value={value}
         onChangeText={(text) => typing.type(index, text)}
         // The blanks are sent as one answer, with a separator after each.
@@ -52,7 +52,12 @@ export function FillBlankItem(props: ItemViewProps<Sentence>) {
   }
 
   return (
-    <TypedFrame activityType="fillBlank" item={item} task={player.fillBlankTask} typing={typing}>
+    <TypedFrame
+      activityType="fillBlank"
+      item={item}
+      task={t`Listen, and type the missing words.`}
+      typing={typing}
+    >
       {/* Above the sentence, where a keyboard cannot cover it. */}
       <ClipButton item={item} />
       <Card className="gap-3">

@@ -1,14 +1,13 @@
 import type { Progress } from "@english-homework/core";
+import { t } from "@lingui/core/macro";
 import { View } from "react-native";
 import { BackButton } from "@/components/ui/back-button";
 import { Banner } from "@/components/ui/banner";
 import { Pill } from "@/components/ui/pill";
 import { ProgressBar } from "@/components/ui/progress-bar";
 import { Text } from "@/components/ui/text";
-import { activityNames } from "@/constants/wording/common";
-import { player } from "@/constants/wording/player";
-import { sync } from "@/constants/wording/today";
 import { useOnline } from "@/hooks/use-online";
+import { activityName, formatFraction } from "@/utils/wording";
 
 interface PlayerHeaderProps {
   progress: Progress;
@@ -27,19 +26,22 @@ export function PlayerHeader({ progress, position, practice, saveFailed }: Playe
         <BackButton className="-ml-3.5 -mr-3" />
         <View className="flex-1 flex-row flex-wrap items-center gap-x-2">
           <Text variant="section" heading={1}>
-            {activityNames[activityType]}
+            {activityName(activityType)}
           </Text>
-          {practice && <Pill tone="info" label={player.practice} />}
-          {!online && <Pill tone="warning" icon="cloud-offline-outline" label={sync.offline} />}
+          {practice && <Pill tone="info" label={t`Practice`} />}
+          {!online && <Pill tone="warning" icon="cloud-offline-outline" label={t`Offline`} />}
           <Text variant="label" weight="bold" testID="position" className="ml-auto">
-            {player.position(Math.min(position, itemsTotal), itemsTotal)}
+            {formatFraction(Math.min(position, itemsTotal), itemsTotal)}
           </Text>
         </View>
       </View>
-      <ProgressBar value={itemsDone} max={itemsTotal} label={player.progress} />
+      <ProgressBar value={itemsDone} max={itemsTotal} label={t`Items done`} />
       {saveFailed && (
         <View className="pt-2">
-          <Banner tone="danger" message={player.notSaved} />
+          <Banner
+            tone="danger"
+            message={t`Your answer was not saved. Free some space on this device, then try again.`}
+          />
         </View>
       )}
     </View>

@@ -1,6 +1,6 @@
 import { MAX_ANSWER_LENGTH } from "@english-homework/core";
+import { t } from "@lingui/core/macro";
 import { TextField } from "@/components/ui/text-field";
-import { player } from "@/constants/wording/player";
 import type { TypedAnswer } from "@/hooks/use-typed-answer";
 import { answerInputProps } from "./answer-input";
 
@@ -8,8 +8,8 @@ export function SentenceField({ typing }: { typing: TypedAnswer }) {
   return (
     <TextField
       {...answerInputProps(typing.enter)}
-      label={player.answer}
-      placeholder={player.typeHere}
+      label={t`Your answer`}
+      placeholder={t`Type in English`}
       value={typing.fields[0]}
       onChangeText={(text) => typing.type(0, text)}
       maxLength={MAX_ANSWER_LENGTH}

@@ -7,12 +7,12 @@ import {
   type ActivityType,
   type Sentence,
 } from "@english-homework/core";
+import { t } from "@lingui/core/macro";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { MarkedText } from "@/components/shared/marked-text";
 import { Button } from "@/components/ui/button";
 import { Text } from "@/components/ui/text";
-import { feedback, player } from "@/constants/wording/player";
 import { useSettled } from "@/hooks/use-settled";
 import type { TypedAnswer } from "@/hooks/use-typed-answer";
 import { isLongSentence } from "@/utils/long-sentence";
@@ -45,7 +45,7 @@ function TypedFeedback({ activityType, item, answer, onNext }: TypedFeedbackProp
   const { correct, score } = scoreAnswer(item, { activityType, answer });
   const flagged = isFlaggedWhenWrong(activityType) && !correct && answer.trim() !== "";
   const almost = flagged && differsOnlyInPunctuation(item.english, answer);
-  const flagNote = almost ? feedback.checkPunctuation : feedback.teacherWillSee;
+  const flagNote = almost ? t`Check the punctuation` : t`Your teacher will see your sentence.`;
   const written = activityType === "fillBlank" ? [] : markExtraWords(item.english, answer);
   return (
     <Feedback
@@ -54,7 +54,7 @@ function TypedFeedback({ activityType, item, answer, onNext }: TypedFeedbackProp
       note={flagged ? flagNote : undefined}
       onNext={onNext}
     >
-      <FeedbackLine label={feedback.modelAnswer}>
+      <FeedbackLine label={t`Model answer`}>
         <MarkedText
           variant={isLongSentence(item.english) ? "body" : "section"}
           weight="semibold"
@@ -63,7 +63,7 @@ function TypedFeedback({ activityType, item, answer, onNext }: TypedFeedbackProp
         />
       </FeedbackLine>
       {written.some((segment) => segment.marked) && (
-        <FeedbackLine label={feedback.youWrote}>
+        <FeedbackLine label={t`You wrote`}>
           <MarkedText mark="extra" segments={written} />
         </FeedbackLine>
       )}
@@ -79,7 +79,7 @@ export function TypedFrame({ task, typing, children, ...subject }: TypedFramePro
     checked !== undefined ? (
       <TypedFeedback {...subject} answer={checked} onNext={next} />
     ) : (
-      <Button label={player.check} onPress={check} disabled={empty} />
+      <Button label={t`Check`} onPress={check} disabled={empty} />
     );
   return (
     <ItemFrame footer={footer}>
@@ -89,7 +89,7 @@ export function TypedFrame({ task, typing, children, ...subject }: TypedFramePro
         <Button
           variant="secondary"
           compact
-          label={player.giveUp}
+          label={t`I don't know`}
           onPress={check}
           disabled={!settled}
           className="mt-1 self-center"

@@ -1,10 +1,10 @@
 import { scoreVocab, VOCAB_KNEW, VOCAB_UNKNOWN, type VocabWord } from "@english-homework/core";
+import { t } from "@lingui/core/macro";
 import { useState } from "react";
 import { View } from "react-native";
 import { ClipButton } from "@/components/audio/clip-button";
 import { Button } from "@/components/ui/button";
 import { Text } from "@/components/ui/text";
-import { feedback, player } from "@/constants/wording/player";
 import { useSettled } from "@/hooks/use-settled";
 import type { ItemViewProps } from "@/types/item-view";
 import { Feedback } from "./feedback";
@@ -25,7 +25,7 @@ export function VocabItem({ item, save, next }: ItemViewProps<VocabWord>) {
     // No score: only a word's first response earns one.
     <Feedback
       outcome={scoreVocab(given).correct ? "correct" : "notYet"}
-      note={given === VOCAB_UNKNOWN ? feedback.comesBack : undefined}
+      note={given === VOCAB_UNKNOWN ? t`This word will come back at the end.` : undefined}
       onNext={next}
     >
       <View className="flex-row flex-wrap items-baseline gap-x-3">
@@ -42,19 +42,19 @@ export function VocabItem({ item, save, next }: ItemViewProps<VocabWord>) {
       <Button
         {...choice}
         variant="secondary"
-        label={player.unknown}
+        label={t`Didn't know`}
         onPress={() => void respond(VOCAB_UNKNOWN)}
       />
-      <Button {...choice} label={player.knew} onPress={() => void respond(VOCAB_KNEW)} />
+      <Button {...choice} label={t`Knew it`} onPress={() => void respond(VOCAB_KNEW)} />
     </View>
   );
 
   return (
     <ItemFrame footer={footer}>
-      <Text tone="secondary">{player.vocabTask}</Text>
+      <Text tone="secondary">{t`Do you know this word?`}</Text>
       <FlipCard
         face={flipped ? item.meaning : item.term}
-        hint={flipped ? player.showWord : player.showMeaning}
+        hint={flipped ? t`Tap to see the word` : t`Tap to see the meaning`}
         onFlip={() => setFlipped(!flipped)}
       />
       <ClipButton item={item} />

@@ -1,6 +1,7 @@
+import { i18n } from "@lingui/core";
+import { msg } from "@lingui/core/macro";
 import { Pill } from "@/components/ui/pill";
 import type { Tone } from "@/constants/theme";
-import { recordings } from "@/constants/wording/recordings";
 import type { IconName } from "@/types/icon";
 import type { Delivery } from "@/types/recordings";
 
@@ -11,8 +12,15 @@ const LOOKS: Record<Delivery["status"], { tone: Tone; icon: IconName }> = {
   reviewed: { tone: "done", icon: "checkmark-done" },
 };
 
+const NAMES = {
+  sending: msg`Sending…`,
+  notSent: msg`Not sent`,
+  submitted: msg`Submitted`,
+  reviewed: msg`Reviewed`,
+};
+
 const REFUSED = { tone: "danger", icon: "alert-circle-outline" } as const;
 
 export function DeliveryPill({ status, refusal }: Delivery) {
-  return <Pill label={recordings.status[status]} {...(refusal ? REFUSED : LOOKS[status])} />;
+  return <Pill label={i18n.t(NAMES[status])} {...(refusal ? REFUSED : LOOKS[status])} />;
 }

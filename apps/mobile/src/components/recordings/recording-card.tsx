@@ -1,10 +1,10 @@
 import type { Recording } from "@english-homework/core";
+import { t } from "@lingui/core/macro";
 import { View } from "react-native";
 import { Card } from "@/components/ui/card";
 import { Icon } from "@/components/ui/icon";
 import { Text } from "@/components/ui/text";
 import { classColor } from "@/constants/theme";
-import { recordings } from "@/constants/wording/recordings";
 import { useSession } from "@/hooks/use-session";
 import { fetchPlaybackUrl } from "@/services/recordings/recordings-api";
 import { DeliveryPill } from "./delivery-pill";
@@ -19,7 +19,7 @@ function TeacherComment({ comment, isNew }: { comment: string; isNew: boolean })
       <View className="flex-row items-center gap-1.5">
         <Icon name="chatbubble-ellipses-outline" size={16} tone={tone} />
         <Text variant="small" weight="semibold" tone={tone} className="shrink">
-          {isNew ? recordings.newComment : recordings.teacherComment}
+          {isNew ? t`New comment` : t`Your teacher says`}
         </Text>
       </View>
       <Text>{comment}</Text>

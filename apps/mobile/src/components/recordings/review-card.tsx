@@ -1,4 +1,5 @@
 import { MAX_COMMENT_LENGTH, type Recording } from "@english-homework/core";
+import { t } from "@lingui/core/macro";
 import { useState } from "react";
 import { View } from "react-native";
 import { Button } from "@/components/ui/button";
@@ -7,7 +8,6 @@ import { IconTile } from "@/components/ui/icon-tile";
 import { Span, Text } from "@/components/ui/text";
 import { TextField } from "@/components/ui/text-field";
 import { classColor } from "@/constants/theme";
-import { review } from "@/constants/wording/recordings";
 import { useSession } from "@/hooks/use-session";
 import { useSettled } from "@/hooks/use-settled";
 import { failureMessage } from "@/services/api/api-error";
@@ -28,7 +28,7 @@ function MarkReviewed(props: { onPress: () => void; busy: boolean }) {
     <Button
       compact
       icon="checkmark"
-      label={review.markReviewed}
+      label={t`Mark reviewed`}
       disabled={!settled}
       className="web:transition-opacity"
       {...props}
@@ -49,9 +49,9 @@ export function ReviewCard({ recording, position }: { recording: Recording; posi
     try {
       await recordingsOf(session).review(id, comment);
       dropCommentDrafts((draftId) => draftId === id);
-      showToast(review.done(studentName));
+      showToast(t`Reviewed. ${studentName} can see it now.`);
     } catch (failure) {
-      setError(review.notSaved(failureMessage(failure)));
+      setError(t`Not saved, and your comment is kept. ${{ reason: failureMessage(failure) }}`);
     }
     setSaving(false);
   }
@@ -67,8 +67,8 @@ export function ReviewCard({ recording, position }: { recording: Recording; posi
       </View>
       <RecordingSummary recording={recording} source={() => fetchPlaybackUrl(session.api, id)} />
       <TextField
-        label={review.comment(studentName)}
-        placeholder={review.commentHint}
+        label={t`Comment for ${studentName}`}
+        placeholder={t`What went well, and what to practise`}
         value={comment}
         onChangeText={(text) => setCommentDraft(id, text)}
         maxLength={MAX_COMMENT_LENGTH}

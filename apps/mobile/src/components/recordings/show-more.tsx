@@ -1,6 +1,6 @@
+import { t } from "@lingui/core/macro";
 import { useState } from "react";
 import { Button } from "@/components/ui/button";
-import { recordings } from "@/constants/wording/recordings";
 import { useSession } from "@/hooks/use-session";
 import { recordingsOf } from "@/stores/recordings-store";
 import { showFailure } from "@/stores/toast-store";
@@ -16,11 +16,6 @@ export function ShowMore() {
   }
 
   return (
-    <Button
-      variant="secondary"
-      label={recordings.showMore}
-      onPress={() => void load()}
-      busy={loading}
-    />
+    <Button variant="secondary" label={t`Show older`} onPress={() => void load()} busy={loading} />
   );
 }

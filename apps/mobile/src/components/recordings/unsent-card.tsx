@@ -1,11 +1,10 @@
+import { t } from "@lingui/core/macro";
 import { useState } from "react";
 import { View } from "react-native";
 import { Button } from "@/components/ui/button";
 import { Card } from "@/components/ui/card";
 import { ConfirmDialog } from "@/components/ui/confirm-dialog";
 import { Text } from "@/components/ui/text";
-import { common } from "@/constants/wording/common";
-import { recordings } from "@/constants/wording/recordings";
 import { useDelivery } from "@/hooks/use-delivery";
 import { useSession } from "@/hooks/use-session";
 import { useColors } from "@/hooks/use-theme";
@@ -24,21 +23,22 @@ function SetAsideActions({ entry }: { entry: QueuedRecording }) {
       <Button
         compact
         variant="secondary"
-        label={common.retry}
+        label={t`Retry`}
         onPress={() => void retry(entry).catch(showFailure)}
         className="grow"
       />
       <Button
         compact
         variant="danger"
-        label={recordings.remove}
+        label={t`Remove`}
         onPress={() => setConfirming(true)}
         className="grow"
       />
       <ConfirmDialog
-        {...recordings.confirmRemove}
+        title={t`Remove this recording?`}
+        message={t`It has not been sent, so your teacher will never hear it.`}
         visible={confirming}
-        confirmLabel={recordings.remove}
+        confirmLabel={t`Remove`}
         onConfirm={() => void discard(entry).catch(showFailure)}
         onCancel={() => setConfirming(false)}
       />
@@ -60,7 +60,7 @@ export function UnsentCard({ entry }: { entry: QueuedRecording }) {
         {delivery && <DeliveryPill {...delivery} />}
       </RecordingSummary>
       <Text variant="caption" tone={entry.refusal ? "danger" : undefined}>
-        {entry.refusal ?? recordings.waiting}
+        {entry.refusal ?? t`Saved on this device. It goes to your teacher as soon as it can.`}
       </Text>
       {entry.refusal && <SetAsideActions entry={entry} />}
     </Card>

@@ -1,14 +1,13 @@
 import type { ReportAssignment } from "@english-homework/core";
+import { t } from "@lingui/core/macro";
 import { View } from "react-native";
 import { Button } from "@/components/ui/button";
 import { Icon } from "@/components/ui/icon";
 import { Pill } from "@/components/ui/pill";
 import { Text } from "@/components/ui/text";
 import { activityIcons } from "@/constants/activity-icons";
-import { classView, marks, roster, scopes } from "@/constants/wording/classes";
-import { activityNames, dotted } from "@/constants/wording/common";
-import { report } from "@/constants/wording/report";
 import { formatDay } from "@/utils/dates";
+import { activityName, dotted, formatFraction } from "@/utils/wording";
 import { ReportSection } from "./report-section";
 
 function AssignmentRow({ assignment }: { assignment: ReportAssignment }) {
@@ -20,12 +19,12 @@ function AssignmentRow({ assignment }: { assignment: ReportAssignment }) {
           <Text variant="cardTitle" className="max-w-full">
             {title}
           </Text>
-          {overdue && <Pill tone="danger" label={report.overdue} />}
-          {late && !overdue && <Pill tone="warning" label={marks.late} />}
+          {overdue && <Pill tone="danger" label={t`Overdue`} />}
+          {late && !overdue && <Pill tone="warning" label={t`Late`} />}
         </View>
-        {score !== null && <Text weight="bold">{roster.score(score)}</Text>}
+        {score !== null && <Text weight="bold">{t`Score ${score}`}</Text>}
       </View>
-      <Text variant="caption">{dotted(className, scopes.due(formatDay(dueDate)))}</Text>
+      <Text variant="caption">{dotted(className, t`Due ${{ day: formatDay(dueDate) }}`)}</Text>
       <View className="mt-0.5 flex-row flex-wrap gap-x-4 gap-y-1">
         {activities.map((activity) => (
           <View key={activity.id} className="flex-row items-center gap-1">
@@ -33,10 +32,10 @@ function AssignmentRow({ assignment }: { assignment: ReportAssignment }) {
               name={activityIcons[activity.activityType]}
               size={15}
               tone={activity.score === null ? "secondary" : "done"}
-              label={activityNames[activity.activityType]}
+              label={activityName(activity.activityType)}
             />
             <Text variant="caption" tone={activity.score === null ? "secondary" : "default"}>
-              {activity.score ?? report.items(activity.itemsDone, activity.itemsTotal)}
+              {activity.score ?? formatFraction(activity.itemsDone, activity.itemsTotal)}
             </Text>
           </View>
         ))}
@@ -52,11 +51,11 @@ interface AssignmentScoresProps {
 
 export function AssignmentScores({ assignments, more }: AssignmentScoresProps) {
   return (
-    <ReportSection title={report.assignments} empty={report.noAssignments}>
+    <ReportSection title={t`Assignments`} empty={t`Nothing has been assigned to this student yet.`}>
       {assignments.map((assignment) => (
         <AssignmentRow key={assignment.id} assignment={assignment} />
       ))}
-      {more && <Button variant="plain" compact label={classView.showEarlier} {...more} />}
+      {more && <Button variant="plain" compact label={t`Show earlier`} {...more} />}
     </ReportSection>
   );
 }

@@ -3,15 +3,19 @@ import {
   SPEAKING_PASS_SCORE,
   type HardSentence,
 } from "@english-homework/core";
+import { plural, t } from "@lingui/core/macro";
 import { View } from "react-native";
 import { Pill } from "@/components/ui/pill";
 import { Text } from "@/components/ui/text";
-import { report } from "@/constants/wording/report";
 import { ReportSection } from "./report-section";
 
 export function HardSentences({ sentences }: { sentences: HardSentence[] }) {
   return (
-    <ReportSection folded title={report.hardSentences} empty={report.noHardSentences}>
+    <ReportSection
+      folded
+      title={t`Hard sentences`}
+      empty={t`None yet. Sentences with low speaking or dictation scores appear here.`}
+    >
       {sentences.map(({ sentenceId, english, averageScore, failedTakes }) => (
         <View
           key={sentenceId}
@@ -25,13 +29,19 @@ export function HardSentences({ sentences }: { sentences: HardSentence[] }) {
                 variant="caption"
                 tone={failedTakes >= HARD_SENTENCE_FAILED_TAKES ? "danger" : "secondary"}
               >
-                {report.failedTakes(failedTakes)}
+                {plural(
+                  { takes: failedTakes },
+                  {
+                    one: "# speaking take under the pass mark",
+                    other: "# speaking takes under the pass mark",
+                  },
+                )}
               </Text>
             )}
           </View>
           <Pill
             tone={averageScore < SPEAKING_PASS_SCORE ? "danger" : "warning"}
-            label={report.average(averageScore)}
+            label={t`Average ${{ score: averageScore }}`}
           />
         </View>
       ))}

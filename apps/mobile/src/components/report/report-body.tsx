@@ -1,7 +1,7 @@
 import type { StudentReport } from "@english-homework/core";
+import { t } from "@lingui/core/macro";
 import type { ComponentProps } from "react";
 import { View } from "react-native";
-import { report as wording } from "@/constants/wording/report";
 import { useColumns } from "@/hooks/use-columns";
 import { AssignmentScores } from "./assignment-scores";
 import { HardSentences } from "./hard-sentences";
@@ -22,11 +22,15 @@ export function ReportBody({ report, more }: ReportBodyProps) {
     <>
       <HardSentences sentences={report.hardSentences} />
       <WrongItems
-        title={wording.wrongItems}
+        title={t`Recent wrong answers`}
         items={report.wrongItems.filter((item) => !item.flagged)}
       />
       {flagged.length > 0 && (
-        <WrongItems title={wording.flagged} note={wording.flaggedAdvice} items={flagged} />
+        <WrongItems
+          title={t`Flagged compositions`}
+          note={t`These differ from the model answer, but may still be good English.`}
+          items={flagged}
+        />
       )}
     </>
   );

@@ -1,10 +1,10 @@
+import { t } from "@lingui/core/macro";
 import { Children, useState, type ReactNode } from "react";
 import { View } from "react-native";
 import { Button } from "@/components/ui/button";
 import { RowGroup } from "@/components/ui/row-group";
 import { SectionTitle } from "@/components/ui/section-title";
 import { Text } from "@/components/ui/text";
-import { classView } from "@/constants/wording/classes";
 
 const FIRST_ROWS = 5;
 
@@ -29,12 +29,7 @@ export function ReportSection({ title, empty, note, folded, children }: ReportSe
       <RowGroup>
         {shown}
         {shown.length < rows.length && (
-          <Button
-            variant="plain"
-            compact
-            label={classView.showMore}
-            onPress={() => setExpanded(true)}
-          />
+          <Button variant="plain" compact label={t`Show more`} onPress={() => setExpanded(true)} />
         )}
         {rows.length === 0 && (
           <Text variant="caption" className="p-4">

@@ -1,12 +1,21 @@
 import { roundedMean, type TrendPoint } from "@english-homework/core";
+import { plural, t } from "@lingui/core/macro";
 import { View } from "react-native";
 import { LazyPart } from "@/components/shared/lazy-part";
 import { Text } from "@/components/ui/text";
-import { report } from "@/constants/wording/report";
 import { formatDayRange } from "@/utils/dates";
 import { ReportSection } from "./report-section";
 
 const loadChart = () => import("./trend-chart");
+
+function describeChart(scores: number, [from = "", to]: string[]): string {
+  return to
+    ? plural(scores, {
+        one: `Chart of # score, ${from} to ${to}`,
+        other: `Chart of # scores, ${from} to ${to}`,
+      })
+    : plural(scores, { one: `Chart of # score, ${from}`, other: `Chart of # scores, ${from}` });
+}
 
 export function ScoreTrend({ points }: { points: TrendPoint[] }) {
   const [first] = points;
@@ -14,16 +23,19 @@ export function ScoreTrend({ points }: { points: TrendPoint[] }) {
   const average = roundedMean(points.map((point) => point.score));
   const days = first && last ? formatDayRange(first.date, last.date) : [];
   return (
-    <ReportSection title={report.trend} empty={report.noTrend}>
+    <ReportSection
+      title={t`Score trend`}
+      empty={t`The trend starts with the first finished activity.`}
+    >
       {last && average !== null && (
         <View className="gap-3 p-4">
-          <Text variant="label">{report.trendSummary(last.score, average)}</Text>
+          <Text variant="label">{t`Latest ${{ latest: last.score }} · average ${average}`}</Text>
           <LazyPart load={loadChart}>
             {({ TrendChart }) => (
               <View
                 accessible
                 role="img"
-                aria-label={report.trendLabel(points.length, days)}
+                aria-label={describeChart(points.length, days)}
                 className="gap-1"
               >
                 <TrendChart points={points} />

@@ -1,13 +1,12 @@
 import type { WrongItem } from "@english-homework/core";
+import { t } from "@lingui/core/macro";
 import { View } from "react-native";
 import { ActivityHeading, ModelAnswer } from "@/components/class/quoted-item";
 import { Text } from "@/components/ui/text";
-import { roster } from "@/constants/wording/classes";
-import { dotted } from "@/constants/wording/common";
-import { report } from "@/constants/wording/report";
 import { useClockStore } from "@/stores/clock-store";
 import { quoteAnswer } from "@/utils/classes/quote-answer";
 import { formatAgo } from "@/utils/dates";
+import { dotted } from "@/utils/wording";
 import { ReportSection } from "./report-section";
 
 function WrongAnswer({ wrong }: { wrong: WrongItem }) {
@@ -18,7 +17,7 @@ function WrongAnswer({ wrong }: { wrong: WrongItem }) {
       <ActivityHeading activityType={activityType}>
         <Text variant="caption">
           {dotted(
-            activityType !== "vocab" && roster.score(score),
+            activityType !== "vocab" && t`Score ${score}`,
             formatAgo(createdAt, now, timeZone),
           )}
         </Text>
@@ -39,7 +38,7 @@ interface WrongItemsProps {
 
 export function WrongItems({ items, ...section }: WrongItemsProps) {
   return (
-    <ReportSection folded empty={report.noWrongItems} {...section}>
+    <ReportSection folded empty={t`No wrong answers lately.`} {...section}>
       {items.map((wrong) => (
         <WrongAnswer key={wrong.id} wrong={wrong} />
       ))}

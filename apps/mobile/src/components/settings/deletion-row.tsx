@@ -1,7 +1,7 @@
+import { t } from "@lingui/core/macro";
 import { useState } from "react";
 import { ConfirmDialog } from "@/components/ui/confirm-dialog";
 import { Row } from "@/components/ui/row-group";
-import { settings } from "@/constants/wording/account";
 import { useProfile, useSession } from "@/hooks/use-session";
 import { failureMessage } from "@/services/api/api-error";
 import { requestDeletion } from "@/stores/session-store";
@@ -21,8 +21,8 @@ export function DeletionRow() {
       <Row
         icon="hourglass-outline"
         tone="warning"
-        label={settings.deletionRequested}
-        detail={settings.deletionPending}
+        label={t`Deletion requested`}
+        detail={t`Your academy will complete it. Contact them if you change your mind.`}
       />
     );
   }
@@ -31,15 +31,15 @@ export function DeletionRow() {
       <Row
         icon="trash-outline"
         tone="danger"
-        label={settings.requestDeletion}
+        label={t`Request account deletion`}
         onPress={() => setDialog({})}
       />
       <ConfirmDialog
         {...dialog}
         visible={dialog !== null}
-        title={settings.deletionTitle}
-        message={settings.deletionWarning}
-        confirmLabel={settings.deletionConfirm}
+        title={t`Request account deletion?`}
+        message={t`Your academy will delete your account, answers and recordings. This cannot be undone. Until then you can use the app as usual.`}
+        confirmLabel={t`Request deletion`}
         onConfirm={confirm}
         onCancel={() => setDialog(null)}
       />

@@ -1,12 +1,26 @@
+import { plural, t } from "@lingui/core/macro";
 import { useEffect, useState } from "react";
 import { ConfirmDialog } from "@/components/ui/confirm-dialog";
 import { Row } from "@/components/ui/row-group";
-import { settings } from "@/constants/wording/account";
 import { useSession } from "@/hooks/use-session";
 import { useUnsentRecordings } from "@/hooks/use-unsent-recordings";
 import { useOutboxStore } from "@/stores/homework-store";
 import { countUnsent, sendBeforeSignOut, signOut } from "@/stores/session-store";
 import { showToast } from "@/stores/toast-store";
+
+const WARNINGS = {
+  student: (unsent: number) =>
+    plural(unsent, {
+      one: "Signing out deletes # unsent item from this device, and your teacher will not get it. To keep your work, stay signed in until you are online.",
+      other:
+        "Signing out deletes # unsent items from this device, and your teacher will not get them. To keep your work, stay signed in until you are online.",
+    }),
+  teacher: (unsent: number) =>
+    plural(unsent, {
+      one: "Signing out deletes # comment that you typed in Review and have not saved.",
+      other: "Signing out deletes # comments that you typed in Review and have not saved.",
+    }),
+};
 
 export function SignOutRow() {
   const session = useSession();
@@ -23,7 +37,7 @@ export function SignOutRow() {
     void countUnsent(session).then((left) => {
       if (!current || session.closed.aborted) return;
       setUnsent(left);
-      if (left === 0) showToast(settings.allSent, "done");
+      if (left === 0) showToast(t`Everything is sent. You can sign out now.`, "done");
     });
     return () => void (current = false);
   }, [answers, recordings, session, warning]);
@@ -31,7 +45,7 @@ export function SignOutRow() {
   function run(step: () => Promise<void>) {
     setBusy(true);
     void step()
-      .catch(() => showToast(settings.signOutFailed, "danger"))
+      .catch(() => showToast(t`Could not sign out. Try again.`, "danger"))
       .then(() => setBusy(false));
   }
 
@@ -45,16 +59,16 @@ export function SignOutRow() {
     <>
       <Row
         icon="log-out-outline"
-        label={settings.signOut}
+        label={t`Sign out`}
         busy={busy}
         onPress={() => run(sendThenSignOut)}
       />
       <ConfirmDialog
         visible={warning}
-        title={settings.signOutTitle(unsent)}
-        message={settings.signOutWarning[session.user.role](unsent)}
-        confirmLabel={settings.signOutAnyway}
-        cancelLabel={settings.staySignedIn}
+        title={plural(unsent, { one: "# item not sent", other: "# items not sent" })}
+        message={WARNINGS[session.user.role](unsent)}
+        confirmLabel={t`Delete and sign out`}
+        cancelLabel={t`Stay signed in`}
         busy={busy}
         onConfirm={() => run(() => signOut(session))}
         onCancel={() => setUnsent(0)}

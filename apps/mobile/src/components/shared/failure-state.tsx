@@ -1,5 +1,5 @@
+import { t } from "@lingui/core/macro";
 import { Banner } from "@/components/ui/banner";
-import { common, failures } from "@/constants/wording/common";
 import {
   explainFailure,
   failureMessage,
@@ -25,8 +25,8 @@ export function NoAccessState() {
   return (
     <EmptyState
       icon="lock-closed-outline"
-      title={failures.noAccess.title}
-      message={failures.noAccess.advice}
+      title={t`No access`}
+      message={t`It may have been removed, or it is not yours.`}
     />
   );
 }
@@ -41,7 +41,7 @@ export function FailureState({ error, onRetry, retrying }: FailureProps & { retr
       icon={ICONS[kind] ?? "alert-circle-outline"}
       title={title}
       message={advice}
-      action={{ label: common.retry, onPress: onRetry, busy: retrying }}
+      action={{ label: t`Retry`, onPress: onRetry, busy: retrying }}
     />
   );
 }
@@ -52,7 +52,7 @@ export function FailureBanner({ error, onRetry }: FailureProps) {
     <Banner
       icon={ICONS[toApiError(error).kind]}
       message={failureMessage(error)}
-      action={{ label: common.retry, onPress: onRetry }}
+      action={{ label: t`Retry`, onPress: onRetry }}
     />
   );
 }

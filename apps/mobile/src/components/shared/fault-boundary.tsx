@@ -1,7 +1,7 @@
+import { t } from "@lingui/core/macro";
 import { Component, type ReactNode } from "react";
 import { Screen } from "@/components/ui/screen";
 import { ScreenHeader } from "@/components/ui/screen-header";
-import { common } from "@/constants/wording/common";
 import { FailureState } from "./failure-state";
 
 interface FaultBoundaryProps {
@@ -19,7 +19,7 @@ export class FaultBoundary extends Component<FaultBoundaryProps, { error?: unkno
     const { error } = this.state;
     if (!error) return this.props.children;
     return (
-      <Screen header={<ScreenHeader title={common.appName} back={this.props.canGoBack} />}>
+      <Screen header={<ScreenHeader title={t`English Homework`} back={this.props.canGoBack} />}>
         <FailureState error={error} onRetry={() => this.setState({ error: undefined })} />
       </Screen>
     );

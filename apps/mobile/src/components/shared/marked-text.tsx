@@ -1,7 +1,8 @@
 import type { Segment } from "@english-homework/core";
+import { t } from "@lingui/core/macro";
 import { Platform } from "react-native";
 import { Span, Text, type TextProps } from "@/components/ui/text";
-import { common } from "@/constants/wording/common";
+import { formatList } from "@/utils/wording";
 
 interface MarkedTextProps extends TextProps {
   segments: readonly Segment[];
@@ -13,7 +14,9 @@ export function MarkedText({ segments, mark = "missed", ...props }: MarkedTextPr
   const sentence = segments.map(({ text }) => text).join("");
   const marked = segments.filter((segment) => segment.marked).map(({ text }) => text);
   const spoken =
-    marked.length > 0 && Platform.OS !== "web" ? common.markedWords(sentence, marked) : undefined;
+    marked.length > 0 && Platform.OS !== "web"
+      ? t`${sentence} Marked: ${{ words: formatList(marked) }}`
+      : undefined;
   return (
     <Text accessibilityLabel={spoken} {...props}>
       {segments.map(({ text, marked }, index) =>

@@ -1,11 +1,11 @@
 import { MAX_LOGIN_ID_LENGTH, MAX_PASSWORD_LENGTH, type Credentials } from "@english-homework/core";
+import { t } from "@lingui/core/macro";
 import { useState } from "react";
 import { Controller, useForm } from "react-hook-form";
 import { Button } from "@/components/ui/button";
 import { Card } from "@/components/ui/card";
 import { IconButton } from "@/components/ui/icon-button";
 import { TextField } from "@/components/ui/text-field";
-import { signIn as wording } from "@/constants/wording/account";
 import { toApiError, type ApiError } from "@/services/api/api-error";
 import { haptics } from "@/services/haptics";
 import { signIn } from "@/stores/session-store";
@@ -38,12 +38,12 @@ export function SignInForm() {
       <Controller
         control={control}
         name="loginId"
-        rules={{ validate: (loginId) => loginId.trim() !== "" || wording.idMissing }}
+        rules={{ validate: (loginId) => loginId.trim() !== "" || t`Enter your ID` }}
         render={({ field, fieldState }) => (
           <TextField
             {...AS_TYPED}
             ref={field.ref}
-            label={wording.id}
+            label={t`ID`}
             icon="person-outline"
             value={field.value}
             onChangeText={field.onChange}
@@ -60,12 +60,12 @@ export function SignInForm() {
       <Controller
         control={control}
         name="password"
-        rules={{ required: wording.passwordMissing }}
+        rules={{ required: t`Enter your password` }}
         render={({ field, fieldState }) => (
           <TextField
             {...AS_TYPED}
             ref={field.ref}
-            label={wording.password}
+            label={t`Password`}
             icon="lock-closed-outline"
             value={field.value}
             onChangeText={field.onChange}
@@ -78,19 +78,14 @@ export function SignInForm() {
             trailing={
               <IconButton
                 icon={passwordShown ? "eye-off-outline" : "eye-outline"}
-                label={passwordShown ? wording.hidePassword : wording.showPassword}
+                label={passwordShown ? t`Hide password` : t`Show password`}
                 onPress={() => setPasswordShown(!passwordShown)}
               />
             }
           />
         )}
       />
-      <Button
-        label={wording.submit}
-        onPress={submit}
-        busy={formState.isSubmitting}
-        className="mt-1"
-      />
+      <Button label={t`Sign in`} onPress={submit} busy={formState.isSubmitting} className="mt-1" />
     </Card>
   );
 }

@@ -1,6 +1,5 @@
+import { plural, t } from "@lingui/core/macro";
 import { Banner } from "@/components/ui/banner";
-import { signIn } from "@/constants/wording/account";
-import { common } from "@/constants/wording/common";
 import { failureMessage, type ApiError } from "@/services/api/api-error";
 import { useSessionStore } from "@/stores/session-store";
 
@@ -15,22 +14,43 @@ interface SignInNoticeProps {
 export function SignInNotice({ failure, onRetry }: SignInNoticeProps) {
   const ended = useSessionStore((state) => state.ended);
   if (!failure) {
-    if (ended === "inactive") return <Banner tone="danger" message={signIn.inactive} />;
+    if (ended === "inactive")
+      return <Banner tone="danger" message={t`Account inactive, contact your academy`} />;
     return (
-      ended && <Banner tone="info" icon="information-circle-outline" message={signIn.expired} />
+      ended && (
+        <Banner
+          tone="info"
+          icon="information-circle-outline"
+          message={t`Please sign in again. Your work is saved on this device.`}
+        />
+      )
     );
   }
   const { kind, status, retryAfterMs = MINUTE_MS } = failure;
-  if (status === 403) return <Banner tone="danger" message={signIn.inactive} />;
+  if (status === 403)
+    return <Banner tone="danger" message={t`Account inactive, contact your academy`} />;
   if (status === 429) {
     return (
-      <Banner icon="time-outline" message={signIn.throttled(Math.ceil(retryAfterMs / MINUTE_MS))} />
+      <Banner
+        icon="time-outline"
+        message={plural(
+          { minutes: Math.ceil(retryAfterMs / MINUTE_MS) },
+          {
+            one: "Too many tries. Wait # minute and try again.",
+            other: "Too many tries. Wait # minutes and try again.",
+          },
+        )}
+      />
     );
   }
-  if (kind === "refused") return <Banner tone="danger" message={signIn.incorrect} />;
-  const action = { label: common.retry, onPress: onRetry };
+  if (kind === "refused") return <Banner tone="danger" message={t`ID or password is incorrect`} />;
+  const action = { label: t`Retry`, onPress: onRetry };
   return kind === "offline" ? (
-    <Banner icon="cloud-offline-outline" message={signIn.offline} action={action} />
+    <Banner
+      icon="cloud-offline-outline"
+      message={t`Can't reach your academy. Check your connection.`}
+      action={action}
+    />
   ) : (
     <Banner message={failureMessage(failure)} action={action} />
   );

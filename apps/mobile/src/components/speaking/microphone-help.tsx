@@ -1,7 +1,7 @@
+import { t } from "@lingui/core/macro";
 import { View } from "react-native";
 import { Sheet } from "@/components/ui/sheet";
 import { Text } from "@/components/ui/text";
-import { speaking } from "@/constants/wording/speaking";
 
 interface MicrophoneHelpProps {
   visible: boolean;
@@ -10,9 +10,14 @@ interface MicrophoneHelpProps {
 
 /** Stands in for system settings in a browser, where no page can open them. */
 export function MicrophoneHelp(props: MicrophoneHelpProps) {
+  const steps = [
+    t`Tap the icon beside this page's address, at the top or bottom of the browser.`,
+    t`Open the site's settings or permissions, and set Microphone to Allow.`,
+    t`Come back here. Reload the page if nothing changes.`,
+  ];
   return (
-    <Sheet title={speaking.browserHelp.title} {...props}>
-      {speaking.browserHelp.steps.map((step, index) => (
+    <Sheet title={t`Allow the microphone`} {...props}>
+      {steps.map((step, index) => (
         <View key={step} className="flex-row gap-3">
           <Text weight="bold">{index + 1}.</Text>
           <Text className="flex-1">{step}</Text>

@@ -1,8 +1,7 @@
 import { SPEAKING_TAKES } from "@english-homework/core";
+import { t } from "@lingui/core/macro";
 import type { ComponentProps } from "react";
 import { Button } from "@/components/ui/button";
-import { common } from "@/constants/wording/common";
-import { speaking } from "@/constants/wording/speaking";
 import { useOnline } from "@/hooks/use-online";
 import { requestMicrophone } from "@/stores/microphone-store";
 import type { MicrophoneStatus } from "@/types/microphone";
@@ -32,14 +31,15 @@ export function RecordButton({
   const begin = microphone === "granted" ? start : () => void requestMicrophone();
 
   function look(): Omit<ComponentProps<typeof Button>, "onPress"> {
-    if (phase === "recording") return { label: speaking.stop, icon: "stop", variant: "danger" };
-    if (phase) return { label: speaking[phase], busy: true };
+    if (phase === "recording") return { label: t`Stop recording`, icon: "stop", variant: "danger" };
+    if (phase)
+      return { label: phase === "starting" ? t`Getting ready…` : t`Checking…`, busy: true };
     const off = { variant: "secondary", disabled: true } as const;
     if (takesUsed >= SPEAKING_TAKES)
-      return { ...off, label: speaking.noTakesLeft, icon: "mic-off-outline" };
-    if (!online) return { ...off, label: common.needsConnection, icon: "cloud-offline-outline" };
+      return { ...off, label: t`No takes left`, icon: "mic-off-outline" };
+    if (!online) return { ...off, label: t`Needs connection`, icon: "cloud-offline-outline" };
     return {
-      label: takesUsed > 0 ? speaking.recordAgain : speaking.record,
+      label: takesUsed > 0 ? t`Record again` : t`Record`,
       icon: "mic",
       variant: optional ? "secondary" : "primary",
       disabled: microphone === null,

@@ -4,6 +4,7 @@ import {
   SPEAKING_TAKES,
   type Sentence,
 } from "@english-homework/core";
+import { t } from "@lingui/core/macro";
 import { useState } from "react";
 import { View } from "react-native";
 import { ClipButton } from "@/components/audio/clip-button";
@@ -13,14 +14,13 @@ import { Banner } from "@/components/ui/banner";
 import { Button } from "@/components/ui/button";
 import { Card } from "@/components/ui/card";
 import { Text } from "@/components/ui/text";
-import { player } from "@/constants/wording/player";
-import { speaking } from "@/constants/wording/speaking";
 import { useMicrophone } from "@/hooks/use-microphone";
 import { useOnline } from "@/hooks/use-online";
 import { useSettled } from "@/hooks/use-settled";
 import { useSpeakingTurn } from "@/hooks/use-speaking-turn";
 import type { ItemViewProps } from "@/types/item-view";
 import { isLongSentence } from "@/utils/long-sentence";
+import { explainUncounted } from "@/utils/uncounted-take";
 import { MicrophoneNeeded } from "./microphone-needed";
 import { RecordButton } from "./record-button";
 import { SubmitTake } from "./submit-take";
@@ -56,7 +56,7 @@ export function SpeakingItem(props: ItemViewProps<Sentence>) {
   const footer = (
     <>
       {recorder.uncounted && !blockedBy && (
-        <Banner message={speaking.uncounted[recorder.uncounted]} />
+        <Banner message={explainUncounted(recorder.uncounted)} />
       )}
       {!blockedBy && (
         <TakeStatus
@@ -76,7 +76,7 @@ export function SpeakingItem(props: ItemViewProps<Sentence>) {
         )}
         <Button
           variant={timeToGoOn ? "primary" : "secondary"}
-          label={shown ? player.next : speaking.skip}
+          label={shown ? t`Next` : t`Skip`}
           onPress={shown ? finish : skip}
           disabled={busy || !settled}
           className="grow"
@@ -90,7 +90,7 @@ export function SpeakingItem(props: ItemViewProps<Sentence>) {
       <Card className="gap-2">
         <View className="flex-row flex-wrap items-center justify-between gap-2">
           <Text tone="secondary" className="max-w-full">
-            {speaking.instruction}
+            {t`Read this aloud`}
           </Text>
           <ClipButton item={item} disabled={busy} />
         </View>

@@ -1,10 +1,9 @@
 import { scoreTake, type Sentence } from "@english-homework/core";
+import { t } from "@lingui/core/macro";
 import { useState } from "react";
 import { View } from "react-native";
 import { Button } from "@/components/ui/button";
 import { Text } from "@/components/ui/text";
-import { recordings } from "@/constants/wording/recordings";
-import { speaking } from "@/constants/wording/speaking";
 import { useDelivery } from "@/hooks/use-delivery";
 import { useSession } from "@/hooks/use-session";
 import { recordingQueueOf } from "@/stores/recording-queue-store";
@@ -20,9 +19,10 @@ interface SubmitTakeProps {
 }
 
 function explain(delivery: Delivery | undefined, number: number): string {
-  if (!delivery) return speaking.submitChoice(number);
-  if (delivery.status === "submitted") return speaking.submitted(number);
-  return delivery.refusal ?? recordings.waiting;
+  if (!delivery)
+    return t`Sends take ${number} for your teacher to hear. Your score is sent either way.`;
+  if (delivery.status === "submitted") return t`Take ${number} is with your teacher.`;
+  return delivery.refusal ?? t`Saved on this device. It goes to your teacher as soon as it can.`;
 }
 
 export function SubmitTake({ assignmentId, sentence, take, number }: SubmitTakeProps) {
@@ -44,7 +44,7 @@ export function SubmitTake({ assignmentId, sentence, take, number }: SubmitTakeP
         autoScore: scoreTake(sentence.english, recognisedText).score,
         createdAt: new Date().toISOString(),
       })
-      .catch(() => showToast(speaking.submitFailed, "danger"));
+      .catch(() => showToast(t`This take couldn't be saved for sending. Try again.`, "danger"));
     setSaving(false);
   }
 
@@ -53,7 +53,7 @@ export function SubmitTake({ assignmentId, sentence, take, number }: SubmitTakeP
       <Button
         variant="secondary"
         icon="paper-plane-outline"
-        label={speaking.submit}
+        label={t`Submit to teacher`}
         onPress={() => void submit()}
         busy={saving}
         disabled={delivery !== undefined}

@@ -1,4 +1,5 @@
 import { scoreTake } from "@english-homework/core";
+import { t } from "@lingui/core/macro";
 import { View } from "react-native";
 import { PlayButton } from "@/components/audio/play-button";
 import { DeliveryPill } from "@/components/recordings/delivery-pill";
@@ -7,7 +8,6 @@ import { Icon } from "@/components/ui/icon";
 import { Pill } from "@/components/ui/pill";
 import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
-import { speaking } from "@/constants/wording/speaking";
 import { useDelivery } from "@/hooks/use-delivery";
 import { useSession } from "@/hooks/use-session";
 import { takeAudioUri } from "@/services/speaking/take-audio";
@@ -38,8 +38,8 @@ function TakeRow({ take, number, score, best, chosen, onChoose }: TakeRowProps) 
           tone={chosen ? "default" : "secondary"}
         />
         <View className="flex-1 flex-row flex-wrap items-center gap-x-2 gap-y-1">
-          <Text variant="label">{speaking.take(number)}</Text>
-          {best && <Pill label={speaking.best} tone="accent" />}
+          <Text variant="label">{t`Take ${number}`}</Text>
+          {best && <Pill label={t`Best`} tone="accent" />}
           {delivery && <DeliveryPill {...delivery} />}
           <Text weight="bold" className="ml-auto">
             {score}
@@ -50,7 +50,7 @@ function TakeRow({ take, number, score, best, chosen, onChoose }: TakeRowProps) 
         iconOnly
         soundKey={take.id}
         source={() => takeAudioUri(userId, take.audioName)}
-        label={speaking.playTake(number)}
+        label={t`Play take ${number}`}
       />
     </View>
   );
@@ -67,7 +67,7 @@ interface TakeListProps {
 export function TakeList({ english, takes, bestIndex, chosenIndex, onChoose }: TakeListProps) {
   return (
     <Card padded={false}>
-      <View role="radiogroup" aria-label={speaking.takes}>
+      <View role="radiogroup" aria-label={t`Your takes`}>
         {takes.map((take, index) => (
           <TakeRow
             key={take.id}

@@ -1,11 +1,11 @@
-import { markExtraWords, scoreTake } from "@english-homework/core";
+import { markExtraWords, scoreTake, SPEAKING_PASS_SCORE } from "@english-homework/core";
+import { t } from "@lingui/core/macro";
 import { useEffect } from "react";
 import { AccessibilityInfo, View } from "react-native";
 import { MarkedText } from "@/components/shared/marked-text";
 import { Card } from "@/components/ui/card";
 import { Icon } from "@/components/ui/icon";
 import { Text } from "@/components/ui/text";
-import { speaking } from "@/constants/wording/speaking";
 import { useColors } from "@/hooks/use-theme";
 import type { Take } from "@/types/speaking";
 
@@ -19,10 +19,10 @@ export function TakeResult({ english, take, number }: TakeResultProps) {
   const colors = useColors();
   const { score, correct } = scoreTake(english, take.recognisedText);
   const tone = correct ? "done" : "danger";
-  const verdict = correct ? speaking.passed : speaking.notPassed;
+  const verdict = correct ? t`Well read` : t`Not quite`;
 
   useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(`${verdict}. ${speaking.score(score)}`);
+    AccessibilityInfo.announceForAccessibility(t`${verdict}. Score ${score}`);
   }, [verdict, score]);
 
   return (
@@ -33,13 +33,15 @@ export function TakeResult({ english, take, number }: TakeResultProps) {
           <Text variant="section" tone={tone} className="grow">
             {verdict}
           </Text>
-          <Text variant="section">{speaking.score(score)}</Text>
+          <Text variant="section">{t`Score ${score}`}</Text>
         </View>
         <View>
-          <Text variant="caption">{speaking.heard(number)}</Text>
+          <Text variant="caption">{t`In take ${number} we heard`}</Text>
           <MarkedText segments={markExtraWords(english, take.recognisedText)} />
         </View>
-        {score < 100 && <Text variant="caption">{speaking.advice}</Text>}
+        {score < 100 && (
+          <Text variant="caption">{t`Practise the words underlined above. ${SPEAKING_PASS_SCORE} or more passes.`}</Text>
+        )}
       </View>
     </Card>
   );

@@ -1,10 +1,10 @@
-import { scoreTake, TAKE_LIMIT_MS } from "@english-homework/core";
+import { scoreTake, SPEAKING_TAKES, TAKE_LIMIT_MS } from "@english-homework/core";
+import { t } from "@lingui/core/macro";
 import { useEffect, useState } from "react";
 import { View } from "react-native";
 import { Icon } from "@/components/ui/icon";
 import { ProgressBar } from "@/components/ui/progress-bar";
 import { Text } from "@/components/ui/text";
-import { speaking } from "@/constants/wording/speaking";
 import type { Take } from "@/types/speaking";
 
 const LIMIT_SECONDS = TAKE_LIMIT_MS / 1000;
@@ -20,11 +20,11 @@ function Countdown() {
     <View className="flex-row items-center gap-2">
       <Icon name="ellipse" size={10} tone="danger" />
       <Text variant="label" weight="semibold" tone="danger">
-        {speaking.speakNow}
+        {t`Speak now`}
       </Text>
       <ProgressBar value={left} max={LIMIT_SECONDS} tone="danger" className="flex-1" />
       <Text variant="caption" className="min-w-14 text-right">
-        {speaking.secondsLeft(left)}
+        {t`${{ seconds: left }} s left`}
       </Text>
     </View>
   );
@@ -48,11 +48,13 @@ export function TakeStatus({ recording, english, takes }: TakeStatusProps) {
         <View className="flex-row flex-wrap justify-center gap-x-3">
           {last && (
             <Text variant="caption" weight="semibold" tone={last.correct ? "done" : "danger"}>
-              {speaking.lastTake(last.score)}
+              {t`Last take: ${{ score: last.score }}`}
             </Text>
           )}
           <Text variant="caption" className="max-w-full text-center">
-            {last ? speaking.takesUsed(takes.length) : speaking.hint}
+            {last
+              ? t`${{ used: takes.length }} of ${SPEAKING_TAKES} takes used`
+              : t`You have ${SPEAKING_TAKES} takes, and your best one counts.`}
           </Text>
         </View>
       )}

@@ -1,11 +1,11 @@
 import type { Progress, ProgressStatus } from "@english-homework/core";
+import { t } from "@lingui/core/macro";
 import { View } from "react-native";
 import { Icon } from "@/components/ui/icon";
 import { activityIcons } from "@/constants/activity-icons";
 import type { Tone } from "@/constants/theme";
-import { activityNames } from "@/constants/wording/common";
-import { card } from "@/constants/wording/today";
 import type { IconName } from "@/types/icon";
+import { activityName, statusName } from "@/utils/wording";
 
 /** Each state has a sign of its own beside its colour. */
 export const STATUS_LOOKS: Record<ProgressStatus, { tone: Tone; sign?: IconName }> = {
@@ -25,7 +25,7 @@ export function ActivityMarks({ activities }: { activities: readonly Progress[] 
               name={activityIcons[activityType]}
               size={18}
               tone={tone}
-              label={card.activity(activityNames[activityType], status)}
+              label={t`${{ activity: activityName(activityType) }}: ${{ status: statusName(status) }}`}
             />
             {sign && <Icon name={sign} size={13} tone={tone} />}
           </View>

@@ -1,8 +1,8 @@
+import { plural } from "@lingui/core/macro";
 import { useNavigation } from "@react-navigation/native";
 import { Card } from "@/components/ui/card";
 import { Icon } from "@/components/ui/icon";
 import { Text } from "@/components/ui/text";
-import { today } from "@/constants/wording/today";
 import { useNewCommentCount } from "@/hooks/use-new-comment-count";
 
 export function CommentsRow() {
@@ -17,7 +17,10 @@ export function CommentsRow() {
     >
       <Icon name="chatbubble-ellipses-outline" tone="info" />
       <Text variant="label" weight="semibold" className="flex-1">
-        {today.newComments(comments)}
+        {plural(comments, {
+          one: "# new comment from your teacher",
+          other: "# new comments from your teacher",
+        })}
       </Text>
       <Icon name="chevron-forward" size={18} tone="secondary" />
     </Card>

@@ -1,10 +1,10 @@
 import type { StudentProgress } from "@english-homework/core";
+import { t } from "@lingui/core/macro";
 import { useWindowDimensions } from "react-native";
 import { Button } from "@/components/ui/button";
-import { activityNames } from "@/constants/wording/common";
-import { today } from "@/constants/wording/today";
 import { haptics } from "@/services/haptics";
 import type { ActivityKey } from "@/types/homework";
+import { activityName } from "@/utils/wording";
 
 /** On a narrower phone the label needs the whole button. */
 const WIDTH_FOR_ICON = 360;
@@ -21,7 +21,7 @@ export function ContinueButton({ activity, onOpen }: ContinueButtonProps) {
     <Button
       variant="accent"
       icon={width < WIDTH_FOR_ICON ? undefined : "play"}
-      label={today.continueWith(activityNames[activityType], itemsDone + 1, itemsTotal)}
+      label={t`Continue: ${{ activity: activityName(activityType) }} ${{ position: itemsDone + 1 }}\u00a0/\u00a0${{ total: itemsTotal }}`}
       onPress={() => {
         haptics.tap();
         onOpen({ assignmentId, activityType });

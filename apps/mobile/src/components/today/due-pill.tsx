@@ -1,6 +1,6 @@
 import { totalsOf, type Homework } from "@english-homework/core";
+import { t } from "@lingui/core/macro";
 import { Pill } from "@/components/ui/pill";
-import { card } from "@/constants/wording/today";
 import { useClockStore } from "@/stores/clock-store";
 import { formatRelativeDay, formatShortDay } from "@/utils/dates";
 
@@ -13,11 +13,12 @@ export function DuePill({ homework }: { homework: Homework }) {
       <Pill
         icon="checkmark"
         tone={late ? "warning" : "done"}
-        label={late ? card.doneLate : card.done}
+        label={late ? t`Done late` : t`Done`}
       />
     );
   }
-  if (dueDate < today) return <Pill tone="danger" label={card.overdue(formatShortDay(dueDate))} />;
-  if (dueDate === today) return <Pill tone="accent" label={card.dueToday} />;
+  if (dueDate < today)
+    return <Pill tone="danger" label={t`Overdue · ${{ day: formatShortDay(dueDate) }}`} />;
+  if (dueDate === today) return <Pill tone="accent" label={t`Due today`} />;
   return <Pill tone="info" label={formatRelativeDay(dueDate, today)} />;
 }

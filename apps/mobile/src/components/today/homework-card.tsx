@@ -1,4 +1,5 @@
 import { totalsOf, type Homework } from "@english-homework/core";
+import { t } from "@lingui/core/macro";
 import { useNavigation } from "@react-navigation/native";
 import { View } from "react-native";
 import { Card } from "@/components/ui/card";
@@ -7,12 +8,11 @@ import { IconTile } from "@/components/ui/icon-tile";
 import { ProgressBar } from "@/components/ui/progress-bar";
 import { Span, Text } from "@/components/ui/text";
 import { classColor, OVERDUE_PASTEL } from "@/constants/theme";
-import { common, dotted } from "@/constants/wording/common";
-import { card } from "@/constants/wording/today";
 import { haptics } from "@/services/haptics";
 import { useClockStore } from "@/stores/clock-store";
 import { useDownloadStore } from "@/stores/homework-store";
 import { formatShortDay } from "@/utils/dates";
+import { dotted, formatFraction, NONE } from "@/utils/wording";
 import { ActivityMarks } from "./activity-marks";
 import { DuePill } from "./due-pill";
 
@@ -36,7 +36,7 @@ function DownloadNote({ id }: { id: string }) {
   const underWay = useDownloadStore((state) => state.underWay.has(id));
   if (complete) return null;
   return (
-    <Note icon="cloud-download-outline" text={underWay ? card.downloading : card.notDownloaded} />
+    <Note icon="cloud-download-outline" text={underWay ? t`Downloading` : t`Not downloaded`} />
   );
 }
 
@@ -70,21 +70,21 @@ export function HomeworkCard({ homework }: { homework: Homework }) {
         </Text>
         {!finished && <DownloadNote id={id} />}
         {finished && pastDue && (
-          <Note icon="calendar-outline" text={card.due(formatShortDay(dueDate))} />
+          <Note icon="calendar-outline" text={t`Due ${{ day: formatShortDay(dueDate) }}`} />
         )}
       </View>
       <View className="-mt-1 flex-row items-center gap-2.5">
         <ProgressBar value={itemsDone} max={itemsTotal} className="flex-1" />
         <Text variant="label" weight="bold">
-          {card.fraction(itemsDone, itemsTotal)}
+          {formatFraction(itemsDone, itemsTotal)}
         </Text>
       </View>
       <View className="flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1">
         <ActivityMarks activities={activities} />
         <Text variant="caption">
-          {card.latestScore}{" "}
+          {t`Latest score`}{" "}
           <Span tone="default" weight="bold">
-            {latestScore ?? common.none}
+            {latestScore ?? NONE}
           </Span>
         </Text>
       </View>

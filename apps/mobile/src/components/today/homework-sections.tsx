@@ -1,10 +1,10 @@
 import { groupBy, type Homework } from "@english-homework/core";
+import { t } from "@lingui/core/macro";
 import { useState, type ReactNode } from "react";
 import { View } from "react-native";
 import { Button } from "@/components/ui/button";
 import { SectionTitle } from "@/components/ui/section-title";
 import { Text } from "@/components/ui/text";
-import { today } from "@/constants/wording/today";
 import { formatDay } from "@/utils/dates";
 import { HomeworkCard } from "./homework-card";
 
@@ -42,7 +42,7 @@ function FirstFew({ list, count, children }: FirstFewProps) {
           variant="secondary"
           compact
           icon="chevron-down"
-          label={today.more(hidden)}
+          label={t`${{ assignments: hidden }} more`}
           onPress={() => setAll(true)}
         />
       )}
@@ -67,8 +67,8 @@ function Timeline({ list }: SectionProps) {
 export function DueTodaySection({ list }: SectionProps) {
   if (list.length === 0) return null;
   return (
-    <Section name={today.dueToday}>
-      <SectionTitle title={today.dueToday} />
+    <Section name={t`Due today`}>
+      <SectionTitle title={t`Due today`} />
       {cardsOf(list)}
     </Section>
   );
@@ -77,9 +77,9 @@ export function DueTodaySection({ list }: SectionProps) {
 export function OverdueSection({ list, unfinished }: SectionProps & { unfinished: boolean }) {
   if (list.length === 0) return null;
   return (
-    <Section name={today.overdue}>
+    <Section name={t`Overdue`}>
       <SectionTitle
-        title={today.overdue}
+        title={t`Overdue`}
         {...(unfinished && { icon: "alert-circle", tone: "danger" })}
       />
       <FirstFew list={list} count={OVERDUE_SHOWN}>
@@ -93,9 +93,9 @@ export function UpcomingSection({ list }: SectionProps) {
   const [expanded, setExpanded] = useState(true);
   if (list.length === 0) return null;
   return (
-    <Section name={today.upcoming}>
+    <Section name={t`Upcoming`}>
       <SectionTitle
-        title={today.upcomingCount(list.length)}
+        title={t`Upcoming (${{ assignments: list.length }})`}
         expanded={expanded}
         onToggle={() => setExpanded(!expanded)}
       />

@@ -1,7 +1,7 @@
+import { t } from "@lingui/core/macro";
 import { useState } from "react";
 import { Pill } from "@/components/ui/pill";
 import { Sheet } from "@/components/ui/sheet";
-import { sync } from "@/constants/wording/today";
 import { useSyncFacts } from "@/hooks/use-sync-facts";
 import { syncStatusOf } from "@/utils/homework/sync-status";
 import { UnsentList } from "./unsent-list";
@@ -14,11 +14,11 @@ export function SyncPill() {
     <>
       <Pill
         {...syncStatusOf(facts)}
-        accessibilityHint={sync.hint}
+        accessibilityHint={t`Shows what is waiting to be sent`}
         onPress={() => setOpen(true)}
         testID="sync-pill"
       />
-      <Sheet visible={open} title={sync.title} onClose={() => setOpen(false)}>
+      <Sheet visible={open} title={t`Your answers`} onClose={() => setOpen(false)}>
         <UnsentList facts={facts} />
       </Sheet>
     </>

@@ -1,7 +1,6 @@
+import { t } from "@lingui/core/macro";
 import { EmptyState } from "@/components/shared/empty-state";
 import { Card } from "@/components/ui/card";
-import { common } from "@/constants/wording/common";
-import { today } from "@/constants/wording/today";
 import { useOnline } from "@/hooks/use-online";
 import { isFinished, type TodayPlan } from "@/utils/homework/today-plan";
 import { CommentsRow } from "./comments-row";
@@ -9,14 +8,14 @@ import { DueTodaySection, OverdueSection, UpcomingSection } from "./homework-sec
 import { SummaryCard } from "./summary-card";
 
 function NoHomework({ canStartEarly }: { canStartEarly: boolean }) {
-  const advice = canStartEarly ? today.startEarly : today.restDay;
+  const advice = canStartEarly ? t`You can start the next one early.` : t`Enjoy your day!`;
   return (
     <Card padded={false}>
       <EmptyState
         icon="sunny-outline"
         tone="accent"
-        title={common.noHomeworkToday}
-        message={useOnline() ? advice : today.noneSaved}
+        title={t`No homework today`}
+        message={useOnline() ? advice : t`Nothing new can arrive until you are online.`}
       />
     </Card>
   );

@@ -1,11 +1,11 @@
+import { t } from "@lingui/core/macro";
 import { View } from "react-native";
 import { Card } from "@/components/ui/card";
 import { Skeleton } from "@/components/ui/skeleton";
-import { today } from "@/constants/wording/today";
 
 export function TodaySkeleton() {
   return (
-    <View accessible role="progressbar" aria-label={today.loading} className="gap-3">
+    <View accessible role="progressbar" aria-label={t`Loading your homework`} className="gap-3">
       <Card className="gap-4">
         <View className="flex-row items-center gap-4">
           <View className="overflow-hidden rounded-full">

@@ -1,13 +1,13 @@
+import { plural, t } from "@lingui/core/macro";
 import { EmptyState } from "@/components/shared/empty-state";
 import { Banner } from "@/components/ui/banner";
 import { Button } from "@/components/ui/button";
 import { Row, RowGroup } from "@/components/ui/row-group";
 import { Text } from "@/components/ui/text";
 import { activityIcons } from "@/constants/activity-icons";
-import { activityNames } from "@/constants/wording/common";
-import { sync } from "@/constants/wording/today";
 import { useUnsentWork } from "@/hooks/use-unsent-work";
 import type { SyncFacts } from "@/utils/homework/sync-status";
+import { activityName } from "@/utils/wording";
 
 type UnsentGroup = ReturnType<typeof useUnsentWork>["waiting"];
 
@@ -20,16 +20,16 @@ function UnsentRows({ title, answers, recordings }: UnsentGroup & { title: strin
         <Row
           key={group.key}
           icon={activityIcons[group.activityType]}
-          label={activityNames[group.activityType]}
-          value={sync.answers(group.count)}
-          detail={lines(group.title ?? sync.removedHomework, group.reason)}
+          label={activityName(group.activityType)}
+          value={plural({ answers: group.count }, { one: "# answer", other: "# answers" })}
+          detail={lines(group.title ?? t`Homework that was removed`, group.reason)}
         />
       ))}
       {recordings.map(({ id, english, refusal }) => (
         <Row
           key={id}
           icon={activityIcons.speaking}
-          label={sync.recording}
+          label={t`Recording`}
           detail={lines(english, refusal)}
         />
       ))}
@@ -39,34 +39,42 @@ function UnsentRows({ title, answers, recordings }: UnsentGroup & { title: strin
 
 export function UnsentList({ facts }: { facts: SyncFacts }) {
   const { waiting, setAside, failing, sendNow, clearSetAside } = useUnsentWork();
-  const whyWaiting = !facts.online ? sync.whyOffline : failing ? sync.whyFailing : sync.whySending;
+  const whyWaiting = !facts.online
+    ? t`You are offline. These are safe on this device, and go out when you are online.`
+    : failing
+      ? t`The academy's server is not answering. These are safe here, and will be sent again.`
+      : t`These are on their way to your teacher.`;
   return (
     <>
-      {facts.unreadable && <Banner message={sync.unreadable} />}
+      {facts.unreadable && (
+        <Banner
+          message={t`Some saved answers can't be read just now. They are kept, and will be tried again.`}
+        />
+      )}
       {facts.waiting > 0 && (
         <>
           <Text tone="secondary">{whyWaiting}</Text>
-          <UnsentRows title={sync.waiting} {...waiting} />
-          <Button variant="secondary" icon="arrow-up" label={sync.sendNow} onPress={sendNow} />
+          <UnsentRows title={t`Waiting to be sent`} {...waiting} />
+          <Button variant="secondary" icon="arrow-up" label={t`Try now`} onPress={sendNow} />
         </>
       )}
       {facts.setAside > 0 && (
         <>
-          <UnsentRows title={sync.setAside} {...setAside} />
-          <Button variant="secondary" label={sync.clear} onPress={clearSetAside} />
+          <UnsentRows title={t`Could not be sent`} {...setAside} />
+          <Button variant="secondary" label={t`Clear this list`} onPress={clearSetAside} />
         </>
       )}
       {facts.waiting + facts.setAside === 0 && !facts.unreadable && (
         <EmptyState
           icon="checkmark-done"
           tone="done"
-          title={sync.nothingWaiting}
-          message={sync.nothingWaitingNote}
+          title={t`Nothing is waiting`}
+          message={t`Answers go to your teacher by themselves.`}
         />
       )}
       {facts.updated && (
         <Text variant="caption" className="text-center">
-          {sync.updated(facts.updated)}
+          {t`Updated ${{ moment: facts.updated }}`}
         </Text>
       )}
     </>

@@ -1,5 +1,5 @@
+import { t } from "@lingui/core/macro";
 import { useNavigation } from "@react-navigation/native";
-import { common } from "@/constants/wording/common";
 import { IconButton } from "./icon-button";
 
 interface BackButtonProps {
@@ -15,7 +15,7 @@ export function BackButton({ onPress, className }: BackButtonProps) {
       icon="chevron-back"
       size={24}
       tone="default"
-      label={common.back}
+      label={t`Back`}
       onPress={onPress ?? (() => navigation.goBack())}
       className={className}
     />

@@ -1,5 +1,5 @@
+import { t } from "@lingui/core/macro";
 import { View } from "react-native";
-import { common } from "@/constants/wording/common";
 import { Banner } from "./banner";
 import { Button } from "./button";
 import { ModalFrame } from "./modal-frame";
@@ -24,7 +24,7 @@ export function ConfirmDialog({
   title,
   message,
   confirmLabel,
-  cancelLabel = common.cancel,
+  cancelLabel,
   onConfirm,
   onCancel,
   busy,
@@ -36,7 +36,7 @@ export function ConfirmDialog({
       {error ? <Banner tone="danger" message={error} /> : null}
       <View className="mt-2 gap-2">
         <Button variant="danger" label={confirmLabel} onPress={onConfirm} busy={busy} />
-        <Button variant="secondary" label={cancelLabel} onPress={onCancel} />
+        <Button variant="secondary" label={cancelLabel ?? t`Cancel`} onPress={onCancel} />
       </View>
     </ModalFrame>
   );

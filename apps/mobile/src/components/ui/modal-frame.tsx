@@ -1,7 +1,7 @@
+import { t } from "@lingui/core/macro";
 import type { ReactNode } from "react";
 import { Platform, ScrollView, View } from "react-native";
 import { Modal, Portal } from "react-native-paper";
-import { common } from "@/constants/wording/common";
 import { useModalFocus } from "@/hooks/use-modal-focus";
 import { IconButton } from "./icon-button";
 import { AboveKeyboard } from "./keyboard";
@@ -29,7 +29,7 @@ function Panel({ title, onClose, children, kind }: PanelProps) {
         <Text variant="section" heading={2} className="flex-1 py-2.5">
           {title}
         </Text>
-        {kind === "sheet" && <IconButton icon="close" label={common.close} onPress={onClose} />}
+        {kind === "sheet" && <IconButton icon="close" label={t`Close`} onPress={onClose} />}
       </View>
       <ScrollView
         keyboardShouldPersistTaps="handled"
@@ -52,7 +52,7 @@ export function ModalFrame({ visible, ...panel }: PanelProps & { visible: boolea
           <Modal
             visible
             onDismiss={panel.onClose}
-            overlayAccessibilityLabel={common.dismiss}
+            overlayAccessibilityLabel={t`Dismiss`}
             style={{
               padding: isSheet ? 8 : 20,
               alignItems: "center",

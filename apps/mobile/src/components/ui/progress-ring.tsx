@@ -1,7 +1,7 @@
 import { View } from "react-native";
 import Svg, { Circle } from "react-native-svg";
-import { common } from "@/constants/wording/common";
 import { useColors } from "@/hooks/use-theme";
+import { formatPercent } from "@/utils/wording";
 import { RingArc } from "./ring-arc";
 import { Text } from "./text";
 
@@ -18,7 +18,7 @@ interface ProgressRingProps {
 export function ProgressRing({
   percent,
   label,
-  text = common.percent(percent),
+  text = formatPercent(percent),
   size = 72,
 }: ProgressRingProps) {
   const colors = useColors();

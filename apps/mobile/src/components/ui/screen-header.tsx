@@ -1,6 +1,6 @@
+import { t } from "@lingui/core/macro";
 import type { ReactNode } from "react";
 import { Platform, useWindowDimensions, View } from "react-native";
-import { common } from "@/constants/wording/common";
 import { BackButton } from "./back-button";
 import { IconButton } from "./icon-button";
 import { Text } from "./text";
@@ -37,12 +37,7 @@ export function ScreenHeader({
   const room = width - MARGINS_AND_BUTTON - (pill && !subtitle ? PILL_AND_BUTTON : 0);
   const isLong = title.length * TITLE_CHARACTER > room;
   const refreshButton = Platform.OS === "web" && onRefresh && (
-    <IconButton
-      icon="refresh-outline"
-      label={common.refresh}
-      onPress={onRefresh}
-      busy={refreshing}
-    />
+    <IconButton icon="refresh-outline" label={t`Refresh`} onPress={onRefresh} busy={refreshing} />
   );
   return (
     <View className="pt-3">

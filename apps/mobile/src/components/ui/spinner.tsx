@@ -1,6 +1,6 @@
+import { t } from "@lingui/core/macro";
 import { ActivityIndicator } from "react-native";
 import { INK_TOKENS, type Ink } from "@/constants/theme";
-import { common } from "@/constants/wording/common";
 import { useColors } from "@/hooks/use-theme";
 
 interface SpinnerProps {
@@ -10,10 +10,6 @@ interface SpinnerProps {
 
 export function Spinner({ size = "small", tone = "secondary" }: SpinnerProps) {
   return (
-    <ActivityIndicator
-      size={size}
-      color={useColors()[INK_TOKENS[tone]]}
-      aria-label={common.loading}
-    />
+    <ActivityIndicator size={size} color={useColors()[INK_TOKENS[tone]]} aria-label={t`Loading`} />
   );
 }

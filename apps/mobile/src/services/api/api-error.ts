@@ -1,4 +1,4 @@
-import { failures } from "@/constants/wording/common";
+import { t } from "@lingui/core/macro";
 
 export type FailureKind =
   /** The server could not be reached. */
@@ -47,14 +47,19 @@ export const isLinkDown = (error: unknown): boolean =>
 
 export function explainFailure(error: unknown): { title: string; advice: string } {
   const { kind, code, message } = toApiError(error);
-  if (kind === "offline" || kind === "timeout" || kind === "noAccess") return failures[kind];
-  return kind === "refused" && code
-    ? { ...failures.unexpected, advice: message }
-    : failures.unexpected;
+  const advice = t`Check your connection and try again.`;
+  if (kind === "offline") return { title: t`You are offline`, advice };
+  if (kind === "timeout") return { title: t`This is taking too long`, advice };
+  if (kind === "noAccess")
+    return { title: t`No access`, advice: t`It may have been removed, or it is not yours.` };
+  return {
+    title: t`Something went wrong`,
+    advice: kind === "refused" && code ? message : t`Try again in a moment.`,
+  };
 }
 
 /** One line for a toast or banner. */
 export function failureMessage(error: unknown): string {
   const { title, advice } = explainFailure(error);
-  return toApiError(error).kind === "noAccess" ? title : `${title}. ${advice}`;
+  return toApiError(error).kind === "noAccess" ? title : t`${title}. ${advice}`;
 }

@@ -1,5 +1,5 @@
 import { compareText, type Recording } from "@english-homework/core";
-import { recordings as wording } from "@/constants/wording/recordings";
+import { t } from "@lingui/core/macro";
 import { isLinkDown, toApiError, type ApiError } from "@/services/api/api-error";
 import { audioFiles } from "@/services/audio/audio-files";
 import type { UserSession } from "@/services/session/user-session";
@@ -19,9 +19,9 @@ interface StoredRecording {
 
 /** Undefined where trying again may help. A reply with no code is a proxy's, and decides nothing. */
 function refusalOf({ kind, code, status, message }: ApiError): string | undefined {
-  if (status === 413) return wording.refusals.tooLarge;
+  if (status === 413) return t`This recording is too large to send.`;
   if (!code) return undefined;
-  if (kind === "noAccess") return wording.refusals.noAccess;
+  if (kind === "noAccess") return t`No access. This homework is no longer open to you.`;
   return kind === "refused" ? message : undefined;
 }
 
@@ -71,7 +71,7 @@ export function openRecordingQueue({ user, api, storage }: UserSession) {
 
   async function sendOne(queued: QueuedRecording, onSent: (recording: Recording) => void) {
     if (!(await files.uriOf(queued.audioName))) {
-      return write({ ...queued, refusal: wording.refusals.audioGone });
+      return write({ ...queued, refusal: t`The sound is no longer on this device.` });
     }
     try {
       onSent(await postRecording(api, queued, await files.uploadPart(queued.audioName)));

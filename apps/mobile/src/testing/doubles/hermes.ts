@@ -2,4 +2,7 @@
 Reflect.deleteProperty(Array.prototype, "toSorted");
 Reflect.deleteProperty(Object, "groupBy");
 Reflect.deleteProperty(Map, "groupBy");
+Reflect.deleteProperty(Intl, "PluralRules");
+Reflect.deleteProperty(Intl, "ListFormat");
+Reflect.deleteProperty(Intl, "RelativeTimeFormat");
 Reflect.deleteProperty(globalThis, "crypto");

@@ -1,9 +1,8 @@
 import { ACTIVITY_TYPES, EXCEL_CSV, totalsOf } from "@english-homework/core";
+import { t } from "@lingui/core/macro";
 import { stringify } from "csv-stringify/browser/esm/sync";
-import { exported } from "@/constants/wording/classes";
-import { activityNames } from "@/constants/wording/common";
-import { statusNames } from "@/constants/wording/today";
 import type { Figures, RosterStudent } from "@/types/classes";
+import { activityName, statusName } from "@/utils/wording";
 import { standingsOf } from "./standing";
 import { sortStudents } from "./student-order";
 
@@ -19,17 +18,22 @@ export function classCsv(students: RosterStudent[], figures: Figures): string {
         if (rows.length === 0) return [];
         const { status, itemsDone, itemsTotal, completion, late } = totalsOf(rows);
         const scores = types.map((type) => rows.find((row) => row.activityType === type)?.score);
-        const work = [
-          statusNames[status],
-          itemsDone,
-          itemsTotal,
-          completion,
-          late ? exported.yes : exported.no,
-        ];
+        const work = [statusName(status), itemsDone, itemsTotal, completion, late ? t`Yes` : t`No`];
         return [[student.displayName, title, textbookTitle, dueDate, ...work, ...scores]];
       }),
   );
-  const header = [...exported.columns, ...types.map((type) => exported.score(activityNames[type]))];
+  const header = [
+    t`Student`,
+    t`Assignment`,
+    t`Textbook`,
+    t`Due`,
+    t`Status`,
+    t`Items done`,
+    t`Items`,
+    t`Completion %`,
+    t`Late`,
+    ...types.map((type) => t`${{ activity: activityName(type) }} score`),
+  ];
   return stringify([header, ...lines], {
     ...EXCEL_CSV,
     record_delimiter: "windows",

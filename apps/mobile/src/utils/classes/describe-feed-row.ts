@@ -1,8 +1,8 @@
 import { isFlaggedWhenWrong } from "@english-homework/core";
+import { plural, t } from "@lingui/core/macro";
 import type { Tone } from "@/constants/theme";
-import { feed, roster } from "@/constants/wording/classes";
-import { activityNames, dotted } from "@/constants/wording/common";
 import type { IconName } from "@/types/icon";
+import { activityName, dotted, formatList } from "@/utils/wording";
 import type { FeedRow } from "./feed-rows";
 import { quoteAnswer } from "./quote-answer";
 
@@ -17,20 +17,20 @@ function describeBatch(row: FeedRow): FeedLine {
   // The answer that finishes an activity comes as one entry, of the kind "finished".
   const sent = row.filter((entry) => entry.kind !== "recording");
   const finished = row.filter((entry) => entry.kind === "finished");
+  const activities = [...new Set(finished.map((entry) => activityName(entry.activityType)))];
   return {
     icon: "cloud-upload-outline",
     tone: "info",
     what: dotted(
-      feed.batch(sent.length),
-      feed.batchRight(sent.filter((entry) => entry.correct).length),
+      plural(
+        { sent: sent.length },
+        { one: "Sent # answer at once", other: "Sent # answers at once" },
+      ),
+      t`${{ right: sent.filter((entry) => entry.correct).length }} right`,
     ),
     detail:
       finished.length > 0
-        ? feed.finished(
-            [...new Set(finished.map((entry) => activityNames[entry.activityType]))]
-              .reverse()
-              .join(", "),
-          )
+        ? t`Finished ${{ activity: formatList(activities.reverse()) }}`
         : undefined,
   };
 }
@@ -38,38 +38,38 @@ function describeBatch(row: FeedRow): FeedLine {
 export function describeFeedRow(row: FeedRow): FeedLine {
   if (row.length > 1) return describeBatch(row);
   const [{ kind, activityType, item, answer, correct, score, practice }] = row;
-  const activity = activityNames[activityType];
+  const activity = activityName(activityType);
   if (kind === "finished") {
     return {
       icon: "trophy-outline",
       tone: "accent",
-      what: dotted(feed.finished(activity), roster.score(score)),
+      what: dotted(t`Finished ${activity}`, t`Score ${score}`),
     };
   }
   if (kind === "recording") {
     return {
       icon: "mic-outline",
       tone: "info",
-      what: dotted(feed.recording, roster.score(score)),
+      what: dotted(t`Sent a recording`, t`Score ${score}`),
       detail: item.english,
     };
   }
 
   // A word that was not known comes round again within the homework itself.
-  const repeat = activityType === "vocab" ? feed.anotherTry : feed.practice;
+  const repeat = activityType === "vocab" ? t`another try` : t`practice`;
   const what = (verdict: string) => dotted(activity, verdict, practice && repeat);
   if (correct) {
     return {
       icon: "checkmark",
       tone: "done",
-      what: what(activityType === "vocab" ? feed.knew : feed.right),
+      what: what(activityType === "vocab" ? t`knew it` : t`right`),
       detail: item.english,
     };
   }
   if (activityType === "vocab")
-    return { icon: "close", tone: "danger", what: what(feed.didNotKnow), detail: item.english };
-  const detail = feed.insteadOf(quoteAnswer(activityType, answer), item.english);
+    return { icon: "close", tone: "danger", what: what(t`didn't know`), detail: item.english };
+  const detail = t`${{ answer: quoteAnswer(activityType, answer) }} for “${{ model: item.english }}”`;
   return isFlaggedWhenWrong(activityType)
-    ? { icon: "flag-outline", tone: "warning", what: what(feed.flagged), detail }
-    : { icon: "close", tone: "danger", what: what(feed.wrong), detail };
+    ? { icon: "flag-outline", tone: "warning", what: what(t`flagged`), detail }
+    : { icon: "close", tone: "danger", what: what(t`wrong`), detail };
 }

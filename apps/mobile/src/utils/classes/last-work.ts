@@ -1,15 +1,15 @@
 import { onlySpeakingLeft } from "@english-homework/core";
-import { roster } from "@/constants/wording/classes";
-import { activityNames, dotted } from "@/constants/wording/common";
+import { t } from "@lingui/core/macro";
 import { formatAgo, formatMoment } from "@/utils/dates";
+import { activityName, dotted } from "@/utils/wording";
 import { hasWork, type Standing } from "./standing";
 
 function trouble({ stuckOn }: Standing): string | undefined {
   if (!stuckOn) return undefined;
-  const name = activityNames[stuckOn.activityType];
+  const name = activityName(stuckOn.activityType);
   return stuckOn.score === null
-    ? dotted(name, roster.wrongInARow(stuckOn.wrongStreak))
-    : roster.scored(name, stuckOn.score);
+    ? dotted(name, t`${{ answers: stuckOn.wrongStreak }} wrong in a row`)
+    : t`${{ activity: name }} scored ${{ score: stuckOn.score }}`;
 }
 
 /** What a student last did and when, and what they are stuck on. */
@@ -17,18 +17,23 @@ export function describeLastWork(standing: Standing, now: number, timeZone: stri
   const { student, activities, status, stuckOn, lastActivity: last } = standing;
   if (!last) {
     const lastAnswer =
-      student.lastAnswerAt && roster.lastAnswer(formatAgo(student.lastAnswerAt, now, timeZone));
-    return dotted(hasWork(standing) ? roster.notStarted : roster.nothingDue, lastAnswer);
+      student.lastAnswerAt &&
+      t`last answer ${{ when: formatAgo(student.lastAnswerAt, now, timeZone) }}`;
+    return dotted(hasWork(standing) ? t`Not started` : t`Nothing due`, lastAnswer);
   }
   if (status === "done")
-    return dotted(trouble(standing), roster.finished(formatMoment(last.updatedAt, now, timeZone)));
+    return dotted(
+      trouble(standing),
+      t`Finished ${{ when: formatMoment(last.updatedAt, now, timeZone) }}`,
+    );
 
   const speakingLeft = onlySpeakingLeft(activities);
   const saysEnough = stuckOn === last || (speakingLeft && last.status === "done");
   return dotted(
     trouble(standing),
-    speakingLeft && roster.onlySpeakingLeft,
-    !saysEnough && roster.items(activityNames[last.activityType], last.itemsDone, last.itemsTotal),
+    speakingLeft && t`Only speaking left`,
+    !saysEnough &&
+      t`${{ activity: activityName(last.activityType) }} ${{ done: last.itemsDone }} / ${{ total: last.itemsTotal }}`,
     formatAgo(last.updatedAt, now, timeZone),
   );
 }

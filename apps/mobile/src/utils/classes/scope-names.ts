@@ -1,8 +1,8 @@
 import { isNamedScope } from "@english-homework/core";
-import { scopes } from "@/constants/wording/classes";
-import { dotted } from "@/constants/wording/common";
+import { plural, t } from "@lingui/core/macro";
 import type { Figures, Scope } from "@/types/classes";
 import { formatDay } from "@/utils/dates";
+import { dotted } from "@/utils/wording";
 
 const MOST_TITLES = 2;
 
@@ -11,14 +11,17 @@ export function nameScope(scope: Scope, assignments: Figures["assignments"] = []
   if (isNamedScope(scope)) {
     const titles = assignments.map((assignment) => assignment.title);
     return {
-      title: scopes[scope],
-      detail: titles.length > MOST_TITLES ? scopes.several(titles.length) : dotted(...titles),
+      title: scope === "today" ? t`Due today` : t`Overdue`,
+      detail:
+        titles.length > MOST_TITLES
+          ? plural({ assignments: titles.length }, { one: "# assignment", other: "# assignments" })
+          : dotted(...titles),
     };
   }
   const [assignment] = assignments;
-  if (!assignment) return { title: scopes.assignment, detail: "" };
+  if (!assignment) return { title: t`Assignment`, detail: "" };
   return {
     title: assignment.title,
-    detail: dotted(scopes.due(formatDay(assignment.dueDate)), assignment.textbookTitle),
+    detail: dotted(t`Due ${{ day: formatDay(assignment.dueDate) }}`, assignment.textbookTitle),
   };
 }

@@ -1,5 +1,5 @@
+import { t } from "@lingui/core/macro";
 import type { Tone } from "@/constants/theme";
-import { sync } from "@/constants/wording/today";
 import type { IconName } from "@/types/icon";
 
 export interface SyncFacts {
@@ -28,17 +28,23 @@ export function syncStatusOf(facts: SyncFacts): SyncStatus {
   const { online, waiting, setAside, updated } = facts;
   const offline = { icon: "cloud-offline-outline", tone: "warning" } as const;
   const stuck = { icon: "alert-circle-outline", tone: "danger" } as const;
-  if (waiting > 0 && !online) return { ...offline, label: sync.savedHere(waiting) };
-  if (waiting > 0) return { label: sync.sending(waiting), icon: "arrow-up", tone: "info" };
-  if (setAside > 0) return { ...stuck, label: sync.notSent(setAside) };
-  if (facts.unreadable) return { ...stuck, label: sync.stuck };
-  if (!online) return { ...offline, label: updated ? sync.offlineSince(updated) : sync.offline };
+  if (waiting > 0 && !online)
+    return { ...offline, label: t`Offline · ${{ items: waiting }} saved here` };
+  if (waiting > 0)
+    return { label: t`Sending ${{ items: waiting }}`, icon: "arrow-up", tone: "info" };
+  if (setAside > 0) return { ...stuck, label: t`${{ items: setAside }} not sent` };
+  if (facts.unreadable) return { ...stuck, label: t`Some not sent` };
+  if (!online)
+    return {
+      ...offline,
+      label: updated ? t`Offline · updated ${{ moment: updated }}` : t`Offline`,
+    };
   if (facts.sentToday && !facts.fetchFailed) {
-    return { label: sync.sent, icon: "checkmark-done", tone: "neutral", iconTone: "done" };
+    return { label: t`Sent to teacher`, icon: "checkmark-done", tone: "neutral", iconTone: "done" };
   }
-  const neverUpdated = facts.fetchFailed ? sync.notUpdated : sync.updating;
+  const neverUpdated = facts.fetchFailed ? t`Not updated` : t`Updating`;
   return {
-    label: updated ? sync.updated(updated) : neverUpdated,
+    label: updated ? t`Updated ${{ moment: updated }}` : neverUpdated,
     icon: "time-outline",
     tone: "neutral",
   };

@@ -1,0 +1,2 @@
+/** A phone has no page to label. */
+export const labelPage: (language: string) => void = () => undefined;
