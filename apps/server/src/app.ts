@@ -3,6 +3,7 @@ import compress from "@fastify/compress";
 import rateLimit from "@fastify/rate-limit";
 import Fastify, { type FastifyInstance, type onRouteHookHandler } from "fastify";
 import { accountRoutes } from "./accounts/routes";
+import { endingWorkRoutes } from "./assignments/ending-routes";
 import { assignmentRoutes } from "./assignments/routes";
 import { mediaRoutes } from "./media-routes";
 import { classRoutes } from "./classes/routes";
@@ -18,6 +19,8 @@ import { sendSecurityHeaders } from "./http/security-headers";
 import { serviceRoutes } from "./http/service-routes";
 import { webAppRoutes } from "./http/web-app";
 import { attachLiveLink } from "./live/live-link";
+import { gradebookRoutes } from "./gradebook/routes";
+import { planRoutes } from "./plans/routes";
 import { progressRoutes } from "./progress/routes";
 import { reportRoutes } from "./reports/routes";
 import { textbookRoutes } from "./textbooks/routes";
@@ -27,6 +30,9 @@ const ROUTES: Routes[] = [
   accountRoutes,
   textbookRoutes,
   assignmentRoutes,
+  endingWorkRoutes,
+  planRoutes,
+  gradebookRoutes,
   progressRoutes,
   classRoutes,
   reportRoutes,

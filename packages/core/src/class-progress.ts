@@ -8,7 +8,7 @@ export function isNamedScope(scope: string): scope is "today" | "overdue" {
   return scope === "today" || scope === "overdue";
 }
 
-/** One student's activities on these assignments, in order, with the untouched ones filled in. */
+/** One student's activities in order, untouched ones filled in and excused ones left out. */
 export function studentActivities(
   assignments: readonly ClassAssignment[],
   studentId: string,
@@ -16,13 +16,16 @@ export function studentActivities(
 ): Progress[] {
   return assignments
     .filter((assignment) => assignment.studentIds.includes(studentId))
-    .flatMap((assignment) =>
-      assignment.activities.map(
-        (activity) =>
-          findProgress(progressId(assignment.id, studentId, activity.activityType)) ??
-          untouchedProgress(assignment, studentId, activity),
-      ),
-    );
+    .flatMap((assignment) => {
+      const own = assignment.adjustments?.find((each) => each.studentId === studentId);
+      return assignment.activities
+        .filter(({ activityType }) => !own?.excusedActivities?.includes(activityType))
+        .map(
+          (activity) =>
+            findProgress(progressId(assignment.id, studentId, activity.activityType)) ??
+            untouchedProgress(assignment, studentId, activity),
+        );
+    });
 }
 
 export function isPractisingNow(lastAnswerAt: string | null, now: Instant): boolean {

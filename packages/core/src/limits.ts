@@ -8,3 +8,5 @@ export const MAX_AUDIO_BYTES = 5 * 1024 * 1024;
 export const MAX_AUDIO_MS = 25_000;
 export const DEFAULT_PAGE_SIZE = 50;
 export const MAX_PAGE_SIZE = 200;
+export const MAX_PLAN_ASSIGNMENTS = 500;
+export const MAX_SKIP_DATES = 500;

@@ -55,6 +55,9 @@ export function sampleHomework(
     title: `Unit ${id}`,
     textbookTitle: "Everyday English",
     createdBy: "teacher",
+    planId: null,
+    closed: false,
+    excused: false,
     dueDate: addDays(academyDay(Date.now(), student.timeZone), dueInDays),
     activityTypes,
     activities: activityTypes.map((activityType) =>

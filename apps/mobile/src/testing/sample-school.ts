@@ -34,6 +34,8 @@ export function sampleSchool(day = "2027-03-10") {
     textbookTitle: "Everyday English",
     dueDate: due === "today" ? day : "2020-01-01",
     createdBy: "teacher",
+    planId: null,
+    closed: false,
     createdAt: "2020-01-01T00:00:00.000Z",
     activityTypes: SCHOOL_ACTIVITIES,
     activities: SCHOOL_ACTIVITIES.map((activityType) => ({

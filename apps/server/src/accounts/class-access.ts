@@ -25,3 +25,10 @@ export function lockClass(trx: Database, classId: string) {
     .forNoKeyUpdate("classes")
     .executeTakeFirstOrThrow(notFound);
 }
+
+/** Locks a class for one of its teachers, and refuses anyone else. */
+export async function lockOwnClass(trx: Database, classId: string, teacherId: string) {
+  const locked = await lockClass(trx, classId);
+  await requireTeacherOf(trx, classId, teacherId);
+  return locked;
+}

@@ -60,7 +60,7 @@ describe("assigning", () => {
     const [school, other] = [await make.school({ unit: { words: [] } }), await make.school()];
     expect((await assign(school)).body).toEqual({
       code: "empty_activity",
-      message: "This unit has no words",
+      message: 'The unit "Rainy Days" has no words',
     });
     expect((await assign(other, { id: "today" })).status).toBe(400);
     expect((await assign(other, { dueDate: "2027-02-30" })).status).toBe(400);

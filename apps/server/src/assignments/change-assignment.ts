@@ -1,99 +1,113 @@
-import { academyDay, isLate, type Assignment, type Day } from "@english-homework/core";
+import {
+  academyDay,
+  compareText,
+  type Assignment,
+  type AssignmentChange,
+  type Day,
+} from "@english-homework/core";
+import { lockOwnClass } from "../accounts/class-access";
 import type { Actor } from "../accounts/profiles";
-import { lockClass } from "../accounts/class-access";
-import { recordClassChange } from "../events/changes";
 import type { Context } from "../context";
 import type { Database } from "../db/database";
-import { flag, type AssignmentsTable } from "../db/tables";
+import type { AssignmentsTable } from "../db/tables";
 import { writeTransaction } from "../db/transactions";
-import { forbidden, notFound } from "../http/errors";
-import { handOut, UNTIL_FINISHED } from "./hand-out";
+import { recordClassChange } from "../events/changes";
+import { notFound } from "../http/errors";
+import { handOut } from "./hand-out";
 import { toAssignment } from "./rows";
+import { settleHomework } from "./settle-homework";
 
-/** `change` gets the assignment as it stands once its class is locked. */
-async function changeOwnAssignment(
-  { db, live }: Context,
+type NewValues = Partial<Pick<AssignmentsTable, "dueDate" | "withdrawnAt" | "closedAt">>;
+/** Gets the assignment as it stands once its class is locked. */
+type Change = (trx: Database, current: AssignmentsTable) => NewValues | Promise<NewValues>;
+
+async function changeInClass(
+  { db, live, now }: Context,
   teacher: Actor,
-  id: string,
-  change: (trx: Database, current: AssignmentsTable) => Promise<void>,
-): Promise<Assignment> {
+  classId: string,
+  changes: { id: string; change: Change }[],
+): Promise<Assignment[]> {
+  const today = academyDay(now(), teacher.timeZone);
   const changed = await writeTransaction(db, async (trx) => {
-    const read = () =>
-      trx
+    await lockOwnClass(trx, classId, teacher.id);
+    const rows = [];
+    // In the order in which a batch of answers takes its locks.
+    for (const { id, change } of changes.toSorted((a, b) => compareText(a.id, b.id))) {
+      const before = await trx
         .selectFrom("assignments")
         .selectAll()
-        .where("id", "=", id)
+        .where((row) => row.and({ id, classId }))
         .executeTakeFirstOrThrow(notFound);
-    const { classId } = await read();
-    if ((await lockClass(trx, classId)).teacherId !== teacher.id) throw forbidden();
-    await change(trx, await read());
+      const values = await change(trx, before);
+      const after = { ...before, ...values };
+      if (Object.keys(values).length > 0) {
+        await trx.updateTable("assignments").set(values).where("id", "=", id).execute();
+        // A student who joined after the old date, or while it was ended, now has time to do it.
+        if (after.dueDate >= today) await handOut(trx, { assignmentId: id });
+      }
+      await settleHomework(trx, after, teacher.timeZone);
+      rows.push(after);
+    }
     await recordClassChange(trx, classId, teacher.id);
-    return read();
+    return rows;
   });
   live.deliverChanges();
-  return toAssignment(changed);
+  return changed.map(toAssignment);
 }
 
-/** Attempts and progress are kept. Withdrawing twice changes nothing. */
-export function withdrawAssignment(context: Context, teacher: Actor, id: string) {
-  return changeOwnAssignment(context, teacher, id, async (trx, { withdrawnAt }) => {
-    if (withdrawnAt !== null) return;
-    await trx
-      .updateTable("assignments")
-      .set({ withdrawnAt: context.now().toISOString() })
-      .where("id", "=", id)
-      .execute();
-    await trx
-      .updateTable("homework")
-      .set({ shownUntil: "" })
-      .where("assignmentId", "=", id)
-      .execute();
+async function changeOne(context: Context, teacher: Actor, id: string, change: Change) {
+  const { classId } = await context.db
+    .selectFrom("assignments")
+    .select("classId")
+    .where("id", "=", id)
+    .executeTakeFirstOrThrow(notFound);
+  const [changed] = await changeInClass(context, teacher, classId, [{ id, change }]);
+  if (!changed) throw notFound();
+  return changed;
+}
+
+/** Changes an assignment that is not withdrawn, and brings its students' homework into line. */
+export function changeAssignment(context: Context, teacher: Actor, id: string, change: Change) {
+  return changeOne(context, teacher, id, (trx, current) => {
+    if (current.withdrawnAt !== null) throw notFound();
+    return change(trx, current);
   });
 }
+
+/** Ending something twice keeps the first time, by which answers that arrive later are judged. */
+const endedAt = (ended: boolean, earlier: string | null, { now }: Context) =>
+  ended ? (earlier ?? now().toISOString()) : null;
 
 export function changeDueDate(context: Context, teacher: Actor, id: string, dueDate: Day) {
-  return changeOwnAssignment(context, teacher, id, async (trx, { withdrawnAt }) => {
-    if (withdrawnAt !== null) throw notFound();
-    await trx.updateTable("assignments").set({ dueDate }).where("id", "=", id).execute();
-    // This waits for answers under way and holds back new ones, so it comes before the progress.
-    await trx
-      .updateTable("homework")
-      .set((row) => ({
-        dueDate,
-        shownUntil: row
-          .case()
-          .when("finishedOn", "is", null)
-          .then(UNTIL_FINISHED)
-          .when("finishedOn", ">", dueDate)
-          .then(row.ref("finishedOn").$notNull())
-          .else(dueDate)
-          .end(),
-      }))
-      .where("assignmentId", "=", id)
-      .execute();
-    await recomputeLateness(trx, id, dueDate, teacher.timeZone);
-    // A student who joined after the old date now has time to do it.
-    if (dueDate >= academyDay(context.now(), teacher.timeZone)) {
-      await handOut(trx, { assignmentId: id });
-    }
-  });
+  return changeAssignment(context, teacher, id, () => ({ dueDate }));
 }
 
-async function recomputeLateness(trx: Database, assignmentId: string, dueDate: Day, zone: string) {
-  const rows = await trx
-    .selectFrom("progress")
-    .select(["studentId", "activityType", "updatedAt", "late"])
-    .where("assignmentId", "=", assignmentId)
-    .execute();
-  for (const { studentId, activityType, updatedAt, late: wasLate } of rows) {
-    const late = flag(isLate(updatedAt, dueDate, zone));
-    if (late === wasLate) continue;
-    await trx
-      .updateTable("progress")
-      .set((row) => ({ late, revision: row("revision", "+", 1) }))
-      .where("assignmentId", "=", assignmentId)
-      .where("studentId", "=", studentId)
-      .where("activityType", "=", activityType)
-      .execute();
-  }
+export function setClosed(context: Context, teacher: Actor, id: string, closed: boolean) {
+  return changeAssignment(context, teacher, id, (_, { closedAt }) => ({
+    closedAt: endedAt(closed, closedAt, context),
+  }));
+}
+
+/** Attempts and progress are kept, so restoring brings everything back. */
+export function setWithdrawn(context: Context, teacher: Actor, id: string, withdrawn: boolean) {
+  return changeOne(context, teacher, id, (_, { withdrawnAt }) => ({
+    withdrawnAt: endedAt(withdrawn, withdrawnAt, context),
+  }));
+}
+
+/** Moves, withdraws or restores several of a class's assignments, all or nothing. */
+export function reschedule(
+  context: Context,
+  teacher: Actor,
+  classId: string,
+  changes: AssignmentChange[],
+) {
+  const toChange =
+    ({ dueDate, withdrawn }: AssignmentChange): Change =>
+    (_, { withdrawnAt }) => ({
+      ...(dueDate !== undefined && { dueDate }),
+      ...(withdrawn !== undefined && { withdrawnAt: endedAt(withdrawn, withdrawnAt, context) }),
+    });
+  const each = changes.map((one) => ({ id: one.id, change: toChange(one) }));
+  return changeInClass(context, teacher, classId, each);
 }

@@ -1,13 +1,14 @@
 import type { Day } from "@english-homework/core";
 import { sql } from "kysely";
 import type { Database } from "../db/database";
+import { UNTIL_FINISHED } from "./shown-until";
 
-/** Unfinished homework stays on Today for good. */
-export const UNTIL_FINISHED = "9999-12-31";
+type Recipients =
+  | { assignmentId: string }
+  | { planId: string }
+  | { classId: string; studentId: string; dueFrom: Day };
 
-type Recipients = { assignmentId: string } | { classId: string; studentId: string; dueFrom: Day };
-
-/** Gives an assignment to its class, or a class's assignments to a joiner. Lock the class first. */
+/** Gives assignments to their classes, or a class's assignments to a joiner. Lock the class first. */
 export async function handOut(trx: Database, to: Recipients): Promise<void> {
   const pairs = trx
     .selectFrom("assignments")
@@ -15,18 +16,37 @@ export async function handOut(trx: Database, to: Recipients): Promise<void> {
     .select(["enrolments.studentId", "assignments.id", "assignments.classId", "dueDate"])
     .select(sql.lit(UNTIL_FINISHED).as("shownUntil"))
     .where("enrolments.leftAt", "is", null)
-    .where("assignments.withdrawnAt", "is", null);
+    .where("assignments.withdrawnAt", "is", null)
+    .where("assignments.closedAt", "is", null)
+    .where(({ eb, and }) => {
+      if ("assignmentId" in to) return eb("assignments.id", "=", to.assignmentId);
+      if ("planId" in to) return eb("assignments.planId", "=", to.planId);
+      return and([
+        eb("assignments.classId", "=", to.classId),
+        eb("enrolments.studentId", "=", to.studentId),
+        eb("assignments.dueDate", ">=", to.dueFrom),
+      ]);
+    });
   await trx
     .insertInto("homework")
     .columns(["studentId", "assignmentId", "classId", "dueDate", "shownUntil"])
-    .expression(
-      "assignmentId" in to
-        ? pairs.where("assignments.id", "=", to.assignmentId)
-        : pairs
-            .where("assignments.classId", "=", to.classId)
-            .where("enrolments.studentId", "=", to.studentId)
-            .where("assignments.dueDate", ">=", to.dueFrom),
-    )
+    .expression(pairs)
     .onConflict((conflict) => conflict.doNothing())
+    .execute();
+}
+
+/** Takes back from a returning student what was planned for their time away and never started. */
+export async function takeBackMissed(
+  trx: Database,
+  { classId, studentId }: { classId: string; studentId: string },
+  away: { leftOn: Day; backOn: Day },
+): Promise<void> {
+  const started = trx.selectFrom("progress").where("studentId", "=", studentId);
+  await trx
+    .deleteFrom("homework")
+    .where((row) => row.and({ classId, studentId }))
+    .where("dueDate", ">", away.leftOn)
+    .where("dueDate", "<", away.backOn)
+    .where("assignmentId", "not in", started.select("assignmentId"))
     .execute();
 }

@@ -1,34 +1,40 @@
 import {
   academyDay,
+  addDays,
   groupBy,
   totalsOf,
   type Day,
   type Homework,
   type HomeworkDetail,
+  type HomeworkQuery,
   type Progress,
 } from "@english-homework/core";
 import type { Actor } from "../accounts/profiles";
 import type { Context } from "../context";
 import type { Database } from "../db/database";
-import type { AssignmentsTable } from "../db/tables";
+import type { AssignmentsTable, HomeworkTable } from "../db/tables";
 import { notFound } from "../http/errors";
 import { findProgress, toStudentProgress, withUntouched } from "./progress-rows";
 import { loadItems, toSentence, toVocabWord } from "../textbooks/items";
-import { activitiesOf, itemIdsOf, toAssignment } from "./rows";
-import { selectHomework } from "./select-homework";
+import { activitiesOf, itemIdsOf, owedOf, toAssignment, toOwnShare } from "./rows";
+import {
+  isNotExcused,
+  selectCountedHomework,
+  selectHomework,
+  UNINDEXED_DUE_DATE,
+} from "./select-homework";
 
-/** Homework that still counts: not withdrawn, and its student still in the class. */
+/** Homework that counts in its class's live figures, which leave out students who left. */
 export function selectCurrentHomework(db: Database) {
-  return selectHomework(db)
-    .where("assignments.withdrawnAt", "is", null)
-    .where("enrolments.leftAt", "is", null);
+  return selectCountedHomework(db).where("enrolments.leftAt", "is", null);
 }
 
 export function joinProgress(homework: ReturnType<typeof selectCurrentHomework>) {
   return homework.innerJoin("progress", (join) =>
     join
       .onRef("progress.assignmentId", "=", "homework.assignmentId")
-      .onRef("progress.studentId", "=", "homework.studentId"),
+      .onRef("progress.studentId", "=", "homework.studentId")
+      .on(isNotExcused("progress.activityType")),
   );
 }
 
@@ -36,21 +42,28 @@ export function withAssignments(homework: ReturnType<typeof selectCurrentHomewor
   return homework
     .innerJoin("classes", "classes.id", "homework.classId")
     .selectAll("assignments")
-    .select("classes.name as className");
+    .select(["classes.name as className", "homework.dueDate as ownDueDate"])
+    .select(["homework.excused", "homework.excusedActivities"]);
 }
 
+type HomeworkRow = AssignmentsTable &
+  Pick<HomeworkTable, "excused" | "excusedActivities"> & { className: string; ownDueDate: Day };
+
 export function toHomework<Row extends Progress>(
-  row: AssignmentsTable & { className: string },
+  row: HomeworkRow,
   studentId: string,
   started: readonly Row[],
   today: Day,
 ) {
-  const activities = withUntouched({ ...row, activities: activitiesOf(row) }, studentId, started);
+  const assignment = { ...toAssignment(row), ...toOwnShare({ ...row, dueDate: row.ownDueDate }) };
+  const owed = { ...row, activities: owedOf(activitiesOf(row), row) };
+  const activities = withUntouched(owed, studentId, started);
   const { itemsDone, itemsTotal, latestScore, status } = totalsOf(activities);
+  const { dueDate, closed, excused } = assignment;
   return {
-    ...toAssignment(row),
+    ...assignment,
     className: row.className,
-    overdue: row.dueDate < today && status !== "done",
+    overdue: dueDate < today && status !== "done" && !closed && !excused,
     itemsDone,
     itemsTotal,
     latestScore,
@@ -62,27 +75,35 @@ export function toHomework<Row extends Progress>(
 export async function listHomework(
   { db, now }: Context,
   student: Actor,
-  due?: "today" | "upcoming",
+  { due, days }: HomeworkQuery = {},
 ): Promise<Homework[]> {
   const today = academyDay(now(), student.timeZone);
-  const shown = selectCurrentHomework(db)
+  let shown = selectCurrentHomework(db)
     .where("homework.studentId", "=", student.id)
     .where("homework.shownUntil", ">=", today);
+  if (due) shown = shown.where(UNINDEXED_DUE_DATE, due === "today" ? "<=" : ">", today);
+  if (days !== undefined) {
+    const next = await shown
+      .select("homework.dueDate")
+      .where("homework.dueDate", ">", addDays(today, days))
+      .orderBy("homework.dueDate")
+      .limit(1)
+      .executeTakeFirst();
+    if (next) shown = shown.where(UNINDEXED_DUE_DATE, "<=", next.dueDate);
+  }
   const [rows, started] = await Promise.all([
-    withAssignments(shown)
-      .orderBy("assignments.dueDate")
-      .orderBy("assignments.createdAt")
-      .execute(),
+    withAssignments(shown).orderBy(UNINDEXED_DUE_DATE).orderBy("assignments.createdAt").execute(),
     joinProgress(shown).selectAll("progress").execute(),
   ]);
   const progressOf = groupBy(started.map(toStudentProgress), (row) => row.assignmentId);
-  return rows
-    .filter((row) => !due || due === (row.dueDate > today ? "upcoming" : "today"))
-    .map((row) => toHomework(row, student.id, progressOf.get(row.id) ?? [], today));
+  return rows.map((row) => toHomework(row, student.id, progressOf.get(row.id) ?? [], today));
 }
 
+/** Closed and excused homework is off Today, but can still be opened and practised. */
 async function loadOwnHomework({ db, now }: Context, student: Actor, assignmentId: string) {
-  const row = await withAssignments(selectCurrentHomework(db))
+  const row = await withAssignments(selectHomework(db))
+    .where("assignments.withdrawnAt", "is", null)
+    .where("enrolments.leftAt", "is", null)
     .where("homework.assignmentId", "=", assignmentId)
     .where("homework.studentId", "=", student.id)
     .executeTakeFirstOrThrow(notFound);

@@ -4,7 +4,7 @@ import {
   type Assignment,
   type ItemKind,
 } from "@english-homework/core";
-import type { AssignmentsTable } from "../db/tables";
+import type { AssignmentsTable, HomeworkTable } from "../db/tables";
 
 export function toAssignment(row: AssignmentsTable): Assignment {
   const { id, classId, unitId, title, textbookTitle, dueDate, createdBy, createdAt } = row;
@@ -19,6 +19,8 @@ export function toAssignment(row: AssignmentsTable): Assignment {
     dueDate,
     createdBy,
     createdAt,
+    planId: row.planId,
+    closed: row.closedAt !== null,
   };
 }
 
@@ -32,4 +34,28 @@ export function activitiesOf(row: AssignmentsTable) {
     activityType,
     itemsTotal: itemIds[itemKindOf(activityType)].length,
   }));
+}
+
+type Excusals = Pick<HomeworkTable, "excusedActivities">;
+
+export function excusedActivitiesOf(homework: Excusals): ActivityType[] {
+  return JSON.parse(homework.excusedActivities);
+}
+
+/** Keeps the activities that a student has not been excused from. */
+export function owedOf<Activity extends { activityType: ActivityType }>(
+  activities: readonly Activity[],
+  homework: Excusals,
+): Activity[] {
+  const excused = excusedActivitiesOf(homework);
+  return activities.filter(({ activityType }) => !excused.includes(activityType));
+}
+
+export function toOwnShare(homework: Excusals & Pick<HomeworkTable, "dueDate" | "excused">) {
+  const excusedActivities = excusedActivitiesOf(homework);
+  return {
+    dueDate: homework.dueDate,
+    excused: homework.excused === 1,
+    ...(excusedActivities.length > 0 && { excusedActivities }),
+  };
 }

@@ -1,4 +1,5 @@
 import { groupBy, type ClassProgress } from "@english-homework/core";
+import { loadAdjustments } from "../assignments/adjustments";
 import { joinProgress } from "../assignments/homework";
 import { activitiesOf, toAssignment } from "../assignments/rows";
 import type { Database } from "../db/database";
@@ -12,12 +13,14 @@ export async function loadClassProgress(db: Database, scope: Scope): Promise<Cla
     homework.select(["homework.assignmentId", "homework.studentId"]).execute(),
     joinProgress(homework).select(SUMMARY_COLUMNS).execute(),
   ]);
+  const adjustments = await loadAdjustments(db, selectAssignmentsIn(db, scope).select("id"));
   const givenTo = groupBy(given, (row) => row.assignmentId);
   return {
     assignments: assignments.map((row) => ({
       ...toAssignment(row),
       activities: activitiesOf(row),
       studentIds: givenTo.get(row.id)?.map(({ studentId }) => studentId) ?? [],
+      adjustments: adjustments.get(row.id),
     })),
     progress: started.map(toProgress),
   };

@@ -5,6 +5,7 @@ import {
   type PageQuery,
 } from "@english-homework/core";
 import { sql } from "kysely";
+import { isNotExcused } from "../assignments/select-homework";
 import type { Database } from "../db/database";
 import { badRequest } from "../http/errors";
 import { withQuotedItems } from "../textbooks/items";
@@ -89,7 +90,8 @@ function isInScope({ db, scope }: Source, table: "attempts" | "recordings") {
   const match = selectHomeworkIn(db, scope)
     .select("homework.studentId")
     .where("homework.assignmentId", "=", sql.ref<string>(`${table}.assignmentId`))
-    .where("homework.studentId", "=", sql.ref<string>(`${table}.studentId`));
+    .where("homework.studentId", "=", sql.ref<string>(`${table}.studentId`))
+    .where(isNotExcused(table === "attempts" ? "attempts.activityType" : sql.lit("speaking")));
   return sql<boolean>`${match} is not null`;
 }
 

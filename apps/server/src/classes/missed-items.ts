@@ -1,6 +1,7 @@
 import { groupBy, normalise, type ItemResult, type MissedItem } from "@english-homework/core";
 import { sql } from "kysely";
 import { joinProgress } from "../assignments/homework";
+import { isNotExcused } from "../assignments/select-homework";
 import type { Database } from "../db/database";
 import { withQuotedItems } from "../textbooks/items";
 import { selectHomeworkIn, type Scope } from "./scope";
@@ -23,6 +24,7 @@ export async function listMissedItems(db: Database, scope: Scope): Promise<Misse
         .on("attempts.correct", "=", sql.lit(0)),
     )
     .select(["attempts.activityType", "attempts.itemId", "attempts.studentId", "attempts.answer"])
+    .where(isNotExcused("attempts.activityType"))
     .orderBy("attempts.seq")
     .execute();
   // Read second, so that it covers every wrong answer above.

@@ -8,7 +8,7 @@ import {
 } from "@english-homework/core";
 import { sql } from "kysely";
 import type { Actor } from "../accounts/profiles";
-import { UNTIL_FINISHED } from "../assignments/hand-out";
+import { UNTIL_FINISHED } from "../assignments/shown-until";
 import type { Context } from "../context";
 import type { Database } from "../db/database";
 import { selectTaughtClasses } from "../accounts/class-access";

@@ -1,5 +1,5 @@
 import { academyDay } from "@english-homework/core";
-import { handOut } from "../assignments/hand-out";
+import { handOut, takeBackMissed } from "../assignments/hand-out";
 import type { Database } from "../db/database";
 import { writeTransaction } from "../db/transactions";
 import { recordChange } from "../events/changes";
@@ -14,6 +14,11 @@ interface Enrolment {
 export function enrol(db: Database, { classId, studentId }: Enrolment, now: Date) {
   return writeTransaction(db, async (trx) => {
     const { teacherId, timeZone } = await lockClass(trx, classId);
+    const earlier = await trx
+      .selectFrom("enrolments")
+      .select("leftAt")
+      .where((row) => row.and({ classId, studentId }))
+      .executeTakeFirst();
     const joined = await trx
       .insertInto("enrolments")
       .values({ classId, studentId, leftAt: null })
@@ -26,7 +31,12 @@ export function enrol(db: Database, { classId, studentId }: Enrolment, now: Date
       .returning("studentId")
       .executeTakeFirst();
     if (!joined) return false;
-    await handOut(trx, { classId, studentId, dueFrom: academyDay(now, timeZone) });
+    const today = academyDay(now, timeZone);
+    if (earlier?.leftAt) {
+      const away = { leftOn: academyDay(earlier.leftAt, timeZone), backOn: today };
+      await takeBackMissed(trx, { classId, studentId }, away);
+    }
+    await handOut(trx, { classId, studentId, dueFrom: today });
     await recordChange(trx, [studentId, teacherId]);
     return true;
   });

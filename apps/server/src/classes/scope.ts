@@ -1,7 +1,7 @@
 import { academyDay, isNamedScope, type Day } from "@english-homework/core";
-import { sql } from "kysely";
 import type { Actor } from "../accounts/profiles";
 import { selectCurrentHomework } from "../assignments/homework";
+import { UNINDEXED_DUE_DATE } from "../assignments/select-homework";
 import type { Context } from "../context";
 import type { Database } from "../db/database";
 import { notFound } from "../http/errors";
@@ -35,27 +35,18 @@ export function selectHomeworkIn(db: Database, { classIds, name, today }: Scope)
   if (!isNamedScope(name)) {
     return current.where("homework.assignmentId", "=", name);
   }
-  // The `|| ''` keeps the planner off the due-date index, whose past side is the whole history.
-  const dueDate = sql<Day>`${sql.ref("homework.dueDate")} || ''`;
+  const inClasses = current.where("homework.classId", "in", classIds);
   return name === "today"
-    ? current.where("assignments.classId", "in", classIds).where("assignments.dueDate", "=", today)
-    : current
-        .where("homework.classId", "in", classIds)
-        .where("homework.shownUntil", ">=", today)
-        .where(dueDate, "<", today);
+    ? inClasses.where("homework.dueDate", "=", today)
+    : inClasses.where("homework.shownUntil", ">=", today).where(UNINDEXED_DUE_DATE, "<", today);
 }
 
 export function selectAssignmentsIn(db: Database, scope: Scope) {
   const notWithdrawn = db.selectFrom("assignments").where("withdrawnAt", "is", null);
-  if (scope.name === "overdue") {
-    return notWithdrawn.where(
-      "id",
-      "in",
-      selectHomeworkIn(db, scope).select("homework.assignmentId"),
-    );
-  }
   const inClasses = notWithdrawn.where("classId", "in", scope.classIds);
-  return scope.name === "today"
-    ? inClasses.where("dueDate", "=", scope.today)
-    : inClasses.where("id", "=", scope.name);
+  if (!isNamedScope(scope.name)) return inClasses.where("id", "=", scope.name);
+  const given = selectHomeworkIn(db, scope).select("homework.assignmentId as id");
+  // A student's own date can bring an older assignment into today's.
+  const dueToday = inClasses.select("id").where("dueDate", "=", scope.today);
+  return notWithdrawn.where("id", "in", scope.name === "today" ? dueToday.union(given) : given);
 }

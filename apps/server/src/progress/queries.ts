@@ -41,6 +41,9 @@ const findHomework = prepared<HomeworkKey & { attemptIds: string }>()((db, slot)
     .select([
       "homework.dueDate",
       "homework.finishedOn",
+      "homework.excused",
+      "homework.excusedActivities",
+      "assignments.closedAt",
       "assignments.withdrawnAt",
       "enrolments.leftAt",
       sentBefore(db, slot("studentId"), slot("attemptIds")).as("storedIds"),
@@ -57,7 +60,8 @@ export async function lockAndReadHomework(trx: Database, key: HomeworkKey, attem
   const [standing] = rows;
   if (!standing) return undefined;
   const started = rows
-    .map(({ dueDate, finishedOn, withdrawnAt, leftAt, storedIds, ...progress }) => progress)
+    .map(({ dueDate, finishedOn, withdrawnAt, leftAt, storedIds, ...rest }) => rest)
+    .map(({ excused, excusedActivities, closedAt, ...progress }) => progress)
     .filter((progress): progress is ProgressTable => progress.activityType !== null);
   const storedIds = standing.storedIds?.split(",") ?? [];
   return { standing, storedIds, started: started.map(toStudentProgress) };
@@ -122,10 +126,14 @@ export async function saveProgress(trx: Database, row: StudentProgress): Promise
   await upsertProgress(trx, { ...row, late: flag(row.late), results: JSON.stringify(row.results) });
 }
 
-export async function markFinished(trx: Database, key: HomeworkKey, dueDate: Day, finishedOn: Day) {
+export async function markFinished(
+  trx: Database,
+  key: HomeworkKey,
+  days: { finishedOn: Day; shownUntil: Day },
+) {
   await trx
     .updateTable("homework")
-    .set({ finishedOn, shownUntil: finishedOn > dueDate ? finishedOn : dueDate })
+    .set(days)
     .where("assignmentId", "=", key.assignmentId)
     .where("studentId", "=", key.studentId)
     .execute();

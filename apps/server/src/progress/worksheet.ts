@@ -10,8 +10,10 @@ import {
 } from "@english-homework/core";
 import type { Actor } from "../accounts/profiles";
 import type { AnswerKey } from "../assignments/answer-keys";
+import { owedOf } from "../assignments/rows";
+import { lastDayShown } from "../assignments/shown-until";
 import type { Database } from "../db/database";
-import { flag } from "../db/tables";
+import { flag, type Flag } from "../db/tables";
 import type { MarkedAttempt } from "./marking";
 import { insertAttempt, lockAndReadHomework, markFinished, saveProgress } from "./queries";
 import { rejected } from "./rejections";
@@ -20,6 +22,9 @@ import { withUntouched } from "../assignments/progress-rows";
 interface Standing {
   dueDate: Day;
   finishedOn: Day | null;
+  excused: Flag;
+  excusedActivities: string;
+  closedAt: string | null;
   withdrawnAt: string | null;
   leftAt: string | null;
 }
@@ -62,7 +67,7 @@ export class Worksheet {
 
   async record(attempt: MarkedAttempt): Promise<AttemptOutcome> {
     const { id, activityType, itemId, createdAt } = attempt;
-    const { dueDate, withdrawnAt, leftAt } = this.standing;
+    const { dueDate, closedAt, withdrawnAt, leftAt } = this.standing;
     const before = this.activities.find((row) => row.activityType === activityType);
     if (!before) return rejected(id, "unknownItem");
     if (withdrawnAt !== null && createdAt > withdrawnAt) return rejected(id, "withdrawn");
@@ -73,14 +78,17 @@ export class Worksheet {
     if (this.storedIds.has(id)) return { id, status: "duplicate" };
     this.storedIds.add(id);
 
-    const after = applyAnswer(before, attempt, { dueDate, timeZone: this.student.timeZone });
+    // Closing fixes the scores, so what is answered afterwards is practice.
+    const isOpen = closedAt === null || createdAt <= closedAt;
+    const deadline = { dueDate, timeZone: this.student.timeZone };
+    const after = isOpen ? applyAnswer(before, attempt, deadline) : before;
     await insertAttempt(this.trx, {
       ...attempt,
       studentId: this.student.id,
       classId: this.key.classId,
       assignmentId: this.key.id,
       correct: flag(attempt.correct),
-      counted: flag(isCounted(before, itemId)),
+      counted: flag(isOpen && isCounted(before, itemId)),
       finishedScore: after === before ? null : after.score,
     });
     if (after !== before) this.changed.add(after.id);
@@ -92,10 +100,11 @@ export class Worksheet {
   async save(): Promise<ProgressEvent[]> {
     const { trx, student, key, standing, activities } = this;
     for (const row of activities) if (this.changed.has(row.id)) await saveProgress(trx, row);
-    const day = finishedOn(activities, student.timeZone);
+    const day = finishedOn(owedOf(activities, standing), student.timeZone);
     if (day !== null && standing.finishedOn === null) {
       const ids = { assignmentId: key.id, studentId: student.id };
-      await markFinished(trx, ids, standing.dueDate, day);
+      const shownUntil = lastDayShown({ ...standing, finishedOn: day });
+      await markFinished(trx, ids, { finishedOn: day, shownUntil });
     }
     return activities.flatMap((row) => {
       const answeredAt = this.answeredAt.get(row.activityType);

@@ -8,6 +8,7 @@ import {
   type TrendPoint,
   type WrongItem,
 } from "@english-homework/core";
+import { isOfCountedWork } from "../assignments/select-homework";
 import type { Database } from "../db/database";
 import { withQuotedItems } from "../textbooks/items";
 
@@ -22,7 +23,8 @@ export function recentAttempts(db: Database, studentId: string, classIds: string
     .selectFrom("attempts")
     .where("studentId", "=", studentId)
     .where("classId", "in", classIds)
-    .where("createdAt", ">=", since);
+    .where("createdAt", ">=", since)
+    .where(isOfCountedWork(db));
 }
 
 type RecentAttempts = ReturnType<typeof recentAttempts>;

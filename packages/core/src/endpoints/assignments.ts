@@ -38,4 +38,9 @@ export const assignmentEndpoints = {
     access: "teacher",
     reply: assignmentSchema,
   },
+  "POST /assignments/:id/restore": {
+    summary: "Undo a withdrawal",
+    access: "teacher",
+    reply: assignmentSchema,
+  },
 } satisfies Endpoints;

@@ -1,5 +1,5 @@
 import { z } from "zod";
-import { assignmentSchema } from "./assignments";
+import { assignmentSchema, ownShareSchema } from "./assignments";
 import {
   activityTypeSchema,
   daySchema,
@@ -13,7 +13,11 @@ import { quotedItemSchema } from "./textbooks";
 
 export const classAssignmentSchema = assignmentSchema.extend({
   activities: z.array(z.object({ activityType: activityTypeSchema, itemsTotal: z.int() })),
-  studentIds: z.array(idSchema).describe("The enrolled students who have this assignment."),
+  studentIds: z.array(idSchema).describe("The enrolled students who are to do this assignment."),
+  adjustments: z
+    .array(ownShareSchema.extend({ studentId: idSchema }))
+    .optional()
+    .describe("The enrolled students who are excused or have a later date, if any are."),
 });
 export type ClassAssignment = z.infer<typeof classAssignmentSchema>;
 

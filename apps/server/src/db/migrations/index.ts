@@ -5,5 +5,6 @@ import { initialSchema } from "./001-initial-schema";
 export async function loadMigrations(postgres: boolean): Promise<Record<string, Migration>> {
   return {
     "001-initial-schema": initialSchema(postgres),
+    "009-term": await import("./009-term"),
   };
 }

@@ -1,5 +1,12 @@
 import type { Day } from "@english-homework/core";
-import type { Json, Time } from "./columns";
+import type { Flag, Json, Time } from "./columns";
+
+export interface PlansTable {
+  id: string;
+  createdBy: string;
+  /** The request that made it. Its weekdays and skipped dates say where the rest can shift to. */
+  choices: Json;
+}
 
 export interface AssignmentsTable {
   id: string;
@@ -14,20 +21,28 @@ export interface AssignmentsTable {
   createdBy: string;
   createdAt: Time;
   withdrawnAt: Time | null;
+  closedAt: Time | null;
+  planId: string | null;
 }
 
-/** Who was given which assignment. Class and due date are copied here for the indexes. */
+/** Who was given which assignment. The class is copied here for the indexes. */
 export interface HomeworkTable {
   studentId: string;
   assignmentId: string;
   classId: string;
+  /** The student's own: the later of the assignment's and `extendedTo`. */
   dueDate: Day;
+  extendedTo: Day | null;
+  /** From the whole assignment. */
+  excused: Flag;
+  excusedActivities: Json;
   finishedOn: Day | null;
   /** Its last day on Today, so that one index range finds what is on show. */
   shownUntil: Day;
 }
 
 export interface AssignmentTables {
+  plans: PlansTable;
   assignments: AssignmentsTable;
   homework: HomeworkTable;
 }

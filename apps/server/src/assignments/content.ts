@@ -1,0 +1,46 @@
+import {
+  ACTIVITY_TYPES,
+  itemKindOf,
+  type AssignmentChoices,
+  type ItemKind,
+} from "@english-homework/core";
+import type { Database } from "../db/database";
+import { ApiError, notFound } from "../http/errors";
+
+/** What an assignment fixes when it is made: its unit's titles and present items. */
+export async function loadContent(
+  trx: Database,
+  academyId: string,
+  unitId: string,
+  choices: AssignmentChoices,
+) {
+  const titles = await trx
+    .selectFrom("units")
+    .innerJoin("textbooks", "textbooks.id", "units.textbookId")
+    .select(["units.title", "textbooks.title as textbookTitle"])
+    .where("units.id", "=", unitId)
+    .where("textbooks.academyId", "=", academyId)
+    .executeTakeFirstOrThrow(notFound);
+  const items = await trx
+    .selectFrom("items")
+    .select(["id", "kind"])
+    .where("unitId", "=", unitId)
+    .where("retired", "=", 0)
+    .orderBy("position")
+    .execute();
+
+  const activityTypes = ACTIVITY_TYPES.filter((type) => choices.activityTypes.includes(type));
+  const idsOf = (kind: ItemKind) => {
+    if (!activityTypes.some((type) => itemKindOf(type) === kind)) return "[]";
+    const ids = items.filter((item) => item.kind === kind).map((item) => item.id);
+    if (ids.length > 0) return JSON.stringify(ids);
+    throw new ApiError(422, "empty_activity", `The unit "${titles.title}" has no ${kind}s`);
+  };
+  return {
+    ...titles,
+    unitId,
+    activityTypes: JSON.stringify(activityTypes),
+    wordIds: idsOf("word"),
+    sentenceIds: idsOf("sentence"),
+  };
+}

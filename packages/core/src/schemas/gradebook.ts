@@ -1,0 +1,69 @@
+import { z } from "zod";
+import { OUTCOMES } from "../record";
+import { assignmentSchema, homeworkSchema } from "./assignments";
+import { activityTypeSchema, daySchema, idSchema, scoreSchema } from "./common";
+import { progressSchema } from "./progress";
+import { quotedItemSchema } from "./textbooks";
+
+/** What `recordOf` gives. Excused work counts in none of it. */
+export const recordSchema = z.object({
+  assigned: z.int(),
+  finished: z.int(),
+  onTime: z.int(),
+  completion: scoreSchema.nullable().describe("Items done of all items, rounded down."),
+  onTimeShare: scoreSchema.nullable().describe("Of the work that is finished, overdue or closed."),
+  averageScore: scoreSchema.nullable().describe("The mean of all finished activities."),
+});
+export type StudentRecord = z.infer<typeof recordSchema>;
+
+export const gradebookQuerySchema = z
+  .object({
+    from: daySchema.optional(),
+    to: daySchema.optional(),
+    studentId: idSchema.optional().describe("Gives only this student's row."),
+  })
+  .refine(({ from, to }) => !from || !to || from <= to, "`from` is after `to`");
+export type GradebookQuery = z.infer<typeof gradebookQuerySchema>;
+
+export const gradebookCellSchema = z.object({
+  assignmentId: idSchema,
+  outcome: z.enum(OUTCOMES),
+  score: scoreSchema.nullable().describe("The mean of its finished activities."),
+  completion: scoreSchema.nullable(),
+});
+export type GradebookCell = z.infer<typeof gradebookCellSchema>;
+
+export const gradebookRowSchema = recordSchema.extend({
+  id: idSchema,
+  loginId: z.string(),
+  displayName: z.string(),
+  leftOn: daySchema.nullable(),
+  cells: z.array(gradebookCellSchema).describe("One for each assignment that was theirs."),
+});
+export type GradebookRow = z.infer<typeof gradebookRowSchema>;
+
+/** `GET /classes/:id/gradebook` */
+export const gradebookSchema = z.object({
+  assignments: z.array(assignmentSchema).describe("Due within the range, earliest first."),
+  students: z.array(gradebookRowSchema),
+});
+export type Gradebook = z.infer<typeof gradebookSchema>;
+
+/** `GET /assignments/:id/students/:studentId`: what a cell of the gradebook opens. */
+export const studentWorkSchema = homeworkSchema.extend({
+  student: z.object({ id: idSchema, displayName: z.string(), left: z.boolean() }),
+  classDueDate: daySchema.describe("`dueDate` is the student's own, which may be later."),
+  activities: z.array(progressSchema),
+  wrongAnswers: z
+    .array(
+      z.object({
+        id: idSchema,
+        activityType: activityTypeSchema,
+        item: quotedItemSchema,
+        answer: z.string(),
+        score: scoreSchema,
+      }),
+    )
+    .describe("Counted answers only, in the order that they arrived."),
+});
+export type StudentWork = z.infer<typeof studentWorkSchema>;
