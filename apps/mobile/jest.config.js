@@ -7,6 +7,7 @@ const TRANSFORMED = [
   "standard-navigation",
   "nativewind",
   "uuid",
+  "n2words",
   "csv-stringify",
 ];
 

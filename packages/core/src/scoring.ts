@@ -5,10 +5,10 @@ import {
   VOCAB_KNEW,
   type ActivityType,
 } from "./teaching";
-import { alignWords, type Alignment } from "./text/align";
-import { BLANK_SEPARATOR, blankSpans, type BlankedSentence } from "./text/blanks";
+import { alignWords, hasSameWords, type Alignment } from "./text/align";
+import { BLANK_SEPARATOR, checkBlanks, type BlankedSentence } from "./text/blanks";
 import { normalise } from "./text/normalise";
-import { markSpans, type Segment } from "./text/segments";
+import { punctuationSlips } from "./text/punctuation";
 
 export interface Verdict {
   score: number;
@@ -21,25 +21,26 @@ export interface GivenAnswer {
   takes?: string[] | null;
 }
 
-function wordAccuracy({ matchedCount, reference }: Alignment): number {
-  return roundedPercent(matchedCount, reference.length);
+/** What an answer is scored against. */
+export interface ScoredItem extends BlankedSentence {
+  /** Other right answers in the activity at hand. For fill-blank, each is a whole answer. */
+  alternatives?: readonly string[];
 }
 
-function passingAt(passScore: number, reference: string, answer: string): Verdict {
-  const score = wordAccuracy(alignWords(reference, answer));
-  return { score, correct: score >= passScore };
+const FULL_MARKS: Verdict = { score: 100, correct: true };
+
+function wordAccuracy({ credit, reference }: Alignment): number {
+  return roundedPercent(credit, reference.length);
 }
 
 export function isSameText(a: string, b: string): boolean {
   return normalise(a) === normalise(b);
 }
 
-function checkBlanks(sentence: BlankedSentence, answer: string) {
-  const given = answer.split(BLANK_SEPARATOR);
-  return blankSpans(sentence).map((span, index) => ({
-    ...span,
-    matched: isSameText(sentence.english.slice(span.start, span.end), given[index] ?? ""),
-  }));
+/** Equal for answers that differ only in case, spacing, lookalike characters or the final stop. */
+export function answerIdentity(activityType: ActivityType, answer: string): string {
+  const parts = activityType === "fillBlank" ? answer.split(BLANK_SEPARATOR) : [answer];
+  return parts.map(normalise).join(BLANK_SEPARATOR);
 }
 
 export function scoreVocab(answer: string): Verdict {
@@ -54,16 +55,22 @@ export function scoreFillBlank(sentence: BlankedSentence, answer: string): Verdi
 }
 
 export function scoreDictation(reference: string, answer: string): Verdict {
-  return passingAt(DICTATION_PASS_SCORE, reference, answer);
+  const score = wordAccuracy(alignWords(reference, answer, "dictation"));
+  return { score, correct: score >= DICTATION_PASS_SCORE };
 }
 
 export function scoreComposition(reference: string, answer: string): Verdict {
-  if (isSameText(reference, answer)) return { score: 100, correct: true };
-  return { score: wordAccuracy(alignWords(reference, answer)), correct: false };
+  if (isSameText(reference, answer)) return FULL_MARKS;
+  const alignment = alignWords(reference, answer, "composition");
+  const correct =
+    hasSameWords(alignment) &&
+    punctuationSlips(alignment, reference, answer).reference.length === 0;
+  return { score: wordAccuracy(alignment), correct };
 }
 
 export function scoreTake(reference: string, recognisedText: string): Verdict {
-  return passingAt(SPEAKING_PASS_SCORE, reference, recognisedText);
+  const score = wordAccuracy(alignWords(reference, recognisedText, "speaking"));
+  return { score, correct: score >= SPEAKING_PASS_SCORE };
 }
 
 /** Scored by the best take; of equal takes, the earliest. */
@@ -88,49 +95,42 @@ export function takesOf({ answer, takes }: GivenAnswer): string[] {
   return takes?.length ? takes : [answer];
 }
 
-/** Scores any activity's answer. For vocabulary the item is not read. */
-export function scoreAnswer(item: BlankedSentence, given: GivenAnswer): Verdict {
-  switch (given.activityType) {
+/** The model answer that a typed sentence comes closest to. Of equals, the book's own. */
+export function closestModel(
+  { english, alternatives = [] }: ScoredItem,
+  activityType: "dictation" | "composition",
+  answer: string,
+): { model: string; verdict: Verdict } {
+  const score = activityType === "dictation" ? scoreDictation : scoreComposition;
+  const merit = ({ score, correct }: Verdict) => score + Number(correct);
+  let closest = { model: english, verdict: score(english, answer) };
+  for (const model of alternatives) {
+    if (merit(closest.verdict) === merit(FULL_MARKS)) break;
+    const verdict = isSameText(model, answer) ? FULL_MARKS : score(model, answer);
+    if (merit(verdict) > merit(closest.verdict)) closest = { model, verdict };
+  }
+  return closest;
+}
+
+export function isAlternative({ alternatives }: ScoredItem, given: GivenAnswer): boolean {
+  const identity = (answer: string) => answerIdentity(given.activityType, answer);
+  return alternatives?.map(identity).includes(identity(given.answer)) ?? false;
+}
+
+/** Scores any activity's answer. */
+export function scoreAnswer(item: ScoredItem, given: GivenAnswer): Verdict {
+  const { activityType, answer } = given;
+  switch (activityType) {
     case "vocab":
-      return scoreVocab(given.answer);
+      return scoreVocab(answer);
     case "fillBlank":
-      return scoreFillBlank(item, given.answer);
+      return isAlternative(item, given) ? FULL_MARKS : scoreFillBlank(item, answer);
     case "dictation":
-      return scoreDictation(item.english, given.answer);
     case "composition":
-      return scoreComposition(item.english, given.answer);
+      return closestModel(item, activityType, answer).verdict;
     case "speaking": {
       const { score, correct } = scoreSpeaking(item.english, takesOf(given));
       return { score, correct };
     }
   }
-}
-
-/** True when the words are the model answer's own, so only punctuation is left to blame. */
-export function differsOnlyInPunctuation(reference: string, answer: string): boolean {
-  const alignment = alignWords(reference, answer);
-  const keysOf = (words: Alignment["answer"]) => words.map((word) => word.key).join(" ");
-  return !isSameText(reference, answer) && keysOf(alignment.reference) === keysOf(alignment.answer);
-}
-
-/** The model answer, with each word marked that any of the answers missed. */
-export function markMissedWords(
-  item: BlankedSentence,
-  activityType: ActivityType,
-  answers: string[],
-): Segment[] {
-  if (activityType === "vocab") return markSpans(item.english, []);
-  const checks = answers.map((answer) =>
-    activityType === "fillBlank"
-      ? checkBlanks(item, answer)
-      : alignWords(item.english, answer).reference,
-  );
-  const missed = checks[0]?.filter((_, index) => checks.some((words) => !words[index]?.matched));
-  return markSpans(item.english, missed ?? []);
-}
-
-/** The student's answer, with its wrong and extra words marked. */
-export function markExtraWords(reference: string, answer: string): Segment[] {
-  const extra = alignWords(reference, answer).answer.filter((word) => !word.matched);
-  return markSpans(answer, extra);
 }

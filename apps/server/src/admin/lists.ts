@@ -1,7 +1,7 @@
 import type { Database } from "../db/database";
 import { toQuotedItem } from "../textbooks/items";
 import { writeCsv } from "./sheets/write-csv";
-import { writeBlankMarks } from "./textbook/blank-marks";
+import { writeBlankMarks } from "@english-homework/core";
 
 /** A roster: one row per person and class. */
 async function listUsers(db: Database, academyId: string) {

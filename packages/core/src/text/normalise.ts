@@ -1,26 +1,36 @@
 const INVISIBLE = /\p{Default_Ignorable_Code_Point}/gu;
-const APOSTROPHES = /[‘’‚‛ʼ′´`]/g;
-const DOUBLE_QUOTES = /[“”„‟″]/g;
-const DASHES = /[\p{Pd}−]/gu;
-const NOTHING_TO_FOLD = /^[\w' ,.!?-]*$/;
+const ACCENTS = /[\u0300-\u036f]/g;
+const PRINTABLE_ASCII_ONLY = /^[ -_a-~]*$/;
 
-/** Gives text that looks the same the same characters, in lower case. */
+/** These go before NFKC, which would turn ´ into a space and an accent, º into o and 1½ into 11/2. */
+const LOOKALIKES: [RegExp, string][] = [
+  [/[‘’‚‛ʼʻʹˈˊˋ′´`｀＇ꞌ]/g, "'"],
+  [/[“”„‟″«»「」『』〝〞]/g, '"'],
+  [/[º˚]/g, "°"],
+  [/[。｡]/g, "."],
+  [/[、､]/g, ","],
+  [/[∼〜]/g, "~"],
+  [/[—―]/g, " - "],
+  [/[\p{Pd}−]/gu, "-"],
+  [/[¼-¾⅐-⅞]/g, " $&"],
+];
+
+export const isPlainText = (text: string): boolean => PRINTABLE_ASCII_ONLY.test(text);
+
+/** Gives text that looks the same the same characters. */
 export function foldLookalikes(text: string): string {
-  if (NOTHING_TO_FOLD.test(text)) return text.toLowerCase();
-  // Quotes go first, because NFKC would split ´ into a space and an accent.
-  return text
+  if (isPlainText(text)) return text;
+  return LOOKALIKES.reduce((folded, [marks, plain]) => folded.replace(marks, plain), text)
     .replace(INVISIBLE, "")
-    .replace(APOSTROPHES, "'")
-    .replace(DOUBLE_QUOTES, '"')
-    .normalize("NFKC")
-    .replace(APOSTROPHES, "'")
-    .replace(DASHES, "-")
-    .toLowerCase();
+    .normalize("NFKD")
+    .replace(ACCENTS, "")
+    .normalize("NFC")
+    .replaceAll("⁄", "/");
 }
 
 export function normalise(text: string): string {
-  return foldLookalikes(text)
-    .replace(/\s+/g, " ")
-    .replace(/[.!? ]+$/, "")
-    .trim();
+  const spaced = foldLookalikes(text).toLowerCase().replace(/\s+/g, " ");
+  let end = spaced.length;
+  while (end > 0 && ".!? ".includes(spaced.charAt(end - 1))) end--;
+  return spaced.slice(0, end).trim();
 }

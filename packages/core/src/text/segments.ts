@@ -6,12 +6,19 @@ export interface Segment {
   marked: boolean;
 }
 
-/** Cuts text around the spans, which must be in order. */
+/** Cuts text around the spans, which must be in order. Where two overlap, the first has it. */
 export function markSpans(text: string, spans: Span[]): Segment[] {
-  const segments = spans.flatMap(({ start, end }, index) => [
-    { text: text.slice(spans[index - 1]?.end ?? 0, start), marked: false },
-    { text: text.slice(start, end), marked: true },
-  ]);
-  const tail = { text: text.slice(spans.at(-1)?.end ?? 0), marked: false };
-  return [...segments, tail].filter((segment) => segment.text !== "");
+  const segments: Segment[] = [];
+  let cut = 0;
+  const cutAt = (end: number, marked: boolean) => {
+    if (end <= cut) return;
+    segments.push({ text: text.slice(cut, end), marked });
+    cut = end;
+  };
+  for (const { start, end } of spans) {
+    cutAt(start, false);
+    cutAt(end, true);
+  }
+  cutAt(text.length, false);
+  return segments;
 }

@@ -1,7 +1,7 @@
 import { z } from "zod";
 import { oneOf, requiredText } from "../sheets/cell-schemas";
 import { MAX_NAME_LENGTH } from "../sheets/limits";
-import { readBlankMarks } from "./blank-marks";
+import { readBlankMarks } from "@english-homework/core";
 
 /** Leaves a student room to type more than the sentence within the limit on an answer. */
 const MAX_ITEM_LENGTH = 400;

@@ -11,10 +11,15 @@ test.each([
   ["Where is the station?", "Where is the station?", [3]],
   ["Would Elizabeth like these?", "Would Elizabeth like these?", [2]],
   ["7.", "7.", [0]],
-])("%s", (marked, english, blankWordIndexes) => {
-  expect(readBlankMarks(marked)).toEqual({ english, blankWordIndexes });
-  const written = writeBlankMarks({ english, blankWordIndexes });
-  expect(readBlankMarks(written)).toEqual({ english, blankWordIndexes });
+  ["Elizabeth: Oh!", "Elizabeth: Oh!", [1]],
+  ["It is [$5].", "It is $5.", [2], [2]],
+  ["It is $[5].", "It is $5.", [2]],
+  ["My [parents’] car is [50%] off.", "My parents’ car is 50% off.", [1, 4], [1, 4]],
+  ["Say ['cats'] now.", "Say 'cats' now.", [1]],
+])("%s", (marked, english, blankWordIndexes, signedBlanks = []) => {
+  const sentence = { english, blankWordIndexes, signedBlanks };
+  expect(readBlankMarks(marked)).toEqual(sentence);
+  expect(readBlankMarks(writeBlankMarks(sentence))).toEqual(sentence);
 });
 
 test.each([

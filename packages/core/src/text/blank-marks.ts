@@ -1,13 +1,15 @@
-import { blankSegments, wordSpanIn, type BlankedSentence } from "@english-homework/core";
+import { blankSegments, withSigns, type BlankedSentence } from "./blanks";
+import { wordSet } from "./word-set";
+import { splitWords, wordSpanIn } from "./words";
 
 const MARK = /[[［]([^[\]［］]*)[\]］]/g;
 const BRACKET = /[[\]［］]/;
 
 /** Long enough to be chosen, but too common to teach anything. */
-const COMMON_WORDS = new Set(
+const COMMON_WORDS = wordSet(
   `about and are been but can could does for from had has have her here his into its not our
   please she should some than that the their them then there these they this those very was were
-  what when where which who will with would you your`.split(/\s+/),
+  what when where which who will with would you your`,
 );
 
 function wordsIn(english: string) {
@@ -23,12 +25,16 @@ function chooseBlank(english: string): number[] {
     (/^[a-z]+$/.test(index === 0 ? text.toLowerCase() : text) ? 2000 : 0) +
     (COMMON_WORDS.has(text.toLowerCase()) ? 0 : 1000) +
     text.length;
-  const [best] = wordsIn(english).sort((a, b) => merit(b) - merit(a));
+  // A speaker's label is not said, so nobody could fill it in.
+  const said = splitWords(english);
+  const [best] = wordsIn(english)
+    .filter(({ start, end }) => said.some((word) => word.start < end && word.end > start))
+    .sort((a, b) => merit(b) - merit(a));
   return best ? [best.index] : [];
 }
 
 /** Reads `I [like] tea.`, or says what is wrong with its marks. */
-export function readBlankMarks(marked: string): BlankedSentence | { cause: string } {
+export function readBlankMarks(marked: string): Required<BlankedSentence> | { cause: string } {
   const spans: { start: number; end: number }[] = [];
   let english = "";
   for (const [position, piece] of marked.split(MARK).entries()) {
@@ -53,7 +59,18 @@ export function readBlankMarks(marked: string): BlankedSentence | { cause: strin
   if (cut) return { cause: `marks part of a word. Mark all of it: [${cut.text}]` };
 
   const indexes = blanks.flatMap((blank) => blank.words.map((word) => word.index));
-  return { english, blankWordIndexes: indexes.length ? indexes : chooseBlank(english) };
+  const signedBlanks = blanks.flatMap((blank) =>
+    blank.words.flatMap((word) => {
+      const { start, end } = withSigns(english, word);
+      const hasSign = end - start > word.text.length;
+      return hasSign && start >= blank.start && end <= blank.end ? word.index : [];
+    }),
+  );
+  return {
+    english,
+    blankWordIndexes: indexes.length ? indexes : chooseBlank(english),
+    signedBlanks,
+  };
 }
 
 export function writeBlankMarks(sentence: BlankedSentence): string {
