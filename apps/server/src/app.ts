@@ -8,6 +8,7 @@ import { assignmentRoutes } from "./assignments/routes";
 import { mediaRoutes } from "./media-routes";
 import { classRoutes } from "./classes/routes";
 import type { Context } from "./context";
+import { correctionRoutes } from "./corrections/routes";
 import { requireAuthentication } from "./accounts/authentication";
 import { replyWithError } from "./http/error-handler";
 import { ApiError, notFound } from "./http/errors";
@@ -35,6 +36,7 @@ const ROUTES: Routes[] = [
   gradebookRoutes,
   progressRoutes,
   classRoutes,
+  correctionRoutes,
   reportRoutes,
   mediaRoutes,
   webAppRoutes,

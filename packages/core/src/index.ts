@@ -1,6 +1,7 @@
 export * from "./api";
 export * from "./class-progress";
 export * from "./collections";
+export * from "./corrected-marks";
 export * from "./days";
 export * from "./lessons";
 export * from "./feedback";

@@ -4,7 +4,7 @@ import type { ItemResult, Progress, StudentProgress } from "./schemas";
 import type { Verdict } from "./scoring";
 import type { ActivityType } from "./teaching";
 
-export interface ScoredAnswer extends Verdict {
+export interface ScoredAnswer extends Verdict, Pick<ItemResult, "accepted"> {
   itemId: string;
   /** When the student answered, as a UTC ISO time. */
   createdAt: string;
@@ -47,10 +47,11 @@ export function isCounted(progress: StudentProgress, itemId: string): boolean {
 }
 
 function resultsAfter(progress: StudentProgress, answer: ScoredAnswer): ItemResult[] {
-  const { itemId, score, correct } = answer;
+  const { itemId, score, correct, accepted } = answer;
   const done = correct || progress.activityType !== "vocab";
   const earlier = progress.results.find((result) => result.itemId === itemId);
-  if (!earlier) return [...progress.results, { itemId, score, correct, done }];
+  if (!earlier)
+    return [...progress.results, { itemId, score, correct, done, ...(accepted && { accepted }) }];
   if (earlier.done || !done) return progress.results;
   return progress.results.map((result) => (result === earlier ? { ...result, done } : result));
 }

@@ -27,7 +27,7 @@ export interface ScoredItem extends BlankedSentence {
   alternatives?: readonly string[];
 }
 
-const FULL_MARKS: Verdict = { score: 100, correct: true };
+export const FULL_MARKS: Verdict = { score: 100, correct: true };
 
 function wordAccuracy({ credit, reference }: Alignment): number {
   return roundedPercent(credit, reference.length);

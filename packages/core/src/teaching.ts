@@ -24,6 +24,9 @@ export const NEEDS_HELP_WRONG_STREAK = 4;
 export const NEEDS_HELP_UNDER_SCORE = 50;
 export const PRACTISING_NOW_MS = 2 * 60_000;
 
+/** Flagged compositions wait this long after their homework has left Today. */
+export const FLAGGED_DAYS = 30;
+
 export type ItemKind = "word" | "sentence";
 
 export function itemKindOf(activityType: ActivityType): ItemKind {

@@ -10,7 +10,14 @@ import { recordAccountChange, requireAccount } from "./accounts";
 import { AdminError } from "./admin-error";
 
 // `homework` goes first: answers and recordings lock it, so none can arrive behind the erase.
-const STUDENT_TABLES = ["homework", "attempts", "progress", "recordings", "enrolments"] as const;
+const STUDENT_TABLES = [
+  "homework",
+  "attempts",
+  "progress",
+  "recordings",
+  "corrections",
+  "enrolments",
+] as const;
 const CHECKPOINT_TRIES = 20;
 
 /** Returns the IDs of the stubs that remain. Erasing a stub again finishes an interrupted erase. */

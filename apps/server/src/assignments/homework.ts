@@ -14,8 +14,9 @@ import type { Context } from "../context";
 import type { Database } from "../db/database";
 import type { AssignmentsTable, HomeworkTable } from "../db/tables";
 import { notFound } from "../http/errors";
+import { loadAssignedItems } from "./answer-keys";
 import { findProgress, toStudentProgress, withUntouched } from "./progress-rows";
-import { loadItems, toSentence, toVocabWord } from "../textbooks/items";
+import { toSentence, toVocabWord } from "../textbooks/items";
 import { activitiesOf, itemIdsOf, owedOf, toAssignment, toOwnShare } from "./rows";
 import {
   isNotExcused,
@@ -41,13 +42,19 @@ export function joinProgress(homework: ReturnType<typeof selectCurrentHomework>)
 export function withAssignments(homework: ReturnType<typeof selectCurrentHomework>) {
   return homework
     .innerJoin("classes", "classes.id", "homework.classId")
+    .innerJoin("units", "units.id", "assignments.unitId")
     .selectAll("assignments")
+    .select("units.keyVersion")
     .select(["classes.name as className", "homework.dueDate as ownDueDate"])
     .select(["homework.excused", "homework.excusedActivities"]);
 }
 
 type HomeworkRow = AssignmentsTable &
-  Pick<HomeworkTable, "excused" | "excusedActivities"> & { className: string; ownDueDate: Day };
+  Pick<HomeworkTable, "excused" | "excusedActivities"> & {
+    className: string;
+    keyVersion: number;
+    ownDueDate: Day;
+  };
 
 export function toHomework<Row extends Progress>(
   row: HomeworkRow,
@@ -63,6 +70,7 @@ export function toHomework<Row extends Progress>(
   return {
     ...assignment,
     className: row.className,
+    keyVersion: row.keyVersion,
     overdue: dueDate < today && status !== "done" && !closed && !excused,
     itemsDone,
     itemsTotal,
@@ -123,7 +131,7 @@ export async function loadHomeworkDetail(
 ): Promise<HomeworkDetail> {
   const { row, homework } = await loadOwnHomework(context, student, assignmentId);
   const { word, sentence } = itemIdsOf(row);
-  const items = await loadItems(context.db, [...word, ...sentence]);
+  const items = await loadAssignedItems(context.db, row);
   const inOrder = (ids: string[]) => ids.flatMap((id) => items.get(id) ?? []);
   return {
     ...homework,

@@ -5,8 +5,9 @@ import {
   type Progress,
   type StudentProgress,
 } from "@english-homework/core";
+import type { ExpressionBuilder } from "kysely";
 import { prepared } from "../db/prepared";
-import type { ProgressTable } from "../db/tables";
+import type { ProgressTable, Tables } from "../db/tables";
 
 /** Every column but `results`, which is the bulk of a row and which teachers' views leave out. */
 export const SUMMARY_COLUMNS = [
@@ -56,3 +57,15 @@ export const findProgress = prepared<{ assignmentId: string; studentId: string }
     .where("assignmentId", "=", slot("assignmentId"))
     .where("studentId", "=", slot("studentId")),
 );
+
+/** For a row of `attempts` that finished its activity, that activity's score as it stands. */
+export function finishedScoreOf(attempt: ExpressionBuilder<Tables, "attempts">) {
+  return attempt
+    .selectFrom("progress")
+    .select("progress.score")
+    .where("attempts.finishing", "=", 1)
+    .whereRef("progress.assignmentId", "=", "attempts.assignmentId")
+    .whereRef("progress.studentId", "=", "attempts.studentId")
+    .whereRef("progress.activityType", "=", "attempts.activityType")
+    .as("finishedScore");
+}

@@ -169,6 +169,7 @@ test("the feed runs by arrival, shows when work was done, and pages without gaps
     },
     { kind: "answer", practice: false },
     { kind: "answer", practice: false },
+    { kind: "answer", practice: false },
     { kind: "answer", studentId: online.id, answer: "no", correct: false },
   ]);
   for (const [index, { id }] of feed.entries()) {
@@ -177,6 +178,41 @@ test("the feed runs by arrival, shows when work was done, and pages without gaps
     );
   }
   expect(await view(school, `activity?scope=${more.id}`)).toEqual(feed.slice(-1));
+});
+
+test("the feed shows an activity's last answer beside its finish, as both now stand", async () => {
+  const school = await make.school();
+  const assignment = await school.assign();
+  const last = dictate(school, assignment, 2, "no");
+  await send(school.student, dictate(school, assignment, 0), dictate(school, assignment, 1), last);
+  expect(await view(school, "activity?limit=2")).toMatchObject([
+    { kind: "finished", score: 67 },
+    { kind: "answer", answer: "no", correct: false, score: 0 },
+  ]);
+  await call(school.teacher, "POST", `/assignments/${assignment.id}/accepted-answers`, last);
+  expect(await view(school, "activity?limit=2")).toMatchObject([
+    { kind: "finished", score: 100 },
+    { kind: "answer", correct: true, accepted: true },
+  ]);
+});
+
+test("most missed counts each student once, and under Overdue those who were on time too", async () => {
+  const school = await make.school();
+  const [onTime, behind] = school.students;
+  const twice = [await school.assign(), await school.assign()];
+  for (const assignment of twice) {
+    await send(
+      onTime,
+      ...[0, 1, 2].map((index) => dictate(school, assignment, index, index ? undefined : "no")),
+    );
+    await send(behind, dictate(school, assignment, 0));
+  }
+  const wrongAnswers = [{ studentIds: [onTime.id], assignmentIds: twice.map(({ id }) => id) }];
+  const missed = [{ answeredCount: 2, wrongCount: 1, wrongAnswers }];
+  expect(await view(school, "missed")).toMatchObject(missed);
+  server.setTime("2027-03-11T00:00:00Z");
+  expect(await view(school, "missed?scope=overdue")).toMatchObject(missed);
+  server.setTime(START);
 });
 
 test("the overdue feed pages back through work that is months apart", async () => {

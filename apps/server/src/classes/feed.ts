@@ -5,13 +5,15 @@ import {
   type PageQuery,
 } from "@english-homework/core";
 import { sql } from "kysely";
+import { finishedScoreOf } from "../assignments/progress-rows";
 import { isNotExcused } from "../assignments/select-homework";
 import type { Database } from "../db/database";
 import { badRequest } from "../http/errors";
+import { isAccepted } from "../progress/corrected-marks";
 import { withQuotedItems } from "../textbooks/items";
 import { selectHomeworkIn, type Scope } from "./scope";
 
-const ANSWER_ID = /^answer:(\d{1,15})$/;
+const ANSWER_ID = /^(answer|finished):(\d{1,15})$/;
 const NO_SEQ = Number.MAX_SAFE_INTEGER;
 /** The overdue scope can span years, so a page is sought among the latest arrivals first. */
 const LOOK_BACK_DAYS = [14, 120];
@@ -36,18 +38,21 @@ export async function listFeed(db: Database, scope: Scope, page: PageQuery): Pro
     db,
     scope,
     before,
-    limit: page.limit,
+    // One more, for the entry that `before` names.
+    limit: page.limit + 1,
     ids: given.map((row) => row.assignmentId),
   };
   const entries = await loadEnough(source);
   // The sort is stable, so entries of one instant keep the order that they were loaded in.
   entries.sort((a, b) => Date.parse(b.receivedAt) - Date.parse(a.receivedAt));
-  return withQuotedItems(db, entries.slice(0, page.limit));
+  const unseen = entries.filter(({ id }) => id !== page.before);
+  return withQuotedItems(db, unseen.slice(0, page.limit));
 }
 
 async function placeOf(db: Database, { classIds }: Scope, entryId: string): Promise<Place> {
   const unknown = () => badRequest("`before` is not an entry of this feed");
-  const seq = Number(ANSWER_ID.exec(entryId)?.[1]);
+  const [, kind, digits] = ANSWER_ID.exec(entryId) ?? [];
+  const seq = Number(digits);
   if (seq) {
     const { receivedAt } = await db
       .selectFrom("attempts")
@@ -55,7 +60,8 @@ async function placeOf(db: Database, { classIds }: Scope, entryId: string): Prom
       .where("seq", "=", seq)
       .where("classId", "in", classIds)
       .executeTakeFirstOrThrow(unknown);
-    return { receivedAt, seq, recordingId: "" };
+    // The answer that finished an activity is still to come after its "finished" entry.
+    return { receivedAt, seq: kind === "finished" ? seq + 1 : seq, recordingId: "" };
   }
   const { createdAt } = await db
     .selectFrom("recordings")
@@ -100,6 +106,7 @@ async function loadAnswers(source: Source, since: string): Promise<Entry[]> {
   const rows = await db
     .selectFrom("attempts")
     .selectAll()
+    .select(finishedScoreOf)
     .where("assignmentId", "in", ids)
     .where("receivedAt", ">=", since)
     .where(isInScope(source, "attempts"))
@@ -112,15 +119,20 @@ async function loadAnswers(source: Source, since: string): Promise<Entry[]> {
     .orderBy("seq", "desc")
     .limit(limit)
     .execute();
-  return rows.map((row) => ({
-    ...row,
-    id: `answer:${row.seq}`,
-    kind: row.finishedScore === null ? "answer" : "finished",
-    correct: row.correct === 1,
-    score: row.finishedScore ?? row.score,
-    practice: row.counted === 0 && row.finishedScore === null,
-    doneAt: row.createdAt,
-  }));
+  return rows.flatMap((row): Entry[] => {
+    const answer: Entry = {
+      ...row,
+      id: `answer:${row.seq}`,
+      kind: "answer",
+      correct: row.correct === 1,
+      accepted: isAccepted(row),
+      practice: row.counted === 0,
+      doneAt: row.createdAt,
+    };
+    if (row.finishedScore === null) return [answer];
+    const id = `finished:${row.seq}`;
+    return [{ ...answer, id, kind: "finished", score: row.finishedScore, practice: false }, answer];
+  });
 }
 
 async function loadRecordings(source: Source, since: string): Promise<Entry[]> {

@@ -1,39 +1,33 @@
-import { groupBy, normalise, type ItemResult, type MissedItem } from "@english-homework/core";
-import { sql } from "kysely";
-import { joinProgress } from "../assignments/homework";
-import { isNotExcused } from "../assignments/select-homework";
+import { groupBy, type ItemResult, type MissedItem } from "@english-homework/core";
+import { joinProgress, selectCurrentHomework } from "../assignments/homework";
 import type { Database } from "../db/database";
 import { withQuotedItems } from "../textbooks/items";
 import { selectHomeworkIn, type Scope } from "./scope";
+import { groupAnswers, selectWrongAnswers } from "./wrong-answers";
 
 const MAX_MISSED_ITEMS = 50;
 
 const questionOf = (row: { activityType: string; itemId: string }) =>
   `${row.activityType} ${row.itemId}`;
 
+const countStudents = (rows: { studentId: string }[]) =>
+  new Set(rows.map(({ studentId }) => studentId)).size;
+
 /** The items that most students got wrong; of equals, those that fewer got right. */
 export async function listMissedItems(db: Database, scope: Scope): Promise<MissedItem[]> {
-  const homework = selectHomeworkIn(db, scope);
-  const wrong = await homework
-    .innerJoin("attempts", (join) =>
-      join
-        .onRef("attempts.assignmentId", "=", "homework.assignmentId")
-        .onRef("attempts.studentId", "=", "homework.studentId")
-        // Literals, so that the partial index applies.
-        .on("attempts.counted", "=", sql.lit(1))
-        .on("attempts.correct", "=", sql.lit(0)),
-    )
-    .select(["attempts.activityType", "attempts.itemId", "attempts.studentId", "attempts.answer"])
-    .where(isNotExcused("attempts.activityType"))
-    .orderBy("attempts.seq")
-    .execute();
+  const homework = selectHomeworkOfAll(db, scope);
+  const wrong = await selectWrongAnswers(homework).execute();
   // Read second, so that it covers every wrong answer above.
   const started = await joinProgress(homework)
-    .select(["progress.activityType", "progress.results"])
+    .select(["progress.studentId", "progress.activityType", "progress.results"])
     .execute();
   const answered = groupBy(
-    started.flatMap(({ activityType, results }) =>
-      JSON.parse(results).map(({ itemId }: ItemResult) => ({ activityType, itemId })),
+    started.flatMap(({ studentId, activityType, results }) =>
+      (JSON.parse(results) as ItemResult[]).map(({ itemId }) => ({
+        studentId,
+        activityType,
+        itemId,
+      })),
     ),
     questionOf,
   );
@@ -42,8 +36,8 @@ export async function listMissedItems(db: Database, scope: Scope): Promise<Misse
     .map(([question, answers]) => ({
       activityType: answers[0].activityType,
       itemId: answers[0].itemId,
-      answeredCount: answered.get(question)?.length ?? answers.length,
-      wrongCount: answers.length,
+      answeredCount: countStudents(answered.get(question) ?? answers),
+      wrongCount: countStudents(answers),
       answers,
     }))
     .sort((a, b) => b.wrongCount - a.wrongCount || a.answeredCount - b.answeredCount)
@@ -54,14 +48,10 @@ export async function listMissedItems(db: Database, scope: Scope): Promise<Misse
   );
 }
 
-/** Answers that compare as equal go together, the most common first. */
-function groupAnswers(answers: { answer: string; studentId: string }[]) {
-  // Line by line, since a fill-blank answer's lines are its blanks.
-  const groups = groupBy(answers, ({ answer }) => answer.split("\n").map(normalise).join("\n"));
-  return [...groups.values()]
-    .map((group) => ({
-      answer: group[0].answer,
-      studentIds: [...new Set(group.map(({ studentId }) => studentId))],
-    }))
-    .sort((a, b) => b.studentIds.length - a.studentIds.length);
+/** What an overdue assignment's items taught is told by those who finished it in time too. */
+function selectHomeworkOfAll(db: Database, scope: Scope) {
+  const inScope = selectHomeworkIn(db, scope);
+  if (scope.name !== "overdue") return inScope;
+  const assignmentIds = inScope.select("homework.assignmentId");
+  return selectCurrentHomework(db).where("homework.assignmentId", "in", assignmentIds);
 }

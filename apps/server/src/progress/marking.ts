@@ -1,29 +1,32 @@
 import { setImmediate } from "node:timers/promises";
 import {
+  bestMark,
   clampAnswerTime,
   itemKindOf,
-  scoreAnswer,
+  markAnswer,
   scoreSpeaking,
   takesOf,
+  textsOf,
   VOCAB_KNEW,
   VOCAB_UNKNOWN,
   type ActivityType,
-  type Attempt,
   type AttemptOutcome,
-  type QuotedItem,
+  type GivenAnswer,
+  type MarkableItem,
   type ScoredAnswer,
 } from "@english-homework/core";
 import { attemptSchema } from "@english-homework/core/schemas";
-import { loadAnswerKey, type AnswerKey } from "../assignments/answer-keys";
+import { cachedAnswerKey, type AssignmentKey } from "../assignments/answer-keys";
 import type { Context } from "../context";
 import { rejected } from "./rejections";
 
 /** How long a large batch keeps the event loop before other requests get a turn. */
 const TURN_MS = 10;
 
+/** With its own mark: the worksheet adds the assignment's corrections. */
 export interface MarkedAttempt extends ScoredAnswer {
   id: string;
-  key: AnswerKey;
+  key: AssignmentKey;
   activityType: ActivityType;
   answer: string;
   takes: string | null;
@@ -56,20 +59,24 @@ async function markAttempt(context: Context, entry: { id: string }, receivedAt: 
   if (activityType === "vocab" && ![VOCAB_KNEW, VOCAB_UNKNOWN].includes(attempt.answer)) {
     return rejected(id, "malformed");
   }
-  const key = await loadAnswerKey(context, attempt.assignmentId);
+  const key = await cachedAnswerKey(context, attempt.assignmentId);
   if (!key) return rejected(id, "notAssigned");
   const item = key.items.get(itemId);
   if (item?.kind !== itemKindOf(activityType)) return rejected(id, "unknownItem");
 
   const createdAt = clampAnswerTime(attempt.createdAt, key.createdAt, receivedAt);
-  return { ...score(item, attempt), id, key, activityType, itemId, createdAt, receivedAt };
+  return { ...markAgainst(item, attempt), id, key, activityType, itemId, createdAt, receivedAt };
 }
 
-function score(item: QuotedItem, attempt: Attempt) {
-  if (attempt.activityType !== "speaking") {
-    return { ...scoreAnswer(item, attempt), answer: attempt.answer, takes: null, failedTakes: 0 };
+export function markAgainst(item: MarkableItem, given: GivenAnswer) {
+  if (given.activityType !== "speaking") {
+    return { ...markAnswer(item, given), answer: given.answer, takes: null, failedTakes: 0 };
   }
-  const takes = takesOf(attempt);
-  const { bestTakeIndex, ...verdict } = scoreSpeaking(item.english, takes);
+  const takes = takesOf(given);
+  const [text, ...formerTexts] = textsOf(item);
+  const { bestTakeIndex, ...verdict } = bestMark(
+    scoreSpeaking(text.english, takes),
+    ...formerTexts.map(({ english }) => scoreSpeaking(english, takes)),
+  );
   return { ...verdict, answer: takes[bestTakeIndex] ?? "", takes: JSON.stringify(takes) };
 }

@@ -52,12 +52,12 @@ describe("scoring and progress", () => {
     const [done] = (await send(answer(0, "no"), answer(0), answer(1), answer(2))).progress;
     expect(done).toMatchObject({ status: "done", score: 67, revision: 3 });
     expect((await send(answer(0))).progress).toEqual([done]);
-    expect((await stored()).map((row) => [row.counted, row.finishedScore])).toEqual([
-      [1, null],
-      [0, null],
-      [1, null],
-      [1, 67],
-      [0, null],
+    expect((await stored()).map((row) => [row.counted, row.finishing])).toEqual([
+      [1, 0],
+      [0, 0],
+      [1, 0],
+      [1, 1],
+      [0, 0],
     ]);
   });
 

@@ -3,7 +3,7 @@ import { sql, type Insertable, type RawBuilder } from "kysely";
 import { selectHomework } from "../assignments/select-homework";
 import { isPostgres, type Database } from "../db/database";
 import { prepared } from "../db/prepared";
-import { flag, type AttemptsTable, type ProgressTable } from "../db/tables";
+import { flag, type AttemptsTable, type Flag, type ProgressTable } from "../db/tables";
 import { toStudentProgress } from "../assignments/progress-rows";
 
 export interface HomeworkKey {
@@ -32,6 +32,7 @@ function sentBefore(db: Database, studentId: RawBuilder<string>, ids: RawBuilder
 
 const findHomework = prepared<HomeworkKey & { attemptIds: string }>()((db, slot) =>
   selectHomework(db)
+    .innerJoin("units", "units.id", "assignments.unitId")
     .leftJoin("progress", (join) =>
       join
         .onRef("progress.assignmentId", "=", "homework.assignmentId")
@@ -45,6 +46,7 @@ const findHomework = prepared<HomeworkKey & { attemptIds: string }>()((db, slot)
       "homework.excusedActivities",
       "assignments.closedAt",
       "assignments.withdrawnAt",
+      "units.keyVersion",
       "enrolments.leftAt",
       sentBefore(db, slot("studentId"), slot("attemptIds")).as("storedIds"),
     ])
@@ -61,7 +63,7 @@ export async function lockAndReadHomework(trx: Database, key: HomeworkKey, attem
   if (!standing) return undefined;
   const started = rows
     .map(({ dueDate, finishedOn, withdrawnAt, leftAt, storedIds, ...rest }) => rest)
-    .map(({ excused, excusedActivities, closedAt, ...progress }) => progress)
+    .map(({ excused, excusedActivities, closedAt, keyVersion, ...progress }) => progress)
     .filter((progress): progress is ProgressTable => progress.activityType !== null);
   const storedIds = standing.storedIds?.split(",") ?? [];
   return { standing, storedIds, started: started.map(toStudentProgress) };
@@ -89,9 +91,11 @@ export const insertAttempt = prepared<NewAttempt>({ sendWithNext: true })((db, s
     takes: slot("takes"),
     correct: slot("correct"),
     score: slot("score"),
+    uncorrectedCorrect: slot("uncorrectedCorrect"),
+    uncorrectedScore: slot("uncorrectedScore"),
     counted: slot("counted"),
     failedTakes: slot("failedTakes"),
-    finishedScore: slot("finishedScore"),
+    finishing: slot("finishing"),
     createdAt: slot("createdAt"),
     receivedAt: slot("receivedAt"),
   }),
@@ -126,10 +130,10 @@ export async function saveProgress(trx: Database, row: StudentProgress): Promise
   await upsertProgress(trx, { ...row, late: flag(row.late), results: JSON.stringify(row.results) });
 }
 
-export async function markFinished(
+export async function saveFinishedOn(
   trx: Database,
   key: HomeworkKey,
-  days: { finishedOn: Day; shownUntil: Day },
+  days: { finishedOn: Day | null; shownUntil: Day },
 ) {
   await trx
     .updateTable("homework")
@@ -137,4 +141,8 @@ export async function markFinished(
     .where("assignmentId", "=", key.assignmentId)
     .where("studentId", "=", key.studentId)
     .execute();
+}
+
+export async function saveFinishing(trx: Database, seq: number, finishing: Flag) {
+  await trx.updateTable("attempts").set({ finishing }).where("seq", "=", seq).execute();
 }

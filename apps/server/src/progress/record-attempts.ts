@@ -5,9 +5,11 @@ import {
   type AttemptReceipt,
 } from "@english-homework/core";
 import type { Actor } from "../accounts/profiles";
+import { forgetAnswerKey } from "../assignments/answer-keys";
 import type { Context } from "../context";
 import type { Database } from "../db/database";
 import { sharedTransaction } from "../db/transactions";
+import { announceProgress } from "./announce";
 import { markAttempts, type MarkedAttempt } from "./marking";
 import { findAttempt } from "./queries";
 import { rejected } from "./rejections";
@@ -23,12 +25,15 @@ export async function recordAttempts<Sent extends { id: string }>(
   sent: readonly Sent[],
 ): Promise<AttemptReceipt> {
   const batch = await markAttempts(context, sent);
-  const { results, updates } = await sharedTransaction(context.db, async (trx) => {
+  const outcome = await sharedTransaction(context.db, async (trx) => {
     const sheets = await openWorksheets(
       trx,
       student,
       batch.filter((entry) => "key" in entry),
     );
+    const outdatedKeys = [...sheets.values()].flatMap((sheet) => sheet.outdatedKey ?? []);
+    if (outdatedKeys.length > 0) return { outdatedKeys };
+
     const results: AttemptOutcome[] = [];
     for (const entry of batch) {
       results.push(
@@ -36,18 +41,16 @@ export async function recordAttempts<Sent extends { id: string }>(
       );
     }
     const updates = [];
-    for (const sheet of sheets.values()) {
-      const toClass = sheet.isInClassFigures;
-      for (const event of await sheet.save()) updates.push({ event, toClass });
-    }
+    for (const sheet of sheets.values()) updates.push(...(await sheet.save()));
     return { results, updates };
   });
 
-  for (const { event, toClass } of updates) {
-    const audience = { userIds: [student.id], classId: toClass ? event.classId : undefined };
-    context.live.send(audience, "progress:updated", event);
+  if (outcome.outdatedKeys) {
+    for (const key of outcome.outdatedKeys) forgetAnswerKey(context, key);
+    return recordAttempts(context, student, sent);
   }
-  return { results, progress: updates.map(({ event }) => event) };
+  announceProgress(context.live, outcome.updates);
+  return { results: outcome.results, progress: outcome.updates.map(({ event }) => event) };
 }
 
 /** Always in the same order, so that two batches never wait for each other's locks. */
@@ -57,6 +60,7 @@ async function openWorksheets(trx: Database, student: Actor, attempts: MarkedAtt
   const sheets = new Map<string, Worksheet>();
   for (const [assignmentId, own] of byAssignment.sort(([a], [b]) => compareText(a, b))) {
     const sent = own.map(({ id }) => id);
+    // The first attempt has the oldest copy of the key.
     const sheet = await Worksheet.open(trx, student, own[0].key, { sent, stored });
     if (sheet) sheets.set(assignmentId, sheet);
   }

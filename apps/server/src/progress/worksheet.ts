@@ -1,25 +1,39 @@
+import { isDeepStrictEqual } from "node:util";
 import {
   applyAnswer,
   finishedOn,
   isCounted,
+  untouchedProgress,
   type ActivityType,
   type AttemptOutcome,
   type Day,
-  type ProgressEvent,
   type StudentProgress,
 } from "@english-homework/core";
+import type { Selectable } from "kysely";
 import type { Actor } from "../accounts/profiles";
-import type { AnswerKey } from "../assignments/answer-keys";
+import type { AssignmentKey } from "../assignments/answer-keys";
 import { owedOf } from "../assignments/rows";
 import { lastDayShown } from "../assignments/shown-until";
 import type { Database } from "../db/database";
-import { flag, type Flag } from "../db/tables";
+import { flag, type AttemptsTable, type Flag } from "../db/tables";
+import type { ProgressUpdate } from "./announce";
+import { correctedMark, toScoredAnswer } from "./corrected-marks";
 import type { MarkedAttempt } from "./marking";
-import { insertAttempt, lockAndReadHomework, markFinished, saveProgress } from "./queries";
+import {
+  insertAttempt,
+  lockAndReadHomework,
+  saveFinishedOn,
+  saveFinishing,
+  saveProgress,
+} from "./queries";
 import { rejected } from "./rejections";
 import { withUntouched } from "../assignments/progress-rows";
 
+export type StoredAttempt = Selectable<AttemptsTable>;
+type Student = Pick<Actor, "id" | "timeZone">;
+
 interface Standing {
+  keyVersion: number;
   dueDate: Day;
   finishedOn: Day | null;
   excused: Flag;
@@ -43,15 +57,20 @@ export class Worksheet {
 
   private constructor(
     private readonly trx: Database,
-    private readonly student: Actor,
-    private readonly key: AnswerKey,
+    private readonly student: Student,
+    private readonly key: AssignmentKey,
     private readonly standing: Standing,
     private activities: StudentProgress[],
     private readonly storedIds: Set<string>,
   ) {}
 
   /** Undefined when the student was never given the assignment. */
-  static async open(trx: Database, student: Actor, key: AnswerKey, { sent, stored }: BatchIds) {
+  static async open(
+    trx: Database,
+    student: Student,
+    key: AssignmentKey,
+    { sent, stored }: BatchIds = { sent: [], stored: new Set() },
+  ) {
     const ids = { assignmentId: key.id, studentId: student.id };
     const found = await lockAndReadHomework(trx, ids, sent);
     if (!found) return undefined;
@@ -60,14 +79,14 @@ export class Worksheet {
     return new Worksheet(trx, student, key, found.standing, activities, stored);
   }
 
-  /** Whether the class's teacher still sees this work. */
-  get isInClassFigures(): boolean {
-    return this.standing.leftAt === null && this.standing.withdrawnAt === null;
+  /** The answer key, if a correction has outdated it. Then nothing may be recorded by it. */
+  get outdatedKey(): AssignmentKey | undefined {
+    return this.key.version === this.standing.keyVersion ? undefined : this.key;
   }
 
   async record(attempt: MarkedAttempt): Promise<AttemptOutcome> {
     const { id, activityType, itemId, createdAt } = attempt;
-    const { dueDate, closedAt, withdrawnAt, leftAt } = this.standing;
+    const { withdrawnAt, leftAt } = this.standing;
     const before = this.activities.find((row) => row.activityType === activityType);
     if (!before) return rejected(id, "unknownItem");
     if (withdrawnAt !== null && createdAt > withdrawnAt) return rejected(id, "withdrawn");
@@ -78,38 +97,81 @@ export class Worksheet {
     if (this.storedIds.has(id)) return { id, status: "duplicate" };
     this.storedIds.add(id);
 
-    // Closing fixes the scores, so what is answered afterwards is practice.
-    const isOpen = closedAt === null || createdAt <= closedAt;
-    const deadline = { dueDate, timeZone: this.student.timeZone };
-    const after = isOpen ? applyAnswer(before, attempt, deadline) : before;
-    await insertAttempt(this.trx, {
+    const { student, key } = this;
+    const isOpen = this.wasOpenAt(createdAt);
+    const given = {
       ...attempt,
-      studentId: this.student.id,
-      classId: this.key.classId,
-      assignmentId: this.key.id,
-      correct: flag(attempt.correct),
+      studentId: student.id,
       counted: flag(isOpen && isCounted(before, itemId)),
-      finishedScore: after === before ? null : after.score,
+    };
+    const corrections = key.items.get(itemId)?.corrections ?? [];
+    const row = { ...given, ...correctedMark(attempt, given, corrections) };
+    const after = isOpen ? applyAnswer(before, toScoredAnswer(row), this.deadline) : before;
+    await insertAttempt(this.trx, {
+      ...row,
+      classId: key.classId,
+      assignmentId: key.id,
+      finishing: finishes(before, after),
     });
-    if (after !== before) this.changed.add(after.id);
-    this.activities = this.activities.map((row) => (row === before ? after : row));
+    if (after !== before) this.replace(after);
     return { id, status: "accepted" };
   }
 
-  /** Writes what changed, and returns one event for each activity that was answered. */
-  async save(): Promise<ProgressEvent[]> {
+  /** Derives an activity's row anew from the student's attempts, given in order of arrival. */
+  async replay(activityType: ActivityType, attempts: StoredAttempt[]): Promise<void> {
+    const stored = this.activities.find((row) => row.activityType === activityType);
+    if (!stored) return;
+    let row = untouchedProgress(this.key, this.student.id, stored);
+    for (const attempt of attempts) {
+      if (attempt.activityType !== activityType) continue;
+      // A word that was not known is done by a later attempt, which is not counted.
+      const isRetry = !isCounted(row, attempt.itemId) && this.wasOpenAt(attempt.createdAt);
+      if (!attempt.counted && !isRetry) continue;
+      const after = applyAnswer(row, toScoredAnswer(attempt), this.deadline);
+      const finishing = finishes(row, after);
+      if (finishing !== attempt.finishing) await saveFinishing(this.trx, attempt.seq, finishing);
+      row = after;
+    }
+    // The row is announced even if only a practice attempt changed, since the feed shows those.
+    this.answeredAt.set(activityType, row.updatedAt);
+    if (isDeepStrictEqual({ ...row, revision: stored.revision }, stored)) return;
+    this.replace({ ...row, revision: stored.revision + 1 });
+  }
+
+  /** Writes what changed, and returns one update for each activity that was answered or replayed. */
+  async save(): Promise<ProgressUpdate[]> {
     const { trx, student, key, standing, activities } = this;
     for (const row of activities) if (this.changed.has(row.id)) await saveProgress(trx, row);
     const day = finishedOn(owedOf(activities, standing), student.timeZone);
-    if (day !== null && standing.finishedOn === null) {
+    if (day !== standing.finishedOn) {
       const ids = { assignmentId: key.id, studentId: student.id };
       const shownUntil = lastDayShown({ ...standing, finishedOn: day });
-      await markFinished(trx, ids, { finishedOn: day, shownUntil });
+      await saveFinishedOn(trx, ids, { finishedOn: day, shownUntil });
     }
+    const toClass = standing.leftAt === null && standing.withdrawnAt === null;
     return activities.flatMap((row) => {
       const answeredAt = this.answeredAt.get(row.activityType);
       if (!answeredAt) return [];
-      return { ...row, classId: key.classId, answeredAt, assignmentDone: day !== null };
+      const event = { ...row, classId: key.classId, answeredAt, assignmentDone: day !== null };
+      return { event, toClass };
     });
   }
+
+  private get deadline() {
+    return { dueDate: this.standing.dueDate, timeZone: this.student.timeZone };
+  }
+
+  /** Closing fixes the scores, so what is answered afterwards is practice. */
+  private wasOpenAt(time: string): boolean {
+    return this.standing.closedAt === null || time <= this.standing.closedAt;
+  }
+
+  private replace(changed: StudentProgress): void {
+    this.changed.add(changed.id);
+    this.activities = this.activities.map((row) => (row.id === changed.id ? changed : row));
+  }
+}
+
+function finishes(before: StudentProgress, after: StudentProgress): Flag {
+  return flag(before.status !== "done" && after.status === "done");
 }

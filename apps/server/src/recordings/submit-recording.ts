@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto";
 import type { Recording, RecordingFields } from "@english-homework/core";
-import { loadAnswerKey } from "../assignments/answer-keys";
+import { cachedAnswerKey } from "../assignments/answer-keys";
 import type { PlayableAudio } from "../audio/playable-formats";
 import type { Context } from "../context";
 import type { Database } from "../db/database";
@@ -30,7 +30,7 @@ export async function submitRecording(
   const earlier = await findRecording(db, student, id);
   if (earlier) return earlier;
 
-  const assignment = await loadAnswerKey(context, assignmentId);
+  const assignment = await cachedAnswerKey(context, assignmentId);
   if (!assignment) throw notFound();
   if (!(await selectHomework(db, student.id, assignmentId).executeTakeFirst())) throw forbidden();
   if (assignment.items.get(sentenceId)?.kind !== "sentence") {

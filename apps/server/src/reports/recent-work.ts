@@ -8,6 +8,7 @@ import {
   type TrendPoint,
   type WrongItem,
 } from "@english-homework/core";
+import { finishedScoreOf } from "../assignments/progress-rows";
 import { isOfCountedWork } from "../assignments/select-homework";
 import type { Database } from "../db/database";
 import { withQuotedItems } from "../textbooks/items";
@@ -82,8 +83,9 @@ export async function listHardSentences(
 /** For each day on which activities were finished, the mean of their scores. */
 export async function loadTrend(recent: RecentAttempts, timeZone: string): Promise<TrendPoint[]> {
   const finished = await recent
-    .select(["createdAt", "finishedScore"])
-    .where("finishedScore", "is not", null)
+    .select("createdAt")
+    .select(finishedScoreOf)
+    .where("finishing", "=", 1)
     .$narrowType<{ finishedScore: number }>()
     .orderBy("createdAt")
     .execute();

@@ -1,8 +1,9 @@
 import { createHash } from "node:crypto";
-import type { QuotedItem, Sentence, VocabWord } from "@english-homework/core";
+import type { ItemKey, QuotedItem, Sentence, VocabWord } from "@english-homework/core";
 import { chunksOf } from "../db/chunks";
 import type { Database } from "../db/database";
 import type { ItemsTable } from "../db/tables";
+import { textOf } from "./item-text";
 
 export async function loadItems(db: Database, ids: string[]): Promise<Map<string, ItemsTable>> {
   const items = new Map<string, ItemsTable>();
@@ -14,8 +15,8 @@ export async function loadItems(db: Database, ids: string[]): Promise<Map<string
 }
 
 export function toQuotedItem(item: ItemsTable): QuotedItem {
-  const { id, english, translation } = item;
-  return { id, english, translation, blankWordIndexes: JSON.parse(item.blankWordIndexes) };
+  const { signedBlanks, alternatives, ...text } = textOf(item);
+  return { id: item.id, ...text, ...(signedBlanks.length > 0 && { signedBlanks }) };
 }
 
 /** Adds to each row the item that its `itemId` names. */
@@ -30,16 +31,34 @@ export async function withQuotedItems<Row extends { itemId: string }>(db: Databa
   });
 }
 
-function audioPathOf({ id, kind, audioKey }: ItemsTable): string {
-  const version = audioKey && createHash("sha256").update(audioKey).digest("hex").slice(0, 12);
-  return `/${kind}s/${id}/audio${version ? `?v=${version}` : ""}`;
+function audioPathOf({ id, kind, audioKey, english }: ItemsTable): string {
+  const version = createHash("sha256")
+    .update(audioKey ?? english)
+    .digest("hex")
+    .slice(0, 12);
+  return `/${kind}s/${id}/audio?v=${version}`;
+}
+
+function keyOf(item: ItemsTable & Omit<ItemKey, "alternatives">): ItemKey {
+  const { alternatives } = textOf(item);
+  const { formerTexts = [], accepted = [] } = item;
+  return {
+    ...(alternatives.length > 0 && { alternatives }),
+    ...(formerTexts.length > 0 && { formerTexts }),
+    ...(accepted.length > 0 && { accepted }),
+  };
 }
 
 export function toSentence(item: ItemsTable): Sentence {
-  return { ...toQuotedItem(item), unitId: item.unitId, audioPath: audioPathOf(item) };
+  return {
+    ...toQuotedItem(item),
+    ...keyOf(item),
+    unitId: item.unitId,
+    audioPath: audioPathOf(item),
+  };
 }
 
 export function toVocabWord(item: ItemsTable): VocabWord {
   const { id, unitId, english: term, translation: meaning } = item;
-  return { id, unitId, term, meaning, audioPath: audioPathOf(item) };
+  return { id, unitId, term, meaning, ...keyOf(item), audioPath: audioPathOf(item) };
 }

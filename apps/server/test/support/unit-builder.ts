@@ -47,7 +47,7 @@ export function addUnit(db: Database, academyId: string, content: UnitContent = 
       .execute();
     await trx
       .insertInto("units")
-      .values({ id, textbookId, title, position: earlier.length + 1 })
+      .values({ id, textbookId, title, position: earlier.length + 1, keyVersion: 0 })
       .execute();
     await trx
       .insertInto("items")
@@ -74,6 +74,9 @@ function itemOf(unitId: string, kind: ItemsTable["kind"]) {
       english: marked.replace(/[[\]]/g, ""),
       translation,
       blankWordIndexes: JSON.stringify(kind === "sentence" && blanks.length === 0 ? [0] : blanks),
+      signedBlanks: "[]",
+      alternatives: "[]",
+      originId: null,
       audioKey: null,
       retired: 0,
     };

@@ -68,6 +68,7 @@ export type HomeworkQuery = z.infer<typeof homeworkQuerySchema>;
 export const homeworkSchema = assignmentSchema.extend({
   ...ownShareSchema.shape,
   className: z.string(),
+  keyVersion: z.int().optional().describe("Changes when its items do, by a correction."),
   overdue: z.boolean().describe("Past its due date, and still to be done."),
   itemsDone: z.int(),
   itemsTotal: z.int(),
@@ -76,7 +77,7 @@ export const homeworkSchema = assignmentSchema.extend({
 });
 export type Homework = z.infer<typeof homeworkSchema>;
 
-/** `GET /assignments/:id`. The items never change once assigned. */
+/** `GET /assignments/:id`. Only a correction changes the items once they are assigned. */
 export const homeworkDetailSchema = homeworkSchema.extend({
   sentences: z.array(sentenceSchema),
   words: z.array(vocabWordSchema),

@@ -8,6 +8,7 @@ import {
   pageQuerySchema,
   scoreSchema,
 } from "./common";
+import { answerGroupSchema } from "./corrections";
 import { progressSchema } from "./progress";
 import { quotedItemSchema } from "./textbooks";
 
@@ -59,16 +60,16 @@ export const scopeQuerySchema = z.object({
 export const missedItemSchema = z.object({
   activityType: activityTypeSchema,
   item: quotedItemSchema,
-  answeredCount: z.int(),
+  answeredCount: z.int().describe("Students, however often the item was assigned to them."),
   wrongCount: z.int(),
-  wrongAnswers: z.array(z.object({ answer: z.string(), studentIds: z.array(idSchema) })),
+  wrongAnswers: z.array(answerGroupSchema),
 });
 export type MissedItem = z.infer<typeof missedItemSchema>;
 
 /** `GET /classes/:id/activity` */
 export const feedQuerySchema = scopeQuerySchema.extend(pageQuerySchema.shape);
 
-/** The feed runs from the latest arrival back. */
+/** The feed runs from the latest arrival back. An activity's last answer also has a `finished` entry. */
 export const feedEntrySchema = z.object({
   id: idSchema,
   kind: z.enum(["answer", "finished", "recording"]),
@@ -80,6 +81,7 @@ export const feedEntrySchema = z.object({
   correct: z.boolean(),
   score: scoreSchema.describe("The activity's score when finished, otherwise the item's."),
   practice: z.boolean(),
+  accepted: z.boolean().optional().describe("Right because a teacher said so."),
   doneAt: instantSchema,
   receivedAt: instantSchema,
 });

@@ -25,6 +25,10 @@ export const itemResultSchema = z.object({
   score: scoreSchema,
   correct: z.boolean(),
   done: z.boolean().describe("False only for a word that is not known yet."),
+  accepted: z
+    .object({ answer: z.string().optional() })
+    .optional()
+    .describe("Present when it is right because a teacher said so. A reading has no `answer`."),
 });
 export type ItemResult = z.infer<typeof itemResultSchema>;
 

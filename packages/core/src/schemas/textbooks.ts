@@ -1,18 +1,35 @@
 import { z } from "zod";
-import { idSchema } from "./common";
+import { activityTypeSchema, idSchema } from "./common";
+
+const textFields = {
+  english: z.string(),
+  blankWordIndexes: z.array(z.int()),
+  signedBlanks: z.array(z.int()).optional().describe("The blanks that hide a sign too."),
+};
+const alternativesSchema = z.array(z.string()).optional().describe("Other right English.");
+
+const formerTextSchema = z.object({ ...textFields, alternatives: alternativesSchema });
+export type FormerText = z.infer<typeof formerTextSchema>;
+
+const acceptedAnswerKeySchema = z.object({ activityType: activityTypeSchema, answer: z.string() });
+export type AcceptedAnswerKey = z.infer<typeof acceptedAnswerKeySchema>;
+
+/** What an answer may be right by, besides the item's text. Empty lists are left out. */
+const itemKeySchema = z.object({
+  alternatives: alternativesSchema,
+  formerTexts: z.array(formerTextSchema).optional().describe("Corrected since it was assigned."),
+  accepted: z.array(acceptedAnswerKeySchema).optional(),
+});
+export type ItemKey = z.infer<typeof itemKeySchema>;
 
 const itemFields = {
   id: idSchema,
   unitId: idSchema,
   audioPath: z.string().describe("Where the clip is served. It changes when the clip does."),
+  ...itemKeySchema.shape,
 };
 
-export const sentenceSchema = z.object({
-  ...itemFields,
-  english: z.string(),
-  translation: z.string(),
-  blankWordIndexes: z.array(z.int()),
-});
+export const sentenceSchema = z.object({ ...itemFields, ...textFields, translation: z.string() });
 export type Sentence = z.infer<typeof sentenceSchema>;
 
 export const vocabWordSchema = z.object({ ...itemFields, term: z.string(), meaning: z.string() });
@@ -24,6 +41,7 @@ export const quotedItemSchema = sentenceSchema.pick({
   english: true,
   translation: true,
   blankWordIndexes: true,
+  signedBlanks: true,
 });
 export type QuotedItem = z.infer<typeof quotedItemSchema>;
 

@@ -14,8 +14,7 @@ interface FeedLine {
 }
 
 function describeBatch(row: FeedRow): FeedLine {
-  // The answer that finishes an activity comes as one entry, of the kind "finished".
-  const sent = row.filter((entry) => entry.kind !== "recording");
+  const sent = row.filter((entry) => entry.kind === "answer");
   const finished = row.filter((entry) => entry.kind === "finished");
   const activities = [...new Set(finished.map((entry) => activityName(entry.activityType)))];
   return {

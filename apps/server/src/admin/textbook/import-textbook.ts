@@ -1,4 +1,6 @@
 import { dirname, resolve } from "node:path";
+import { academyDay } from "@english-homework/core";
+import { countOpenAssignmentsOf } from "../../assignments/open-assignments";
 import type { Context } from "../../context";
 import { chunksOf } from "../../db/chunks";
 import type { Database } from "../../db/database";
@@ -15,12 +17,12 @@ export interface TextbookOptions extends ImportOptions {
 }
 
 export async function importTextbook(
-  { db, files }: Context,
+  { db, files, now }: Context,
   file: string,
   options: TextbookOptions,
 ) {
   const { academy, audio, dryRun } = options;
-  await requireAcademy(db, academy);
+  const { timeZone } = await requireAcademy(db, academy);
   const { rows, problems, notes } = await readTable(file, textbookFormat, options);
 
   const folder = resolve(audio ?? dirname(file));
@@ -51,7 +53,20 @@ export async function importTextbook(
   const repeats = plan.repeats.map(({ line }) =>
     problems.describe(line, "left out, because its unit already has the same row"),
   );
-  return { summary, notes: [...notes, ...repeats] };
+  const corrected = plan.corrected.map(({ line, english, translation }) =>
+    problems.describe(line, `was corrected in the app, and stays so: ${english} / ${translation}`),
+  );
+  const replaced = plan.items.filter((item) => item.retired);
+  const open = await countOpenAssignmentsOf(db, replaced, academyDay(now(), timeZone));
+  const outdated = open > 0 ? [describeOldText(open)] : [];
+  return { summary, notes: [...notes, ...repeats, ...corrected, ...outdated] };
+}
+
+function describeOldText(count: number): string {
+  return (
+    `${plural(count, "open assignment")} ${count === 1 ? "keeps" : "keep"} the old text of items ` +
+    'that this file changes. To correct it there, a teacher uses "Fix the textbook" in the app.'
+  );
 }
 
 async function applyPlan(trx: Database, plan: TextbookPlan): Promise<void> {

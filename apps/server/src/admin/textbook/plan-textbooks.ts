@@ -2,7 +2,9 @@ import { randomUUID } from "node:crypto";
 import { groupBy, type Group } from "@english-homework/core";
 import type { Database } from "../../db/database";
 import type { ItemsTable, TextbooksTable, UnitsTable } from "../../db/tables";
+import { loadEdits } from "../../textbooks/item-text";
 import { nameKey } from "../sheets/cell-text";
+import { planItems } from "./plan-items";
 import type { TextbookRow } from "./textbook-format";
 
 /** The clip that a row asks for: `null` for none, `undefined` to leave the item's as it is. */
@@ -16,12 +18,8 @@ export interface TextbookPlan {
   counts: Record<"newUnits" | "words" | "sentences" | "kept" | "retired", number>;
   /** Rows that only say again what an earlier row of their unit said. */
   repeats: TextbookRow[];
-}
-
-type ItemText = Pick<ItemsTable, "kind" | "english" | "translation" | "blankWordIndexes">;
-
-function identityOf({ kind, english, translation, blankWordIndexes }: ItemText): string {
-  return [kind, english, translation, blankWordIndexes].join("\n");
+  /** Rows whose text has been corrected since the file was written, as they now read. */
+  corrected: TextbookRow[];
 }
 
 export async function planTextbooks(
@@ -36,6 +34,7 @@ export async function planTextbooks(
     items: [],
     counts: { newUnits: 0, words: 0, sentences: 0, kept: 0, retired: 0 },
     repeats: [],
+    corrected: [],
   };
   const stored = groupBy(
     await db.selectFrom("textbooks").selectAll().where("academyId", "=", academyId).execute(),
@@ -53,7 +52,9 @@ export async function planTextbooks(
     );
     const storedUnits = await units.selectAll().execute();
     for (const [unitId, unitRows] of planUnits(plan, textbook.id, storedUnits, bookRows)) {
-      planItems(plan, unitId, items.get(unitId) ?? [], unitRows, clipOf);
+      const isCorrected = storedUnits.some(({ id, keyVersion }) => id === unitId && keyVersion > 0);
+      const edits = isCorrected ? await loadEdits(db, unitId) : [];
+      planItems(plan, { id: unitId, items: items.get(unitId) ?? [], edits }, unitRows, clipOf);
     }
   }
   return plan;
@@ -74,47 +75,14 @@ function planUnits(
   return [...inFile].map(([key, unitRows], index) => {
     const existing = stored.get(key)?.[0];
     const position = isWholeBook ? index + 1 : (existing?.position ?? ++lastPosition);
-    const unit = existing ?? { id: randomUUID(), textbookId, title: unitRows[0].unit };
+    const unit = existing ?? {
+      id: randomUUID(),
+      textbookId,
+      title: unitRows[0].unit,
+      keyVersion: 0,
+    };
     if (existing?.position !== position) plan.units.push({ ...unit, position });
     if (!existing) plan.counts.newUnits++;
     return [unit.id, unitRows];
   });
-}
-
-/** Assignments point at items, so an item's text never changes: another row takes its place. */
-function planItems(
-  plan: TextbookPlan,
-  unitId: string,
-  storedItems: ItemsTable[],
-  rows: TextbookRow[],
-  clipOf: ClipOf,
-): void {
-  const stored = new Map(storedItems.map((item) => [identityOf(item), item]));
-  const seen = new Set<string>();
-
-  for (const row of rows) {
-    const { type: kind, english, translation } = row;
-    const blankWordIndexes = JSON.stringify(row.blankWordIndexes);
-    const text = { kind, english, translation, blankWordIndexes };
-    const identity = identityOf(text);
-    if (seen.has(identity)) {
-      plan.repeats.push(row);
-      continue;
-    }
-    const position = seen.add(identity).size;
-    const existing = stored.get(identity);
-    const clip = clipOf(row);
-    const audioKey = clip === undefined ? (existing?.audioKey ?? null) : clip;
-    const inUse = existing?.retired === 0;
-    plan.counts[inUse ? "kept" : (`${kind}s` as const)]++;
-    if (inUse && existing.position === position && existing.audioKey === audioKey) continue;
-    const id = existing?.id ?? randomUUID();
-    plan.items.push({ ...text, id, unitId, position, audioKey, retired: 0 });
-  }
-
-  for (const [identity, item] of stored) {
-    if (item.retired || seen.has(identity)) continue;
-    plan.items.push({ ...item, retired: 1 });
-    plan.counts.retired++;
-  }
 }

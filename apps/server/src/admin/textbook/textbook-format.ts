@@ -1,10 +1,18 @@
 import { z } from "zod";
-import { oneOf, requiredText } from "../sheets/cell-schemas";
+import { oneOf, optionalText, requiredText } from "../sheets/cell-schemas";
 import { MAX_NAME_LENGTH } from "../sheets/limits";
-import { readBlankMarks } from "@english-homework/core";
+import { MAX_ALTERNATIVES, MAX_ITEM_LENGTH, readBlankMarks } from "@english-homework/core";
 
-/** Leaves a student room to type more than the sentence within the limit on an answer. */
-const MAX_ITEM_LENGTH = 400;
+const alternatives = optionalText(MAX_ALTERNATIVES * MAX_ITEM_LENGTH)
+  // Brackets come along when a sentence is copied from the cell beside it.
+  .transform((cell) => cell.replace(/[[\]［］]/g, "").split(/[|｜]/))
+  .transform((parts) => [...new Set(parts.map((part) => part.trim()).filter(Boolean))])
+  .refine((list) => list.length <= MAX_ALTERNATIVES, `lists more than ${MAX_ALTERNATIVES}`)
+  .refine(
+    (list) => list.every((text) => text.length <= MAX_ITEM_LENGTH),
+    `has one longer than ${MAX_ITEM_LENGTH} characters. Separate them with |`,
+  )
+  .refine((list) => list.every((text) => /[a-z\d]/i.test(text)), "has one with no English in it");
 
 const row = z
   .object({
@@ -16,10 +24,11 @@ const row = z
       "has no English in it. Are english and translation swapped?",
     ),
     translation: requiredText(MAX_ITEM_LENGTH),
+    alternatives,
     audio: z.string(),
   })
   .transform((cells, context) => {
-    if (cells.type === "word") return { ...cells, blankWordIndexes: [] };
+    if (cells.type === "word") return { ...cells, blankWordIndexes: [], signedBlanks: [] };
     const sentence = readBlankMarks(cells.english);
     if ("english" in sentence) return { ...cells, ...sentence };
     context.addIssue(`english ${sentence.cause}`);
@@ -28,7 +37,7 @@ const row = z
 
 export const textbookFormat = {
   required: ["textbook", "unit", "type", "english", "translation"],
-  optional: ["audio"],
+  optional: ["alternatives", "audio"],
   row,
 };
 

@@ -5,6 +5,7 @@ import { initialSchema } from "./001-initial-schema";
 export async function loadMigrations(postgres: boolean): Promise<Record<string, Migration>> {
   return {
     "001-initial-schema": initialSchema(postgres),
+    "002-corrections": await import("./002-corrections"),
     "009-term": await import("./009-term"),
   };
 }

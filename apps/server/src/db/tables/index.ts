@@ -1,6 +1,7 @@
 import type { AccountTables } from "./accounts";
 import type { AssignmentTables } from "./assignments";
 import type { ClassTables } from "./classes";
+import type { CorrectionTables } from "./corrections";
 import type { HousekeepingTables } from "./housekeeping";
 import type { ProgressTables } from "./progress";
 import type { RecordingTables } from "./recordings";
@@ -10,6 +11,7 @@ export * from "./columns";
 export type * from "./accounts";
 export type * from "./assignments";
 export type * from "./classes";
+export type * from "./corrections";
 export type * from "./housekeeping";
 export type * from "./progress";
 export type * from "./recordings";
@@ -20,6 +22,7 @@ export interface Tables
     AccountTables,
     AssignmentTables,
     ClassTables,
+    CorrectionTables,
     HousekeepingTables,
     ProgressTables,
     RecordingTables,

@@ -29,12 +29,16 @@ export interface AttemptsTable {
   itemId: string;
   answer: string;
   takes: Json | null;
+  /** The mark as it stands, corrections included. */
   correct: Flag;
   score: number;
+  /** The mark to go back to, while a correction in this assignment raises it. */
+  uncorrectedCorrect: Flag | null;
+  uncorrectedScore: number | null;
   counted: Flag;
   failedTakes: number;
-  /** The activity's score, on the attempt that finished it. */
-  finishedScore: number | null;
+  /** Whether it finished its activity. */
+  finishing: Flag;
   createdAt: Time;
   receivedAt: Time;
 }

@@ -12,9 +12,11 @@ export interface UnitsTable {
   textbookId: string;
   position: number;
   title: string;
+  /** Rises with each correction to its items, so that copies of their answer keys can be checked. */
+  keyVersion: number;
 }
 
-/** Words and sentences. Their text never changes: an import retires a row and adds another. */
+/** Words and sentences. An import retires a row and adds another; only a correction changes one. */
 export interface ItemsTable {
   id: string;
   unitId: string;
@@ -23,6 +25,10 @@ export interface ItemsTable {
   english: string;
   translation: string;
   blankWordIndexes: Json;
+  signedBlanks: Json;
+  alternatives: Json;
+  /** The first of the rows whose place this one has taken. */
+  originId: string | null;
   /** The academy's own clip in the file store. */
   audioKey: string | null;
   retired: Flag;

@@ -1,0 +1,147 @@
+import { randomUUID } from "node:crypto";
+import {
+  answerIdentity,
+  isTypedAnswer,
+  itemKindOf,
+  MAX_ACCEPTED_ANSWERS,
+  hasWords,
+  type JudgedAnswer,
+  type Profile,
+} from "@english-homework/core";
+import { requireTeacherOf } from "../accounts/class-access";
+import { itemIdsOf, toAssignment } from "../assignments/rows";
+import type { Context } from "../context";
+import type { Database } from "../db/database";
+import type { AssignmentsTable, CorrectionsTable } from "../db/tables";
+import { writeTransaction } from "../db/transactions";
+import { recordClassChange } from "../events/changes";
+import { ApiError, forbidden, notFound } from "../http/errors";
+import { announceProgress, type ProgressUpdate } from "../progress/announce";
+import { rebuildProgress } from "../progress/rebuild-progress";
+import { lockUnit, raiseKeyVersion } from "../textbooks/key-version";
+
+type Kind = CorrectionsTable["kind"];
+
+type NewCorrection = { assignmentId: string } & (
+  | ({ kind: "accepted" | "kept" } & JudgedAnswer)
+  | ({ kind: "passed"; studentId: string } & Omit<JudgedAnswer, "answer">)
+);
+
+/** Stores a teacher's judgement and re-marks by it, all or nothing. A repeat gets the same id. */
+export async function addCorrection(context: Context, teacher: Profile, request: NewCorrection) {
+  const assignment = await requireAssignment(context.db, request.assignmentId);
+  await requireTeacherOf(context.db, assignment.classId, teacher.id);
+  await refuseUnsound(context.db, assignment, request);
+  const correction: CorrectionsTable = {
+    answer: "",
+    studentId: null,
+    ...request,
+    id: randomUUID(),
+    academyId: teacher.academyId,
+    unitId: assignment.unitId,
+    teacherId: teacher.id,
+    createdAt: context.now().toISOString(),
+  };
+
+  return correct(context, assignment, correction, async (trx) => {
+    const earlier = await findEarlier(trx, correction);
+    if (earlier) return { id: earlier.id, updates: [] };
+    await trx.insertInto("corrections").values(correction).execute();
+    return { id: correction.id, updates: await remark(trx, assignment, correction) };
+  });
+}
+
+/** An accepted answer holds in the whole academy, so any of its teachers may remove one. */
+export async function removeCorrection(context: Context, teacher: Profile, kind: Kind, id: string) {
+  const { db } = context;
+  const correction = await db
+    .selectFrom("corrections")
+    .selectAll()
+    .where("id", "=", id)
+    .where("kind", "=", kind)
+    .executeTakeFirstOrThrow(notFound);
+  if (correction.academyId !== teacher.academyId) throw forbidden();
+  const assignment = await requireAssignment(db, correction.assignmentId);
+  if (kind !== "accepted") await requireTeacherOf(db, assignment.classId, teacher.id);
+
+  return correct(context, assignment, correction, async (trx) => {
+    const { numDeletedRows } = await trx
+      .deleteFrom("corrections")
+      .where("id", "=", id)
+      .executeTakeFirstOrThrow();
+    return { id, updates: numDeletedRows ? await remark(trx, assignment, correction) : [] };
+  });
+}
+
+function requireAssignment(db: Database, id: string) {
+  return db
+    .selectFrom("assignments")
+    .selectAll()
+    .where("id", "=", id)
+    .executeTakeFirstOrThrow(notFound);
+}
+
+async function refuseUnsound(db: Database, assignment: AssignmentsTable, request: NewCorrection) {
+  const { activityType, itemId } = request;
+  const isAsked =
+    toAssignment(assignment).activityTypes.includes(activityType) &&
+    itemIdsOf(assignment)[itemKindOf(activityType)].includes(itemId);
+  if (!isAsked || assignment.withdrawnAt !== null) throw notFound();
+
+  if (request.kind === "passed") {
+    await db
+      .selectFrom("homework")
+      .select("studentId")
+      .where("assignmentId", "=", assignment.id)
+      .where("studentId", "=", request.studentId)
+      .executeTakeFirstOrThrow(notFound);
+  } else if (!isTypedAnswer(request)) {
+    throw new ApiError(400, "not_typed", "Only a typed answer can be accepted or kept as wrong");
+  } else if (request.kind === "accepted" && !hasWords(request.answer)) {
+    throw new ApiError(400, "empty_answer", "An answer with no words cannot be accepted");
+  }
+}
+
+async function findEarlier(trx: Database, correction: CorrectionsTable) {
+  const { assignmentId, kind, itemId, activityType, studentId } = correction;
+  const others = await trx
+    .selectFrom("corrections")
+    .select(["id", "answer", "studentId"])
+    .where((row) => row.and({ assignmentId, kind, itemId, activityType }))
+    .execute();
+  const identity = answerIdentity(activityType, correction.answer);
+  const same = others.find(
+    (other) =>
+      other.studentId === studentId && answerIdentity(activityType, other.answer) === identity,
+  );
+  if (!same && kind === "accepted" && others.length >= MAX_ACCEPTED_ANSWERS) {
+    const message = `An assignment's item takes at most ${MAX_ACCEPTED_ANSWERS} accepted answers`;
+    throw new ApiError(422, "too_many_accepted", message);
+  }
+  return same;
+}
+
+async function correct(
+  { db, live }: Context,
+  { unitId, classId }: AssignmentsTable,
+  { kind }: CorrectionsTable,
+  work: (trx: Database) => Promise<{ id: string; updates: ProgressUpdate[] }>,
+) {
+  const { id, updates } = await writeTransaction(db, async (trx) => {
+    await lockUnit(trx, unitId);
+    return work(trx);
+  });
+  announceProgress(live, updates);
+  if (kind !== "accepted") live.send({ classId }, "classes:changed");
+  live.deliverChanges();
+  return { id };
+}
+
+async function remark(trx: Database, assignment: AssignmentsTable, correction: CorrectionsTable) {
+  const { kind, unitId, assignmentId, itemId, studentId, teacherId } = correction;
+  if (kind === "kept") return [];
+  await raiseKeyVersion(trx, unitId);
+  // The class's phones fetch the new key, so that they mark by it offline too.
+  if (kind === "accepted") await recordClassChange(trx, assignment.classId, teacherId);
+  return rebuildProgress(trx, { assignmentId, itemId, studentId: studentId ?? undefined });
+}

@@ -1,0 +1,33 @@
+import { correctionEndpoints } from "@english-homework/core/endpoints";
+import type { Routes } from "../http/routes";
+import { serving } from "../http/serving";
+import { toSentence, toVocabWord } from "../textbooks/items";
+import { listAcceptedAnswers } from "./accepted-answers";
+import { addCorrection, removeCorrection } from "./corrections";
+import { fixAssignedItem } from "./edit-item";
+import { listFlaggedAnswers } from "./flagged-answers";
+
+export const correctionRoutes: Routes = async (app, { context }) => {
+  const serve = serving(app, correctionEndpoints);
+
+  for (const kind of ["accepted", "kept"] as const) {
+    serve(`POST /assignments/:id/${kind}-answers`, ({ user, params, body }) =>
+      addCorrection(context, user, { ...body, kind, assignmentId: params.id }),
+    );
+    serve(`DELETE /${kind}-answers/:id`, ({ user, params }) =>
+      removeCorrection(context, user, kind, params.id),
+    );
+  }
+  serve("PATCH /sentences/:id", async ({ user, params: { id }, body }) =>
+    toSentence(await fixAssignedItem(context, user, { id, kind: "sentence" }, body)),
+  );
+  serve("PATCH /words/:id", async ({ user, params: { id }, body }) =>
+    toVocabWord(await fixAssignedItem(context, user, { id, kind: "word" }, body)),
+  );
+  serve("GET /accepted-answers", ({ user, query }) =>
+    listAcceptedAnswers(context.db, user.academyId, query),
+  );
+  serve("GET /flagged-answers", ({ user, query }) =>
+    listFlaggedAnswers(context, user, query.limit),
+  );
+};

@@ -1,0 +1,61 @@
+import { z } from "zod";
+import {
+  acceptedAnswerSchema,
+  correctionReceiptSchema,
+  flaggedAnswersSchema,
+  itemChangeSchema,
+  judgedAnswerSchema,
+  pageQuerySchema,
+  sentenceSchema,
+  vocabWordSchema,
+} from "../schemas";
+import type { Endpoints } from "./endpoint";
+
+export const correctionEndpoints = {
+  "POST /assignments/:id/accepted-answers": {
+    summary: "Accept an answer, and re-mark everyone who gave it in this assignment",
+    access: "teacher",
+    body: judgedAnswerSchema,
+    reply: correctionReceiptSchema,
+  },
+  "GET /accepted-answers": {
+    summary: "The answers that the academy's teachers have accepted, latest first",
+    access: "teacher",
+    query: pageQuerySchema,
+    reply: z.array(acceptedAnswerSchema),
+  },
+  "DELETE /accepted-answers/:id": {
+    summary: "Remove an accepted answer, and re-mark the assignment in which it was accepted",
+    access: "teacher",
+    reply: correctionReceiptSchema,
+  },
+  "GET /flagged-answers": {
+    summary: "Compositions that differ from the book and await the teacher, grouped by answer",
+    access: "teacher",
+    query: pageQuerySchema.pick({ limit: true }),
+    reply: flaggedAnswersSchema,
+  },
+  "POST /assignments/:id/kept-answers": {
+    summary: "Keep an answer as wrong, which takes it off the flagged list",
+    access: "teacher",
+    body: judgedAnswerSchema,
+    reply: correctionReceiptSchema,
+  },
+  "DELETE /kept-answers/:id": {
+    summary: "Put an answer that was kept as wrong back on the flagged list",
+    access: "teacher",
+    reply: correctionReceiptSchema,
+  },
+  "PATCH /sentences/:id": {
+    summary: "Correct a sentence in the textbook, and in the homework that holds it",
+    access: "teacher",
+    body: itemChangeSchema,
+    reply: sentenceSchema,
+  },
+  "PATCH /words/:id": {
+    summary: "Correct a word in the textbook, and in the homework that holds it",
+    access: "teacher",
+    body: itemChangeSchema,
+    reply: vocabWordSchema,
+  },
+} satisfies Endpoints;
