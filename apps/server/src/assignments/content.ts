@@ -7,6 +7,25 @@ import {
 import type { Database } from "../db/database";
 import { ApiError, notFound } from "../http/errors";
 
+/** One of the academy's units, with its present items in order. */
+export async function loadUnit(db: Database, academyId: string, unitId: string) {
+  const titles = await db
+    .selectFrom("units")
+    .innerJoin("textbooks", "textbooks.id", "units.textbookId")
+    .select(["units.title", "textbooks.title as textbookTitle"])
+    .where("units.id", "=", unitId)
+    .where("textbooks.academyId", "=", academyId)
+    .executeTakeFirstOrThrow(notFound);
+  const items = await db
+    .selectFrom("items")
+    .selectAll()
+    .where("unitId", "=", unitId)
+    .where("retired", "=", 0)
+    .orderBy("position")
+    .execute();
+  return { titles, items };
+}
+
 /** What an assignment fixes when it is made: its unit's titles and present items. */
 export async function loadContent(
   trx: Database,
@@ -14,21 +33,7 @@ export async function loadContent(
   unitId: string,
   choices: AssignmentChoices,
 ) {
-  const titles = await trx
-    .selectFrom("units")
-    .innerJoin("textbooks", "textbooks.id", "units.textbookId")
-    .select(["units.title", "textbooks.title as textbookTitle"])
-    .where("units.id", "=", unitId)
-    .where("textbooks.academyId", "=", academyId)
-    .executeTakeFirstOrThrow(notFound);
-  const items = await trx
-    .selectFrom("items")
-    .select(["id", "kind"])
-    .where("unitId", "=", unitId)
-    .where("retired", "=", 0)
-    .orderBy("position")
-    .execute();
-
+  const { titles, items } = await loadUnit(trx, academyId, unitId);
   const activityTypes = ACTIVITY_TYPES.filter((type) => choices.activityTypes.includes(type));
   const idsOf = (kind: ItemKind) => {
     if (!activityTypes.some((type) => itemKindOf(type) === kind)) return "[]";

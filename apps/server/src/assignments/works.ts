@@ -10,14 +10,14 @@ export interface AssignedWork extends Work {
 }
 
 /**
- * Every student's share of these assignments, or one student's, in the assignments' order: what
+ * Every student's share of these assignments, or some students', in the assignments' order: what
  * `recordOf` works from. Of a leaver's, it leaves out what fell due after they left, unless they
  * had started it.
  */
 export async function loadWorks(
   db: Database,
   assignments: readonly AssignmentsTable[],
-  { studentId, timeZone }: { studentId?: string | undefined; timeZone: string },
+  { studentIds, timeZone }: { studentIds?: string[] | undefined; timeZone: string },
 ): Promise<AssignedWork[]> {
   if (assignments.length === 0) return [];
   const ids = assignments.map(({ id }) => id);
@@ -26,13 +26,15 @@ export async function loadWorks(
       .selectAll("homework")
       .select("enrolments.leftAt")
       .where("homework.assignmentId", "in", ids)
-      .where((row) => row.and({ "homework.studentId": studentId }))
+      .$if(studentIds !== undefined, (rows) =>
+        rows.where("homework.studentId", "in", studentIds ?? []),
+      )
       .execute(),
     db
       .selectFrom("progress")
       .select(["assignmentId", "studentId", "activityType", "itemsDone", "score", "late"])
       .where("assignmentId", "in", ids)
-      .where((row) => row.and({ studentId }))
+      .$if(studentIds !== undefined, (rows) => rows.where("studentId", "in", studentIds ?? []))
       .execute(),
   ]);
   const givenTo = groupBy(given, (row) => row.assignmentId);

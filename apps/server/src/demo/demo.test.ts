@@ -48,6 +48,10 @@ async function expectAFullDay(demo, today) {
   expect(worst.wrongAnswers[0].studentIds.length).toBeGreaterThan(2);
   expect(await teacher("/recordings?status=submitted")).toHaveLength(4);
 
+  const { students: rows } = await teacher(`/classes/${id}/gradebook`);
+  expect(new Set(rows.flatMap(({ cells }) => cells.map(({ outcome }) => outcome))).size).toBe(5);
+  expect((await teacher(`/classes/${classes[1].id}/plans`)).upcoming).toHaveLength(5);
+
   const mina = await demo.as("mina");
   const due = await mina("/assignments?due=today");
   expect(due.map(({ overdue, itemsDone }) => [overdue, itemsDone]).sort()).toEqual([

@@ -33,7 +33,7 @@ test("a row has a cell for each assignment in the range, and the student's figur
       { outcome: "open", score: null, completion: 0 },
     ],
   });
-  const one = await t.ofClass(`gradebook?studentId=${t.school.student.id}`);
+  const one = await t.ofClass(`gradebook?studentIds=nobody,${t.school.student.id}`);
   expect(one.students).toEqual([await t.gradebookRow()]);
   expect((await t.ofClass("gradebook?from=2027-03-11&to=2027-03-08")).code).toBe("bad_request");
 });
@@ -66,6 +66,6 @@ test("a cell opens the student's activities and wrong answers, also after they l
   expect((await call(t.school.teacher, "GET", path)).body).toMatchObject({
     student: { left: true },
     activities: [{ activityType: "dictation", score: 67 }],
-    wrongAnswers: [{ answer: "no", item: { english: "It's raining." } }],
+    wrongItems: [{ answer: "no", item: { english: "It's raining." } }],
   });
 });

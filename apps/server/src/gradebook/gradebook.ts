@@ -32,12 +32,14 @@ export async function loadGradebook(
   const { timeZone } = teacher;
   const today = academyDay(now(), timeZone);
   const assignments = await loadAssignments(db, classId, query);
+  const studentIds = query.studentIds?.split(",");
   const [members, works] = await Promise.all([
-    loadMembers(db, classId, query.studentId),
-    loadWorks(db, assignments, { studentId: query.studentId, timeZone }),
+    loadMembers(db, classId),
+    loadWorks(db, assignments, { studentIds, timeZone }),
   ]);
   const worksOf = groupBy(works, (work) => work.studentId);
   const students = members
+    .filter(({ id }) => studentIds?.includes(id) ?? true)
     .filter(({ id, leftAt }) => leftAt === null || worksOf.has(id))
     .map(({ leftAt, ...student }) => {
       const own = worksOf.get(student.id) ?? [];
@@ -79,12 +81,12 @@ async function loadAssignments(db: Database, classId: string, { from, to }: Grad
   throw new ApiError(422, "range_too_large", message);
 }
 
-function loadMembers(db: Database, classId: string, studentId: string | undefined) {
+function loadMembers(db: Database, classId: string) {
   return db
     .selectFrom("enrolments")
     .innerJoin("users", "users.id", "enrolments.studentId")
     .select(["users.id", "users.loginId", "users.displayName", "enrolments.leftAt"])
-    .where((row) => row.and({ classId, studentId }))
+    .where("enrolments.classId", "=", classId)
     .orderBy("users.displayName")
     .orderBy("users.id")
     .execute();

@@ -1,4 +1,4 @@
-import { academyDay, type StudentWork } from "@english-homework/core";
+import { academyDay, isFlaggedWhenWrong, type StudentWork } from "@english-homework/core";
 import { requireTeacherOf } from "../accounts/class-access";
 import type { Actor } from "../accounts/profiles";
 import { toHomework, withAssignments } from "../assignments/homework";
@@ -34,7 +34,7 @@ export async function loadStudentWork(
   const homework = toHomework(row, studentId, started.map(toProgress), today);
   const wrong = await db
     .selectFrom("attempts")
-    .select(["id", "activityType", "itemId", "answer", "score"])
+    .select(["id", "assignmentId", "activityType", "itemId", "answer", "score", "createdAt"])
     .where(({ and, eb, lit }) =>
       // Literals, so that the partial index applies.
       and(key)
@@ -48,9 +48,11 @@ export async function loadStudentWork(
     ...homework,
     classDueDate,
     student: { id: studentId, displayName: row.displayName, left: row.leftAt !== null },
-    wrongAnswers: await withQuotedItems(
+    wrongItems: await withQuotedItems(
       db,
-      wrong.filter(({ activityType }) => owed.has(activityType)),
+      wrong
+        .filter(({ activityType }) => owed.has(activityType))
+        .map((row) => ({ ...row, flagged: isFlaggedWhenWrong(row.activityType) })),
     ),
   };
 }

@@ -129,3 +129,11 @@ test("the rest of a plan moves or is withdrawn all at once, for one class, and c
   await t.change(planned.map(({ id, dueDate }) => ({ id, dueDate, withdrawn: false })));
   expect(await t.dueDates()).toEqual(["2027-03-10", "2027-03-12", "2027-03-15"]);
 });
+
+test("a unit can be read before it is assigned", async () => {
+  const { teacher, unit } = await make.school();
+  expect((await call(teacher, "GET", `/units/${unit.id}`)).body).toMatchObject({
+    words: [{ english: "rain", translation: "비" }, { english: "umbrella" }],
+    sentences: unit.sentences.map(({ english }) => ({ english })),
+  });
+});

@@ -1,8 +1,19 @@
 import { z } from "zod";
-import { assignmentSchema, classPlansSchema, newPlanSchema, rescheduleSchema } from "../schemas";
+import {
+  assignmentSchema,
+  classPlansSchema,
+  newPlanSchema,
+  rescheduleSchema,
+  unitPreviewSchema,
+} from "../schemas";
 import type { Endpoints } from "./endpoint";
 
 export const planEndpoints = {
+  "GET /units/:id": {
+    summary: "A unit's words and sentences",
+    access: "teacher",
+    reply: unitPreviewSchema,
+  },
   "POST /plans": {
     summary: "Assign a run of units to one or several classes, all or nothing",
     access: "teacher",

@@ -1,9 +1,11 @@
 import { z } from "zod";
 import { OUTCOMES } from "../record";
 import { assignmentSchema, homeworkSchema } from "./assignments";
-import { activityTypeSchema, daySchema, idSchema, scoreSchema } from "./common";
+import { daySchema, idSchema, scoreSchema, textSchema } from "./common";
 import { progressSchema } from "./progress";
-import { quotedItemSchema } from "./textbooks";
+import { wrongItemSchema } from "./reports";
+
+const MAX_ID_LIST_LENGTH = 8000;
 
 /** What `recordOf` gives. Excused work counts in none of it. */
 export const recordSchema = z.object({
@@ -20,7 +22,9 @@ export const gradebookQuerySchema = z
   .object({
     from: daySchema.optional(),
     to: daySchema.optional(),
-    studentId: idSchema.optional().describe("Gives only this student's row."),
+    studentIds: textSchema(MAX_ID_LIST_LENGTH)
+      .optional()
+      .describe("Joined by commas. Gives only these students' rows."),
   })
   .refine(({ from, to }) => !from || !to || from <= to, "`from` is after `to`");
 export type GradebookQuery = z.infer<typeof gradebookQuerySchema>;
@@ -54,16 +58,6 @@ export const studentWorkSchema = homeworkSchema.extend({
   student: z.object({ id: idSchema, displayName: z.string(), left: z.boolean() }),
   classDueDate: daySchema.describe("`dueDate` is the student's own, which may be later."),
   activities: z.array(progressSchema),
-  wrongAnswers: z
-    .array(
-      z.object({
-        id: idSchema,
-        activityType: activityTypeSchema,
-        item: quotedItemSchema,
-        answer: z.string(),
-        score: scoreSchema,
-      }),
-    )
-    .describe("Counted answers only, in the order that they arrived."),
+  wrongItems: z.array(wrongItemSchema).describe("Counted answers only, in order."),
 });
 export type StudentWork = z.infer<typeof studentWorkSchema>;

@@ -3,6 +3,7 @@ import { WEEKDAYS } from "../lessons";
 import { MAX_PLAN_ASSIGNMENTS, MAX_SKIP_DATES } from "../limits";
 import { assignmentChoicesSchema, assignmentSchema } from "./assignments";
 import { daySchema, idSchema } from "./common";
+import { quotedItemSchema } from "./textbooks";
 
 const weekdaysSchema = z
   .array(z.int().min(1).max(WEEKDAYS.length))
@@ -51,3 +52,10 @@ export const rescheduleSchema = z.object({
     .max(MAX_PLAN_ASSIGNMENTS),
 });
 export type AssignmentChange = z.infer<typeof rescheduleSchema>["changes"][number];
+
+/** `GET /units/:id` */
+export const unitPreviewSchema = z.object({
+  words: z.array(quotedItemSchema),
+  sentences: z.array(quotedItemSchema),
+});
+export type UnitPreview = z.infer<typeof unitPreviewSchema>;
