@@ -1,7 +1,9 @@
+import { t } from "@lingui/core/macro";
 import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Icon } from "@/components/ui/icon";
 import { Text } from "@/components/ui/text";
+import { Touchable } from "@/components/ui/touchable";
 import { useToastStore, type ToastTone } from "@/stores/toast-store";
 import type { IconName } from "@/types/icon";
 
@@ -19,7 +21,7 @@ export function ToastHost() {
   return (
     <View
       role="status"
-      pointerEvents="none"
+      pointerEvents={toast?.onUndo ? "box-none" : "none"}
       className="absolute inset-x-4 items-center"
       style={{ bottom: bottom + LIFT }}
     >
@@ -29,6 +31,16 @@ export function ToastHost() {
           <Text variant="label" className="shrink">
             {toast.message}
           </Text>
+          {toast.onUndo && (
+            <Touchable
+              onPress={toast.onUndo}
+              className="-my-3 -mr-3 min-h-touch min-w-touch items-center justify-center rounded-xl px-3"
+            >
+              <Text variant="label" weight="bold" className="underline">
+                {t`Undo`}
+              </Text>
+            </Touchable>
+          )}
         </View>
       )}
     </View>
