@@ -118,11 +118,11 @@ describe("totals", () => {
     expect(todaySectionOf({ ...deadline, activities }, today, "Asia/Seoul")).toBe(section);
   });
 
-  it("fill a class sheet only for the students who have the assignment", () => {
-    const sheet = [{ ...assignment, activities: [vocab, speaking], studentIds: ["s"] }];
+  it("fill in activities only for the students who have the assignment", () => {
+    const assignments = [{ ...assignment, activities: [vocab, speaking], studentIds: ["s"] }];
     const find = (id) => (id === vocab.id ? vocab : undefined);
-    expect(studentActivities(sheet, "s", find)).toEqual([vocab, speaking]);
-    expect(studentActivities(sheet, "joiner", find)).toEqual([]);
+    expect(studentActivities(assignments, "s", find)).toEqual([vocab, speaking]);
+    expect(studentActivities(assignments, "joiner", find)).toEqual([]);
   });
 
   it("count two minutes as practising now", () => {

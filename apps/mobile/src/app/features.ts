@@ -1,4 +1,5 @@
 import type { Role } from "@english-homework/core";
+import { savedQueriesFeature } from "@/services/api/saved-queries";
 import type { Feature } from "@/services/session/user-session";
 import { clockFeature } from "@/stores/clock-store";
 import { recordingsFeature } from "@/stores/recordings-feature";
@@ -10,6 +11,6 @@ const toastFeature: Feature = { start: (session) => session.onClose(hideToast) }
 
 /** What runs while a user is signed in. The clock comes first, since the others read it. */
 export const features: Record<Role, Feature[]> = {
-  student: [clockFeature, toastFeature, studentFeature, recordingsFeature],
-  teacher: [clockFeature, toastFeature, teacherFeature, recordingsFeature],
+  student: [clockFeature, toastFeature, savedQueriesFeature, studentFeature, recordingsFeature],
+  teacher: [clockFeature, toastFeature, savedQueriesFeature, teacherFeature, recordingsFeature],
 };

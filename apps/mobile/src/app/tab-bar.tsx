@@ -9,7 +9,7 @@ import { View } from "react-native";
 import { Icon } from "@/components/ui/icon";
 import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
-import { useReviewCount } from "@/hooks/use-review-count";
+import { useRecordingCounts } from "@/hooks/use-recording-counts";
 import { haptics } from "@/services/haptics";
 import type { IconName } from "@/types/icon";
 import type { TabParams } from "@/types/navigation";
@@ -80,7 +80,7 @@ function Tab({ name, selected, onPress, badge = 0 }: TabProps & { badge?: number
 }
 
 function ReviewTab(props: TabProps) {
-  return <Tab {...props} badge={useReviewCount()} />;
+  return <Tab {...props} badge={useRecordingCounts().submitted} />;
 }
 
 /** Grows with the text size, which the stock bar's fixed height does not. */

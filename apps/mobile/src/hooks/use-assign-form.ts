@@ -9,9 +9,7 @@ import { t } from "@lingui/core/macro";
 import { useState } from "react";
 import { useForm, useWatch, type FieldErrors } from "react-hook-form";
 import { failureMessage } from "@/services/api/api-error";
-import { postAssignment } from "@/services/classes/teacher-api";
 import { newId } from "@/services/ids";
-import { catchUpClasses } from "@/stores/classes-store";
 import { useClockStore } from "@/stores/clock-store";
 import { assignable } from "@/utils/classes/unit-items";
 import { useClassChoices } from "./use-class-choices";
@@ -43,7 +41,7 @@ export function useAssignForm(
   textbooks: Textbook[],
   onAssigned: (assignment: Assignment, className: string) => void,
 ) {
-  const { api } = useSession();
+  const { api, live } = useSession();
   const today = useClockStore((clock) => clock.today);
   const classes = useClassChoices();
   // Sending the same choices again, by a double tap or after a lost reply, repeats their id.
@@ -86,11 +84,11 @@ export function useAssignForm(
     const id = ids.get(JSON.stringify(request)) ?? newId();
     ids.set(JSON.stringify(request), id);
 
-    await postAssignment(api, { id, ...request }).then(
+    await api.call("POST /assignments", { body: { id, ...request } }).then(
       (assignment) => {
         ids.clear();
         form.reset({ ...BLANK, textbookId: fields.textbookId });
-        catchUpClasses();
+        live.catchUp();
         onAssigned(assignment, forClass.name);
       },
       (failure: unknown) => form.setError("root", { message: failureMessage(failure) }),

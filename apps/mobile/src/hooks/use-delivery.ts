@@ -1,12 +1,11 @@
 import { useOnline } from "@/hooks/use-online";
-import { useRecordingQueueStore } from "@/stores/recording-queue-store";
-import { useRecordingsStore } from "@/stores/recordings-store";
+import { useRecordingQueueStore, useSentTakesStore } from "@/stores/recording-queue-store";
 import type { Delivery } from "@/types/recordings";
 
 /** How far a take has got on its way to the teacher. Undefined if it was never submitted. */
 export function useDelivery(takeId: string): Delivery | undefined {
   const online = useOnline();
-  const sent = useRecordingsStore((state) => state.sentIds.includes(takeId));
+  const sent = useSentTakesStore((state) => state.sentIds.includes(takeId));
   const queued = useRecordingQueueStore((state) => state.entries.find(({ id }) => id === takeId));
   const stalled = useRecordingQueueStore((state) => state.stalled);
   if (sent) return { status: "submitted" };

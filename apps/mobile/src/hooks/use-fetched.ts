@@ -1,10 +1,14 @@
-import { useFocusEffect } from "@react-navigation/native";
-import { useCallback, useLayoutEffect, useRef, useState } from "react";
-import type { Api } from "@/services/api/api";
+import type { CallArguments, ReplyOf, Route } from "@english-homework/core";
+import { useIsFocused } from "@react-navigation/native";
+import { useQuery, type QueryKey } from "@tanstack/react-query";
 import { toApiError, type ApiError } from "@/services/api/api-error";
-import { onEveryChance } from "@/services/every-chance";
+import type { QueryOptions } from "@/services/api/query-cache";
 import { useRefresh } from "./use-refresh";
 import { useSession } from "./use-session";
+
+export type ReadRoute = Extract<Route, `GET ${string}`>;
+/** `api.call` for a hook that has checked the input already. TypeScript cannot follow it through. */
+export type Read<R extends Route> = (route: R, input: unknown) => Promise<ReplyOf<R>>;
 
 export interface Fetched<T> {
   /** Survives a failed refetch, unless that says No access. */
@@ -14,52 +18,33 @@ export interface Fetched<T> {
   refreshing: boolean;
   /** For a pull, or a press on Refresh or Retry. */
   refresh: () => void;
-  /** Fetches again with no spinner, as after a live event. */
-  refetch: () => Promise<void>;
 }
 
-interface Outcome<T> {
-  key: string;
-  data?: T;
-  error?: ApiError;
+/** A query's result, in the form that `FetchedView` and `Screen` take. */
+export function useAsFetched<T>(query: {
+  data: T | undefined;
+  error: unknown;
+  refetch: () => Promise<unknown>;
+}): Fetched<T> {
+  const { data, error, refetch } = query;
+  return { data, error: error ? toApiError(error) : undefined, ...useRefresh(refetch) };
 }
 
-/**
- * Server data for a screen that keeps no cache. It fetches on focus, reconnection and return to
- * the foreground. `key` names what `load` asks for: when it changes, the old data goes.
- */
-export function useFetched<T>(key: string, load: (api: Api) => Promise<T>): Fetched<T> {
-  const { api } = useSession();
-  const [outcome, setOutcome] = useState<Outcome<T>>({ key });
-  const latestLoad = useRef(load);
-  const turns = useRef({ started: 0, shown: 0 });
-  useLayoutEffect(() => {
-    latestLoad.current = load;
-  });
+/** Whatever `load` gives, cached under `key`. It is loaded again each time that its screen comes into view. */
+export function useFetched<T>(
+  key: QueryKey,
+  load: () => Promise<T>,
+  meta?: QueryOptions,
+): Fetched<T> {
+  const options = { queryKey: key, queryFn: load, meta, subscribed: useIsFocused() };
+  return useAsFetched(useQuery(options, useSession().queries));
+}
 
-  const refetch = useCallback(async () => {
-    const turn = ++turns.current.started;
-    const result: Omit<Outcome<T>, "key"> = await latestLoad.current(api).then(
-      (data) => ({ data }),
-      (error: unknown) => ({ error: toApiError(error) }),
-    );
-    if (turn < turns.current.shown || result.error?.kind === "dropped") return;
-    turns.current.shown = turn;
-    setOutcome((before) => {
-      const keepsData = before.key === key && result.error?.kind !== "noAccess";
-      return { key, data: keepsData ? before.data : undefined, ...result };
-    });
-  }, [api, key]);
-
-  useFocusEffect(
-    useCallback(() => {
-      void refetch();
-      return onEveryChance(refetch);
-    }, [refetch]),
-  );
-
-  const { refreshing, refresh } = useRefresh(refetch);
-
-  const { data, error }: Partial<Outcome<T>> = outcome.key === key ? outcome : {};
-  return { data, error, refreshing, refresh, refetch };
+/** A route's reply, kept current while its screen is in view. */
+export function useApi<R extends ReadRoute>(
+  route: R,
+  ...[input]: CallArguments<R, QueryOptions>
+): Fetched<ReplyOf<R>> {
+  const read = useSession().api.call as Read<R>;
+  return useFetched([route, input], () => read(route, input), input);
 }

@@ -1,17 +1,21 @@
 import { useState } from "react";
 import { useClassesStore } from "@/stores/classes-store";
-import type { Standing } from "@/utils/classes/standing";
+import type { StudentSummary } from "@/utils/classes/student-summary";
 import { keepPlaces } from "@/utils/classes/student-order";
 
-const idsOf = (standings: Standing[]) => standings.map((standing) => standing.student.id);
+const idsOf = (summaries: StudentSummary[]) => summaries.map((summary) => summary.student.id);
 
 /**
  * Keeps rows in their places while their figures move. `wanted` is how they would be sorted and
  * filtered now; they take that order when `arrangement` changes, and on `sortAgain`.
  */
-export function useHeldOrder(wanted: Standing[], everyone: Standing[], arrangement: string) {
+export function useHeldOrder(
+  wanted: StudentSummary[],
+  everyone: StudentSummary[],
+  arrangement: string,
+) {
   // The cache's order is not worth keeping once the first reply is in.
-  const fetched = useClassesStore((state) => state.catchUps > 0);
+  const fetched = useClassesStore((state) => state.fetched);
   const key = `${fetched} ${arrangement}`;
   const [held, setHeld] = useState({ key, ids: idsOf(wanted) });
 

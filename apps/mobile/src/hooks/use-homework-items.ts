@@ -5,5 +5,5 @@ import { useSession } from "./use-session";
 /** An assignment's words and sentences, from the device if they are downloaded. */
 export function useHomeworkItems(assignmentId: string) {
   const { downloads } = homeworkServices(useSession());
-  return useFetched(assignmentId, () => downloads.open(assignmentId));
+  return useFetched(["items", assignmentId], () => downloads.open(assignmentId));
 }

@@ -1,32 +1,18 @@
 import { useFocusEffect } from "@react-navigation/native";
 import { useCallback } from "react";
 import { playback } from "@/services/audio/playback";
-import { recordingQueueOf } from "@/stores/recording-queue-store";
-import { recordingsOf, useRecordingsStore } from "@/stores/recordings-store";
-import { useRefresh } from "./use-refresh";
+import { useApiPages } from "./use-api-pages";
 import { useSession } from "./use-session";
 
-/** The user's list of recordings: cached at first, then fetched and kept live while in view. */
+/** A student's own recordings, newest first, or those that wait for a teacher, oldest first. */
 export function useRecordingList() {
-  const session = useSession();
-  const data = useRecordingsStore((state) => state.list);
-  const error = useRecordingsStore((state) => state.error);
-
-  useFocusEffect(
-    useCallback(() => {
-      const stopWatching = recordingsOf(session).watchList();
-      // A tab stays mounted when it is left, and its sound would play on.
-      return () => {
-        stopWatching();
-        playback.stop();
-      };
-    }, [session]),
-  );
-
-  const { refreshing, refresh } = useRefresh(() => {
-    void recordingQueueOf(session).flush();
-    return recordingsOf(session).refresh();
+  const isTeacher = useSession().user.role === "teacher";
+  // A tab stays mounted when it is left, and its sound would play on.
+  useFocusEffect(useCallback(() => () => playback.stop(), []));
+  return useApiPages("GET /recordings", {
+    // Oldest first, so that an arrival never moves the comment being typed.
+    query: isTeacher ? { status: "submitted", order: "oldest" } : {},
+    staleOn: { event: "recording:changed" },
+    saved: true,
   });
-
-  return { data, error, refreshing, refresh };
 }

@@ -1,7 +1,7 @@
 import { useState } from "react";
 
 /** For a pull, or a press on Refresh or Retry: `refreshing` is true until `task` is through. */
-export function useRefresh(task: () => Promise<void>) {
+export function useRefresh(task: () => Promise<unknown>) {
   const [refreshing, setRefreshing] = useState(false);
 
   function refresh() {

@@ -1,65 +1,53 @@
-import { useEffect, useRef, useState } from "react";
-import { toApiError, type ApiError } from "@/services/api/api-error";
-import { createLiveCopy } from "@/services/classes/live-copy";
-import { fetchClassProgress } from "@/services/classes/teacher-api";
-import { onCaughtUp } from "@/stores/classes-store";
+import type { ProgressEvent } from "@english-homework/core";
+import { useQuery } from "@tanstack/react-query";
+import { useEffect } from "react";
+import type { UserSession } from "@/services/session/user-session";
 import type { Figures, LiveClass, Scope } from "@/types/classes";
 import { figuresAfter, figuresOf } from "@/utils/classes/figures";
-import { stopAll } from "@/utils/stop-all";
+import { useAsFetched } from "./use-fetched";
 import { useSession } from "./use-session";
 
-interface Outcome {
-  scope?: Scope;
-  data?: Figures;
-  asOf?: number;
-  error?: ApiError;
-  refreshing?: boolean;
+const keyOf = (classId: string, scope: Scope) => ["figures", classId, scope];
+
+/** The reply may be older than the events that came while it was on its way, so they are applied to it. */
+async function fetchFigures({ api, live }: UserSession, id: string, scope: Scope) {
+  const events: ProgressEvent[] = [];
+  const stop = live.on("progress:updated", (event) => events.push(event));
+  const reply = await api
+    .call("GET /classes/:id/progress", { params: { id }, query: { scope } })
+    .finally(stop);
+  return events.reduce(figuresAfter, figuresOf(reply));
 }
 
-/**
- * A class's figures for one scope, moving with each answer. Today's come with the class. Any other
- * scope is fetched, and again whenever the class link has caught up.
- */
+/** A class's figures for one scope, moving with each answer. Those on its card need no fetch. */
 export function useScopeFigures({ id: classId, today }: LiveClass, scope: Scope) {
-  const { api, live } = useSession();
-  const [outcome, setOutcome] = useState<Outcome>({});
-  const refresh = useRef(() => {});
+  const session = useSession();
+  const onCard = scope === "today" ? today : undefined;
+  const enabled = !onCard;
+  const query = useQuery(
+    {
+      queryKey: keyOf(classId, scope),
+      queryFn: () => fetchFigures(session, classId, scope),
+      enabled,
+    },
+    session.queries,
+  );
 
   useEffect(() => {
-    if (scope === "today") return;
-    const update = (change: Outcome) => setOutcome((before) => ({ ...before, scope, ...change }));
-    const copy = createLiveCopy({
-      load: async () => figuresOf(await fetchClassProgress(api, classId, scope)),
-      after: figuresAfter,
-      show: (data) => update({ data }),
-      onFetched: () => update({ asOf: Date.now(), error: undefined, refreshing: false }),
-    });
-    const refetch = () =>
-      void copy
-        .refetch()
-        .catch((failure: unknown) => update({ error: toApiError(failure), refreshing: false }));
-    refresh.current = () => {
-      update({ refreshing: true });
-      refetch();
-    };
-    refetch();
-    return stopAll(live.on("progress:updated", copy.hear), onCaughtUp(refetch), copy.stop, () =>
-      setOutcome({}),
+    if (!enabled) return;
+    return session.live.on("progress:updated", (event) =>
+      session.queries.setQueryData<Figures>(keyOf(classId, scope), (figures) => {
+        const moved = figures && figuresAfter(figures, event);
+        return moved === figures ? undefined : moved;
+      }),
     );
-  }, [api, live, classId, scope]);
+  }, [session, classId, scope, enabled]);
 
-  const {
-    data,
-    asOf,
-    error,
-    refreshing = false,
-  }: Outcome = scope === "today" ? { data: today } : outcome.scope === scope ? outcome : {};
+  const fetched = useAsFetched(query);
   return {
-    data: error?.kind === "noAccess" ? undefined : data,
-    error,
+    ...fetched,
+    ...(onCard && { data: onCard, error: undefined }),
     /** Set while these figures may be behind, whatever the link's own state. */
-    staleSince: error && error.kind !== "noAccess" ? asOf : undefined,
-    refresh: () => refresh.current(),
-    refreshing,
+    staleSince: enabled && query.error && query.data ? query.dataUpdatedAt : undefined,
   };
 }

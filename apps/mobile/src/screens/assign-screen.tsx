@@ -5,14 +5,13 @@ import { EmptyState } from "@/components/shared/empty-state";
 import { FetchedView } from "@/components/shared/fetched-view";
 import { Screen } from "@/components/ui/screen";
 import { ScreenHeader } from "@/components/ui/screen-header";
-import { useFetched } from "@/hooks/use-fetched";
-import { fetchTextbooks } from "@/services/classes/teacher-api";
+import { useApi } from "@/hooks/use-fetched";
 import { useClassesStore } from "@/stores/classes-store";
 import { showToast } from "@/stores/toast-store";
 import type { TabProps } from "@/types/navigation";
 
 export function AssignScreen({ route, navigation }: TabProps<"Assign">) {
-  const textbooks = useFetched("textbooks", fetchTextbooks);
+  const textbooks = useApi("GET /textbooks");
   const hasClasses = useClassesStore((state) => Boolean(state.classes?.length));
 
   if (hasClasses && textbooks.data?.length) {

@@ -11,7 +11,7 @@ export function ClassScreen({ route, navigation }: StackProps<"Class">) {
   const { classId, scope = "today" } = route.params;
   const liveClass = useClassesStore((state) => state.classes?.find((each) => each.id === classId));
   // The cache may simply be older than the class.
-  const fetched = useClassesStore((state) => state.catchUps > 0);
+  const fetched = useClassesStore((state) => state.fetched);
 
   if (liveClass) {
     return (

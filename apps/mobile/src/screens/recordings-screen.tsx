@@ -1,23 +1,30 @@
 import { t } from "@lingui/core/macro";
 import { RecordingCard } from "@/components/recordings/recording-card";
-import { ShowMore } from "@/components/recordings/show-more";
 import { UnsentCard } from "@/components/recordings/unsent-card";
 import { EmptyState } from "@/components/shared/empty-state";
 import { FetchedView } from "@/components/shared/fetched-view";
+import { ShowMore } from "@/components/shared/show-more";
 import { Screen } from "@/components/ui/screen";
 import { ScreenHeader } from "@/components/ui/screen-header";
 import { useNewComments } from "@/hooks/use-new-comments";
 import { useRecordingList } from "@/hooks/use-recording-list";
+import { useSession } from "@/hooks/use-session";
 import { useUnsentRecordings } from "@/hooks/use-unsent-recordings";
+import { recordingQueueOf } from "@/stores/recording-queue-store";
 
 export function RecordingsScreen() {
   const list = useRecordingList();
-  const newIds = useNewComments();
+  const newIds = useNewComments(list);
   // The server can have a recording whose reply was lost.
   const unsent = useUnsentRecordings().filter(
-    ({ id }) => !list.data?.recordings.some((sent) => sent.id === id),
+    ({ id }) => !list.data?.items.some((sent) => sent.id === id),
   );
-  const refresh = { onRefresh: list.refresh, refreshing: list.refreshing };
+  const queue = recordingQueueOf(useSession());
+  function onRefresh() {
+    void queue.flush();
+    list.refresh();
+  }
+  const refresh = { onRefresh, refreshing: list.refreshing };
   const isNew = ({ id }: { id: string }) => newIds.includes(id);
 
   return (
@@ -26,7 +33,7 @@ export function RecordingsScreen() {
         <UnsentCard key={entry.id} entry={entry} />
       ))}
       <FetchedView fetched={list}>
-        {({ recordings, hasMore }) => (
+        {({ items: recordings }) => (
           <>
             {recordings.length + unsent.length === 0 && (
               <EmptyState
@@ -40,7 +47,7 @@ export function RecordingsScreen() {
                 <RecordingCard key={recording.id} recording={recording} isNew={isNew(recording)} />
               ),
             )}
-            {hasMore && <ShowMore />}
+            <ShowMore label={t`Show older`} more={list.more} />
           </>
         )}
       </FetchedView>

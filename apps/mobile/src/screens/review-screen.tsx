@@ -1,16 +1,25 @@
 import { plural, t } from "@lingui/core/macro";
+import { useEffect } from "react";
 import { ReviewCard } from "@/components/recordings/review-card";
-import { ShowMore } from "@/components/recordings/show-more";
 import { EmptyState } from "@/components/shared/empty-state";
 import { FetchedView } from "@/components/shared/fetched-view";
+import { ShowMore } from "@/components/shared/show-more";
 import { Screen } from "@/components/ui/screen";
 import { ScreenHeader } from "@/components/ui/screen-header";
+import { useRecordingCounts } from "@/hooks/use-recording-counts";
 import { useRecordingList } from "@/hooks/use-recording-list";
-import { useReviewCount } from "@/hooks/use-review-count";
+import { dropCommentDrafts } from "@/stores/comment-draft-store";
 
 export function ReviewScreen() {
   const list = useRecordingList();
-  const waiting = useReviewCount();
+  const waiting = useRecordingCounts().submitted;
+
+  // A comment typed for a recording that has since left the queue has nowhere to go.
+  const wholeQueue = list.more ? undefined : list.data?.items;
+  useEffect(() => {
+    if (wholeQueue) dropCommentDrafts((id) => !wholeQueue.some((entry) => entry.id === id));
+  }, [wholeQueue]);
+
   const refresh = { onRefresh: list.refresh, refreshing: list.refreshing };
   const subtitle =
     waiting > 0
@@ -26,9 +35,9 @@ export function ReviewScreen() {
       {...refresh}
     >
       <FetchedView fetched={list}>
-        {({ recordings, hasMore }) => (
+        {({ items: recordings }) => (
           <>
-            {recordings.length === 0 && !hasMore && (
+            {recordings.length === 0 && (
               <EmptyState
                 icon="checkmark-done"
                 tone="done"
@@ -36,11 +45,10 @@ export function ReviewScreen() {
                 message={t`Recordings appear here as soon as your students submit them.`}
               />
             )}
-            {hasMore && <ShowMore />}
-            {/* Oldest first, so that an arrival never moves the comment being typed. */}
-            {[...recordings].reverse().map((recording, position) => (
+            {recordings.map((recording, position) => (
               <ReviewCard key={recording.id} recording={recording} position={position} />
             ))}
+            <ShowMore label={t`Show more`} more={list.more} />
           </>
         )}
       </FetchedView>

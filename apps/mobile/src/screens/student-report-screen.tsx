@@ -4,22 +4,26 @@ import { ReportBody } from "@/components/report/report-body";
 import { FetchedView } from "@/components/shared/fetched-view";
 import { Screen } from "@/components/ui/screen";
 import { ScreenHeader } from "@/components/ui/screen-header";
-import { useLiveFetched } from "@/hooks/use-live-fetched";
-import { fetchReport } from "@/services/classes/teacher-api";
+import { useApiPages } from "@/hooks/use-api-pages";
 import { useClassesStore } from "@/stores/classes-store";
 import type { StackProps } from "@/types/navigation";
 
+const ASSIGNMENTS_A_PAGE = 10;
+
 export function StudentReportScreen({ route }: StackProps<"StudentReport">) {
   const { studentId } = route.params;
-  const fetched = useLiveFetched(studentId, { studentId }, (api, pageCount) =>
-    fetchReport(api, studentId, pageCount),
-  );
-  const { data, error, refresh, refreshing, showMore } = fetched;
+  const fetched = useApiPages("GET /students/:id/report", {
+    params: { id: studentId },
+    staleOn: { studentId },
+    pageSize: ASSIGNMENTS_A_PAGE,
+    listOf: (report) => report.assignments,
+  });
+  const { data, error, refresh, refreshing, more } = fetched;
   const knownName = useClassesStore(
     ({ classes }) =>
       classes?.flatMap((each) => each.students).find((each) => each.id === studentId)?.displayName,
   );
-  const title = data?.student.displayName ?? knownName ?? t`Student report`;
+  const title = data?.first.student.displayName ?? knownName ?? t`Student report`;
   return (
     <Screen
       wide
@@ -28,12 +32,7 @@ export function StudentReportScreen({ route }: StackProps<"StudentReport">) {
       refreshing={refreshing}
     >
       <FetchedView fetched={fetched}>
-        {(report) => (
-          <ReportBody
-            report={report}
-            more={report.hasMore ? { busy: refreshing, onPress: showMore } : undefined}
-          />
-        )}
+        {({ first, items }) => <ReportBody report={{ ...first, assignments: items }} more={more} />}
       </FetchedView>
     </Screen>
   );

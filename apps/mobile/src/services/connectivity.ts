@@ -46,12 +46,13 @@ export function noteServerUnreachable(): void {
 export const isPage = (reply: AxiosResponse): boolean =>
   reply.status !== 413 && String(reply.headers["content-type"]).startsWith("text/html");
 
-/** Asks the server whether it is there. */
-export async function probeServer(): Promise<void> {
+/** Asks the server whether it is there. Its answer to another request in the meantime counts too. */
+export async function probeServer(): Promise<boolean> {
   const answersBefore = answers;
   const reply = await axios.get(HEALTH_URL, { timeout: PROBE_TIMEOUT_MS }).catch(() => null);
   if (reply && !isPage(reply)) noteServerAnswered();
   else if (answers === answersBefore) noteServerUnreachable();
+  return answers > answersBefore;
 }
 
 /** Keeps `connectivity` true to the facts until stopped. */
@@ -68,13 +69,13 @@ export function watchConnectivity(): Unsubscribe {
       backOffMs(failures, FIRST_PROBE_MS, SLOWEST_PROBE_MS),
     );
   };
-  const probeIfInDoubt = (connected: boolean | null) => {
+  const probeUnlessSurelyOnline = (connected: boolean | null) => {
     if (connected === false || !isOnline()) void probeServer();
   };
   const stop = stopAll(
     connectivity.subscribe(() => probeWhileOffline()),
-    NetInfo.addEventListener(({ isConnected }) => probeIfInDoubt(isConnected)),
-    onForeground(() => probeIfInDoubt(null)),
+    NetInfo.addEventListener(({ isConnected }) => probeUnlessSurelyOnline(isConnected)),
+    onForeground(() => probeUnlessSurelyOnline(null)),
     () => clearTimeout(timer),
   );
   probeWhileOffline();

@@ -4,9 +4,8 @@ import {
   type ClassLink,
   type ClassLinkState,
 } from "@/services/classes/class-link";
-import { fetchClasses } from "@/services/classes/teacher-api";
+import { isOnline } from "@/services/connectivity";
 import type { UserSession } from "@/services/session/user-session";
-import type { Unsubscribe } from "@/types/unsubscribe";
 import { createUserStore } from "./user-store";
 
 /** Events are saved this often at most. A fetch is saved at once. */
@@ -20,7 +19,7 @@ export const useClassesStore = createUserStore<ClassLinkState & { refreshing: bo
     asOf: undefined,
     status: "stale",
     failure: undefined,
-    catchUps: 0,
+    fetched: false,
     refreshing: false,
   },
   saved: ({ classes, asOf }) => ({ classes, asOf }),
@@ -29,33 +28,25 @@ export const useClassesStore = createUserStore<ClassLinkState & { refreshing: bo
 
 let link: ClassLink | undefined;
 
-function report(change: Partial<ClassLinkState>) {
-  const refused = change.failure !== undefined && toApiError(change.failure).kind === "noAccess";
-  useClassesStore.setState(refused ? { ...change, classes: undefined, asOf: undefined } : change);
-  if (refused || change.catchUps) useClassesStore.save().catch(console.warn);
-}
-
-export function openClassLink(session: UserSession): ClassLink {
+export function openClassLink({ api, live, queries, onClose }: UserSession): ClassLink {
   link = createClassLink({
     cached: useClassesStore.getState().classes,
-    fetchClasses: () => fetchClasses(session.api),
-    join: session.live.joinClass,
-    report,
+    fetchClasses: () => api.call("GET /classes"),
+    isConnected: () => live.state.getState().status === "live" && isOnline(),
+    join: live.joinClass,
+    report(change) {
+      const refused = Boolean(change.failure) && toApiError(change.failure).kind === "noAccess";
+      useClassesStore.setState({
+        ...change,
+        ...(refused && { classes: undefined, asOf: undefined }),
+      });
+      if (refused || change.fetched) useClassesStore.save().catch(console.warn);
+      // Whatever was fetched before the rooms were joined may have missed an event.
+      if (change.status === "live") void queries.invalidateQueries();
+    },
   });
-  session.onClose(link.stop);
+  onClose(link.stop);
   return link;
-}
-
-/** Fires when the rooms have been joined and the classes fetched. Events may have been missed before. */
-export function onCaughtUp(listener: () => void): Unsubscribe {
-  return useClassesStore.subscribe((now, before) => {
-    if (now.catchUps > before.catchUps) listener();
-  });
-}
-
-/** After the teacher's own change, which must show even while the live link is down. */
-export function catchUpClasses(): void {
-  void link?.catchUp();
 }
 
 /** For a pull, or a press on Refresh or Retry. */

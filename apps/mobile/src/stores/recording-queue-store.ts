@@ -1,10 +1,11 @@
-import type { Recording } from "@english-homework/core";
+import { DEFAULT_PAGE_SIZE, type Recording } from "@english-homework/core";
 import { create } from "zustand";
+import { addToList } from "@/services/recordings/recording-queries";
 import { openRecordingQueue } from "@/services/recordings/recording-queue";
 import { createFlusher } from "@/services/sending/flusher";
 import { perSession } from "@/services/session/per-session";
 import type { QueuedRecording } from "@/types/recordings";
-import { recordingsOf } from "./recordings-store";
+import { createUserStore } from "./user-store";
 
 interface RecordingQueueState {
   entries: QueuedRecording[];
@@ -17,6 +18,14 @@ const EMPTY: RecordingQueueState = { entries: [], stalled: false };
 /** Mirrors the queue on disk. */
 export const useRecordingQueueStore = create(() => EMPTY);
 
+/** The latest takes that this device has sent. */
+export const useSentTakesStore = createUserStore<{ sentIds: string[] }>({
+  name: "recordings",
+  version: 1,
+  initial: { sentIds: [] },
+  saved: ({ sentIds }) => ({ sentIds }),
+});
+
 export const recordingQueueOf = perSession((session) => {
   const queue = openRecordingQueue(session);
 
@@ -27,7 +36,11 @@ export const recordingQueueOf = perSession((session) => {
   const reload = async () => set({ entries: await queue.list() });
 
   function noteSent(recording: Recording) {
-    recordingsOf(session).noteSent(recording);
+    if (session.closed.aborted) return;
+    useSentTakesStore.setState(({ sentIds }) => ({
+      sentIds: [recording.id, ...sentIds].slice(0, DEFAULT_PAGE_SIZE),
+    }));
+    addToList(session, recording);
     set({
       entries: useRecordingQueueStore.getState().entries.filter(({ id }) => id !== recording.id),
     });

@@ -69,7 +69,7 @@ async function openSession(signIn: Session) {
   if (!session.closed.aborted) await eachFeature(session, (feature) => feature.start(session));
   if (session.closed.aborted) return;
   useSessionStore.setState({ ready: true, session, profile: signIn.user, ended: null });
-  session.live.onConnect(
+  session.live.onCatchUp(
     () =>
       void session.api
         .call("GET /me")

@@ -1,6 +1,5 @@
 import { audioFiles } from "@/services/audio/audio-files";
 import { playback } from "@/services/audio/playback";
-import { onEveryChance } from "@/services/every-chance";
 import type { Feature } from "@/services/session/user-session";
 import { onNewDay } from "./clock-store";
 import { dropRuns } from "./draft-store";
@@ -12,10 +11,9 @@ export const studentFeature: Feature = {
     await Promise.all([work.load(), downloads.load()]);
 
     const catchUp = async () => void (await Promise.all([work.outbox.flush(), work.refresh()]));
-    session.live.onConnect(catchUp);
+    session.live.onCatchUp(catchUp);
     session.live.on("homework:changed", work.refresh);
     session.live.on("progress:updated", work.receive);
-    session.onClose(onEveryChance(catchUp));
     session.onClose(onNewDay(work.refresh));
     session.onClose(playback.stop);
     session.onClose(

@@ -54,13 +54,13 @@ export function serveRecordings(recordings: Recording[] = []) {
     if (!find(form.id)) recordings.push(sampleRecording(recordings.length, fields));
     return find(form.id);
   });
-  server.route("GET /recordings", ({ query: { status, before, limit } }) =>
-    recordings
+  server.route("GET /recordings", ({ query: { status, order, before, limit } }) => {
+    const ordered = order === "oldest" ? recordings : [...recordings].reverse();
+    return ordered
+      .slice(ordered.findIndex(({ id }) => id === before) + 1)
       .filter((recording) => !status || recording.status === status)
-      .filter((recording) => !before || recording.createdAt < find(String(before)).createdAt)
-      .reverse()
-      .slice(0, Number(limit)),
-  );
+      .slice(0, Number(limit));
+  });
   server.route("GET /recordings/counts", () => ({
     submitted: recordings.filter(({ status }) => status === "submitted").length,
     newCommentIds: [...state.unseen],

@@ -12,28 +12,32 @@ class StandInSocket {
 
   constructor(private readonly auth: Auth) {}
 
-  private readonly hear = (event: string, ...payload: unknown[]) =>
+  private readonly fire = (event: string, ...payload: unknown[]) =>
     this.events.emit(event, ...payload);
+  private readonly receive = (event: string, ...payload: unknown[]) => {
+    this.fire("any", event, ...payload);
+    this.fire(event, ...payload);
+  };
   private readonly drop = () => this.close("io server disconnect");
 
   private open(token: string) {
     if (!this.active || this.connected) return;
-    if (!server.isReachable()) return this.hear("connect_error", new Error("websocket error"));
+    if (!server.isReachable()) return this.fire("connect_error", new Error("websocket error"));
     if (!server.userOf(token)) {
       this.active = false;
       server.emitter.emit("refused");
-      return this.hear("connect_error", new Error("unauthorised"));
+      return this.fire("connect_error", new Error("unauthorised"));
     }
     this.connected = true;
-    server.emitter.on("event", this.hear).on("drop", this.drop);
-    this.hear("connect");
+    server.emitter.on("event", this.receive).on("drop", this.drop);
+    this.fire("connect");
   }
 
   private close(reason: string) {
     const wasConnected = this.connected;
     this.connected = this.active = false;
-    server.emitter.off("event", this.hear).off("drop", this.drop);
-    if (wasConnected) this.hear("disconnect", reason);
+    server.emitter.off("event", this.receive).off("drop", this.drop);
+    if (wasConnected) this.fire("disconnect", reason);
   }
 
   connect() {
@@ -53,6 +57,14 @@ class StandInSocket {
     if (event && listener) this.events.off(event, listener);
     else this.events.removeAllListeners();
     return this;
+  }
+
+  onAny(listener: () => void) {
+    this.on("any", listener);
+  }
+
+  offAny(listener: () => void) {
+    this.off("any", listener);
   }
 
   timeout() {

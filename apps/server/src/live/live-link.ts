@@ -44,6 +44,7 @@ export async function attachLiveLink(app: FastifyInstance, context: Context): Pr
   });
   io.on("connection", (socket) => {
     void socket.join(userRoom(socket.data.user.id));
+    socket.on("link:check", (acknowledge) => typeof acknowledge === "function" && acknowledge());
     answerJoins(context, socket, app.log);
   });
 

@@ -1,10 +1,9 @@
 import {
   compareText,
-  type PageQuery,
   type Profile,
   type Recording,
   type RecordingCounts,
-  type RecordingStatus,
+  type RecordingsQuery,
 } from "@english-homework/core";
 import { selectTaughtClasses } from "../accounts/class-access";
 import type { Database } from "../db/database";
@@ -68,18 +67,20 @@ export async function requireRecording(db: Database, viewer: Viewer, id: string)
 export async function listRecordings(
   db: Database,
   viewer: Viewer,
-  { status, limit, before }: PageQuery & { status?: RecordingStatus | undefined },
+  { status, order, limit, before }: RecordingsQuery,
 ): Promise<Recording[]> {
+  const [direction, beyond] =
+    order === "oldest" ? (["asc", ">"] as const) : (["desc", "<"] as const);
   let query = selectRecordings(db, viewer)
-    .orderBy("recordings.createdAt", "desc")
-    .orderBy("recordings.id", "desc")
+    .orderBy("recordings.createdAt", direction)
+    .orderBy("recordings.id", direction)
     .limit(limit);
   if (status) query = query.where("recordings.status", "=", status);
   if (before) {
     const last = await findCreationTime(db, before);
     if (!last) throw badRequest("before: no such recording");
     query = query.where(({ eb, refTuple, tuple }) =>
-      eb(refTuple("recordings.createdAt", "recordings.id"), "<", tuple(last.createdAt, before)),
+      eb(refTuple("recordings.createdAt", "recordings.id"), beyond, tuple(last.createdAt, before)),
     );
   }
   if (viewer.role === "student") return query.execute();
@@ -89,11 +90,10 @@ export async function listRecordings(
   const pages = await Promise.all(
     classes.map(({ id }) => query.where("recordings.classId", "=", id).execute()),
   );
-  const order = ({ createdAt, id }: Recording) => createdAt + id;
-  return pages
+  const oldestFirst = pages
     .flat()
-    .sort((a, b) => compareText(order(b), order(a)))
-    .slice(0, limit);
+    .sort((a, b) => compareText(a.createdAt + a.id, b.createdAt + b.id));
+  return (order === "oldest" ? oldestFirst : oldestFirst.reverse()).slice(0, limit);
 }
 
 export async function countRecordings(db: Database, viewer: Viewer): Promise<RecordingCounts> {

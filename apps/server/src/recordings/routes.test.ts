@@ -257,5 +257,8 @@ describe("review", () => {
     expect(await idsSeenBy(teacher, "?status=submitted&limit=2")).toEqual(["new", "tie-2"]);
     await review(teacher, "tie-2");
     expect(await idsSeenBy(teacher, "?status=submitted&before=tie-2")).toEqual(["tie-1", "old"]);
+    const oldest = "?status=submitted&order=oldest&limit=2";
+    expect(await idsSeenBy(teacher, oldest)).toEqual(["old", "tie-1"]);
+    expect(await idsSeenBy(teacher, `${oldest}&before=tie-1`)).toEqual(["tie-2", "new"]);
   });
 });

@@ -66,7 +66,7 @@ describe("the socket", () => {
   const act = (route, user) => async () =>
     callRoute(cast, route, user, await ROUTE_ACCESS[route][1](cast, user));
   /** Who may send each of the clients' events. */
-  const SENDERS = { "class:join": ["teacher"] };
+  const SENDERS = { "class:join": ["teacher"], "link:check": "everyone" };
   /** What causes each of the server's events, and who hears it. */
   const HEARERS = {
     "progress:updated": [act("POST /attempts", owner), ["owner", "teacher"]],
@@ -103,6 +103,13 @@ describe("the socket", () => {
       }
     });
     const callersWho = (passes) => links.filter(passes).map(({ caller }) => caller);
+
+    test("link:check", async () => {
+      const replies = await Promise.all(
+        links.map(({ socket }) => socket.emitWithAck("link:check")),
+      );
+      expect(replies).toEqual(links.map(() => undefined));
+    });
 
     test("class:join", () => {
       expect(callersWho((link) => link.joined)).toEqual(SENDERS["class:join"]);

@@ -18,7 +18,7 @@ export const recordingEndpoints = {
     reply: recordingSchema,
   },
   "GET /recordings": {
-    summary: "A student's own recordings, or those of a teacher's classes, newest first",
+    summary: "A student's own recordings, or those of a teacher's classes",
     query: recordingsQuerySchema,
     reply: z.array(recordingSchema),
   },

@@ -22,6 +22,8 @@ export interface ServerEvents {
 }
 
 export interface ClientEvents {
+  /** Answered at once, so that a client can tell a quiet link from a dead one. */
+  "link:check": (acknowledge: () => void) => void;
   "class:join": (
     request: { classId: string },
     acknowledge: (reply: { ok: boolean }) => void,

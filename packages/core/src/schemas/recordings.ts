@@ -45,7 +45,9 @@ export type Recording = z.infer<typeof recordingSchema>;
 /** `GET /recordings` */
 export const recordingsQuerySchema = pageQuerySchema.extend({
   status: recordingStatusSchema.optional(),
+  order: z.enum(["newest", "oldest"]).default("newest").describe("Which come first."),
 });
+export type RecordingsQuery = z.infer<typeof recordingsQuerySchema>;
 
 /** `GET /recordings/counts`: a teacher's queue, and a student's comments not yet seen. */
 export const recordingCountsSchema = z.object({

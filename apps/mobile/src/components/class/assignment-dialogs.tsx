@@ -7,8 +7,8 @@ import { Button } from "@/components/ui/button";
 import { ConfirmDialog } from "@/components/ui/confirm-dialog";
 import { Sheet } from "@/components/ui/sheet";
 import { Text } from "@/components/ui/text";
-import { useAssignmentChange } from "@/hooks/use-assignment-change";
-import { deleteAssignment, patchDueDate } from "@/services/classes/teacher-api";
+import { useChange } from "@/hooks/use-change";
+import { showToast } from "@/stores/toast-store";
 import { formatDay } from "@/utils/dates";
 import { dotted } from "@/utils/wording";
 
@@ -19,7 +19,8 @@ interface DialogProps {
 
 export function DueDateSheet({ assignment, onClose }: DialogProps) {
   const [day, setDay] = useState(assignment.dueDate);
-  const { busy, error, send } = useAssignmentChange(onClose);
+  const { busy, error, send } = useChange();
+  const params = { id: assignment.id };
   const unchanged = day === assignment.dueDate;
   return (
     <Sheet visible title={t`Change due date`} onClose={onClose}>
@@ -34,8 +35,11 @@ export function DueDateSheet({ assignment, onClose }: DialogProps) {
         busy={busy}
         onPress={() =>
           send(
-            (api) => patchDueDate(api, assignment.id, day),
-            t`Now due ${{ day: formatDay(day) }}`,
+            (api) => api.call("PATCH /assignments/:id", { params, body: { dueDate: day } }),
+            () => {
+              onClose();
+              showToast(t`Now due ${{ day: formatDay(day) }}`);
+            },
           )
         }
       />
@@ -48,7 +52,8 @@ export function WithdrawDialog({
   onClose,
   onWithdrawn,
 }: DialogProps & { onWithdrawn: () => void }) {
-  const { busy, error, send } = useAssignmentChange(onWithdrawn);
+  const { busy, error, send } = useChange();
+  const params = { id: assignment.id };
   return (
     <ConfirmDialog
       visible
@@ -58,7 +63,15 @@ export function WithdrawDialog({
       busy={busy}
       error={error}
       onCancel={onClose}
-      onConfirm={() => send((api) => deleteAssignment(api, assignment.id), t`Homework withdrawn`)}
+      onConfirm={() =>
+        send(
+          (api) => api.call("DELETE /assignments/:id", { params }),
+          () => {
+            onWithdrawn();
+            showToast(t`Homework withdrawn`);
+          },
+        )
+      }
     />
   );
 }

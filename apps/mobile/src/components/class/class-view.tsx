@@ -6,9 +6,9 @@ import { Screen } from "@/components/ui/screen";
 import { ScreenHeader } from "@/components/ui/screen-header";
 import { useScopeFigures } from "@/hooks/use-scope-figures";
 import { refreshClasses, useClassesStore } from "@/stores/classes-store";
-import type { Figures, LiveClass, Scope } from "@/types/classes";
+import type { LiveClass, Scope } from "@/types/classes";
 import { nameScope } from "@/utils/classes/scope-names";
-import { hasWork, standingsOf, summaryOf } from "@/utils/classes/standing";
+import { hasWork, summariseStudents, summariseClass } from "@/utils/classes/student-summary";
 import { ActivityFeed } from "./activity-feed";
 import { ClassOptions } from "./class-options";
 import { ClassPanels, usePanelChoice } from "./class-panels";
@@ -24,9 +24,6 @@ interface ClassViewProps {
   onScope: (scope: Scope) => void;
 }
 
-const whoHasWhat = ({ assignments }: Figures) =>
-  String(assignments.map((each) => [each.id, each.studentIds]));
-
 export function ClassView({ liveClass, scope, onScope }: ClassViewProps) {
   const { id: classId, name, students } = liveClass;
   const figures = useScopeFigures(liveClass, scope);
@@ -36,10 +33,10 @@ export function ClassView({ liveClass, scope, onScope }: ClassViewProps) {
   const panelChoice = usePanelChoice();
 
   const { title, detail } = nameScope(scope, figures.data?.assignments);
-  const everyone = figures.data ? standingsOf(students, figures.data) : [];
+  const everyone = figures.data ? summariseStudents(students, figures.data) : [];
   // Today lists the whole class. Other scopes list only those whom they concern.
-  const standings = scope === "today" ? everyone : everyone.filter(hasWork);
-  const summary = summaryOf(standings);
+  const summaries = scope === "today" ? everyone : everyone.filter(hasWork);
+  const summary = summariseClass(summaries);
 
   const header = (
     <ScreenHeader
@@ -75,7 +72,7 @@ export function ClassView({ liveClass, scope, onScope }: ClassViewProps) {
         {(shown) => {
           const list = (
             <StudentList
-              standings={standings}
+              summaries={summaries}
               assignments={shown.assignments}
               arrangement={arrangement}
               onArrange={setArrangement}
@@ -85,7 +82,7 @@ export function ClassView({ liveClass, scope, onScope }: ClassViewProps) {
           return summary.assigned === 0 ? (
             <>
               <EmptyScope liveClass={liveClass} scope={scope} />
-              {standings.length > 0 && list}
+              {summaries.length > 0 && list}
             </>
           ) : (
             <ClassPanels
@@ -93,7 +90,7 @@ export function ClassView({ liveClass, scope, onScope }: ClassViewProps) {
               choice={panelChoice}
               students={list}
               missed={<MostMissed classId={classId} scope={scope} />}
-              activity={<ActivityFeed key={whoHasWhat(shown)} classId={classId} scope={scope} />}
+              activity={<ActivityFeed classId={classId} scope={scope} />}
             />
           );
         }}

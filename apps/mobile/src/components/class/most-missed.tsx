@@ -4,9 +4,8 @@ import { View } from "react-native";
 import { EmptyState } from "@/components/shared/empty-state";
 import { FetchedView } from "@/components/shared/fetched-view";
 import { Button } from "@/components/ui/button";
-import { useLiveFetched } from "@/hooks/use-live-fetched";
+import { useApi } from "@/hooks/use-fetched";
 import { useStudentNames } from "@/hooks/use-student-names";
-import { fetchMissed } from "@/services/classes/teacher-api";
 import type { Scope } from "@/types/classes";
 import { MissedCard } from "./missed-card";
 
@@ -23,7 +22,11 @@ export const MostMissed = memo(function MostMissed({
   const [shownCount, setShownCount] = useState(CARDS_AT_A_TIME);
   // Deferred, so that drawing a reply never holds up the students' rows.
   const fetched = useDeferredValue(
-    useLiveFetched(scope, { classId }, (api) => fetchMissed(api, classId, scope)),
+    useApi("GET /classes/:id/missed", {
+      params: { id: classId },
+      query: { scope },
+      staleOn: { classId },
+    }),
   );
   return (
     <View className="gap-3">

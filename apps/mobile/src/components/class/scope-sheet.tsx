@@ -1,10 +1,9 @@
 import { t } from "@lingui/core/macro";
 import { FetchedView } from "@/components/shared/fetched-view";
-import { Button } from "@/components/ui/button";
+import { ShowMore } from "@/components/shared/show-more";
 import { Row, RowGroup } from "@/components/ui/row-group";
 import { Sheet } from "@/components/ui/sheet";
-import { useLiveFetched } from "@/hooks/use-live-fetched";
-import { fetchClassAssignments } from "@/services/classes/teacher-api";
+import { useApiPages } from "@/hooks/use-api-pages";
 import type { Scope } from "@/types/classes";
 import { formatDay } from "@/utils/dates";
 import { dotted } from "@/utils/wording";
@@ -17,9 +16,7 @@ interface ScopeSheetProps {
 }
 
 export function ScopeSheet({ classId, scope, onChoose, onClose }: ScopeSheetProps) {
-  const assignments = useLiveFetched(classId, {}, (api, pageCount) =>
-    fetchClassAssignments(api, classId, pageCount),
-  );
+  const assignments = useApiPages("GET /classes/:id/assignments", { params: { id: classId } });
   const choice = (value: Scope) => ({
     selected: value === scope,
     onPress: () => {
@@ -34,7 +31,7 @@ export function ScopeSheet({ classId, scope, onChoose, onClose }: ScopeSheetProp
         <Row icon="time-outline" label={t`Overdue`} {...choice("overdue")} />
       </RowGroup>
       <FetchedView fetched={assignments}>
-        {({ items, hasMore }) => (
+        {({ items }) => (
           <>
             <RowGroup title={t`Assignments`}>
               {items.length === 0 && (
@@ -49,14 +46,7 @@ export function ScopeSheet({ classId, scope, onChoose, onClose }: ScopeSheetProp
                 />
               ))}
             </RowGroup>
-            {hasMore && (
-              <Button
-                variant="plain"
-                label={t`Show earlier`}
-                busy={assignments.refreshing}
-                onPress={assignments.showMore}
-              />
-            )}
+            <ShowMore label={t`Show earlier`} more={assignments.more} />
           </>
         )}
       </FetchedView>

@@ -9,7 +9,7 @@ import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
 import { classColor } from "@/constants/theme";
 import { useColumns } from "@/hooks/use-columns";
-import type { ClassSummary } from "@/utils/classes/standing";
+import type { ClassSummary } from "@/utils/classes/student-summary";
 
 const STATUSES: ProgressStatus[] = ["notStarted", "inProgress", "done"];
 

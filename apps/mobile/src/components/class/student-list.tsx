@@ -12,7 +12,7 @@ import { MenuSheet } from "@/components/ui/sheet";
 import { useHeldOrder } from "@/hooks/use-held-order";
 import { showToast } from "@/stores/toast-store";
 import type { Figures } from "@/types/classes";
-import { hasWork, unfinishedNames, type Standing } from "@/utils/classes/standing";
+import { hasWork, unfinishedNames, type StudentSummary } from "@/utils/classes/student-summary";
 import { sortStudents, STUDENT_SORTS, type StudentSort } from "@/utils/classes/student-order";
 import { formatList } from "@/utils/wording";
 import { ActivityKey } from "./activity-bar";
@@ -32,7 +32,7 @@ export interface Arrangement {
 }
 
 interface StudentListProps {
-  standings: Standing[];
+  summaries: StudentSummary[];
   assignments: Figures["assignments"];
   arrangement: Arrangement;
   onArrange: (arrangement: Arrangement) => void;
@@ -45,15 +45,15 @@ async function copyNames(names: string[]) {
   else showToast(t`The names could not be copied.`, "danger");
 }
 
-export function StudentList({ standings, assignments, arrangement, onArrange }: StudentListProps) {
+export function StudentList({ summaries, assignments, arrangement, onArrange }: StudentListProps) {
   const { sort, filter } = arrangement;
   const [choosingSort, setChoosingSort] = useState(false);
   const narrow = useWindowDimensions().width < NARROW_PHONE;
-  const sorted = sortStudents(standings, sort);
+  const sorted = sortStudents(summaries, sort);
   const wanted = filter ? sorted.filter((each) => hasWork(each) && each.status === filter) : sorted;
   const { rows, outOfOrder, sortAgain } = useHeldOrder(
     wanted,
-    standings,
+    summaries,
     `${sort} ${filter} ${assignments.map((assignment) => assignment.id)}`,
   );
   const unfinished = unfinishedNames(sorted);
@@ -107,8 +107,8 @@ export function StudentList({ standings, assignments, arrangement, onArrange }: 
         <>
           <ActivityKey assignments={assignments} />
           <View role="list">
-            {rows.map((standing) => (
-              <StudentRow key={standing.student.id} standing={standing} />
+            {rows.map((summary) => (
+              <StudentRow key={summary.student.id} summary={summary} />
             ))}
           </View>
         </>

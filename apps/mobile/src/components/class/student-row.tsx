@@ -10,13 +10,13 @@ import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
 import { useClockStore } from "@/stores/clock-store";
 import { describeLastWork } from "@/utils/classes/last-work";
-import { hasWork, type Standing } from "@/utils/classes/standing";
+import { hasWork, type StudentSummary } from "@/utils/classes/student-summary";
 import { formatPercent } from "@/utils/wording";
 import { ActivityBar } from "./activity-bar";
 
 /** Apart from its row, so that the clock's tick redraws this line alone. */
-function LastWork({ standing }: { standing: Standing }) {
-  const lastWork = useClockStore(({ now, timeZone }) => describeLastWork(standing, now, timeZone));
+function LastWork({ summary }: { summary: StudentSummary }) {
+  const lastWork = useClockStore(({ now, timeZone }) => describeLastWork(summary, now, timeZone));
   return (
     <Text variant="caption" className="flex-1">
       {lastWork}
@@ -24,15 +24,15 @@ function LastWork({ standing }: { standing: Standing }) {
   );
 }
 
-export const StudentRow = memo(function StudentRow({ standing }: { standing: Standing }) {
-  const { student, activities, completion, status, latestScore, late, stuckOn } = standing;
+export const StudentRow = memo(function StudentRow({ summary }: { summary: StudentSummary }) {
+  const { student, activities, completion, status, latestScore, late, stuckOn } = summary;
   const { id: studentId, displayName, lastAnswerAt } = student;
   const navigation = useNavigation();
   const overdue = student.overdueAssignmentIds.length;
   return (
     <View role="listitem" testID="student-row" className="border-b border-border">
       <View className="-mx-2">
-        <ChangeFlash standing={standing} />
+        <ChangeFlash summary={summary} />
         <Touchable
           onPress={() => navigation.navigate("StudentReport", { studentId })}
           className="gap-1.5 rounded-xl px-2 py-2.5"
@@ -60,9 +60,9 @@ export const StudentRow = memo(function StudentRow({ standing }: { standing: Sta
               {formatPercent(completion)}
             </Text>
           </View>
-          {hasWork(standing) && <ActivityBar activities={activities} />}
+          {hasWork(summary) && <ActivityBar activities={activities} />}
           <View className="flex-row items-start gap-3">
-            <LastWork standing={standing} />
+            <LastWork summary={summary} />
             {latestScore !== null && (
               <Text variant="caption">{t`Score ${{ score: latestScore }}`}</Text>
             )}

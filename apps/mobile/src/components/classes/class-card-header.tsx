@@ -10,7 +10,7 @@ import type { Tone } from "@/constants/theme";
 import { useOpenAssign } from "@/hooks/use-open-assign";
 import type { LiveClass } from "@/types/classes";
 import type { IconName } from "@/types/icon";
-import type { ClassSummary } from "@/utils/classes/standing";
+import type { ClassSummary } from "@/utils/classes/student-summary";
 
 /** Counts a mark of the rows below, and so explains its icon. */
 function Tally({ icon, tone, label }: { icon: IconName; tone: Tone; label: string }) {

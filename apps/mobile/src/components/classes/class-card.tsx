@@ -8,7 +8,11 @@ import { Touchable } from "@/components/ui/touchable";
 import { classColor } from "@/constants/theme";
 import { useHeldOrder } from "@/hooks/use-held-order";
 import type { LiveClass } from "@/types/classes";
-import { standingsOf, summaryOf, unfinishedNames } from "@/utils/classes/standing";
+import {
+  summariseStudents,
+  summariseClass,
+  unfinishedNames,
+} from "@/utils/classes/student-summary";
 import { sortStudents } from "@/utils/classes/student-order";
 import { dotted } from "@/utils/wording";
 import { ClassCardHeader } from "./class-card-header";
@@ -25,10 +29,10 @@ interface ClassCardProps {
 export const ClassCard = memo(function ClassCard({ liveClass, visit }: ClassCardProps) {
   const { id, students, today } = liveClass;
   const [expanded, setExpanded] = useState(false);
-  const standings = standingsOf(students, today);
-  const summary = summaryOf(standings);
+  const summaries = summariseStudents(students, today);
+  const summary = summariseClass(summaries);
   const arrangement = `${visit} ${today.assignments.map((assignment) => assignment.id)}`;
-  const { rows } = useHeldOrder(sortStudents(standings, "leastDone"), standings, arrangement);
+  const { rows } = useHeldOrder(sortStudents(summaries, "leastDone"), summaries, arrangement);
   // The button would take more room than a row or two behind it.
   const isLong = rows.length > FIRST_ROWS + 2;
   // Whoever is stuck is never folded away.
@@ -44,8 +48,8 @@ export const ClassCard = memo(function ClassCard({ liveClass, visit }: ClassCard
       {summary.assigned > 0 && (
         <>
           <View role="list" className={`-mt-1.5 px-2 ${isLong ? "" : "pb-3"}`}>
-            {shown.map((standing) => (
-              <StudentLine key={standing.student.id} standing={standing} />
+            {shown.map((row) => (
+              <StudentLine key={row.student.id} summary={row} />
             ))}
           </View>
           {isLong && (

@@ -4,13 +4,13 @@ import { View } from "react-native";
 import { Icon } from "@/components/ui/icon";
 import { ProgressBar } from "@/components/ui/progress-bar";
 import { Text } from "@/components/ui/text";
-import type { Standing } from "@/utils/classes/standing";
+import type { StudentSummary } from "@/utils/classes/student-summary";
 import { formatPercent } from "@/utils/wording";
 import { ChangeFlash } from "./change-flash";
 import { PractisingDot } from "./practising-dot";
 
-export const StudentLine = memo(function StudentLine({ standing }: { standing: Standing }) {
-  const { student, completion, stuckOn } = standing;
+export const StudentLine = memo(function StudentLine({ summary }: { summary: StudentSummary }) {
+  const { student, completion, stuckOn } = summary;
   const overdue = student.overdueAssignmentIds.length;
   return (
     <View
@@ -18,7 +18,7 @@ export const StudentLine = memo(function StudentLine({ standing }: { standing: S
       testID="student-line"
       className="min-h-8 flex-row items-center gap-2 px-2 py-1"
     >
-      <ChangeFlash standing={standing} />
+      <ChangeFlash summary={summary} />
       <View className="w-[46%] flex-row items-center gap-1.5">
         <Text variant="label" numberOfLines={2} className="shrink">
           {student.displayName}

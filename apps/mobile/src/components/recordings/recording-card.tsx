@@ -6,7 +6,7 @@ import { Icon } from "@/components/ui/icon";
 import { Text } from "@/components/ui/text";
 import { classColor } from "@/constants/theme";
 import { useSession } from "@/hooks/use-session";
-import { fetchPlaybackUrl } from "@/services/recordings/recordings-api";
+import { fetchPlaybackUrl } from "@/services/recordings/recording-queries";
 import { DeliveryPill } from "./delivery-pill";
 import { RecordingSummary } from "./recording-summary";
 

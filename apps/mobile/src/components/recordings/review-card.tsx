@@ -11,13 +11,12 @@ import { classColor } from "@/constants/theme";
 import { useSession } from "@/hooks/use-session";
 import { useSettled } from "@/hooks/use-settled";
 import { failureMessage } from "@/services/api/api-error";
-import { fetchPlaybackUrl } from "@/services/recordings/recordings-api";
+import { fetchPlaybackUrl, reviewRecording } from "@/services/recordings/recording-queries";
 import {
   dropCommentDrafts,
   setCommentDraft,
   useCommentDraftStore,
 } from "@/stores/comment-draft-store";
-import { recordingsOf } from "@/stores/recordings-store";
 import { showToast } from "@/stores/toast-store";
 import { RecordingSummary } from "./recording-summary";
 
@@ -47,7 +46,7 @@ export function ReviewCard({ recording, position }: { recording: Recording; posi
     setSaving(true);
     setError(undefined);
     try {
-      await recordingsOf(session).review(id, comment);
+      await reviewRecording(session, id, comment);
       dropCommentDrafts((draftId) => draftId === id);
       showToast(t`Reviewed. ${studentName} can see it now.`);
     } catch (failure) {

@@ -1,11 +1,12 @@
 import type { ReportAssignment } from "@english-homework/core";
 import { t } from "@lingui/core/macro";
 import { View } from "react-native";
-import { Button } from "@/components/ui/button";
+import { ShowMore } from "@/components/shared/show-more";
 import { Icon } from "@/components/ui/icon";
 import { Pill } from "@/components/ui/pill";
 import { Text } from "@/components/ui/text";
 import { activityIcons } from "@/constants/activity-icons";
+import type { More } from "@/hooks/use-api-pages";
 import { formatDay } from "@/utils/dates";
 import { activityName, dotted, formatFraction } from "@/utils/wording";
 import { ReportSection } from "./report-section";
@@ -46,7 +47,7 @@ function AssignmentRow({ assignment }: { assignment: ReportAssignment }) {
 
 interface AssignmentScoresProps {
   assignments: ReportAssignment[];
-  more: { busy: boolean; onPress: () => void } | undefined;
+  more: More | undefined;
 }
 
 export function AssignmentScores({ assignments, more }: AssignmentScoresProps) {
@@ -55,7 +56,7 @@ export function AssignmentScores({ assignments, more }: AssignmentScoresProps) {
       {assignments.map((assignment) => (
         <AssignmentRow key={assignment.id} assignment={assignment} />
       ))}
-      {more && <Button variant="plain" compact label={t`Show earlier`} {...more} />}
+      {more && <ShowMore label={t`Show earlier`} more={more} />}
     </ReportSection>
   );
 }

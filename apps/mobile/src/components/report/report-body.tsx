@@ -1,7 +1,7 @@
 import type { StudentReport } from "@english-homework/core";
 import { t } from "@lingui/core/macro";
-import type { ComponentProps } from "react";
 import { View } from "react-native";
+import type { More } from "@/hooks/use-api-pages";
 import { useColumns } from "@/hooks/use-columns";
 import { AssignmentScores } from "./assignment-scores";
 import { HardSentences } from "./hard-sentences";
@@ -10,7 +10,7 @@ import { WrongItems } from "./wrong-items";
 
 interface ReportBodyProps {
   report: StudentReport;
-  more: ComponentProps<typeof AssignmentScores>["more"];
+  more: More | undefined;
 }
 
 export function ReportBody({ report, more }: ReportBodyProps) {

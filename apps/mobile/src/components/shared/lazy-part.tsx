@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import { useId, type ReactNode } from "react";
 import { useFetched } from "@/hooks/use-fetched";
 import { FetchedView } from "./fetched-view";
 
@@ -9,5 +9,5 @@ interface LazyPartProps<Module> {
 
 /** Code kept out of the first load. Unlike with `React.lazy`, a failed download can be retried. */
 export function LazyPart<Module>({ load, children }: LazyPartProps<Module>) {
-  return <FetchedView fetched={useFetched("code", load)}>{children}</FetchedView>;
+  return <FetchedView fetched={useFetched(["code", useId()], load)}>{children}</FetchedView>;
 }

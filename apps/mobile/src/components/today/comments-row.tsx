@@ -3,11 +3,11 @@ import { useNavigation } from "@react-navigation/native";
 import { Card } from "@/components/ui/card";
 import { Icon } from "@/components/ui/icon";
 import { Text } from "@/components/ui/text";
-import { useNewCommentCount } from "@/hooks/use-new-comment-count";
+import { useRecordingCounts } from "@/hooks/use-recording-counts";
 
 export function CommentsRow() {
   const navigation = useNavigation();
-  const comments = useNewCommentCount();
+  const comments = useRecordingCounts().newCommentIds.length;
   if (comments === 0) return null;
   return (
     <Card

@@ -1,9 +1,8 @@
 import fc from "fast-check";
 import { sampleSchool } from "@/testing/sample-school";
 import { liveClassOf } from "@/utils/classes/figures";
-import { standingsOf } from "@/utils/classes/standing";
-import { createClassLink, RECONNECTING_MS } from "./class-link";
-import { BATCH_MS } from "./live-copy";
+import { summariseStudents } from "@/utils/classes/student-summary";
+import { BATCH_MS, createClassLink, RECONNECTING_MS } from "./class-link";
 
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
@@ -23,6 +22,7 @@ function linkedSchool({ cached = true } = {}) {
 
   const link = createClassLink({
     cached: state.classes,
+    isConnected: () => connection !== undefined,
     report(change) {
       if (change.classes) counts.draws++;
       Object.assign(state, change);
@@ -56,22 +56,26 @@ function linkedSchool({ cached = true } = {}) {
     connect() {
       if (connection) return;
       connection = {};
-      void link.connected();
+      void link.catchUp();
     },
     disconnect() {
       if (!connection) return;
       connection = undefined;
       rooms.clear();
-      link.disconnected();
+      link.stopSayingLive();
       for (const message of wire.splice(0)) {
         if (message.connection) message.cut?.();
         else wire.push(message);
       }
     },
+    wake() {
+      link.stopSayingLive();
+      void link.catchUp();
+    },
     answer(classId = "maple", studentId = "mina", options = {}) {
       const event = school.answer(classId, studentId, options);
       if (rooms.has(classId))
-        wire.push({ connection, deliver: () => link.hear(event), repeatable: true });
+        wire.push({ connection, deliver: () => link.applyEvent(event), repeatable: true });
     },
     swapClass(classId) {
       if (!taught.delete(classId)) taught.add(classId);
@@ -86,7 +90,8 @@ function linkedSchool({ cached = true } = {}) {
       await settle();
       while (wire.length > 0) await world.deliver();
     },
-    itemsDone: () => standingsOf(state.classes[0].students, state.classes[0].today)[0].itemsDone,
+    itemsDone: () =>
+      summariseStudents(state.classes[0].students, state.classes[0].today)[0].itemsDone,
   };
   return world;
 }
@@ -123,7 +128,7 @@ test("it is live only once the rooms are joined and then fetched", async () => {
   await world.deliver();
   expect(world.state).toMatchObject({ status: "stale", classes: [{ id: "maple" }] });
 
-  world.answer(); // Before the join, so it is never heard.
+  world.answer(); // Before the join, so it never arrives.
   await world.drain();
   expect(world.state.status).toBe("live");
   expect(world.itemsDone()).toBe(1);
@@ -142,6 +147,21 @@ test("a dropped link keeps the figures, says so, and later gives their age", asy
   });
 });
 
+test("with no socket, a reply that is slower than the polls still shows, and an older one never does", async () => {
+  const world = linkedSchool();
+  const poll = async () => {
+    world.answer();
+    void world.link.catchUp();
+    await settle();
+    await world.deliver(world.wire.length - 1); // The server reads.
+  };
+  for (let count = 0; count < 3; count++) await poll();
+  await world.deliver(1);
+  expect(world.itemsDone()).toBe(2);
+  await world.deliver(0);
+  expect([world.itemsDone(), world.state.status]).toEqual([2, "stale"]);
+});
+
 test("a failed fetch is not live, and is tried again", async () => {
   const world = await liveSchool();
   void world.link.catchUp();
@@ -157,7 +177,8 @@ test("a failed fetch is not live, and is tried again", async () => {
 
 test("a burst of events is two draws and no fetch, and leaves other students' rows alone", async () => {
   const world = await liveSchool();
-  const rowsNow = () => standingsOf(world.state.classes[0].students, world.state.classes[0].today);
+  const rowsNow = () =>
+    summariseStudents(world.state.classes[0].students, world.state.classes[0].today);
   const [mina, jun] = rowsNow();
   Object.assign(world.counts, { fetches: 0, draws: 0 });
 
@@ -226,7 +247,7 @@ test("events repeated, reordered or dropped across a reconnect end equal to a fr
           else if (kind === "repeat" && message?.repeatable) message.deliver();
           else if (kind === "lose" && message?.lose) world.wire.splice(index, 1)[0].lose();
           else if (kind === "check") await expectRightIfLive(world);
-          else if (kind === "wake") void world.link.wake();
+          else if (kind === "wake") world.wake();
           else if (kind === "wait") await jest.advanceTimersByTimeAsync(1000);
           else if (["connect", "disconnect", "swapClass"].includes(kind)) world[kind](classId);
           await settle();

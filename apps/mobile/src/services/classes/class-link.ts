@@ -1,11 +1,13 @@
 import type { ClassOverview, ProgressEvent } from "@english-homework/core";
+import { throttle } from "throttle-debounce";
 import type { LinkStatus, LiveClass } from "@/types/classes";
 import { backOffMs } from "@/utils/back-off";
 import { classesAfter, liveClassOf } from "@/utils/classes/figures";
-import { createLiveCopy } from "./live-copy";
 
 /** After this long without the link, the figures' age is more use than "Reconnecting". */
 export const RECONNECTING_MS = 20_000;
+/** The first event shows at once. Those that follow it closely are shown together, this often. */
+export const BATCH_MS = 50;
 const FIRST_RETRY_MS = 1000;
 const LONGEST_RETRY_MS = 30_000;
 
@@ -15,35 +17,36 @@ export interface ClassLinkState {
   asOf: number | undefined;
   status: LinkStatus;
   failure: unknown;
-  /** Counts finished catch-ups. Views with a route of their own refetch when it rises. */
-  catchUps: number;
+  /** False while the classes on show are those saved on the device. */
+  fetched: boolean;
 }
 
 interface ClassLinkOptions {
   cached: LiveClass[] | undefined;
   fetchClasses: () => Promise<ClassOverview[]>;
+  isConnected: () => boolean;
   /** Resolves to whether this connection is now in the class's room. */
   join: (classId: string) => Promise<boolean>;
   report: (change: Partial<ClassLinkState>) => void;
 }
 
 /** Keeps a teacher's classes equal to the server's: join the rooms, fetch, then follow events. */
-export function createClassLink({ cached, fetchClasses, join, report }: ClassLinkOptions) {
-  let connected = false;
+export function createClassLink(options: ClassLinkOptions) {
+  const { fetchClasses, isConnected, join, report } = options;
+  let classes = options.cached;
   let status: LinkStatus = "stale";
   let latestRun = 0;
-  let catchUps = 0;
+  let shownRun = 0;
   let failures = 0;
   let retryTimer: ReturnType<typeof setTimeout> | undefined;
   let staleTimer: ReturnType<typeof setTimeout> | undefined;
+  /** For each fetch under way, the events since it began. Its reply may be older than they are. */
+  const eventsDuringFetches = new Set<ProgressEvent[]>();
 
-  const copy = createLiveCopy({
-    cached,
-    load: async () => (await fetchClasses()).map(liveClassOf),
-    after: classesAfter,
-    show: (classes) => report(status === "live" ? { classes, asOf: Date.now() } : { classes }),
-  });
-  const classIds = () => copy.current()?.map((each) => each.id) ?? [];
+  const classIds = () => classes?.map((each) => each.id) ?? [];
+  const showEvents = throttle(BATCH_MS, () =>
+    report(status === "live" ? { classes, asOf: Date.now() } : { classes }),
+  );
 
   function setStatus(next: LinkStatus) {
     clearTimeout(staleTimer);
@@ -52,36 +55,50 @@ export function createClassLink({ cached, fetchClasses, join, report }: ClassLin
     report({ status });
   }
 
-  function doubt() {
+  function stopSayingLive() {
     if (status === "live") setStatus("reconnecting");
   }
 
   function retryLater() {
-    doubt();
+    stopSayingLive();
+    // With no socket, the live link asks for a catch-up every few seconds.
+    if (!isConnected()) return;
     retryTimer = setTimeout(catchUp, backOffMs(failures++, FIRST_RETRY_MS, LONGEST_RETRY_MS));
+  }
+
+  /** A slow reply still counts, unless one that was asked for later is already on show. */
+  async function fetchAndShow(run: number) {
+    const events: ProgressEvent[] = [];
+    eventsDuringFetches.add(events);
+    try {
+      const reply = await fetchClasses();
+      if (run < shownRun) return;
+      shownRun = run;
+      classes = events.reduce(classesAfter, reply.map(liveClassOf));
+      report({ classes, asOf: Date.now(), failure: undefined, fetched: true });
+    } finally {
+      eventsDuringFetches.delete(events);
+    }
   }
 
   async function catchUp(): Promise<void> {
     const run = ++latestRun;
     clearTimeout(retryTimer);
-    const asked = connected ? classIds() : [];
+    const asked = isConnected() ? classIds() : [];
     const admitted = await Promise.all(asked.map((id) => join(id).catch(() => false)));
     if (run !== latestRun) return;
 
     try {
-      await copy.refetch();
+      await fetchAndShow(run);
     } catch (failure) {
       if (run !== latestRun) return;
       report({ failure });
       return retryLater();
     }
-    if (run !== latestRun) return;
+    if (run !== latestRun || !isConnected()) return;
 
-    // Answers in a class that has only now come to light were missed between the fetch and the join.
-    if (connected && classIds().some((id) => !asked.includes(id))) return catchUp();
-
-    report({ asOf: Date.now(), failure: undefined, catchUps: ++catchUps });
-    if (!connected) return;
+    // This reply is the first to name some class, so its room has yet to be joined.
+    if (classIds().some((id) => !asked.includes(id))) return catchUp();
     if (classIds().some((id) => !admitted[asked.indexOf(id)])) return retryLater();
     failures = 0;
     setStatus("live");
@@ -89,29 +106,21 @@ export function createClassLink({ cached, fetchClasses, join, report }: ClassLin
 
   return {
     catchUp,
-    hear: (event: ProgressEvent) => copy.hear(event),
+    /** For when events may have been missed. The next catch-up makes it live again. */
+    stopSayingLive,
 
-    /** For when the figures may have gone out of date unnoticed: after sleep, and at midnight. */
-    wake(): Promise<void> {
-      doubt();
-      return catchUp();
-    },
-
-    connected(): Promise<void> {
-      connected = true;
-      return catchUp();
-    },
-
-    disconnected(): void {
-      connected = false;
-      doubt();
+    applyEvent(event: ProgressEvent): void {
+      eventsDuringFetches.forEach((events) => events.push(event));
+      const before = classes;
+      classes &&= classesAfter(classes, event);
+      if (classes !== before) showEvents();
     },
 
     stop(): void {
-      latestRun++;
+      shownRun = ++latestRun;
       clearTimeout(retryTimer);
       clearTimeout(staleTimer);
-      copy.stop();
+      showEvents.cancel();
     },
   };
 }

@@ -5,12 +5,13 @@ import { audioFiles } from "@/services/audio/audio-files";
 import type { UserSession } from "@/services/session/user-session";
 import { takeAudioUri, withTakeAudioLock } from "@/services/speaking/take-audio";
 import type { QueuedRecording } from "@/types/recordings";
-import { postRecording } from "./recordings-api";
 
 // One stored value per recording, so that two tabs never overwrite each other's.
 const KEY_PREFIX = "recording-queue/";
 const AUDIO_PREFIX = "recording_";
 const VERSION = 1;
+/** Nobody waits for an upload, so it is given time enough for a poor link. */
+const UPLOAD_TIMEOUT_MS = 60_000;
 
 interface StoredRecording {
   version: number;
@@ -74,7 +75,10 @@ export function openRecordingQueue({ user, api, storage }: UserSession) {
       return write({ ...queued, refusal: t`The sound is no longer on this device.` });
     }
     try {
-      onSent(await postRecording(api, queued, await files.uploadPart(queued.audioName)));
+      const { id, sentenceId, assignmentId, durationMs, autoScore } = queued;
+      const audio = await files.uploadPart(queued.audioName);
+      const form = { id, sentenceId, assignmentId, durationMs, autoScore, audio };
+      onSent(await api.call("POST /recordings", { form, timeout: UPLOAD_TIMEOUT_MS }));
     } catch (error) {
       const refusal = refusalOf(toApiError(error));
       if (!refusal) throw error;

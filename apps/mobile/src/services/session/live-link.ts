@@ -1,103 +1,115 @@
-import type { ClientEvents, ServerEvents } from "@english-homework/core";
-import { io, type Socket } from "socket.io-client";
+import type { Role, ServerEvents } from "@english-homework/core";
+import { AppState } from "react-native";
+import type { Socket } from "socket.io-client";
 import { createStore, type StoreApi } from "zustand/vanilla";
-import { REQUEST_TIMEOUT_MS } from "@/constants/timing";
-import { noteServerAnswered, probeServer } from "@/services/connectivity";
-import { onEveryChance } from "@/services/every-chance";
-import { serverUrl } from "@/services/server-address";
-import { backOffMs } from "@/utils/back-off";
+import { noteServerAnswered, onReconnect, probeServer } from "@/services/connectivity";
+import { onForeground } from "@/services/foreground";
 import type { Unsubscribe } from "@/types/unsubscribe";
+import { stopAll } from "@/utils/stop-all";
 import type { AccessToken } from "./access-token";
+import { createLiveSocket } from "./live-socket";
 
-const FIRST_RETRY_MS = 500;
-const SLOWEST_RETRY_MS = 10_000;
-/** A connection that lasted this long was sound, so the back-off starts afresh. */
-const SOUND_AFTER_MS = 3000;
+/** A dead link is noticed within the sum of the two. A teacher is watching, so hers is checked more. */
+const PACE: Record<Role, { checkEveryMs: number; patienceMs: number }> = {
+  teacher: { checkEveryMs: 4000, patienceMs: 5000 },
+  student: { checkEveryMs: 12_000, patienceMs: 10_000 },
+};
 
-type LiveStatus = "connecting" | "live" | "reconnecting";
+/** `polling`: the server answers over HTTP but the socket can't get through, so screens lag a little. */
+export type LiveStatus = "connecting" | "live" | "reconnecting" | "polling";
 
-/** One user's socket. Its listeners all end with the session. */
+/** How one user learns of changes on the server. Its listeners all end with the session. */
 export interface LiveLink {
   state: StoreApi<{ status: LiveStatus }>;
   on<Name extends keyof ServerEvents>(event: Name, listener: ServerEvents[Name]): Unsubscribe;
-  /** Fires on each connection from now on. Rooms are empty by then, and events may have been missed. */
-  onConnect(listener: () => void): Unsubscribe;
+  onAnyEvent(listener: (event: keyof ServerEvents, payload?: object) => void): Unsubscribe;
+  /**
+   * Fires when it is time to fetch again, since events may have been missed: on each connection,
+   * when the network or the app comes back, and every few seconds while there is no socket.
+   */
+  onCatchUp(listener: () => void): Unsubscribe;
+  /** Fires `onCatchUp` now: after the user's own change, which must show with no socket too. */
+  catchUp(): void;
   /** False if the class is not this teacher's. Rejects if the link is down or silent. */
   joinClass(classId: string): Promise<boolean>;
 }
 
 export function createLiveLink(
   token: AccessToken,
+  role: Role,
   closed: AbortSignal,
 ): LiveLink & { connect(): void } {
+  const { checkEveryMs, patienceMs } = PACE[role];
   const state = createStore<{ status: LiveStatus }>(() => ({ status: "connecting" }));
-  let offered = token.current();
-  let failures = 0;
-  let connectedAt = Infinity;
-  let timer: ReturnType<typeof setTimeout> | undefined;
+  const listeners = new Set<() => void>();
+  const catchUp = () => listeners.forEach((listener) => listener());
 
-  // Socket.IO does not reconnect once the server has refused or closed it, so all retries are here.
-  const socket: Socket<ServerEvents, ClientEvents> = io(serverUrl, {
-    transports: ["websocket"],
-    autoConnect: false,
-    reconnection: false,
-    forceNew: true,
-    auth: (reply) => reply({ token: (offered = token.current()) }),
+  const { socket, connect, retryNow, dropIfSilent } = createLiveSocket({
+    token,
+    closed,
+    patienceMs,
+    onDown() {
+      const { status } = state.getState();
+      if (status !== "polling") state.setState({ status: "reconnecting" });
+      if (status === "live") void probeServer().then((answered) => answered && catchUp());
+    },
   });
-
-  function connect() {
-    clearTimeout(timer);
-    timer = undefined;
-    if (!closed.aborted) socket.connect();
-  }
-
-  function retryLater() {
-    if (closed.aborted) return;
-    state.setState({ status: "reconnecting" });
-    clearTimeout(timer);
-    timer = setTimeout(connect, backOffMs(failures++, FIRST_RETRY_MS, SLOWEST_RETRY_MS));
-  }
 
   socket.on("connect", () => {
-    connectedAt = Date.now();
     state.setState({ status: "live" });
     noteServerAnswered();
-  });
-  socket.on("disconnect", () => {
-    if (Date.now() - connectedAt > SOUND_AFTER_MS) failures = 0;
-    retryLater();
-    void probeServer();
-  });
-  socket.on("connect_error", async () => {
-    const refusedByServer = !socket.active;
-    if (refusedByServer) await token.renew(offered).catch(() => {});
-    retryLater();
+    catchUp();
   });
 
-  const skipTheWait = () => timer !== undefined && connect();
-  const stopSkipping = onEveryChance(skipTheWait);
-  closed.addEventListener("abort", () => {
-    stopSkipping();
-    clearTimeout(timer);
-    socket.off().disconnect();
-  });
+  // The probe goes first, so that a hung network does not fill the browser's six connections.
+  async function poll() {
+    const answered = await probeServer();
+    if (socket.connected) return;
+    if (answered) catchUp();
+    state.setState({ status: answered ? "polling" : "reconnecting" });
+  }
 
-  function listen(event: string, listener: (...payload: never[]) => void): Unsubscribe {
-    // Socket.IO's listener types do not resolve for an event name that is itself generic.
-    const untyped: Socket = socket;
-    untyped.on(event, listener as () => void);
-    return () => void untyped.off(event, listener as () => void);
+  function check() {
+    if (AppState.currentState !== "background") void (socket.connected ? dropIfSilent() : poll());
+  }
+
+  function resume() {
+    retryNow();
+    catchUp();
+  }
+
+  function start() {
+    const checks = setInterval(check, checkEveryMs);
+    const stop = stopAll(onReconnect(resume), onForeground(resume));
+    closed.addEventListener("abort", () => {
+      clearInterval(checks);
+      listeners.clear();
+      stop();
+    });
+    connect();
   }
 
   return {
     state,
-    connect,
-    on: listen,
-    onConnect: (listener) => listen("connect", listener),
+    connect: start,
+    catchUp,
+    on(event: string, listener: (...payload: never[]) => void) {
+      // Socket.IO's listener types do not resolve for an event name that is itself generic.
+      const untyped: Socket = socket;
+      untyped.on(event, listener as () => void);
+      return () => void untyped.off(event, listener as () => void);
+    },
+    onAnyEvent(listener) {
+      socket.onAny(listener);
+      return () => void socket.offAny(listener);
+    },
+    onCatchUp(listener) {
+      listeners.add(listener);
+      return () => void listeners.delete(listener);
+    },
     async joinClass(classId) {
       if (!socket.connected) throw new Error("The live link is down");
-      const reply = await socket.timeout(REQUEST_TIMEOUT_MS).emitWithAck("class:join", { classId });
-      return reply.ok;
+      return (await socket.timeout(patienceMs).emitWithAck("class:join", { classId })).ok;
     },
   };
 }

@@ -1,5 +1,7 @@
 import type { Profile, Session } from "@english-homework/core";
+import type { QueryClient } from "@tanstack/react-query";
 import { createApi, type Api } from "@/services/api/api";
+import { createQueryCache } from "@/services/api/query-cache";
 import { openUserStorage, type UserStorage } from "@/services/storage/user-storage";
 import { createAccessToken, type EndReason } from "./access-token";
 import { createLiveLink, type LiveLink } from "./live-link";
@@ -13,6 +15,7 @@ export interface UserSession {
   user: Profile;
   api: Api;
   live: LiveLink;
+  queries: QueryClient;
   storage: UserStorage;
   /** Aborts when the user signs out or the sign-in expires. */
   closed: AbortSignal;
@@ -45,12 +48,13 @@ export function createUserSession(
   const controller = new AbortController();
   const closed = controller.signal;
   const token = createAccessToken(signIn, closed, onRefused);
-  const live = createLiveLink(token, closed);
+  const live = createLiveLink(token, signIn.user.role, closed);
   return {
     session: {
       user: signIn.user,
       api: createApi(token, closed),
       live,
+      queries: createQueryCache(live, closed),
       storage: openUserStorage(signIn.user.id),
       closed,
       onClose: (cleanUp) =>

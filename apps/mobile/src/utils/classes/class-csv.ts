@@ -3,7 +3,7 @@ import { t } from "@lingui/core/macro";
 import { stringify } from "csv-stringify/browser/esm/sync";
 import type { Figures, RosterStudent } from "@/types/classes";
 import { activityName, statusName } from "@/utils/wording";
-import { standingsOf } from "./standing";
+import { summariseStudents } from "./student-summary";
 import { sortStudents } from "./student-order";
 
 /** One line for each student and assignment, with a score for each finished activity. */
@@ -11,7 +11,7 @@ export function classCsv(students: RosterStudent[], figures: Figures): string {
   const types = ACTIVITY_TYPES.filter((type) =>
     figures.assignments.some((assignment) => assignment.activityTypes.includes(type)),
   );
-  const lines = sortStudents(standingsOf(students, figures), "name").flatMap(
+  const lines = sortStudents(summariseStudents(students, figures), "name").flatMap(
     ({ student, activities }) =>
       figures.assignments.flatMap(({ id, title, textbookTitle, dueDate }) => {
         const rows = activities.filter((row) => row.assignmentId === id);

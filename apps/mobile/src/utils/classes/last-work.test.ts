@@ -1,5 +1,5 @@
 import { describeLastWork } from "./last-work";
-import { standingsOf } from "./standing";
+import { summariseStudents } from "./student-summary";
 
 const NOW = Date.parse("2027-03-10T08:00:00Z");
 const row = (activityType, itemsDone, minutesAgo, more = {}) => ({
@@ -27,6 +27,9 @@ test.each([
   ["Finished 16:42", [row("vocab", 8, 30), row("speaking", 8, 18)]],
 ])("%s", (expected, activities) => {
   const student = { id: "mina", lastAnswerAt: "2027-03-09T08:00:00Z" };
-  const [standing] = standingsOf([student], { assignments: [], activities: { mina: activities } });
-  expect(describeLastWork(standing, NOW, "Asia/Seoul")).toBe(expected);
+  const [summary] = summariseStudents([student], {
+    assignments: [],
+    activities: { mina: activities },
+  });
+  expect(describeLastWork(summary, NOW, "Asia/Seoul")).toBe(expected);
 });

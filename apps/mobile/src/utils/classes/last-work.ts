@@ -2,9 +2,9 @@ import { onlySpeakingLeft } from "@english-homework/core";
 import { t } from "@lingui/core/macro";
 import { formatAgo, formatMoment } from "@/utils/dates";
 import { activityName, dotted } from "@/utils/wording";
-import { hasWork, type Standing } from "./standing";
+import { hasWork, type StudentSummary } from "./student-summary";
 
-function trouble({ stuckOn }: Standing): string | undefined {
+function trouble({ stuckOn }: StudentSummary): string | undefined {
   if (!stuckOn) return undefined;
   const name = activityName(stuckOn.activityType);
   return stuckOn.score === null
@@ -13,24 +13,24 @@ function trouble({ stuckOn }: Standing): string | undefined {
 }
 
 /** What a student last did and when, and what they are stuck on. */
-export function describeLastWork(standing: Standing, now: number, timeZone: string): string {
-  const { student, activities, status, stuckOn, lastActivity: last } = standing;
+export function describeLastWork(summary: StudentSummary, now: number, timeZone: string): string {
+  const { student, activities, status, stuckOn, lastActivity: last } = summary;
   if (!last) {
     const lastAnswer =
       student.lastAnswerAt &&
       t`last answer ${{ when: formatAgo(student.lastAnswerAt, now, timeZone) }}`;
-    return dotted(hasWork(standing) ? t`Not started` : t`Nothing due`, lastAnswer);
+    return dotted(hasWork(summary) ? t`Not started` : t`Nothing due`, lastAnswer);
   }
   if (status === "done")
     return dotted(
-      trouble(standing),
+      trouble(summary),
       t`Finished ${{ when: formatMoment(last.updatedAt, now, timeZone) }}`,
     );
 
   const speakingLeft = onlySpeakingLeft(activities);
   const saysEnough = stuckOn === last || (speakingLeft && last.status === "done");
   return dotted(
-    trouble(standing),
+    trouble(summary),
     speakingLeft && t`Only speaking left`,
     !saysEnough &&
       t`${{ activity: activityName(last.activityType) }} ${{ done: last.itemsDone }} / ${{ total: last.itemsTotal }}`,

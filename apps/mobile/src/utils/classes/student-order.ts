@@ -1,4 +1,4 @@
-import type { Standing } from "./standing";
+import type { StudentSummary } from "./student-summary";
 
 export const STUDENT_SORTS = ["leastDone", "name", "score"] as const;
 export type StudentSort = (typeof STUDENT_SORTS)[number];
@@ -8,15 +8,15 @@ const collator = new Intl.Collator(undefined, { numeric: true });
 /** Puts those with nothing due, or no score yet, after everyone else. */
 const LAST = 101;
 
-const RANKS: Record<StudentSort, (standing: Standing) => number> = {
-  leastDone: (standing) => standing.completion ?? LAST,
+const RANKS: Record<StudentSort, (summary: StudentSummary) => number> = {
+  leastDone: (summary) => summary.completion ?? LAST,
   name: () => 0,
-  score: (standing) => standing.latestScore ?? LAST,
+  score: (summary) => summary.latestScore ?? LAST,
 };
 
-export function sortStudents(standings: Standing[], sort: StudentSort): Standing[] {
+export function sortStudents(summaries: StudentSummary[], sort: StudentSort): StudentSummary[] {
   const rank = RANKS[sort];
-  return [...standings].sort(
+  return [...summaries].sort(
     (a, b) => rank(a) - rank(b) || collator.compare(a.student.displayName, b.student.displayName),
   );
 }
@@ -27,10 +27,10 @@ export function sortStudents(standings: Standing[], sort: StudentSort): Standing
  */
 export function keepPlaces(
   heldIds: string[],
-  wanted: Standing[],
-  everyone: Standing[],
-): Standing[] {
-  const byId = new Map(everyone.map((standing) => [standing.student.id, standing]));
-  const ids = new Set([...heldIds, ...wanted.map((standing) => standing.student.id)]);
+  wanted: StudentSummary[],
+  everyone: StudentSummary[],
+): StudentSummary[] {
+  const byId = new Map(everyone.map((summary) => [summary.student.id, summary]));
+  const ids = new Set([...heldIds, ...wanted.map((summary) => summary.student.id)]);
   return [...ids].flatMap((id) => byId.get(id) ?? []);
 }

@@ -8,8 +8,8 @@ import {
 } from "@english-homework/core";
 import type { Figures, RosterStudent } from "@/types/classes";
 
-/** Where one student stands on the assignments on show. */
-export interface Standing extends Totals {
+/** One student's totals on the assignments on show. */
+export interface StudentSummary extends Totals {
   student: RosterStudent;
   activities: Progress[];
   /** The latest activity that they need help with, if any. */
@@ -19,30 +19,30 @@ export interface Standing extends Totals {
 
 const NO_ACTIVITIES: Progress[] = [];
 
-// An unchanged student keeps one Standing, by which their row knows not to redraw.
-const remembered = new WeakMap<RosterStudent, WeakMap<Progress[], Standing>>();
+// An unchanged student keeps one StudentSummary, by which their row knows not to redraw.
+const remembered = new WeakMap<RosterStudent, WeakMap<Progress[], StudentSummary>>();
 
-function standingOf(student: RosterStudent, activities: Progress[]): Standing {
-  const standings = remembered.get(student) ?? new WeakMap<Progress[], Standing>();
-  const standing = standings.get(activities) ?? {
+function summariseStudent(student: RosterStudent, activities: Progress[]): StudentSummary {
+  const summaries = remembered.get(student) ?? new WeakMap<Progress[], StudentSummary>();
+  const summary = summaries.get(activities) ?? {
     ...totalsOf(activities),
     student,
     activities,
     stuckOn: lastUpdated(activities.filter(needsHelpWith)),
     lastActivity: lastUpdated(activities.filter((row) => row.status !== "notStarted")),
   };
-  remembered.set(student, standings.set(activities, standing));
-  return standing;
+  remembered.set(student, summaries.set(activities, summary));
+  return summary;
 }
 
-export function standingsOf(students: RosterStudent[], figures: Figures): Standing[] {
+export function summariseStudents(students: RosterStudent[], figures: Figures): StudentSummary[] {
   return students.map((student) =>
-    standingOf(student, figures.activities[student.id] ?? NO_ACTIVITIES),
+    summariseStudent(student, figures.activities[student.id] ?? NO_ACTIVITIES),
   );
 }
 
-export function hasWork(standing: Standing): boolean {
-  return standing.activities.length > 0;
+export function hasWork(summary: StudentSummary): boolean {
+  return summary.activities.length > 0;
 }
 
 export interface ClassSummary {
@@ -53,8 +53,8 @@ export interface ClassSummary {
   needingHelp: number;
 }
 
-export function summaryOf(standings: Standing[]): ClassSummary {
-  const assigned = standings.filter(hasWork);
+export function summariseClass(summaries: StudentSummary[]): ClassSummary {
+  const assigned = summaries.filter(hasWork);
   const count = (status: ProgressStatus) =>
     assigned.filter((each) => each.status === status).length;
   return {
@@ -69,8 +69,8 @@ export function summaryOf(standings: Standing[]): ClassSummary {
   };
 }
 
-export function unfinishedNames(standings: Standing[]): string[] {
-  return standings
+export function unfinishedNames(summaries: StudentSummary[]): string[] {
+  return summaries
     .filter((each) => hasWork(each) && each.status !== "done")
     .map((each) => each.student.displayName);
 }
