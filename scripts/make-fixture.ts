@@ -7,6 +7,8 @@ import { join } from "node:path";
 import { promisify } from "node:util";
 import { ACTIVITY_TYPES } from "@english-homework/core";
 import { addAcademy } from "../apps/server/src/admin/academies";
+import { commandLineAdmin } from "../apps/server/src/admin/admin-log";
+import { localClips, localTable } from "../apps/server/src/admin/commands/local-files";
 import { backUp } from "../apps/server/src/admin/copy/backup";
 import { importRoster } from "../apps/server/src/admin/roster/import-roster";
 import { importTextbook } from "../apps/server/src/admin/textbook/import-textbook";
@@ -22,12 +24,12 @@ if (existsSync(target)) {
 }
 
 async function importAcademy({ context }: TestServer) {
-  const details = { id: "sunrise", name: "Sunrise English", timeZone: "Asia/Seoul" };
-  const { id: academy } = await addAcademy(context.db, details);
-  await importRoster(context, packagePath("scripts/fixture/roster.csv"), { academy });
-  await importTextbook(context, packagePath("scripts/fixture/textbook.csv"), {
-    academy,
-    audio: packagePath("apps/server/test/support/audio"),
+  const admin = commandLineAdmin("sunrise");
+  const table = (name: string) => localTable(packagePath("scripts/fixture", name));
+  await addAcademy(context, admin, { name: "Sunrise English", timeZone: "Asia/Seoul" });
+  await importRoster(context, admin, await table("roster.csv"));
+  await importTextbook(context, admin, await table("textbook.csv"), {
+    readClip: localClips(packagePath("apps/server/test/support/audio")),
   });
 }
 

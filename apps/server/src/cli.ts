@@ -4,6 +4,7 @@ import manifest from "../../../package.json";
 import { adminCommand } from "./admin/admin-command";
 import { AdminError } from "./admin/admin-error";
 import { demoCommand } from "./demo/demo-command";
+import { ApiError } from "./http/errors";
 import { serveCommand } from "./serve-command";
 import { SettingsError } from "./settings";
 
@@ -16,7 +17,8 @@ const program = new Command(manifest.name)
 
 /** True of what the user can put right, such as a setting, a taken port or a missing folder. */
 function needsNoStack(error: unknown): error is Error {
-  if (error instanceof SettingsError || error instanceof AdminError) return true;
+  if (error instanceof SettingsError || error instanceof AdminError || error instanceof ApiError)
+    return true;
   return error instanceof Error && "syscall" in error;
 }
 

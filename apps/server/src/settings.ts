@@ -14,6 +14,9 @@ const environment = z
   .object({
     PORT: wholeNumber(0, 65_535).default(4000),
     HOST: z.string().default("127.0.0.1"),
+    PUBLIC_URL: z
+      .url({ protocol: /^https?$/, error: "must start with https:// or http://" })
+      .optional(),
     DATA_DIR: z.string().default("data"),
     DATABASE_URL: z
       .string()
@@ -33,6 +36,7 @@ const environment = z
   .transform((env) => ({
     port: env.PORT,
     host: env.HOST,
+    publicUrl: env.PUBLIC_URL,
     dataDir: resolve(env.DATA_DIR),
     databaseUrl: env.DATABASE_URL,
     webDir: resolve(env.WEB_DIR),

@@ -1,3 +1,4 @@
+export * from "./administration";
 export * from "./api";
 export * from "./class-progress";
 export * from "./collections";
@@ -6,6 +7,7 @@ export * from "./days";
 export * from "./lessons";
 export * from "./feedback";
 export * from "./limits";
+export * from "./names";
 export * from "./percent";
 export * from "./progress";
 export * from "./record";

@@ -1,18 +1,32 @@
+import { expressionBuilder } from "kysely";
 import type { Database } from "../db/database";
+import type { Tables } from "../db/tables";
 import { forbidden, notFound } from "../http/errors";
 
-export function selectTaughtClasses(db: Database, teacherId: string) {
-  return db.selectFrom("classes").select(["id", "name"]).where("teacherId", "=", teacherId);
+/** Whether a row of `classes` has this teacher, as lead or co-teacher. An archived class has none. */
+export function isTaughtBy(teacherId: string) {
+  const { and, or, eb, selectFrom } = expressionBuilder<Tables, "classes">();
+  const shared = selectFrom("coTeachers")
+    .select("coTeachers.classId")
+    .where("coTeachers.teacherId", "=", teacherId);
+  return and([
+    or([eb("classes.teacherId", "=", teacherId), eb("classes.id", "in", shared)]),
+    eb("classes.archivedAt", "is", null),
+  ]);
 }
 
-/** Refuses anyone but the class's current teacher. */
+export function selectTaughtClasses(db: Database, teacherId: string) {
+  return db.selectFrom("classes").select(["id", "name"]).where(isTaughtBy(teacherId));
+}
+
+/** Refuses anyone but the class's current teachers. */
 export async function requireTeacherOf(db: Database, classId: string, teacherId: string) {
-  const found = await db
+  const { isTheirs } = await db
     .selectFrom("classes")
-    .select("teacherId")
+    .select(isTaughtBy(teacherId).as("isTheirs"))
     .where("id", "=", classId)
     .executeTakeFirstOrThrow(notFound);
-  if (found.teacherId !== teacherId) throw forbidden();
+  if (!isTheirs) throw forbidden();
 }
 
 /** Changes to a class's roster and assignments take turns, so that neither misses the other. */

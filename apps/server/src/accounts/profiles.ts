@@ -1,6 +1,7 @@
 import type { Profile } from "@english-homework/core";
 import type { InferResult } from "kysely";
 import type { Database } from "../db/database";
+import { ApiError } from "../http/errors";
 
 /** Who acts, and in which time zone. */
 export type Actor = Pick<Profile, "id" | "timeZone">;
@@ -29,8 +30,12 @@ export function isActive(account: Account): boolean {
   return account.active === 1 && account.academyActive === 1;
 }
 
+/** Every way into the app passes through here, so this is where console accounts are turned away. */
 export function toProfile(account: Account): Profile {
   const { id, loginId, displayName, role, academyId, academyName, timeZone } = account;
+  if (role === "admin") {
+    throw new ApiError(403, "console_account", "This account is for the console, at /admin");
+  }
   const deletionRequested = account.deletionRequestedAt !== null;
   return { id, loginId, displayName, role, academyId, academyName, timeZone, deletionRequested };
 }

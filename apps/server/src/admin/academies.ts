@@ -1,26 +1,37 @@
 import { idSchema } from "@english-homework/core/schemas";
+import type { Context } from "../context";
 import type { Database } from "../db/database";
 import { flag, type AcademiesTable } from "../db/tables";
-import { AdminError } from "./admin-error";
-import { cellValue, oneLine } from "./sheets/cell-text";
-import { MAX_NAME_LENGTH } from "./sheets/limits";
+import { Refusal } from "./admin-error";
+import { loggedTransaction, type Admin } from "./admin-log";
+import { checkedName, cleanText } from "./names";
+import { checkedAddress } from "./public-address";
 
-export async function addAcademy(db: Database, given: Omit<AcademiesTable, "active">) {
-  const { id } = given;
-  const name = oneLine(cellValue(given.name));
-  // The id becomes part of storage keys.
-  if (!idSchema.safeParse(id).success || !/^\w[\w.-]*$/.test(id)) {
-    throw new AdminError(`"${id}" can't be an id. Use letters, digits, - and _, as in sunrise-2.`);
-  }
-  if (!name || name.length > MAX_NAME_LENGTH) {
-    throw new AdminError(`--name needs 1 to ${MAX_NAME_LENGTH} characters.`);
-  }
-  return db
-    .insertInto("academies")
-    .values({ id, name, timeZone: checkedTimeZone(given.timeZone), active: 1 })
-    .onConflict((conflict) => conflict.doNothing())
-    .returningAll()
-    .executeTakeFirstOrThrow(() => new AdminError(`The academy "${id}" already exists.`));
+/** Adds the academy that `admin` is to act for. */
+export function addAcademy(
+  context: Context,
+  admin: Admin,
+  given: { name: string; timeZone: string },
+) {
+  return loggedTransaction(context, admin, async (trx, log) => {
+    const id = admin.academyId;
+    // The id becomes part of storage keys.
+    if (!idSchema.safeParse(id).success || !/^\w[\w.-]*$/.test(id)) {
+      const advice = "Use letters, digits, - and _, as in sunrise-2.";
+      throw new Refusal("bad_academy_id", `"${id}" can't be an id. ${advice}`);
+    }
+    const name = checkedName(given.name, "--name");
+    const academy = await trx
+      .insertInto("academies")
+      .values({ id, name, timeZone: checkedTimeZone(given.timeZone), active: 1 })
+      .onConflict((conflict) => conflict.doNothing())
+      .returningAll()
+      .executeTakeFirstOrThrow(
+        () => new Refusal("academy_exists", `The academy "${id}" already exists.`),
+      );
+    await log("academy_added", { name });
+    return academy;
+  });
 }
 
 /** Abbreviations are refused: to `Intl`, BST is Bangladesh and EST has no summer time. */
@@ -31,31 +42,55 @@ export function checkedTimeZone(zone: string): string {
   } catch {
     // Refused below.
   }
-  throw new AdminError(`"${zone}" is not an IANA time zone, such as Asia/Seoul or Europe/Berlin.`);
+  throw new Refusal(
+    "bad_time_zone",
+    `"${zone}" is not an IANA time zone, such as Asia/Seoul or Europe/Berlin.`,
+  );
 }
 
-/** Inside a transaction, this also makes imports into one academy take turns. */
-export async function requireAcademy(db: Database, id: string): Promise<AcademiesTable> {
-  const academy = await db
+/** Inside a transaction, this also makes changes to one academy's lists take turns. */
+export function requireAcademy(db: Database, { academyId }: Admin): Promise<AcademiesTable> {
+  return db
     .selectFrom("academies")
     .selectAll()
-    .where("id", "=", id)
+    .where("id", "=", academyId)
     .forNoKeyUpdate()
-    .executeTakeFirst();
-  if (academy) return academy;
-  const others = await db.selectFrom("academies").select("id").orderBy("id").limit(20).execute();
-  const hint = others.length
-    ? `There is: ${others.map((other) => other.id).join(", ")}.`
-    : "Add it with add-academy, or check DATA_DIR and DATABASE_URL.";
-  throw new AdminError(`There is no academy "${id}". ${hint}`);
+    .executeTakeFirstOrThrow(
+      () => new Refusal("no_such_academy", `There is no academy "${academyId}".`),
+    );
 }
 
-export async function setAcademyActive(db: Database, id: string, active: boolean) {
-  const academy = await requireAcademy(db, id);
-  await db
-    .updateTable("academies")
-    .set({ active: flag(active) })
-    .where("id", "=", id)
-    .execute();
-  return academy;
+export function setAcademyActive(context: Context, admin: Admin, active: boolean) {
+  return loggedTransaction(context, admin, async (trx, log) => {
+    const academy = await requireAcademy(trx, admin);
+    if (academy.active === flag(active)) return academy;
+    await trx
+      .updateTable("academies")
+      .set({ active: flag(active) })
+      .where("id", "=", academy.id)
+      .execute();
+    await log(active ? "academy_enabled" : "academy_disabled");
+    return academy;
+  });
+}
+
+/** An empty `publicUrl` goes back to the server's own setting. */
+export function changeAcademy(
+  context: Context,
+  admin: Admin,
+  given: { name: string; publicUrl: string },
+) {
+  return loggedTransaction(context, admin, async (trx, log) => {
+    const academy = await requireAcademy(trx, admin);
+    const name = checkedName(given.name);
+    const address = cleanText(given.publicUrl);
+    const publicUrl = address ? checkedAddress(address) : null;
+    if (name === academy.name && publicUrl === academy.publicUrl) return;
+    await trx
+      .updateTable("academies")
+      .set({ name, publicUrl })
+      .where("id", "=", academy.id)
+      .execute();
+    await log("academy_changed", { name, address: publicUrl ?? "" });
+  });
 }

@@ -1,67 +1,64 @@
-import { loginKeyOf } from "../accounts/login-key";
-import { hashPassword } from "../accounts/passwords";
 import { revokeSessions } from "../accounts/sessions";
-import type { Database } from "../db/database";
-import { flag, type UsersTable } from "../db/tables";
-import { writeTransaction } from "../db/transactions";
-import { recordChange } from "../events/changes";
-import { AdminError } from "./admin-error";
-import { generatePassword } from "./generate-password";
+import type { Context } from "../context";
+import { flag } from "../db/tables";
+import { recordChange, recordPersonChange } from "../events/changes";
+import { Refusal } from "./admin-error";
+import { loggedTransaction, type Admin } from "./admin-log";
+import { newPassword, requirePerson } from "./people";
 
-export function describeAccount({ displayName, loginId }: UsersTable): string {
-  return `${displayName} (${loginId})`;
+/** So that an academy can't shut itself out of the console. */
+export function refuseOwnAccount(admin: Admin, personId: string): void {
+  if (personId !== admin.id) return;
+  throw new Refusal("own_account", "This can't be done to your own account.");
 }
 
-export async function requireAccount(db: Database, loginId: string): Promise<UsersTable> {
-  return db
-    .selectFrom("users")
-    .selectAll()
-    .where("loginKey", "=", loginKeyOf(loginId))
-    .forNoKeyUpdate()
-    .executeTakeFirstOrThrow(
-      () => new AdminError(`No account has the ID "${loginId}". See list users.`),
-    );
-}
-
-export async function requireUnerasedAccount(db: Database, loginId: string): Promise<UsersTable> {
-  const account = await requireAccount(db, loginId);
-  if (account.erasedAt) throw new AdminError(`${loginId} was erased, and can't be used again.`);
-  return account;
-}
-
-/** Tells the open screens of a user, and of their teachers. */
-export async function recordAccountChange(trx: Database, userId: string): Promise<void> {
-  const classes = await trx
-    .selectFrom("enrolments")
-    .innerJoin("classes", "classes.id", "enrolments.classId")
-    .select("teacherId")
-    .where("studentId", "=", userId)
-    .execute();
-  await recordChange(trx, [userId, ...classes.map(({ teacherId }) => teacherId)]);
-}
-
-export function setAccountActive(db: Database, loginId: string, active: boolean) {
-  return writeTransaction(db, async (trx) => {
-    const account = await requireUnerasedAccount(trx, loginId);
+export function setAccountActive(
+  context: Context,
+  admin: Admin,
+  personId: string,
+  active: boolean,
+) {
+  return loggedTransaction(context, admin, async (trx, log) => {
+    refuseOwnAccount(admin, personId);
+    const person = await requirePerson(trx, admin, personId);
+    if (person.active === flag(active)) return;
     await trx
       .updateTable("users")
       .set({ active: flag(active) })
-      .where("id", "=", account.id)
+      .where("id", "=", personId)
       .execute();
-    // Sessions outlast disabling so that the app can say why; they must not come back to life.
-    if (active && !account.active) await revokeSessions(trx, account.id);
-    await recordAccountChange(trx, account.id);
-    return account;
+    // A disabled account keeps its sessions, so that the app can say why. Enabling ends them.
+    if (active) await revokeSessions(trx, personId);
+    await recordPersonChange(trx, personId);
+    await log(active ? "person_enabled" : "person_disabled", { personId });
   });
 }
 
-export async function resetPassword(db: Database, loginId: string) {
-  const password = generatePassword((await requireUnerasedAccount(db, loginId)).role);
-  const passwordHash = await hashPassword(password);
-  return writeTransaction(db, async (trx) => {
-    const account = await requireUnerasedAccount(trx, loginId);
-    await trx.updateTable("users").set({ passwordHash }).where("id", "=", account.id).execute();
-    await revokeSessions(trx, account.id);
-    return { account, password };
+/** Returns the new password, and signs the person out everywhere. */
+export async function resetPassword(context: Context, admin: Admin, personId: string) {
+  refuseOwnAccount(admin, personId);
+  const { role } = await requirePerson(context.db, admin, personId);
+  const { password, passwordHash } = await newPassword(role);
+  return loggedTransaction(context, admin, async (trx, log) => {
+    await requirePerson(trx, admin, personId);
+    await trx.updateTable("users").set({ passwordHash }).where("id", "=", personId).execute();
+    await revokeSessions(trx, personId);
+    await log("password_reset", { personId });
+    return password;
+  });
+}
+
+/** False when the person had not asked to be erased. */
+export function cancelDeletion(context: Context, admin: Admin, personId: string) {
+  return loggedTransaction(context, admin, async (trx, log) => {
+    if (!(await requirePerson(trx, admin, personId)).deletionRequestedAt) return false;
+    await trx
+      .updateTable("users")
+      .set({ deletionRequestedAt: null })
+      .where("id", "=", personId)
+      .execute();
+    await recordChange(trx, [personId]);
+    await log("deletion_cancelled", { personId });
+    return true;
   });
 }

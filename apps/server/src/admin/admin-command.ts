@@ -7,7 +7,9 @@ import { importCommands } from "./commands/import-commands";
 
 export function adminCommand(): Command {
   const admin = new Command("admin")
-    .description("the academy's admin console, safe to use while the server runs")
+    .description(
+      "manage academies, accounts, classes and textbooks; safe to use while the server runs",
+    )
     .addHelpText(
       "after",
       "\nIt reads DATA_DIR, DATABASE_URL and S3_* as serve does.\n" +

@@ -1,13 +1,15 @@
 import { setTimeout } from "node:timers/promises";
 import { sql } from "kysely";
 import { revokeSessions } from "../accounts/sessions";
-import { setTeacher } from "../classes/roster";
+import { leaveAllClasses } from "../classes/teachers";
 import type { Context } from "../context";
 import { isPostgres, type Database } from "../db/database";
-import { writeTransaction } from "../db/transactions";
+import { recordPersonChange } from "../events/changes";
 import { recordingsFolderOf } from "../recordings/submit-recording";
-import { recordAccountChange, requireAccount } from "./accounts";
+import { refuseOwnAccount } from "./accounts";
 import { AdminError } from "./admin-error";
+import { loggedTransaction, type Admin } from "./admin-log";
+import { requireAccount } from "./people";
 
 // `homework` goes first: answers and recordings lock it, so none can arrive behind the erase.
 const STUDENT_TABLES = [
@@ -21,12 +23,16 @@ const STUDENT_TABLES = [
 const CHECKPOINT_TRIES = 20;
 
 /** Returns the IDs of the stubs that remain. Erasing a stub again finishes an interrupted erase. */
-export async function eraseAccounts({ db, files, now }: Context, loginIds: string[]) {
-  const stubs = await writeTransaction(db, async (trx) => {
-    const accounts = [];
-    for (const loginId of loginIds) accounts.push(await requireAccount(trx, loginId));
+export async function eraseAccounts(context: Context, admin: Admin, personIds: string[]) {
+  const { db, files, now } = context;
+  const stubs = await loggedTransaction(context, admin, async (trx, log) => {
     const stubs = [];
-    for (const { id } of accounts) stubs.push(await reduceToStub(trx, id, now()));
+    for (const personId of personIds) {
+      refuseOwnAccount(admin, personId);
+      await requireAccount(trx, admin, personId);
+      stubs.push(await reduceToStub(trx, personId, now()));
+      await log("person_erased", { personId });
+    }
     return stubs;
   });
   const stubIds = stubs.map((stub) => stub.loginId);
@@ -44,19 +50,24 @@ export async function eraseAccounts({ db, files, now }: Context, loginIds: strin
 }
 
 async function reduceToStub(trx: Database, id: string, now: Date) {
-  await recordAccountChange(trx, id);
+  await recordPersonChange(trx, id);
   await revokeSessions(trx, id);
   for (const table of STUDENT_TABLES) {
     await trx.deleteFrom(table).where("studentId", "=", id).execute();
   }
-  const taught = await trx.selectFrom("classes").select("id").where("teacherId", "=", id).execute();
-  for (const { id: classId } of taught) await setTeacher(trx, classId, null);
+  await leaveAllClasses(trx, id);
+  await trx
+    .deleteFrom("adminLog")
+    .where("personId", "=", id)
+    .where("action", "!=", "person_erased")
+    .execute();
 
   // A login ID is often a name, so it goes too.
   const loginId = `erased-${id.toLowerCase()}`;
   await trx
     .updateTable("users")
     .set({ loginId, loginKey: loginId, displayName: "Erased account", passwordHash: "", active: 0 })
+    .set({ englishName: null })
     .set(({ fn, val }) => ({ erasedAt: fn.coalesce("erasedAt", val(now.toISOString())) }))
     .where("id", "=", id)
     .execute();
@@ -66,7 +77,7 @@ async function reduceToStub(trx: Database, id: string, now: Date) {
 /** Deleted text lingers in the log, and in the unused parts of pages that rows once moved from. */
 async function dropDeletedData(db: Database): Promise<void> {
   if (isPostgres(db)) {
-    const tables = [...STUDENT_TABLES, "users"].map((table) => sql.table(table));
+    const tables = [...STUDENT_TABLES, "users", "adminLog"].map((table) => sql.table(table));
     await sql`vacuum ${sql.join(tables)}`.execute(db);
     return;
   }

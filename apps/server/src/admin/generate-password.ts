@@ -1,5 +1,5 @@
 import { randomInt } from "node:crypto";
-import type { Role } from "@english-homework/core";
+import type { AccountRole } from "@english-homework/core";
 
 const WORDS = `ant apple arm bag bat bear bee bell bike bird blue boat book box bus cake camp cap
   car cat chair city clock cloud coat corn cow crab cup day deer desk dog doll
@@ -14,14 +14,14 @@ const WORDS = `ant apple arm bag bat bear bee bell bike bird blue boat book box 
 // Without 0 and 1, which look like letters on paper.
 const DIGITS = [..."23456789"];
 
-/** A teacher's account opens a whole class's work, so it gets more words. */
-const WORD_COUNT: Record<Role, number> = { student: 2, teacher: 4 };
+/** Staff's accounts open other people's work, so they get more words. */
+const WORD_COUNT: Record<AccountRole, number> = { student: 2, teacher: 4, admin: 4 };
 
 function pick(choices: string[], count: number): string {
   return Array.from({ length: count }, () => choices[randomInt(choices.length)]).join("");
 }
 
 /** First English words and three digits, as `tigermoon482`: no capitals, no symbols. */
-export function generatePassword(role: Role): string {
+export function generatePassword(role: AccountRole): string {
   return pick(WORDS, WORD_COUNT[role]) + pick(DIGITS, 3);
 }

@@ -48,7 +48,7 @@ async function changeInClass(
       await settleHomework(trx, after, teacher.timeZone);
       rows.push(after);
     }
-    await recordClassChange(trx, classId, teacher.id);
+    await recordClassChange(trx, classId);
     return rows;
   });
   live.deliverChanges();

@@ -45,7 +45,7 @@ export async function createAssignment(
       .returningAll()
       .executeTakeFirstOrThrow(idInUse);
     await handOut(trx, { assignmentId: id });
-    await recordClassChange(trx, classId, teacher.id);
+    await recordClassChange(trx, classId);
     return created;
   });
   live.deliverChanges();

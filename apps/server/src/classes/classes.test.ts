@@ -1,6 +1,7 @@
 import { afterAll, beforeEach, expect, test } from "vitest";
 import { startTestServer } from "../../test/support/test-server";
-import { enrol, setTeacher, unenrol } from "./roster";
+import { enrol, unenrol } from "./roster";
+import { setTeacher } from "./teachers";
 
 const START = "2027-03-10T03:00:00Z";
 const server = await startTestServer({ time: START });

@@ -1,8 +1,8 @@
-import { academyDay } from "@english-homework/core";
+import { academyDay, addDays } from "@english-homework/core";
 import { handOut, takeBackMissed } from "../assignments/hand-out";
 import type { Database } from "../db/database";
 import { writeTransaction } from "../db/transactions";
-import { recordChange } from "../events/changes";
+import { recordChange, teacherIdsOf } from "../events/changes";
 import { lockClass } from "../accounts/class-access";
 
 interface Enrolment {
@@ -10,10 +10,14 @@ interface Enrolment {
   studentId: string;
 }
 
-/** Also gives the homework that is due from today on. False when the student is already in. */
-export function enrol(db: Database, { classId, studentId }: Enrolment, now: Date) {
+/** Also gives the homework that is due from today or tomorrow on. False when the student is already in. */
+export function enrol(
+  db: Database,
+  { classId, studentId, skipToday }: Enrolment & { skipToday?: boolean | undefined },
+  now: Date,
+) {
   return writeTransaction(db, async (trx) => {
-    const { teacherId, timeZone } = await lockClass(trx, classId);
+    const { timeZone } = await lockClass(trx, classId);
     const earlier = await trx
       .selectFrom("enrolments")
       .select("leftAt")
@@ -31,13 +35,13 @@ export function enrol(db: Database, { classId, studentId }: Enrolment, now: Date
       .returning("studentId")
       .executeTakeFirst();
     if (!joined) return false;
-    const today = academyDay(now, timeZone);
+    const dueFrom = addDays(academyDay(now, timeZone), skipToday ? 1 : 0);
     if (earlier?.leftAt) {
-      const away = { leftOn: academyDay(earlier.leftAt, timeZone), backOn: today };
+      const away = { leftOn: academyDay(earlier.leftAt, timeZone), backOn: dueFrom };
       await takeBackMissed(trx, { classId, studentId }, away);
     }
-    await handOut(trx, { classId, studentId, dueFrom: today });
-    await recordChange(trx, [studentId, teacherId]);
+    await handOut(trx, { classId, studentId, dueFrom });
+    await recordChange(trx, [studentId, ...(await teacherIdsOf(trx, [classId]))]);
     return true;
   });
 }
@@ -45,7 +49,7 @@ export function enrol(db: Database, { classId, studentId }: Enrolment, now: Date
 /** The student's history stays, and is back in view if they rejoin. False when they weren't in. */
 export function unenrol(db: Database, { classId, studentId }: Enrolment, now: Date) {
   return writeTransaction(db, async (trx) => {
-    const { teacherId } = await lockClass(trx, classId);
+    await lockClass(trx, classId);
     const left = await trx
       .updateTable("enrolments")
       .set({ leftAt: now.toISOString() })
@@ -54,18 +58,7 @@ export function unenrol(db: Database, { classId, studentId }: Enrolment, now: Da
       .where("leftAt", "is", null)
       .returning("studentId")
       .executeTakeFirst();
-    if (left) await recordChange(trx, [studentId, teacherId]);
+    if (left) await recordChange(trx, [studentId, ...(await teacherIdsOf(trx, [classId]))]);
     return left !== undefined;
-  });
-}
-
-/** False when that is already the class's teacher. */
-export function setTeacher(db: Database, classId: string, teacherId: string | null) {
-  return writeTransaction(db, async (trx) => {
-    const { teacherId: previous } = await lockClass(trx, classId);
-    if (previous === teacherId) return false;
-    await trx.updateTable("classes").set({ teacherId }).where("id", "=", classId).execute();
-    await recordChange(trx, [previous, teacherId]);
-    return true;
   });
 }

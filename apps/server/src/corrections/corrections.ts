@@ -138,10 +138,10 @@ async function correct(
 }
 
 async function remark(trx: Database, assignment: AssignmentsTable, correction: CorrectionsTable) {
-  const { kind, unitId, assignmentId, itemId, studentId, teacherId } = correction;
+  const { kind, unitId, assignmentId, itemId, studentId } = correction;
   if (kind === "kept") return [];
   await raiseKeyVersion(trx, unitId);
   // The class's phones fetch the new key, so that they mark by it offline too.
-  if (kind === "accepted") await recordClassChange(trx, assignment.classId, teacherId);
+  if (kind === "accepted") await recordClassChange(trx, assignment.classId);
   return rebuildProgress(trx, { assignmentId, itemId, studentId: studentId ?? undefined });
 }

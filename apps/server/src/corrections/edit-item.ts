@@ -77,7 +77,7 @@ export async function editItem(
         updates.push(...(await rebuildProgress(trx, rebuild)));
       }
     }
-    for (const classId of classIds) await recordClassChange(trx, classId, editor.id);
+    for (const classId of classIds) await recordClassChange(trx, classId);
     return { edited: await readItem(trx, name), updates };
   });
   announceProgress(live, updates);

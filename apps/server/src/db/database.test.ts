@@ -76,17 +76,17 @@ test("a failure in a shared transaction undoes only its own work", async () => {
   expect(await storedNames("shared")).toEqual(["shared-a", "shared-c"]);
 });
 
-test("a failed statement that was sent with the next one fails its transaction, and no other", async () => {
-  const storeUnawaited = prepared({ sendWithNext: true })((trx, slot) =>
-    trx.insertInto("secrets").values({ value: "unawaited", name: slot("name") }),
+test("a prepared statement runs with each call's values, and a failure undoes its transaction", async () => {
+  const storeOne = prepared()((trx, slot) =>
+    trx.insertInto("secrets").values({ value: "", name: slot("name") }),
   );
   const storeAll = (...names) =>
     writeTransaction(db, async (trx) => {
-      for (const name of names) await storeUnawaited(trx, { name });
+      for (const name of names) await storeOne(trx, { name });
     });
-  await expect(storeAll("held-a", "held-a", "held-b")).rejects.toThrow(/unique/i);
-  await storeAll("held-c");
-  expect(await storedNames("held")).toEqual(["held-c"]);
+  await expect(storeAll("kept-a", "kept-a")).rejects.toThrow(/unique/i);
+  await storeAll("kept-b", "kept-c");
+  expect(await storedNames("kept")).toEqual(["kept-b", "kept-c"]);
 });
 
 test("a database from a later release is refused", async () => {

@@ -15,19 +15,11 @@ export const CONNECTION_OPTIONS = {
  */
 const END_STALLED_TRANSACTIONS = "set idle_in_transaction_session_timeout = '15s'";
 
-export interface StatementOptions {
-  /**
-   * Saves a round trip, for a statement inside a transaction whose result is not needed. If it
-   * fails, the next statement or the commit throws its error.
-   */
-  sendWithNext?: boolean;
-}
-
-const statements = new Map<string, StatementOptions & { name: string }>();
+const statementNames = new Map<string, string>();
 
 /** Has every connection plan this statement once, instead of at each use. */
-export function keepPrepared(text: string, options: StatementOptions): void {
-  if (!statements.has(text)) statements.set(text, { ...options, name: `s${statements.size}` });
+export function keepPrepared(text: string): void {
+  if (!statementNames.has(text)) statementNames.set(text, `s${statementNames.size}`);
 }
 
 export function openPool(connectionString: string, options: pg.PoolConfig): pg.Pool {
@@ -50,30 +42,15 @@ export function openPool(connectionString: string, options: pg.PoolConfig): pg.P
 export function postgresDialect(url: string): Dialect {
   const pool = openPool(url, {
     max: POOL_SIZE,
-    pipeline: true,
     onConnect: (client) => client.query(END_STALLED_TRANSACTIONS),
   });
-  const connect = async () => pipelined(await pool.connect());
+  const connect = async () => withStatementNames(await pool.connect());
   return new PostgresDialect({ pool: { connect, end: () => pool.end() } });
 }
 
-/** Holds back each statement whose result nobody reads, and sends it along with the next one. */
-function pipelined(client: pg.PoolClient): PostgresPoolClient {
-  let held: pg.QueryConfig[] = [];
-
-  async function query(text: string, values: unknown[]) {
-    const statement = statements.get(text);
-    held.push({ name: statement?.name, text, values });
-    if (text === "begin" || statement?.sendWithNext) return { rows: [] };
-
-    const { stream } = client.connection;
-    stream.cork();
-    const replies = held.map((config) => client.query(config));
-    stream.uncork();
-    held = [];
-    return (await Promise.all(replies)).at(-1);
-  }
-
+function withStatementNames(client: pg.PoolClient): PostgresPoolClient {
+  const query = (text: string, values: unknown[]) =>
+    client.query({ name: statementNames.get(text), text, values });
   // Kysely's other overload of `query` is for cursors, which we don't use.
   return { query, release: client.release } as unknown as PostgresPoolClient;
 }

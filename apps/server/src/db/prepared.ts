@@ -6,7 +6,7 @@ import {
   type RawBuilder,
 } from "kysely";
 import { isPostgres, type Database } from "./database";
-import { keepPrepared, type StatementOptions } from "./postgres";
+import { keepPrepared } from "./postgres";
 
 class Slot<Values> {
   constructor(readonly name: keyof Values) {}
@@ -18,14 +18,14 @@ type SlotFor<Values> = <Name extends keyof Values>(name: Name) => RawBuilder<Val
  * For the few queries that run on every answer: built, compiled and planned once, and then run
  * with new values. `prepared<{ id: string }>()((db, slot) => ....where("id", "=", slot("id")))`
  */
-export function prepared<Values>(options: StatementOptions = {}) {
+export function prepared<Values>() {
   return <Row>(build: (db: Database, slot: SlotFor<Values>) => Compilable<Row>) => {
     const byDialect = new Map<boolean, CompiledQuery<Row>>();
 
     function compile(db: Database): CompiledQuery<Row> {
       const query = build(db, (name) => sql`${new Slot<Values>(name)}`).compile();
       byDialect.set(isPostgres(db), query);
-      keepPrepared(query.sql, options);
+      keepPrepared(query.sql);
       return query;
     }
 

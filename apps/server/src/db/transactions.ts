@@ -12,7 +12,7 @@ export function writeTransaction<Result>(db: Database, work: Work<Result>): Prom
 }
 
 interface Job {
-  /** Does the work, and returns what tells its caller once the commit is through. */
+  /** Does the work. The function that it returns settles the caller's promise, after the commit. */
   run: Work<() => void>;
   fail(error: unknown): void;
 }
@@ -20,8 +20,9 @@ interface Job {
 const waitingJobs = new WeakMap<Database, Job[]>();
 
 /**
- * A write transaction that, on SQLite, shares its commit and so its sync to disk with the others
- * of the same turn of the event loop. PostgreSQL does that by itself. `work` may run twice.
+ * A write transaction for frequent, small work. On SQLite, all that start in one turn of the event
+ * loop share one commit, and so one sync to disk. If one of them fails, the others run again.
+ * PostgreSQL groups its syncs by itself.
  */
 export function sharedTransaction<Result>(db: Database, work: Work<Result>): Promise<Result> {
   if (db.isTransaction || isPostgres(db)) return writeTransaction(db, work);

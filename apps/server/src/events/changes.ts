@@ -16,13 +16,37 @@ export async function recordChange(
     .execute();
 }
 
-/** Tells the class's teacher and students that its assignments changed. */
-export async function recordClassChange(trx: Database, classId: string, teacherId: string) {
+/** The lead teachers and co-teachers of these classes. */
+export async function teacherIdsOf(db: Database, classIds: string[]): Promise<string[]> {
+  if (classIds.length === 0) return [];
+  const rows = await db
+    .selectFrom("classes")
+    .select("teacherId")
+    .where("id", "in", classIds)
+    .union(db.selectFrom("coTeachers").select("teacherId").where("classId", "in", classIds))
+    .execute();
+  return rows.flatMap(({ teacherId }) => teacherId ?? []);
+}
+
+/** Tells the class's teachers and students that it or its assignments changed. */
+export async function recordClassChange(trx: Database, classId: string): Promise<void> {
   const students = await trx
     .selectFrom("enrolments")
     .select("studentId")
     .where("classId", "=", classId)
     .where("leftAt", "is", null)
     .execute();
-  await recordChange(trx, [teacherId, ...students.map((student) => student.studentId)]);
+  const studentIds = students.map(({ studentId }) => studentId);
+  await recordChange(trx, [...(await teacherIdsOf(trx, [classId])), ...studentIds]);
+}
+
+/** Tells a person, and the teachers of the classes that they are or were in. */
+export async function recordPersonChange(trx: Database, userId: string): Promise<void> {
+  const enrolments = await trx
+    .selectFrom("enrolments")
+    .select("classId")
+    .where("studentId", "=", userId)
+    .execute();
+  const classIds = enrolments.map(({ classId }) => classId);
+  await recordChange(trx, [userId, ...(await teacherIdsOf(trx, classIds))]);
 }

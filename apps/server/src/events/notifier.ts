@@ -3,7 +3,7 @@ import type { ServerEvents } from "@english-homework/core";
 
 interface Audience {
   userIds?: string[];
-  /** Reaches the class's current teacher, on the sockets that joined it. */
+  /** Reaches the class's current teachers, on the sockets that joined it. */
   classId?: string | undefined;
 }
 

@@ -1,4 +1,6 @@
+import { groupBy } from "@english-homework/core";
 import type { FastifyBaseLogger } from "fastify";
+import { selectTaughtClasses } from "../accounts/class-access";
 import { validSessionIds } from "../accounts/sessions";
 import type { Context } from "../context";
 import { chunksOf } from "../db/chunks";
@@ -86,14 +88,9 @@ async function checkAccess(context: Context, sockets: LiveSocket[]): Promise<voi
       .filter((room) => room.startsWith(CLASS_ROOM_PREFIX))
       .map((room) => ({ socket, room })),
   );
-  if (memberships.length === 0) return;
-  const classes = await context.db
-    .selectFrom("classes")
-    .select(["id", "teacherId"])
-    .where("teacherId", "in", [...new Set(memberships.map(({ socket }) => socket.data.user.id))])
-    .execute();
-  const teacherOf = new Map(classes.map(({ id, teacherId }) => [classRoom(id), teacherId]));
-  for (const { socket, room } of memberships) {
-    if (teacherOf.get(room) !== socket.data.user.id) await socket.leave(room);
+  for (const [teacherId, own] of groupBy(memberships, ({ socket }) => socket.data.user.id)) {
+    const taught = await selectTaughtClasses(context.db, teacherId).execute();
+    const allowed = new Set(taught.map(({ id }) => classRoom(id)));
+    for (const { socket, room } of own) if (!allowed.has(room)) await socket.leave(room);
   }
 }

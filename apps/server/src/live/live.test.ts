@@ -1,7 +1,8 @@
 import { sql } from "kysely";
 import { afterAll, describe, expect, test, vi } from "vitest";
 import { revokeSessions } from "../accounts/sessions";
-import { enrol, setTeacher, unenrol } from "../classes/roster";
+import { enrol, unenrol } from "../classes/roster";
+import { setTeacher } from "../classes/teachers";
 import { openDatabase } from "../db/database";
 import { startTestServer } from "../../test/support/test-server";
 import { JOINS_PER_MINUTE } from "./live-link";

@@ -100,5 +100,5 @@ async function assignUnits(
   }
   await handOut(trx, { planId });
   // These commit together, so that a server reads them in one poll and tells each screen once.
-  for (const classId of classIds) await recordClassChange(trx, classId, teacher.id);
+  for (const classId of classIds) await recordClassChange(trx, classId);
 }

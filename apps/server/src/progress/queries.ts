@@ -11,7 +11,7 @@ export interface HomeworkKey {
   studentId: string;
 }
 
-const lockHomework = prepared<HomeworkKey>({ sendWithNext: true })((db, slot) =>
+const lockHomework = prepared<HomeworkKey>()((db, slot) =>
   db
     .selectFrom("homework")
     .select("studentId")
@@ -79,7 +79,7 @@ export const findAttempt = prepared<{ id: string; studentId: string }>()((db, sl
 
 type NewAttempt = Required<Omit<Insertable<AttemptsTable>, "seq">>;
 
-export const insertAttempt = prepared<NewAttempt>({ sendWithNext: true })((db, slot) =>
+export const insertAttempt = prepared<NewAttempt>()((db, slot) =>
   db.insertInto("attempts").values({
     id: slot("id"),
     studentId: slot("studentId"),
@@ -101,7 +101,7 @@ export const insertAttempt = prepared<NewAttempt>({ sendWithNext: true })((db, s
   }),
 );
 
-const upsertProgress = prepared<ProgressTable>({ sendWithNext: true })((db, slot) => {
+const upsertProgress = prepared<ProgressTable>()((db, slot) => {
   const changing = {
     itemsDone: slot("itemsDone"),
     score: slot("score"),

@@ -1,8 +1,9 @@
 import type { Recording } from "@english-homework/core";
 import type { Context } from "../context";
+import { teacherIdsOf } from "../events/changes";
 
-export function announceRecording({ live }: Context, recording: Recording): void {
-  const { id: recordingId, classId, studentId, teacherId } = recording;
-  const userIds = teacherId ? [studentId, teacherId] : [studentId];
+export async function announceRecording({ db, live }: Context, recording: Recording) {
+  const { id: recordingId, classId, studentId } = recording;
+  const userIds = [studentId, ...(await teacherIdsOf(db, [classId]))];
   live.send({ userIds }, "recording:changed", { recordingId, classId });
 }

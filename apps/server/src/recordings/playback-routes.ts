@@ -1,5 +1,5 @@
 import { recordingEndpoints } from "@english-homework/core/endpoints";
-import { isActive, selectAccounts } from "../accounts/profiles";
+import { isActive, selectAccounts, toProfile } from "../accounts/profiles";
 import { serving } from "../http/serving";
 import type { MediaRoutes } from "../media/media-workers";
 import { extensionOf } from "../audio/playable-formats";
@@ -33,7 +33,7 @@ export const playbackRoutes: MediaRoutes = async (app, { context }) => {
         .where("users.id", "=", link.viewerId)
         .executeTakeFirst();
       if (!viewer || !isActive(viewer)) throw forbidden();
-      const { filePath } = await requireRecording(db, viewer, link.id);
+      const { filePath } = await requireRecording(db, toProfile(viewer), link.id);
       return sendAudio(reply, files, filePath);
     },
   );

@@ -5,7 +5,7 @@ import {
   type RecordingCounts,
   type RecordingsQuery,
 } from "@english-homework/core";
-import { selectTaughtClasses } from "../accounts/class-access";
+import { isTaughtBy, selectTaughtClasses } from "../accounts/class-access";
 import type { Database } from "../db/database";
 import { badRequest, forbidden, notFound } from "../http/errors";
 
@@ -20,7 +20,7 @@ function visibleTo(db: Database, viewer: Viewer) {
     .where("classes.academyId", "=", viewer.academyId);
   if (viewer.role === "student") return inAcademy.where("recordings.studentId", "=", viewer.id);
   return inAcademy
-    .where("classes.teacherId", "=", viewer.id)
+    .where(isTaughtBy(viewer.id))
     .where(({ exists, selectFrom }) =>
       exists(
         selectFrom("enrolments")

@@ -20,6 +20,6 @@ export async function reviewRecording(
     .set({ ...change, commentSeen: 0 })
     .where("id", "=", id)
     .execute();
-  announceRecording(context, current);
+  await announceRecording(context, current);
   return { ...current, ...change };
 }

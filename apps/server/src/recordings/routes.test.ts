@@ -2,8 +2,9 @@ import { afterAll, afterEach, describe, expect, test, vi } from "vitest";
 import { decodeAudio } from "../audio/decode-audio";
 import { fixture } from "../../test/support/audio";
 import { postAudio } from "../../test/support/audio/post-audio";
-import { setTeacher, unenrol } from "../classes/roster";
+import { unenrol } from "../classes/roster";
 import { startTestServer } from "../../test/support/test-server";
+import { setTeacher } from "../classes/teachers";
 import { MAX_RECORDINGS_PER_SENTENCE, recordingsFolderOf } from "./submit-recording";
 
 const NOW = "2027-03-10T03:00:00.000Z";

@@ -65,7 +65,7 @@ export async function submitRecording(
   if (!inserted) await files.remove(filePath);
 
   const recording = await requireRecording(db, student, id);
-  if (inserted) announceRecording(context, recording);
+  if (inserted) await announceRecording(context, recording);
   return recording;
 }
 

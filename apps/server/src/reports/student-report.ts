@@ -8,6 +8,7 @@ import {
   type ReportAssignment,
   type StudentReport,
 } from "@english-homework/core";
+import { isTaughtBy } from "../accounts/class-access";
 import type { Actor } from "../accounts/profiles";
 import { selectCurrentHomework, toHomework, withAssignments } from "../assignments/homework";
 import type { Context } from "../context";
@@ -30,7 +31,7 @@ export async function loadStudentReport(
     .select(["enrolments.classId", "users.displayName"])
     .where("enrolments.studentId", "=", studentId)
     .where("enrolments.leftAt", "is", null)
-    .where("classes.teacherId", "=", teacher.id)
+    .where(isTaughtBy(teacher.id))
     .execute();
   if (!shared[0]) throw forbidden();
 

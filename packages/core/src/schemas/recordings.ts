@@ -26,7 +26,7 @@ export const recordingSchema = z.object({
   id: idSchema,
   studentId: idSchema,
   studentName: z.string(),
-  teacherId: idSchema.nullable().describe("The class's current teacher."),
+  teacherId: idSchema.nullable().describe("The class's current lead teacher."),
   academyId: z.string(),
   classId: idSchema,
   className: z.string(),

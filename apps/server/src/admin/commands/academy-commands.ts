@@ -1,7 +1,9 @@
 import { Argument } from "commander";
-import { addAcademy, requireAcademy, setAcademyActive } from "../academies";
+import { addAcademy, setAcademyActive } from "../academies";
 import { AdminError } from "../admin-error";
-import { ACADEMY_LISTS, listAcademies } from "../lists";
+import { commandLineAdmin } from "../admin-log";
+import { ACADEMY_LISTS, listAcademies } from "./csv-lists";
+import { adminOf } from "./lookups";
 import { printCsv, subcommand, withData } from "./support";
 
 type ListName = keyof typeof ACADEMY_LISTS | "academies";
@@ -16,8 +18,8 @@ export function academyCommands() {
     .requiredOption("--name <name>", "the name that students see")
     .requiredOption("--time-zone <zone>", "the IANA zone whose midnight ends a day's homework")
     .action(
-      withData(async ({ db }, id: string, options: { name: string; timeZone: string }) => {
-        const { name, timeZone } = await addAcademy(db, { id, ...options });
+      withData(async (context, id: string, options: { name: string; timeZone: string }) => {
+        const { name, timeZone } = await addAcademy(context, commandLineAdmin(id), options);
         console.log(`Added ${name} (${id}), in ${timeZone}.`);
       }),
     );
@@ -29,8 +31,8 @@ export function academyCommands() {
   )
     .argument("<id>")
     .action(
-      withData(async ({ db }, id: string) => {
-        const { name } = await setAcademyActive(db, id, false);
+      withData(async (context, id: string) => {
+        const { name } = await setAcademyActive(context, await adminOf(context.db, id), false);
         console.log(`${name} is inactive. Nobody there can sign in.`);
       }),
     );
@@ -38,8 +40,8 @@ export function academyCommands() {
   const enable = subcommand("enable-academy", "Make an academy active again", "sunrise")
     .argument("<id>")
     .action(
-      withData(async ({ db }, id: string) => {
-        const { name } = await setAcademyActive(db, id, true);
+      withData(async (context, id: string) => {
+        const { name } = await setAcademyActive(context, await adminOf(context.db, id), true);
         console.log(`${name} is active.`);
       }),
     );
@@ -55,7 +57,7 @@ export function academyCommands() {
       withData(async ({ db }, what: ListName, { academy }: { academy?: string }) => {
         if (what === "academies") return printCsv(await listAcademies(db));
         if (!academy) throw new AdminError("Name the academy with --academy <id>.");
-        await requireAcademy(db, academy);
+        await adminOf(db, academy);
         printCsv(await ACADEMY_LISTS[what](db, academy));
       }),
     );

@@ -1,74 +1,118 @@
-import { requireAcademy } from "../academies";
-import { describeAccount, requireAccount, resetPassword, setAccountActive } from "../accounts";
+import { groupBy } from "@english-homework/core";
+import type { Context } from "../../context";
+import { cancelDeletion, resetPassword, setAccountActive } from "../accounts";
 import { AdminError } from "../admin-error";
 import { eraseAccounts } from "../erase";
-import { listDeletionRequests } from "../lists";
+import { addPerson, describePerson, newPassword } from "../people";
+import { listDeletionRequests } from "./csv-lists";
+import { adminOf, personNamed } from "./lookups";
 import { printCsv, subcommand, withData } from "./support";
 
+type Named = Awaited<ReturnType<typeof personNamed>>;
+
+/** A command about one person. `run` returns what to print. */
+function personCommand(
+  name: string,
+  description: string,
+  run: (context: Context, person: Named) => Promise<string>,
+) {
+  return subcommand(name, description, "0042")
+    .argument("<loginId>")
+    .action(
+      withData(async (context, loginId: string) => {
+        console.log(await run(context, await personNamed(context.db, loginId)));
+      }),
+    );
+}
+
+async function addAdmin(
+  context: Context,
+  loginId: string,
+  { academy, name = loginId }: { academy: string; name?: string },
+) {
+  const admin = await adminOf(context.db, academy);
+  const secret = await newPassword("admin");
+  const given = { loginId, displayName: name, role: "admin" } as const;
+  const person = await addPerson(context, admin, given, secret);
+  console.log(`New password for ${describePerson(person)}: ${secret.password}`);
+  console.error("Sign in at /admin on the server's address.");
+}
+
+async function erase(context: Context, loginIds: string[], { yes }: { yes?: boolean }) {
+  const people = await Promise.all(loginIds.map((id) => personNamed(context.db, id)));
+  if (!yes) {
+    throw new AdminError(
+      `This erases ${people.map(({ who }) => who).join(", ")}, and can't be undone. ` +
+        "Add --yes to go ahead.",
+    );
+  }
+  const stubIds = [];
+  for (const group of groupBy(people, ({ admin }) => admin.academyId).values()) {
+    const ids = group.map(({ id }) => id);
+    stubIds.push(...(await eraseAccounts(context, group[0].admin, ids)));
+  }
+  console.log(`Erased. What remains, disabled: ${stubIds.join(", ")}.`);
+  console.log("Earlier backups still hold the data.");
+}
+
 export function accountCommands() {
-  const disable = subcommand("disable", "Stop an account from signing in; its data stays", "0042")
-    .argument("<loginId>")
-    .action(
-      withData(async ({ db }, loginId: string) => {
-        console.log(`${describeAccount(await setAccountActive(db, loginId, false))} is disabled.`);
-      }),
-    );
+  return [
+    subcommand(
+      "add-admin",
+      "Add a console account, and print its password",
+      "desk --academy sunrise",
+    )
+      .argument("<loginId>")
+      .requiredOption("--academy <id>", "the academy that it manages")
+      .option("--name <name>", "the name in the console's log (default: the ID)")
+      .action(withData(addAdmin)),
 
-  const enable = subcommand("enable", "Let a disabled account sign in again", "0042")
-    .argument("<loginId>")
-    .action(
-      withData(async ({ db }, loginId: string) => {
-        console.log(`${describeAccount(await setAccountActive(db, loginId, true))} is enabled.`);
-      }),
-    );
+    personCommand(
+      "disable",
+      "Stop an account from signing in; its data stays",
+      async (context, { admin, id, who }) => {
+        await setAccountActive(context, admin, id, false);
+        return `${who} is disabled.`;
+      },
+    ),
 
-  const reset = subcommand(
-    "reset-password",
-    "Print a new password, and sign the account out",
-    "0042",
-  )
-    .argument("<loginId>")
-    .action(
-      withData(async ({ db }, loginId: string) => {
-        const { account, password } = await resetPassword(db, loginId);
-        console.log(`New password for ${describeAccount(account)}: ${password}`);
-      }),
-    );
+    personCommand(
+      "enable",
+      "Let a disabled account sign in again",
+      async (context, { admin, id, who }) => {
+        await setAccountActive(context, admin, id, true);
+        return `${who} is enabled.`;
+      },
+    ),
 
-  const requests = subcommand(
-    "deletion-requests",
-    "Print as CSV who has asked to be erased",
-    "--academy sunrise",
-  )
-    .option("--academy <id>", "only this academy's")
-    .action(
-      withData(async ({ db }, { academy }: { academy?: string }) => {
-        if (academy) await requireAcademy(db, academy);
-        printCsv(await listDeletionRequests(db, academy));
-      }),
-    );
+    personCommand(
+      "reset-password",
+      "Print a new password, and sign the account out",
+      async (context, { admin, id, who }) =>
+        `New password for ${who}: ${await resetPassword(context, admin, id)}`,
+    ),
 
-  const erase = subcommand(
-    "erase",
-    "Delete a person's name, answers and recordings for good",
-    "0042 --yes",
-  )
-    .argument("<loginId...>")
-    .option("--yes", "confirm; without it, nothing is erased")
-    .action(
-      withData(async (context, loginIds: string[], { yes }: { yes?: boolean }) => {
-        if (!yes) {
-          const accounts = await Promise.all(loginIds.map((id) => requireAccount(context.db, id)));
-          throw new AdminError(
-            `This erases ${accounts.map(describeAccount).join(", ")}, and can't be undone. ` +
-              "Add --yes to go ahead.",
-          );
-        }
-        const stubIds = await eraseAccounts(context, loginIds);
-        console.log(`Erased. What remains, disabled: ${stubIds.join(", ")}.`);
-        console.log("Earlier backups still hold the data.");
-      }),
-    );
+    subcommand("deletion-requests", "Print as CSV who has asked to be erased", "--academy sunrise")
+      .option("--academy <id>", "only this academy's")
+      .action(
+        withData(async ({ db }, { academy }: { academy?: string }) => {
+          if (academy) await adminOf(db, academy);
+          printCsv(await listDeletionRequests(db, academy));
+        }),
+      ),
 
-  return [disable, enable, reset, requests, erase];
+    personCommand(
+      "cancel-deletion",
+      "Withdraw a person's request to be erased",
+      async (context, { admin, id, who }) =>
+        (await cancelDeletion(context, admin, id))
+          ? `${who} is no longer waiting to be erased.`
+          : `${who} had not asked to be erased.`,
+    ),
+
+    subcommand("erase", "Delete a person's name, answers and recordings for good", "0042 --yes")
+      .argument("<loginId...>")
+      .option("--yes", "confirm; without it, nothing is erased")
+      .action(withData(erase)),
+  ];
 }

@@ -1,13 +1,27 @@
 import { open, rm } from "node:fs/promises";
+import { dirname, resolve } from "node:path";
+import { slipsPage } from "@english-homework/core/slips";
 import type { Context } from "../../context";
 import { packagePath } from "../../package-path";
 import { requireAcademy } from "../academies";
 import { AdminError } from "../admin-error";
-import { passwordSheet } from "../password-sheet";
-import type { ImportOptions } from "../sheets/read-table";
-import { writeCsv } from "../sheets/write-csv";
-import type { TextbookOptions } from "../textbook/import-textbook";
+import { plural } from "../plural";
+import { publicAddressOf } from "../public-address";
+import type { ImportOptions } from "../spreadsheets/read-table";
+import { writeCsv } from "../spreadsheets/write-csv";
+import { localClips, localTable } from "./local-files";
+import { adminOf } from "./lookups";
 import { printCsv, subcommand, withData } from "./support";
+
+type Options = ImportOptions & { academy: string };
+
+const SLIP_WORDS = {
+  language: "en",
+  title: "English Homework sign-ins",
+  loginId: "ID",
+  password: "Password",
+  address: "Address",
+};
 
 function importCommand(kind: string, description: string, example: string, columns: string) {
   return subcommand(`import-${kind}`, description, example)
@@ -23,36 +37,61 @@ function templatePath(kind: string): string {
   return packagePath("templates", `${kind}.csv`);
 }
 
-function conclusion({ summary, notes }: { summary: string; notes: string[] }, dryRun = false) {
+function conclusion(amounts: string[], notes: string[], dryRun = false) {
   for (const note of notes) console.error(`Note: ${note}`);
+  const summary = amounts.join(", ");
   return dryRun ? `Dry run, nothing written. It would give ${summary}.` : `Imported: ${summary}.`;
 }
 
-async function runRoster(
-  context: Context,
-  file: string,
-  options: ImportOptions & { sheet?: string },
-) {
+async function runRoster(context: Context, file: string, options: Options & { sheet?: string }) {
   const { importRoster } = await import("../roster/import-roster");
-  const academy = await requireAcademy(context.db, options.academy);
+  const admin = await adminOf(context.db, options.academy);
+  const academy = await requireAcademy(context.db, admin);
   const path = options.dryRun ? undefined : options.sheet;
   // Opened first: once the accounts exist, their passwords can't be shown again.
-  const sheet = path === undefined ? undefined : await createPrivateFile(path);
+  const slipsFile = path === undefined ? undefined : await createPrivateFile(path);
   let written = false;
   try {
-    const { issued, ...outcome } = await importRoster(context, file, options);
-    const message = conclusion(outcome, options.dryRun);
+    const table = await localTable(file);
+    const { issued, counts, notes } = await importRoster(context, admin, table, options);
+    const amounts = [
+      plural(counts.newAccounts, "new account"),
+      plural(counts.existingAccounts, "existing account"),
+      plural(counts.newClasses, "new class", "new classes"),
+      plural(counts.newEnrolments, "new enrolment"),
+    ];
+    const message = conclusion(amounts, notes, options.dryRun);
     if (issued.length === 0) return console.log(message);
 
     printCsv(writeCsv(["loginId", "name", "class", "password"], issued));
     console.error(`${message}\nThe new passwords are shown only this once.`);
-    await sheet?.writeFile(passwordSheet(academy.name, issued));
+    const address = publicAddressOf(academy, context.settings);
+    await slipsFile?.writeFile(slipsPage({ name: academy.name, address }, issued, SLIP_WORDS));
     written = true;
-    if (sheet) console.error(`Open ${path} in a browser to print them.`);
+    if (slipsFile) console.error(`Open ${path} in a browser to print them.`);
   } finally {
-    await sheet?.close();
+    await slipsFile?.close();
     if (path && !written) await rm(path);
   }
+}
+
+async function runTextbook(context: Context, file: string, options: Options & { audio?: string }) {
+  const { importTextbook } = await import("../textbook/import-textbook");
+  const admin = await adminOf(context.db, options.academy);
+  const { counts, notes } = await importTextbook(context, admin, await localTable(file), {
+    ...options,
+    readClip: localClips(resolve(options.audio ?? dirname(file))),
+    replacesClips: Boolean(options.audio),
+  });
+  const amounts = [
+    plural(counts.newTextbooks, "new textbook"),
+    plural(counts.newUnits, "new unit"),
+    plural(counts.words, "new word"),
+    plural(counts.sentences, "new sentence"),
+    `${plural(counts.kept, "item")} kept`,
+    `${counts.retired} retired`,
+  ];
+  console.log(conclusion(amounts, notes, options.dryRun));
 }
 
 function createPrivateFile(path: string) {
@@ -79,12 +118,7 @@ export function importCommands() {
     "textbook, unit, type (word or sentence), english, translation, alternatives and audio (optional)",
   )
     .option("--audio <folder>", "where the audio column's files are (default: beside the file)")
-    .action(
-      withData(async (context, file: string, options: TextbookOptions) => {
-        const { importTextbook } = await import("../textbook/import-textbook");
-        console.log(conclusion(await importTextbook(context, file, options), options.dryRun));
-      }),
-    );
+    .action(withData(runTextbook));
 
   return [roster, textbook];
 }

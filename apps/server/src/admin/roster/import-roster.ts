@@ -1,18 +1,22 @@
-import { enrol, setTeacher } from "../../classes/roster";
+import type { Slip } from "@english-homework/core/slips";
+import { enrol } from "../../classes/roster";
+import { setTeacher } from "../../classes/teachers";
 import type { Context } from "../../context";
 import { chunksOf } from "../../db/chunks";
 import type { Database } from "../../db/database";
 import { flag } from "../../db/tables";
-import { writeTransaction } from "../../db/transactions";
-import { recordChange } from "../../events/changes";
+import { recordChange, recordPersonChange } from "../../events/changes";
 import { requireAcademy } from "../academies";
-import { recordAccountChange } from "../accounts";
-import { AdminError } from "../admin-error";
+import { Refusal } from "../admin-error";
+import { loggedTransaction, type Admin } from "../admin-log";
 import { generatePassword } from "../generate-password";
 import { inParallel } from "../in-parallel";
-import type { IssuedPassword } from "../password-sheet";
-import { plural } from "../plural";
-import { readTable, type ImportOptions, type Table } from "../sheets/read-table";
+import {
+  readTable,
+  type ImportOptions,
+  type Table,
+  type TableFile,
+} from "../spreadsheets/read-table";
 import { withSlowTasks } from "../slow-tasks";
 import { planClasses, type ClassPlan } from "./plan-classes";
 import { checkLeadingZeros, planPeople, type Person } from "./plan-people";
@@ -20,30 +24,39 @@ import { rosterFormat, type RosterRow } from "./roster-format";
 
 type RosterPlan = Awaited<ReturnType<typeof planRoster>>;
 
-export async function importRoster({ db, now }: Context, file: string, options: ImportOptions) {
-  await requireAcademy(db, options.academy);
+export async function importRoster(
+  context: Context,
+  admin: Admin,
+  file: TableFile,
+  options: ImportOptions = {},
+) {
+  const { db, now } = context;
+  await requireAcademy(db, admin);
   const table = await readTable(file, rosterFormat, options);
-  const draft = await planRoster(db, options.academy, table);
+  const draft = await planRoster(db, admin.academyId, table);
   if (options.dryRun) return { ...outcomeOf(draft), issued: [] };
 
   const secrets = await makeSecrets(draft.newcomers);
   const secretOf = ({ loginKey }: Person) => {
     const secret = secrets.get(loginKey);
     if (secret) return secret;
-    throw new AdminError(
+    throw new Refusal(
+      "changed_meanwhile",
       "The accounts changed during the import. Nothing was imported; try again.",
     );
   };
 
-  return writeTransaction(db, async (trx) => {
+  return loggedTransaction(context, admin, async (trx, log) => {
     // Planned again, because hashing takes long enough for someone else to change the accounts.
-    await requireAcademy(trx, options.academy);
-    const plan = await planRoster(trx, options.academy, table);
+    await requireAcademy(trx, admin);
+    const plan = await planRoster(trx, admin.academyId, table);
     await applyRoster(trx, plan, (person) => secretOf(person).hash, now());
     const issued = plan.newcomers
       .filter((person) => !person.password)
       .map((person) => slipFor(person, secretOf(person).password));
-    return { ...outcomeOf(plan), issued };
+    const outcome = outcomeOf(plan);
+    await log("roster_imported", outcome.counts);
+    return { ...outcome, issued };
   });
 }
 
@@ -98,7 +111,7 @@ async function applyRoster(
       .set({ displayName: rows[0].name })
       .where("id", "=", id)
       .execute();
-    await recordAccountChange(trx, id);
+    await recordPersonChange(trx, id);
   }
   for (const plan of classes) {
     await (plan.isNew ? addClass(trx, academyId, plan) : updateClass(trx, plan, now));
@@ -121,19 +134,19 @@ async function updateClass(trx: Database, plan: ClassPlan, now: Date): Promise<v
   for (const studentId of plan.joinerIds) await enrol(trx, { classId: plan.id, studentId }, now);
 }
 
-function slipFor({ rows }: Person, password: string): IssuedPassword {
+function slipFor({ rows }: Person, password: string): Slip {
   const classes = new Set(rows.map((row) => row.class).filter(Boolean));
   return { loginId: rows[0].loginId, name: rows[0].name, class: [...classes].join(", "), password };
 }
 
 function outcomeOf({ people, newcomers, renamed, classes, notes }: RosterPlan) {
   const keptPasswords = people.filter((person) => person.account && person.password).length;
-  const summary = [
-    plural(newcomers.length, "new account"),
-    plural(people.length - newcomers.length, "existing account"),
-    plural(classes.filter((plan) => plan.isNew).length, "new class", "new classes"),
-    plural(classes.flatMap((plan) => plan.joinerIds).length, "new enrolment"),
-  ].join(", ");
+  const counts = {
+    newAccounts: newcomers.length,
+    existingAccounts: people.length - newcomers.length,
+    newClasses: classes.filter((plan) => plan.isNew).length,
+    newEnrolments: classes.flatMap((plan) => plan.joinerIds).length,
+  };
   const remarks = [
     ...renamed.map(
       ({ account, rows: [row] }) =>
@@ -148,5 +161,5 @@ function outcomeOf({ people, newcomers, renamed, classes, notes }: RosterPlan) {
     ),
     keptPasswords ? "Existing accounts keep their passwords. Change one with reset-password." : "",
   ];
-  return { summary, notes: [...notes, ...remarks.filter(Boolean)] };
+  return { counts, notes: [...notes, ...remarks.filter(Boolean)] };
 }

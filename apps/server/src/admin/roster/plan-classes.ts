@@ -1,8 +1,8 @@
 import { randomUUID } from "node:crypto";
 import { groupBy } from "@english-homework/core";
 import type { Database } from "../../db/database";
-import { nameKey } from "../sheets/cell-text";
-import type { Problems } from "../sheets/problems";
+import { nameKey } from "../spreadsheets/cell-text";
+import type { Problems } from "../spreadsheets/problems";
 import type { Person } from "./plan-people";
 
 export interface ClassPlan {
@@ -37,6 +37,9 @@ export async function planClasses(
   return [...groupBy(seats, (seat) => nameKey(seat.class))].map(([key, members]) => {
     const existing = stored.get(key)?.[0];
     const { id, name } = existing ?? { id: randomUUID(), name: members[0].class };
+    if (existing?.archivedAt) {
+      problems.add(members[0].line, `${name} is archived. Restore or rename it in the console`);
+    }
     const [teacher, ...others] = members.filter((member) => member.role === "teacher");
     for (const other of others) {
       if (!teacher || other.person === teacher.person) continue;

@@ -4,8 +4,8 @@ import { loginKeyOf } from "../../accounts/login-key";
 import { chunksOf } from "../../db/chunks";
 import type { Database } from "../../db/database";
 import type { UsersTable } from "../../db/tables";
-import { nameKey } from "../sheets/cell-text";
-import type { Problems } from "../sheets/problems";
+import { nameKey } from "../spreadsheets/cell-text";
+import type { Problems } from "../spreadsheets/problems";
 import type { RosterRow } from "./roster-format";
 
 /** One person of the file, who has a row for each of their classes. */

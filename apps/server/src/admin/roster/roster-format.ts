@@ -1,8 +1,7 @@
-import { MAX_LOGIN_ID_LENGTH, MAX_PASSWORD_LENGTH } from "@english-homework/core";
+import { MAX_LOGIN_ID_LENGTH, MAX_NAME_LENGTH, MAX_PASSWORD_LENGTH } from "@english-homework/core";
 import { z } from "zod";
-import { oneOf, optionalText, requiredText } from "../sheets/cell-schemas";
-import { keyword } from "../sheets/grid";
-import { MAX_NAME_LENGTH } from "../sheets/limits";
+import { oneOf, optionalText, requiredText } from "../spreadsheets/cell-schemas";
+import { keyword } from "../spreadsheets/grid";
 
 const row = z.object({
   loginId: requiredText(MAX_LOGIN_ID_LENGTH).refine(

@@ -1,55 +1,48 @@
-import { dirname, resolve } from "node:path";
 import { academyDay } from "@english-homework/core";
 import { countOpenAssignmentsOf } from "../../assignments/open-assignments";
 import type { Context } from "../../context";
 import { chunksOf } from "../../db/chunks";
 import type { Database } from "../../db/database";
-import { writeTransaction } from "../../db/transactions";
 import { requireAcademy } from "../academies";
+import { loggedTransaction, type Admin } from "../admin-log";
 import { plural } from "../plural";
-import { readTable, type ImportOptions } from "../sheets/read-table";
+import { readTable, type ImportOptions, type TableFile } from "../spreadsheets/read-table";
 import { planTextbooks, type ClipOf, type TextbookPlan } from "./plan-textbooks";
-import { withStagedClips } from "./stage-clips";
+import { withStagedClips, type ReadClip } from "./stage-clips";
 import { textbookFormat } from "./textbook-format";
 
 export interface TextbookOptions extends ImportOptions {
-  audio?: string;
+  readClip: ReadClip;
+  /** Whether an empty `audio` cell removes an item's clip. Otherwise the clip stays. */
+  replacesClips?: boolean;
 }
 
 export async function importTextbook(
-  { db, files, now }: Context,
-  file: string,
+  context: Context,
+  admin: Admin,
+  file: TableFile,
   options: TextbookOptions,
 ) {
-  const { academy, audio, dryRun } = options;
-  const { timeZone } = await requireAcademy(db, academy);
+  const { db, files, now } = context;
+  const { id: academy, timeZone } = await requireAcademy(db, admin);
   const { rows, problems, notes } = await readTable(file, textbookFormat, options);
 
-  const folder = resolve(audio ?? dirname(file));
-  const plan = await withStagedClips(folder, rows, problems, async (clips) => {
+  const plan = await withStagedClips(options.readClip, rows, problems, async (clips) => {
     problems.refuseIfAny();
-    // Without --audio the import is about text, so an empty cell leaves an item's clip alone.
-    const clipOf: ClipOf = (row) => clips.keyByName.get(row.audio) ?? (audio ? null : undefined);
-    if (dryRun) return planTextbooks(db, academy, rows, clipOf);
+    const withoutClip = options.replacesClips ? null : undefined;
+    const clipOf: ClipOf = (row) => clips.keyByName.get(row.audio) ?? withoutClip;
+    if (options.dryRun) return planTextbooks(db, academy, rows, clipOf);
 
     await clips.store(files);
-    return writeTransaction(db, async (trx) => {
-      await requireAcademy(trx, academy);
+    return loggedTransaction(context, admin, async (trx, log) => {
+      await requireAcademy(trx, admin);
       const plan = await planTextbooks(trx, academy, rows, clipOf);
       await applyPlan(trx, plan);
+      await log("textbook_imported", plan.counts);
       return plan;
     });
   });
 
-  const { newUnits, words, sentences, kept, retired } = plan.counts;
-  const summary = [
-    plural(plan.textbooks.length, "new textbook"),
-    plural(newUnits, "new unit"),
-    plural(words, "new word"),
-    plural(sentences, "new sentence"),
-    `${plural(kept, "item")} kept`,
-    `${retired} retired`,
-  ].join(", ");
   const repeats = plan.repeats.map(({ line }) =>
     problems.describe(line, "left out, because its unit already has the same row"),
   );
@@ -59,7 +52,8 @@ export async function importTextbook(
   const replaced = plan.items.filter((item) => item.retired);
   const open = await countOpenAssignmentsOf(db, replaced, academyDay(now(), timeZone));
   const outdated = open > 0 ? [describeOldText(open)] : [];
-  return { summary, notes: [...notes, ...repeats, ...corrected, ...outdated] };
+  const counts = { ...plan.counts, newTextbooks: plan.textbooks.length };
+  return { counts, notes: [...notes, ...repeats, ...corrected, ...outdated] };
 }
 
 function describeOldText(count: number): string {

@@ -3,7 +3,7 @@ import { groupBy, type Group } from "@english-homework/core";
 import type { Database } from "../../db/database";
 import type { ItemsTable, TextbooksTable, UnitsTable } from "../../db/tables";
 import { loadEdits } from "../../textbooks/item-text";
-import { nameKey } from "../sheets/cell-text";
+import { nameKey } from "../spreadsheets/cell-text";
 import { planItems } from "./plan-items";
 import type { TextbookRow } from "./textbook-format";
 

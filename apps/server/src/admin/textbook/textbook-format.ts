@@ -1,7 +1,11 @@
+import {
+  MAX_ALTERNATIVES,
+  MAX_ITEM_LENGTH,
+  MAX_NAME_LENGTH,
+  readBlankMarks,
+} from "@english-homework/core";
 import { z } from "zod";
-import { oneOf, optionalText, requiredText } from "../sheets/cell-schemas";
-import { MAX_NAME_LENGTH } from "../sheets/limits";
-import { MAX_ALTERNATIVES, MAX_ITEM_LENGTH, readBlankMarks } from "@english-homework/core";
+import { oneOf, optionalText, requiredText } from "../spreadsheets/cell-schemas";
 
 const alternatives = optionalText(MAX_ALTERNATIVES * MAX_ITEM_LENGTH)
   // Brackets come along when a sentence is copied from the cell beside it.

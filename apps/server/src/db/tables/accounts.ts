@@ -1,10 +1,12 @@
-import type { Role } from "@english-homework/core";
+import type { AccountRole } from "@english-homework/core";
 import type { Flag, Time } from "./columns";
 
 export interface AcademiesTable {
   id: string;
   name: string;
   timeZone: string;
+  /** Where families find the app, if not at the server's `PUBLIC_URL`. */
+  publicUrl: string | null;
   active: Flag;
 }
 
@@ -15,7 +17,8 @@ export interface UsersTable {
   /** The login ID as it is compared: trimmed and in lower case. */
   loginKey: string;
   displayName: string;
-  role: Role;
+  englishName: string | null;
+  role: AccountRole;
   passwordHash: string;
   active: Flag;
   deletionRequestedAt: Time | null;

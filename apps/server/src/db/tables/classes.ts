@@ -4,7 +4,14 @@ export interface ClassesTable {
   id: string;
   academyId: string;
   name: string;
+  /** The lead teacher. */
   teacherId: string | null;
+  archivedAt: Time | null;
+}
+
+export interface CoTeachersTable {
+  classId: string;
+  teacherId: string;
 }
 
 /** A student who leaves keeps the row, with `leftAt` set. */
@@ -16,5 +23,6 @@ export interface EnrolmentsTable {
 
 export interface ClassTables {
   classes: ClassesTable;
+  coTeachers: CoTeachersTable;
   enrolments: EnrolmentsTable;
 }

@@ -1,4 +1,5 @@
 import type { AccountTables } from "./accounts";
+import type { AdminLogTables } from "./admin-log";
 import type { AssignmentTables } from "./assignments";
 import type { ClassTables } from "./classes";
 import type { CorrectionTables } from "./corrections";
@@ -9,6 +10,7 @@ import type { TextbookTables } from "./textbooks";
 
 export * from "./columns";
 export type * from "./accounts";
+export type * from "./admin-log";
 export type * from "./assignments";
 export type * from "./classes";
 export type * from "./corrections";
@@ -20,6 +22,7 @@ export type * from "./textbooks";
 export interface Tables
   extends
     AccountTables,
+    AdminLogTables,
     AssignmentTables,
     ClassTables,
     CorrectionTables,

@@ -4,7 +4,7 @@ import { dirname, join } from "node:path";
 import { parse } from "csv-parse/sync";
 import { onTestFinished, vi } from "vitest";
 import { adminCommand } from "../../../src/admin/admin-command";
-import { cellValue } from "../../../src/admin/sheets/cell-text";
+import { cellValue } from "../../../src/admin/spreadsheets/cell-text";
 
 /** Runs `admin …` in this process with these settings. Rejects with what it would print. */
 export async function runAdmin(env: Record<string, string>, ...args: string[]) {

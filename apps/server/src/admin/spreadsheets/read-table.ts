@@ -1,18 +1,20 @@
-import { createReadStream } from "node:fs";
 import { extname } from "node:path";
-import { buffer } from "node:stream/consumers";
 import type { z } from "zod";
-import { AdminError } from "../admin-error";
 import { plural } from "../plural";
 import { cellValue } from "./cell-text";
 import { findHeader, headingsOf, keyword, type GridRow } from "./grid";
 import { MAX_FILE_BYTES, MAX_ROWS, MEGABYTE } from "./limits";
-import { Problems } from "./problems";
+import { Problems, unreadable } from "./problems";
 import { readDelimited } from "./read-delimited";
 import { readWorkbook } from "./read-workbook";
 
+export interface TableFile {
+  /** Names the file in messages. Its extension says how to read it. */
+  name: string;
+  bytes: Buffer;
+}
+
 export interface ImportOptions extends FileOptions {
-  academy: string;
   dryRun?: boolean;
 }
 
@@ -36,19 +38,19 @@ export interface Table<Row> {
 }
 
 export async function readTable<Row>(
-  file: string,
+  { name: file, bytes }: TableFile,
   format: TableFormat<Row>,
   options: FileOptions,
 ): Promise<Table<Row & { line: number }>> {
-  const grid = await readGrid(file, format.required, options);
+  const grid = await readGrid(file, bytes, format.required, options);
   const header = requireHeader(file, grid, format.required);
   const headings = headingsOf(header);
   const body = grid.filter(
     (row) => row.line > header.line && (row.fault || !isBlankOrHeader(row, headings)),
   );
-  if (body.length === 0) throw new AdminError(`${file}: there are no rows under the header.`);
+  if (body.length === 0) throw unreadable(`${file}: there are no rows under the header.`);
   if (body.length > MAX_ROWS) {
-    throw new AdminError(`${file}: more than ${plural(MAX_ROWS, "row")}. Split the file.`);
+    throw unreadable(`${file}: more than ${plural(MAX_ROWS, "row")}. Split the file.`);
   }
 
   const problems = new Problems(file);
@@ -71,18 +73,18 @@ export async function readTable<Row>(
   };
 }
 
-async function readGrid(file: string, columns: readonly string[], options: FileOptions) {
+async function readGrid(
+  file: string,
+  bytes: Buffer,
+  columns: readonly string[],
+  options: FileOptions,
+) {
   const extension = extname(file).toLowerCase();
   if ([".xls", ".ods", ".numbers"].includes(extension)) {
-    throw new AdminError(`${file}: ${extension} files can't be read. Save it as .xlsx or CSV.`);
+    throw unreadable(`${file}: ${extension} files can't be read. Save it as .xlsx or CSV.`);
   }
-  const bytes = await buffer(createReadStream(file, { end: MAX_FILE_BYTES })).catch(
-    (error: NodeJS.ErrnoException) => {
-      throw new AdminError(`${file}: ${error.code === "ENOENT" ? "no such file" : error.message}.`);
-    },
-  );
   if (bytes.length > MAX_FILE_BYTES) {
-    throw new AdminError(`${file}: larger than ${MAX_FILE_BYTES / MEGABYTE} MB. Split the file.`);
+    throw unreadable(`${file}: larger than ${MAX_FILE_BYTES / MEGABYTE} MB. Split the file.`);
   }
   return [".xlsx", ".xlsm"].includes(extension)
     ? readWorkbook(file, bytes, columns, options.worksheet)
@@ -90,14 +92,14 @@ async function readGrid(file: string, columns: readonly string[], options: FileO
 }
 
 function requireHeader(file: string, grid: GridRow[], columns: readonly string[]): GridRow {
-  if (grid.length === 0) throw new AdminError(`${file}: the file is empty.`);
+  if (grid.length === 0) throw unreadable(`${file}: the file is empty.`);
   const { row, missing } = findHeader(grid, columns);
   const needed = `The first row should name the columns ${columns.join(", ")}.`;
   const broken = row ? undefined : grid.find(({ cells }) => cells.length === 0);
-  if (broken) throw new AdminError(`${file}, line ${broken.line}: ${broken.fault}.`);
-  if (!row) throw new AdminError(`${file}, line 1: there is no header. ${needed}`);
+  if (broken) throw unreadable(`${file}, line ${broken.line}: ${broken.fault}.`);
+  if (!row) throw unreadable(`${file}, line 1: there is no header. ${needed}`);
   if (missing.length === 0) return row;
-  throw new AdminError(
+  throw unreadable(
     `${file}, line ${row.line}: the header has no column ${missing.join(" or ")}. ${needed}`,
   );
 }

@@ -1,5 +1,8 @@
-import { AdminError } from "../admin-error";
+import { Refusal } from "../admin-error";
 import { plural } from "../plural";
+
+/** The file as a whole can't be read. */
+export const unreadable = (message: string) => new Refusal("unreadable_file", message);
 
 /** Gathers everything that is wrong with a file, so that one run names every bad row. */
 export class Problems {
@@ -17,11 +20,9 @@ export class Problems {
 
   refuseIfAny(): void {
     if (this.found.length === 0) return;
-    const lines = this.found
-      .toSorted((a, b) => a.line - b.line)
-      .map(({ line, cause }) => this.describe(line, cause));
-    throw new AdminError(
-      `${lines.join("\n")}\n${plural(lines.length, "problem")}. Nothing was imported.`,
-    );
+    const problems = this.found.toSorted((a, b) => a.line - b.line);
+    const lines = problems.map(({ line, cause }) => this.describe(line, cause));
+    const message = `${lines.join("\n")}\n${plural(lines.length, "problem")}. Nothing was imported.`;
+    throw new Refusal("bad_rows", message, { problems });
   }
 }

@@ -1,9 +1,14 @@
-import type { Database } from "../db/database";
-import { textOf } from "../textbooks/item-text";
-import { writeCsv } from "./sheets/write-csv";
 import { writeBlankMarks } from "@english-homework/core";
+import type { Database } from "../../db/database";
+import type { UsersTable } from "../../db/tables";
+import { textOf } from "../../textbooks/item-text";
+import { writeCsv } from "../spreadsheets/write-csv";
 
-/** A roster: one row per person and class. */
+function withStatus<Row extends Pick<UsersTable, "active" | "erasedAt">>(row: Row) {
+  return { ...row, status: row.erasedAt ? "erased" : row.active ? "active" : "disabled" };
+}
+
+/** A roster: one row per person and class. It names lead teachers only, as an import expects. */
 async function listUsers(db: Database, academyId: string) {
   const rows = await db
     .selectFrom("users")
@@ -11,20 +16,17 @@ async function listUsers(db: Database, academyId: string) {
       join.onRef("studentId", "=", "users.id").on("leftAt", "is", null),
     )
     .leftJoin("classes as attended", "attended.id", "enrolments.classId")
-    .leftJoin("classes as taught", "taught.teacherId", "users.id")
+    .leftJoin("classes as taught", (join) =>
+      join.onRef("taught.teacherId", "=", "users.id").on("taught.archivedAt", "is", null),
+    )
     .select(["loginId", "displayName as name", "role", "active", "erasedAt"])
     .select(({ fn }) => fn.coalesce("attended.name", "taught.name").as("class"))
     .where("users.academyId", "=", academyId)
+    .where("role", "!=", "admin")
     .orderBy("loginKey")
     .orderBy("class")
     .execute();
-  return writeCsv(
-    ["loginId", "name", "role", "class", "status"],
-    rows.map((row) => ({
-      ...row,
-      status: row.erasedAt ? "erased" : row.active ? "active" : "disabled",
-    })),
-  );
+  return writeCsv(["loginId", "name", "role", "class", "status"], rows.map(withStatus));
 }
 
 async function listClasses(db: Database, academyId: string) {
@@ -40,9 +42,34 @@ async function listClasses(db: Database, academyId: string) {
         .as("students"),
     )
     .where("classes.academyId", "=", academyId)
+    .where("archivedAt", "is", null)
     .orderBy("classes.name")
     .execute();
   return writeCsv(["class", "teacher", "teacherName", "students"], rows);
+}
+
+async function listCoTeachers(db: Database, academyId: string) {
+  const rows = await db
+    .selectFrom("coTeachers")
+    .innerJoin("classes", "classes.id", "coTeachers.classId")
+    .innerJoin("users", "users.id", "coTeachers.teacherId")
+    .select(["classes.name as class", "loginId", "displayName as name"])
+    .where("classes.academyId", "=", academyId)
+    .where("archivedAt", "is", null)
+    .orderBy("classes.name")
+    .orderBy("loginKey")
+    .execute();
+  return writeCsv(["class", "loginId", "name"], rows);
+}
+
+async function listAdmins(db: Database, academyId: string) {
+  const rows = await db
+    .selectFrom("users")
+    .select(["loginId", "displayName as name", "active", "erasedAt"])
+    .where((user) => user.and({ academyId, role: "admin" }))
+    .orderBy("loginKey")
+    .execute();
+  return writeCsv(["loginId", "name", "status"], rows.map(withStatus));
 }
 
 function selectItems(db: Database, academyId: string) {
@@ -91,6 +118,8 @@ export const ACADEMY_LISTS = {
   classes: listClasses,
   units: listUnits,
   items: listItems,
+  "co-teachers": listCoTeachers,
+  admins: listAdmins,
 };
 
 export async function listAcademies(db: Database) {

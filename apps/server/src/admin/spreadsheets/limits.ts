@@ -6,5 +6,4 @@ export const MAX_UNPACKED_BYTES = 200 * MEGABYTE;
 export const MAX_WORKBOOK_CELLS = 20_000_000;
 export const MAX_ROWS = 100_000;
 export const MAX_ROWS_ABOVE_HEADER = 30;
-/** For names of people, classes, textbooks and units. */
-export const MAX_NAME_LENGTH = 200;
+export const MAX_CLIP_BYTES = 20 * MEGABYTE;

@@ -1,7 +1,7 @@
 import readExcelFile from "read-excel-file/node";
-import { AdminError } from "../admin-error";
 import { findHeader, type GridRow, type Unreadable } from "./grid";
 import { inspectWorkbook } from "./inspect-workbook";
+import { unreadable } from "./problems";
 
 const RETYPE = "Format the column as Text and type it again";
 
@@ -12,20 +12,20 @@ export async function readWorkbook(
   worksheet?: string,
 ): Promise<GridRow[]> {
   const sheets = await readSheets(bytes).catch((error: Error) => {
-    throw new AdminError(`${file}: this can't be read as an .xlsx workbook (${error.message}).`);
+    throw unreadable(`${file}: this can't be read as an .xlsx workbook (${error.message}).`);
   });
   const namesOf = (some: typeof sheets) => some.map(({ name }) => `"${name}"`).join(", ");
 
   if (worksheet !== undefined) {
     const named = sheets.find(({ name }) => name === worksheet);
     if (named) return named.rows;
-    throw new AdminError(`${file}: no worksheet "${worksheet}". It has ${namesOf(sheets)}.`);
+    throw unreadable(`${file}: no worksheet "${worksheet}". It has ${namesOf(sheets)}.`);
   }
   const gaps = sheets.map(({ rows }) => findHeader(rows, columns).missing.length);
   const fewest = Math.min(...gaps);
   const likeliest = sheets.filter((_, index) => gaps[index] === fewest);
   if (fewest === 0 && likeliest.length > 1) {
-    throw new AdminError(
+    throw unreadable(
       `${file}: the worksheets ${namesOf(likeliest)} all have the columns. ` +
         "Import one at a time with --worksheet <name>.",
     );

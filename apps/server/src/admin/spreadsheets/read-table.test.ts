@@ -2,6 +2,7 @@ import { truncate } from "node:fs/promises";
 import fc from "fast-check";
 import { zipSync } from "fflate";
 import { describe, expect, test } from "vitest";
+import { localTable } from "../commands/local-files";
 import { rosterFormat } from "../roster/roster-format";
 import { scratchFile } from "../../../test/support/admin/admin-console";
 import { workbook } from "../../../test/support/admin/workbook";
@@ -11,7 +12,11 @@ import { readTable } from "./read-table";
 import { writeCsv } from "./write-csv";
 
 async function read(content, { name = "roster.csv", format = rosterFormat, ...options } = {}) {
-  const { rows, problems } = await readTable(await scratchFile(name, content), format, options);
+  const { rows, problems } = await readTable(
+    { name, bytes: Buffer.from(content) },
+    format,
+    options,
+  );
   problems.refuseIfAny();
   return rows;
 }
@@ -140,7 +145,9 @@ describe("what can't be read is refused with file, line and cause", () => {
   test("files past the limits", async () => {
     const large = await scratchFile("large.csv", "");
     await truncate(large, MAX_FILE_BYTES + 1);
-    await expect(readTable(large, rosterFormat, {})).rejects.toThrow("larger than 20 MB");
+    await expect(readTable(await localTable(large), rosterFormat, {})).rejects.toThrow(
+      "larger than 20 MB",
+    );
     await expect(read(`${HEADER}\n${"1\n".repeat(MAX_ROWS + 1)}`)).rejects.toThrow("100,000 rows");
 
     const bomb = Buffer.from(zipSync({ "xl/sharedStrings.xml": new Uint8Array(10) }, { level: 0 }));

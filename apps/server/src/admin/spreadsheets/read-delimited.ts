@@ -1,8 +1,8 @@
 import { legacyHookDecode, normalizeEncoding } from "@exodus/bytes/encoding.js";
 import { CsvError, parse } from "csv-parse/sync";
-import { AdminError } from "../admin-error";
 import { findHeader, headingsOf, keyword, type GridRow } from "./grid";
 import { MAX_ROWS, MAX_ROWS_ABOVE_HEADER } from "./limits";
+import { unreadable } from "./problems";
 
 const SEPARATORS = [",", ";", "\t", "|"];
 const UNCLOSED_QUOTE =
@@ -33,7 +33,7 @@ export function readDelimited(
 
 function decode(file: string, bytes: Uint8Array, encoding: string): string {
   if (!normalizeEncoding(encoding)) {
-    throw new AdminError(
+    throw unreadable(
       `"${encoding}" is not an encoding name. Some are euc-kr (Korean), shift_jis (Japanese), ` +
         "gbk and big5 (Chinese) and windows-1252 (Western).",
     );
@@ -41,7 +41,7 @@ function decode(file: string, bytes: Uint8Array, encoding: string): string {
   const text = legacyHookDecode(bytes, encoding).replace(/\r\n?/g, "\n");
   const damaged = text.indexOf("\uFFFD");
   if (damaged === -1) return text;
-  throw new AdminError(
+  throw unreadable(
     `${file}, line ${countOf("\n", text.slice(0, damaged)) + 1}: this is not ${encoding} text. ` +
       "Name the file's encoding, such as --encoding euc-kr for Korean Excel, or save it as .xlsx.",
   );

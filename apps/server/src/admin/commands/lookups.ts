@@ -1,0 +1,41 @@
+import { loginKeyOf } from "../../accounts/login-key";
+import type { Database } from "../../db/database";
+import { AdminError } from "../admin-error";
+import { commandLineAdmin, type Admin } from "../admin-log";
+import { selectClasses } from "../classes";
+import { describePerson } from "../people";
+import { nameKey } from "../spreadsheets/cell-text";
+
+// Commands name things as people do, across the whole server. Operations take ids, in one academy.
+
+export async function adminOf(db: Database, academyId: string): Promise<Admin> {
+  const academies = await db.selectFrom("academies").select("id").orderBy("id").execute();
+  const ids = academies.map(({ id }) => id);
+  if (ids.includes(academyId)) return commandLineAdmin(academyId);
+  const hint = ids.length
+    ? `There is: ${ids.slice(0, 20).join(", ")}.`
+    : "Add it with add-academy, or check DATA_DIR and DATABASE_URL.";
+  throw new AdminError(`There is no academy "${academyId}". ${hint}`);
+}
+
+export async function personNamed(db: Database, loginId: string) {
+  const person = await db
+    .selectFrom("users")
+    .selectAll()
+    .where("loginKey", "=", loginKeyOf(loginId))
+    .executeTakeFirstOrThrow(
+      () => new AdminError(`No account has the ID "${loginId}". See list users.`),
+    );
+  return { id: person.id, who: describePerson(person), admin: commandLineAdmin(person.academyId) };
+}
+
+export async function classNamed(db: Database, admin: Admin, className: string) {
+  const classes = await selectClasses(db, admin).execute();
+  const found = classes.find(({ name }) => nameKey(name) === nameKey(className));
+  if (found) return found;
+  const open = classes.filter(({ archivedAt }) => !archivedAt).map(({ name }) => name);
+  throw new AdminError(
+    `The academy ${admin.academyId} has no class "${className}". A roster import adds classes. ` +
+      `It has: ${open.join(", ") || "none"}.`,
+  );
+}

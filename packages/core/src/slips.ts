@@ -1,0 +1,60 @@
+import { renderSVG } from "uqr";
+
+/** A new password, with what its owner needs to sign in. */
+export interface Slip {
+  loginId: string;
+  name: string;
+  class: string;
+  password: string;
+}
+
+export type SlipWords = Record<"language" | "title" | "loginId" | "password" | "address", string>;
+
+const STYLE = `
+  body { font: 12pt system-ui, sans-serif; margin: 0; display: grid; grid-template-columns: 1fr 1fr; color: #000 }
+  section { border: 1px dashed #737373; padding: 6mm; break-inside: avoid; overflow-wrap: anywhere }
+  h2 { font-size: 15pt; margin: 0 }
+  p { margin: 1mm 0 4mm; color: #525252 }
+  .code { float: right; width: 24mm; height: 24mm; margin: -3mm -3mm 1mm 2mm }
+  dl { clear: both; display: grid; grid-template-columns: 22mm 1fr; gap: 2mm; margin: 0; align-items: baseline }
+  dd { font: bold 13pt ui-monospace, Consolas, monospace; margin: 0 }
+  dd.address { font: inherit }`;
+
+function escapeHtml(text: string): string {
+  return text.replace(/[&<>"']/g, (character) => `&#${character.charCodeAt(0)};`);
+}
+
+/** A page of slips to print and cut apart, a class at a time. */
+export function slipsPage(
+  academy: { name: string; address: string | null },
+  slips: Slip[],
+  words: SlipWords,
+): string {
+  const { address } = academy;
+  const { compare } = new Intl.Collator(words.language);
+  const row = (field: keyof SlipWords, value: string) =>
+    `<dt>${escapeHtml(words[field])}</dt><dd class="${field}">${escapeHtml(value)}</dd>`;
+  const sections = [...slips]
+    .sort((a, b) => compare(a.class, b.class) || compare(a.name, b.name))
+    .map(
+      (slip) => `<section>
+  ${address ? '<svg class="code"><use href="#code"/></svg>' : ""}
+  <h2>${escapeHtml(slip.name)}</h2>
+  <p>${escapeHtml([academy.name, slip.class].filter(Boolean).join(" · "))}</p>
+  <dl>${row("loginId", slip.loginId)}${row("password", slip.password)}${address ? row("address", address) : ""}</dl>
+</section>`,
+    );
+  // Drawn once, and used by every slip.
+  const code =
+    address && `<svg display="none"><g id="code">${renderSVG(address, { border: 4 })}</g></svg>`;
+  return `<!doctype html>
+<html lang="${escapeHtml(words.language)}">
+<meta charset="utf-8">
+<title>${escapeHtml(words.title)}</title>
+<style>${STYLE}
+</style>
+${code ?? ""}
+${sections.join("\n")}
+</html>
+`;
+}
