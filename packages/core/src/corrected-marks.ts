@@ -2,7 +2,6 @@ import type { AcceptedAnswerKey, ItemKey } from "./schemas";
 import { FULL_MARKS, isAlternative, scoreAnswer, type GivenAnswer, type Verdict } from "./scoring";
 import type { ActivityType } from "./teaching";
 import type { BlankedSentence } from "./text/blanks";
-import { splitWords } from "./text/words";
 
 /** An item's text, and all else that an answer to it may be right by. */
 export type MarkableItem = BlankedSentence & ItemKey;
@@ -58,5 +57,5 @@ export function isTypedAnswer({ activityType }: GivenAnswer): boolean {
 }
 
 export function hasWords(text: string): boolean {
-  return splitWords(text).length > 0;
+  return /[\p{L}\p{N}]/u.test(text);
 }

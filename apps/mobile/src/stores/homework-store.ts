@@ -1,4 +1,4 @@
-import { scoreAnswer, type GivenAnswer } from "@english-homework/core";
+import { markAnswer, type GivenAnswer } from "@english-homework/core";
 import { create, type StoreApi } from "zustand";
 import { audioFiles } from "@/services/audio/audio-files";
 import { createDownloads, NO_DOWNLOADS } from "@/services/homework/downloads";
@@ -23,6 +23,8 @@ function mirror<State>(session: UserSession, source: StoreApi<State>, store: Sto
   session.onClose(() => store.setState(store.getInitialState(), true));
 }
 
+export const itemsKeyOf = (assignmentId: string) => ["items", assignmentId];
+
 export const homeworkServices = perSession((session) => {
   const work = createStudentWork(session);
   const downloads = createDownloads({
@@ -35,6 +37,9 @@ export const homeworkServices = perSession((session) => {
       const wanted = wantedOffline(planToday(homework, today, timeZone));
       return { wanted: wanted.map(({ id }) => id), kept: homework.map(({ id }) => id) };
     },
+    keyVersionOf: (id) =>
+      work.state.getState().homework?.find((homework) => homework.id === id)?.keyVersion ?? 0,
+    onCorrected: (id, items) => session.queries.setQueryData(itemsKeyOf(id), items),
   });
   mirror(session, work.state, useHomeworkStore);
   mirror(session, work.outbox.state, useOutboxStore);
@@ -52,7 +57,7 @@ export async function saveAnswer(
   given: GivenItemAnswer,
 ) {
   const scored: GivenAnswer = { ...given, activityType };
-  const verdict = scoreAnswer({ blankWordIndexes: [], ...item, english: englishOf(item) }, scored);
+  const verdict = markAnswer({ blankWordIndexes: [], ...item, english: englishOf(item) }, scored);
   const createdAt = new Date().toISOString();
   const attempt = { ...given, id: newId(), assignmentId, activityType, itemId: item.id, createdAt };
   await homeworkServices(session).work.answer({ attempt, ...verdict });

@@ -1,9 +1,11 @@
 import { audioFiles } from "@/services/audio/audio-files";
 import { playback } from "@/services/audio/playback";
 import type { Feature } from "@/services/session/user-session";
+import { acceptedNews } from "@/utils/homework/accepted-news";
 import { onNewDay } from "./clock-store";
 import { dropRuns } from "./draft-store";
 import { homeworkServices } from "./homework-store";
+import { showToast } from "./toast-store";
 
 export const studentFeature: Feature = {
   async start(session) {
@@ -21,6 +23,12 @@ export const studentFeature: Feature = {
         if (fetchedAt === before.fetchedAt) return;
         dropRuns((key) => !homework?.some(({ id }) => key.startsWith(`${id}/`)));
         void downloads.flush();
+      }),
+    );
+    session.onClose(
+      work.state.subscribe(({ homework }, before) => {
+        const news = homework && before.homework && acceptedNews(before.homework, homework);
+        if (news) showToast(news);
       }),
     );
     void catchUp();

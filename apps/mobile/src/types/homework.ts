@@ -8,7 +8,7 @@ import type {
 } from "@english-homework/core";
 
 export type Item = Sentence | VocabWord;
-export type HomeworkItems = Pick<HomeworkDetail, "sentences" | "words">;
+export type HomeworkItems = Pick<HomeworkDetail, "sentences" | "words" | "keyVersion">;
 
 export interface ActivityKey {
   assignmentId: string;

@@ -130,11 +130,14 @@ export async function loadHomeworkDetail(
   assignmentId: string,
 ): Promise<HomeworkDetail> {
   const { row, homework } = await loadOwnHomework(context, student, assignmentId);
+  return { ...homework, ...(await loadHomeworkItems(context.db, row)) };
+}
+
+export async function loadHomeworkItems(db: Database, row: AssignmentsTable) {
   const { word, sentence } = itemIdsOf(row);
-  const items = await loadAssignedItems(context.db, row);
+  const items = await loadAssignedItems(db, row);
   const inOrder = (ids: string[]) => ids.flatMap((id) => items.get(id) ?? []);
   return {
-    ...homework,
     words: inOrder(word).map(toVocabWord),
     sentences: inOrder(sentence).map(toSentence),
   };

@@ -73,7 +73,7 @@ export async function removeCorrection(context: Context, teacher: Profile, kind:
   });
 }
 
-function requireAssignment(db: Database, id: string) {
+export function requireAssignment(db: Database, id: string) {
   return db
     .selectFrom("assignments")
     .selectAll()

@@ -42,6 +42,9 @@ test("a fix reaches assigned homework, where nobody loses by the typo", async ()
     formerTexts: [{ english: "I lke green tea." }],
   });
 
+  const { body: atDesk } = await call(teacher, "GET", `/assignments/${assignment.id}/items`);
+  expect(atDesk.sentences).toEqual(onPhone.sentences);
+
   aMinuteLater();
   const next = group.on(await group.assign(), teacher);
   await next.answer(copied, "dictation", [tea, "I lke green tea"]);

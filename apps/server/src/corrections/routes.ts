@@ -3,6 +3,7 @@ import type { Routes } from "../http/routes";
 import { serving } from "../http/serving";
 import { toSentence, toVocabWord } from "../textbooks/items";
 import { listAcceptedAnswers } from "./accepted-answers";
+import { listAssignedItems } from "./assigned-items";
 import { addCorrection, removeCorrection } from "./corrections";
 import { fixAssignedItem } from "./edit-item";
 import { listFlaggedAnswers } from "./flagged-answers";
@@ -18,6 +19,9 @@ export const correctionRoutes: Routes = async (app, { context }) => {
       removeCorrection(context, user, kind, params.id),
     );
   }
+  serve("GET /assignments/:id/items", ({ user, params }) =>
+    listAssignedItems(context.db, user.id, params.id),
+  );
   serve("PATCH /sentences/:id", async ({ user, params: { id }, body }) =>
     toSentence(await fixAssignedItem(context, user, { id, kind: "sentence" }, body)),
   );

@@ -1,6 +1,7 @@
 import { z } from "zod";
 import {
   acceptedAnswerSchema,
+  assignedItemsSchema,
   correctionReceiptSchema,
   flaggedAnswersSchema,
   itemChangeSchema,
@@ -45,6 +46,11 @@ export const correctionEndpoints = {
     summary: "Put an answer that was kept as wrong back on the flagged list",
     access: "teacher",
     reply: correctionReceiptSchema,
+  },
+  "GET /assignments/:id/items": {
+    summary: "An assignment's words and sentences, as its students have them",
+    access: "teacher",
+    reply: assignedItemsSchema,
   },
   "PATCH /sentences/:id": {
     summary: "Correct a sentence in the textbook, and in the homework that holds it",

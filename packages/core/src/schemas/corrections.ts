@@ -1,7 +1,7 @@
 import { z } from "zod";
 import { MAX_ALTERNATIVES, MAX_ANSWER_LENGTH, MAX_ITEM_LENGTH } from "../limits";
 import { activityTypeSchema, idSchema, instantSchema, textSchema } from "./common";
-import { quotedItemSchema } from "./textbooks";
+import { quotedItemSchema, sentenceSchema, vocabWordSchema } from "./textbooks";
 
 /** The answer that a teacher accepts, or keeps as wrong. */
 export const judgedAnswerSchema = z.object({
@@ -39,6 +39,12 @@ export const flaggedAnswersSchema = z.object({
   answers: z.array(flaggedAnswerSchema).describe("Commonest first."),
 });
 export type FlaggedAnswers = z.infer<typeof flaggedAnswersSchema>;
+
+export const assignedItemsSchema = z.object({
+  title: z.string(),
+  words: z.array(vocabWordSchema),
+  sentences: z.array(sentenceSchema),
+});
 
 const itemTextSchema = textSchema(MAX_ITEM_LENGTH).trim().min(1);
 

@@ -37,16 +37,29 @@ interface DownloadsOptions {
   files: AudioFiles;
   /** Null while the list is unknown. */
   plan: () => DownloadPlan | null;
+  /** As the server's list last gave it. It changes when a teacher corrects the items. */
+  keyVersionOf: (id: string) => number;
+  /** Gets the items that have taken the place of an outdated copy. */
+  onCorrected: (id: string, items: HomeworkItems) => void;
 }
 
 const audioPathsOf = ({ words, sentences }: HomeworkItems) =>
   [...words, ...sentences].map((item) => item.audioPath);
 
-/** Keeps assignments' items and clips on the device. Items never change once assigned. */
-export function createDownloads({ api, storage, files, plan }: DownloadsOptions) {
+/** Keeps assignments' items and clips on the device, and fetches them again once corrected. */
+export function createDownloads({
+  api,
+  storage,
+  files,
+  plan,
+  keyVersionOf,
+  onCorrected,
+}: DownloadsOptions) {
   const state = createStore<DownloadState>(() => NO_DOWNLOADS);
   const clips = createClips(api, files);
   const opened = new Set<string>();
+  /** Of the items on the device, so that each refresh need not read them. */
+  const keyVersions = new Map<string, number>();
 
   const idsUnder = async (prefix: string) =>
     (await storage.keys(prefix)).map((key) => key.slice(prefix.length));
@@ -63,16 +76,32 @@ export function createDownloads({ api, storage, files, plan }: DownloadsOptions)
   }
 
   async function fetchItems(id: string): Promise<HomeworkItems> {
-    const { sentences, words } = await api.call("GET /assignments/:id", { params: { id } });
-    return { sentences, words };
+    const { sentences, words, keyVersion } = await api.call("GET /assignments/:id", {
+      params: { id },
+    });
+    return { sentences, words, keyVersion };
   }
 
-  const keepItems = (id: string, items: HomeworkItems) =>
-    storage.set(ITEMS + id, { ...items, version: VERSION });
+  async function keepItems(id: string, items: HomeworkItems) {
+    await storage.set(ITEMS + id, { ...items, version: VERSION });
+    keyVersions.set(id, items.keyVersion ?? 0);
+  }
+
+  async function isCurrent(id: string): Promise<boolean> {
+    if (!keyVersions.has(id)) keyVersions.set(id, (await storedItems(id))?.keyVersion ?? 0);
+    return keyVersions.get(id) === keyVersionOf(id);
+  }
+
+  const isWhole = async (id: string) => state.getState().complete.has(id) && isCurrent(id);
 
   async function download(id: string) {
-    const items = (await storedItems(id)) ?? (await fetchItems(id));
+    const stored = await storedItems(id);
+    const items = stored && (await isCurrent(id)) ? stored : await fetchItems(id);
+    const isCorrected = stored !== undefined && items !== stored;
+    // A corrected text has a new clip, which is not here yet.
+    if (isCorrected) await storage.remove([COMPLETE + id]);
     await keepItems(id, items);
+    if (isCorrected) onCorrected(id, items);
     const paths = audioPathsOf(items);
     const failures: unknown[] = [];
     const work = async () => {
@@ -105,11 +134,10 @@ export function createDownloads({ api, storage, files, plan }: DownloadsOptions)
     if (!wanted || !kept) return;
     await prune(kept);
     await load();
-    const missing = new Set(
-      [...opened, ...wanted].filter(
-        (id) => kept.includes(id) && !state.getState().complete.has(id),
-      ),
-    );
+    const missing = new Set<string>();
+    for (const id of [...opened, ...wanted]) {
+      if (kept.includes(id) && !(await isWhole(id))) missing.add(id);
+    }
     const failures: unknown[] = [];
     state.setState({ underWay: missing });
     for (const id of missing) {
@@ -127,10 +155,10 @@ export function createDownloads({ api, storage, files, plan }: DownloadsOptions)
     state,
     load,
     clipUri: clips.uriOf,
-    /** An assignment's items, from the device if they are here. Its clips follow by themselves. */
+    /** An assignment's items, from the device if they are here. Clips and corrections follow. */
     async open(id: string): Promise<HomeworkItems> {
       opened.add(id);
-      if (!state.getState().complete.has(id)) void flusher.flush();
+      void isWhole(id).then((whole) => (whole ? undefined : flusher.flush()));
       const stored = await storedItems(id);
       if (stored) return stored;
       const items = await fetchItems(id);

@@ -38,6 +38,7 @@ export const rows: AccessRows = {
   "GET /flagged-answers":                    [[401, 403, 403, 200, 200, 403, 200, 401], plain],
   "POST /assignments/:id/kept-answers":      [[401, 403, 403, 200, 403, 403, 403, 401], judgement],
   "DELETE /kept-answers/:id":                [[401, 403, 403, 200, 403, 403, 403, 401], judged("kept")],
+  "GET /assignments/:id/items":              [[401, 403, 403, 200, 403, 403, 403, 401], about("assignment")],
   "PATCH /sentences/:id":                    [[401, 403, 403, 200, 200, 403, 403, 401], about("sentence", { translation: "비가 내려요." })],
   "PATCH /words/:id":                        [[401, 403, 403, 200, 403, 403, 403, 401], about("word", { translation: "비, 빗물" })],
 };
