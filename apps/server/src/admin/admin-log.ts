@@ -13,8 +13,8 @@ export interface Admin {
 
 /** Whoever has a terminal on the server may act for any academy. */
 export function commandLineAdmin(academyId: string): Admin {
-  const { SUDO_USER, USER, USERNAME } = process.env;
-  return { academyId, id: null, systemUser: SUDO_USER ?? USER ?? USERNAME };
+  const systemUser = process.env.SUDO_USER ?? process.env.USER ?? process.env.USERNAME;
+  return { academyId, id: null, systemUser };
 }
 
 /** `personId` says whom the change concerns. Nothing else in an entry may name another person. */
