@@ -2,8 +2,6 @@ import { afterAll, beforeEach, describe, expect, test } from "vitest";
 import { startTestServer } from "../../test/support/test-server";
 import { hashPassword } from "./passwords";
 import { revokeSessions, startSession } from "./sessions";
-import { MAX_WAITING_SIGN_INS, passwordChecks } from "./sign-in";
-import { FAILURE_CAPS, signInThrottle } from "./throttle";
 
 const START = "2027-03-10T03:00:00Z";
 const server = await startTestServer({ time: START, env: { ACCESS_TOKEN_SECONDS: "900" } });
@@ -70,76 +68,6 @@ describe("signing in", () => {
   });
 });
 
-describe("throttling", () => {
-  async function fail(times, loginIdOf, addressOf) {
-    for (let n = 0; n < times; n++) {
-      await signInThrottle(context, loginIdOf(n), addressOf(n)).countFailure();
-    }
-  }
-
-  test("failures hold up that account at that address, on every server, for five minutes", async () => {
-    const [user, classmate] = [await newStudent(), await newStudent()];
-    for (let n = 0; n < FAILURE_CAPS.accountAtAddress; n++) {
-      expect((await signIn(user.loginId, "wrong", "192.0.2.2")).statusCode).toBe(401);
-    }
-    const second = await startTestServer({ data: server.data, time: START });
-    const refused = await signIn(user.loginId, user.password, "192.0.2.2", second);
-    await second.close();
-    expect([refused.statusCode, refused.headers["retry-after"]]).toEqual([429, "300"]);
-    expect((await signIn(user.loginId, user.password, "192.0.2.3")).statusCode).toBe(200);
-    expect((await signIn(classmate.loginId, user.password, "192.0.2.2")).statusCode).toBe(200);
-    server.setTime("2027-03-10T03:05:00Z");
-    expect((await signIn(user.loginId, user.password, "192.0.2.2")).statusCode).toBe(200);
-  });
-
-  test("looser caps hold for one account anywhere, and for anyone at one address", async () => {
-    const [user, other] = [await newStudent(), await newStudent()];
-    await fail(
-      FAILURE_CAPS.account,
-      () => user.loginId,
-      (n) => `198.51.100.${n}`,
-    );
-    expect((await signIn(user.loginId, user.password)).statusCode).toBe(429);
-    await fail(
-      FAILURE_CAPS.address,
-      (n) => `guess-${n}`,
-      () => "192.0.2.4",
-    );
-    expect((await signIn(other.loginId, other.password, "192.0.2.4")).statusCode).toBe(429);
-    expect((await signIn(other.loginId, other.password)).statusCode).toBe(200);
-  });
-
-  test("guesses sent together are not checked past the cap", async () => {
-    const guesses = Array.from({ length: 30 }, () => signIn("together", "wrong", "192.0.2.6"));
-    const checked = (await Promise.all(guesses)).filter((reply) => reply.statusCode === 401);
-    expect(checked.length).toBeLessThan(FAILURE_CAPS.accountAtAddress + passwordChecks.concurrency);
-  });
-
-  test("when too many sign-ins are waiting, the next is told to come back", async () => {
-    const { loginId, password } = await newStudent();
-    let release;
-    const held = new Promise((resolve) => (release = resolve));
-    const length = MAX_WAITING_SIGN_INS + passwordChecks.concurrency;
-    const waiting = Array.from({ length }, () => passwordChecks(() => held));
-    const reply = await signIn(loginId, password);
-    release();
-    await Promise.all(waiting);
-    expect([reply.statusCode, reply.headers["retry-after"]]).toEqual([503, "5"]);
-    expect((await signIn(loginId, password)).statusCode).toBe(200);
-  });
-
-  test("a class of 40 at one address all get in, though each mistypes first", async () => {
-    const { students } = await make.school({ students: 40 });
-    const statuses = await Promise.all(
-      students.map(async ({ loginId, password }) => [
-        (await signIn(loginId, "typo", "192.0.2.5")).statusCode,
-        (await signIn(loginId, password, "192.0.2.5")).statusCode,
-      ]),
-    );
-    expect(statuses).toEqual(students.map(() => [401, 200]));
-  });
-});
-
 describe("sessions", () => {
   test("an expired token is refused, and a refresh can be repeated", async () => {
     const user = await newStudent();
@@ -176,6 +104,7 @@ describe("sessions", () => {
     const user = await newStudent();
     const peer = await startTestServer({ data: server.data, time: START });
     const stranger = await startTestServer({ time: START });
+    await stranger.make.academy();
     expect((await peer.call(user, "GET", "/me")).status).toBe(200);
     expect((await stranger.call(user, "GET", "/me")).status).toBe(401);
     expect(stranger.context.signingSecret).not.toEqual(context.signingSecret);

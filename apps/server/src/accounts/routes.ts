@@ -2,14 +2,25 @@ import { accountEndpoints } from "@english-homework/core/endpoints";
 import type { Routes } from "../http/routes";
 import { serving } from "../http/serving";
 import { endSession, refreshSession } from "./sessions";
-import { signIn } from "./sign-in";
+import { signIn, visitorOf } from "./sign-in";
 
 export const accountRoutes: Routes = async (app, { context }) => {
   const serve = serving(app, accountEndpoints);
 
-  serve("POST /auth/login", (request) => signIn(context, request.body, request.ip));
+  // A class shares one address, so a limit on that would let one child lock out the rest.
+  const notByAddress = { config: { rateLimit: false as const } };
 
-  serve("POST /auth/refresh", (request) => refreshSession(context, request.body.refreshToken));
+  serve(
+    "POST /auth/login",
+    (request, reply) => signIn(context, request.body, visitorOf(context, request, reply)),
+    notByAddress,
+  );
+
+  serve(
+    "POST /auth/refresh",
+    ({ body }) => refreshSession(context, body.refreshToken),
+    notByAddress,
+  );
 
   serve("POST /auth/logout", async (request) => {
     await endSession(context.db, request.body.refreshToken);

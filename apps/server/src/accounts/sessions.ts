@@ -7,10 +7,13 @@ import { writeTransaction } from "../db/transactions";
 import { ApiError, unauthorised } from "../http/errors";
 import { recordChange } from "../events/changes";
 import { sessionIdOf, signAccessToken } from "./access-tokens";
+import { requireAnyAcademy } from "./empty-server";
 import { isActive, selectAccounts, toProfile } from "./profiles";
 
 /** A session ends after this long without a refresh. */
 const IDLE_SESSION_MS = 60 * 86_400_000;
+/** For one account. Past it, the one that has been idle longest ends. */
+const MAX_SESSIONS = 200;
 
 export const accountInactive = () =>
   new ApiError(403, "account_inactive", "Account inactive, contact your academy");
@@ -35,6 +38,7 @@ export async function authenticate(
 ): Promise<{ user: Profile; sessionId: string }> {
   const id = await sessionIdOf(context, accessToken);
   const session = id && (await findSession(context.db, { id })).rows[0];
+  if (!session) await requireAnyAcademy(context.db);
   if (!session || !isActive(session) || session.expiresAt <= context.now().toISOString()) {
     throw unauthorised();
   }
@@ -67,10 +71,17 @@ export async function startSession(
       .forShare()
       .executeTakeFirstOrThrow();
     if (passwordHash && passwordHash !== current.passwordHash) throw unauthorised();
+    const latest = trx
+      .selectFrom("sessions")
+      .select("id")
+      .where("userId", "=", user.id)
+      .where("expiresAt", ">", now.toISOString())
+      .orderBy("expiresAt", "desc")
+      .limit(MAX_SESSIONS - 1);
     await trx
       .deleteFrom("sessions")
       .where("userId", "=", user.id)
-      .where("expiresAt", "<=", now.toISOString())
+      .where("id", "not in", latest)
       .execute();
     await trx
       .insertInto("sessions")
@@ -92,6 +103,7 @@ export async function refreshSession(context: Context, refreshToken: string): Pr
     .where("sessions.refreshTokenHash", "=", hashOf(refreshToken))
     .where("sessions.expiresAt", ">", now.toISOString())
     .executeTakeFirst();
+  if (!session) await requireAnyAcademy(context.db);
   if (!session) throw unauthorised();
   if (!isActive(session)) throw accountInactive();
   await context.db

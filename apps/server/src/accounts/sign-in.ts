@@ -1,39 +1,79 @@
+import { setTimeout } from "node:timers/promises";
 import type { Credentials, Session } from "@english-homework/core";
+import { normalizeIP } from "@fastify/rate-limit";
+import type { FastifyReply, FastifyRequest } from "fastify";
 import pLimit from "p-limit";
 import type { Context } from "../context";
 import { ApiError, busy } from "../http/errors";
+import { deviceOf, type Device } from "./device-cookie";
+import { requireAnyAcademy } from "./empty-server";
 import { loginKeyOf } from "./login-key";
 import { isCorrectPassword } from "./passwords";
 import { isActive, selectAccounts, toProfile } from "./profiles";
 import { accountInactive, startSession } from "./sessions";
+import { inTurnOf } from "./sign-in-queue";
 import { signInThrottle } from "./throttle";
 
+/** Two a second, for a source that is past its cap of failures. */
+const SLOWED_TURN_MS = 500;
+
 // Hashing shares Node's four threads with files and token checks, so it gets only half of them.
-export const passwordChecks = pLimit(2);
-export const MAX_WAITING_SIGN_INS = 500;
-const BUSY_RETRY_SECONDS = 5;
+const passwordChecks = pLimit(2);
+
+/** Who is typing a password, as far as a request can tell. */
+export interface Visitor {
+  address: string;
+  device: Device;
+  hasGone(): boolean;
+}
+
+export function visitorOf(context: Context, request: FastifyRequest, reply: FastifyReply): Visitor {
+  return {
+    address: normalizeIP(request.ip),
+    device: deviceOf(context.signingSecret, request, reply),
+    hasGone: () => reply.raw.destroyed,
+  };
+}
 
 export async function signIn(
   context: Context,
-  { loginId, password }: Credentials,
-  ip: string,
+  credentials: Credentials,
+  visitor: Visitor,
 ): Promise<Session> {
-  const loginKey = loginKeyOf(loginId);
-  const throttle = signInThrottle(context, loginKey, ip);
-  await throttle.requireUnderCaps();
-  if (passwordChecks.pendingCount >= MAX_WAITING_SIGN_INS) throw busy(BUSY_RETRY_SECONDS);
+  const account = await checkPassword(context, credentials, visitor);
+  if (!isActive(account)) throw accountInactive();
+  const session = await startSession(context, toProfile(account), account.passwordHash);
+  visitor.device.remember(account.id);
+  return session;
+}
 
-  const account = await passwordChecks(async () => {
+/** The account that the credentials open. Every check of a password goes through this throttle. */
+export async function checkPassword(
+  context: Context,
+  { loginId, password }: Credentials,
+  { address, device, hasGone }: Visitor,
+) {
+  const loginKey = loginKeyOf(loginId);
+  const account = await selectAccounts(context.db)
+    .select("users.passwordHash")
+    .where("users.loginKey", "=", loginKey)
+    .executeTakeFirst();
+  if (!account) await requireAnyAcademy(context.db);
+
+  const passwordHash = account?.passwordHash ?? "";
+  const isKnownDevice = account !== undefined && device.hasSignedIn(account.id);
+  const source = isKnownDevice ? `device ${device.id}` : address;
+  const throttle = signInThrottle(context, { loginKey, passwordHash, source, isKnownDevice });
+  await throttle.check();
+
+  return inTurnOf(source, async () => {
+    // Abandoned guesses would otherwise keep a classmate waiting for minutes.
+    if (hasGone()) throw busy(1);
     // Guesses that were sent together all passed the check above.
-    await throttle.requireUnderCaps();
-    const found = await selectAccounts(context.db)
-      .select("users.passwordHash")
-      .where("users.loginKey", "=", loginKey)
-      .executeTakeFirst();
-    if ((await isCorrectPassword(password, found?.passwordHash)) && found) return found;
+    if ((await throttle.check()).isSourceSlowed) await setTimeout(SLOWED_TURN_MS);
+    const isCorrect = await passwordChecks(() => isCorrectPassword(password, passwordHash));
+    if (account && isCorrect) return account;
     await throttle.countFailure();
     throw new ApiError(401, "wrong_credentials", "ID or password is incorrect");
   });
-  if (!isActive(account)) throw accountInactive();
-  return startSession(context, toProfile(account), account.passwordHash);
 }

@@ -1,31 +1,37 @@
-import { createHmac } from "node:crypto";
-import { normalizeIP } from "@fastify/rate-limit";
 import type { Context } from "../context";
 import { ApiError } from "../http/errors";
+import { keyedHash } from "./keyed-hash";
 
 const WINDOW_MS = 5 * 60_000;
 
-/**
- * Failures allowed in one window. A class shares an address and anyone can type a classmate's ID,
- * so only the pair of the two is capped tightly.
- */
-export const FAILURE_CAPS = { accountAtAddress: 10, account: 100, address: 500 };
+/** Failures in one window. The first two then refuse that account; the last only slows a source. */
+export const FAILURE_CAPS = { accountAtSource: 10, account: 100, source: 500 };
+
+export interface SignInTry {
+  loginKey: string;
+  /** Counts belong to the password that was being guessed, so a new one starts without any. */
+  passwordHash: string;
+  /** A device on which the account has signed in before, or else the caller's address. */
+  source: string;
+  isKnownDevice: boolean;
+}
 
 /** Counts failed sign-ins in the database, so that every process shares the counts. */
-export function signInThrottle(context: Context, loginKey: string, ip: string) {
-  const { db, now, signingSecret } = context;
-  const address = normalizeIP(ip);
+export function signInThrottle({ db, now, signingSecret }: Context, attempt: SignInTry) {
+  const { loginKey, passwordHash, source, isKnownDevice } = attempt;
   // Hashed, because people type their password into the ID field.
-  const keyOf = (...parts: (string | null)[]) =>
-    createHmac("sha256", signingSecret).update(JSON.stringify(parts)).digest("base64url");
+  const keyOf = (...parts: string[]) => keyedHash(signingSecret, "failures", ...parts);
+  const sourceKey = keyOf(source);
   const caps = new Map([
-    [keyOf(loginKey, address), FAILURE_CAPS.accountAtAddress],
-    [keyOf(loginKey, null), FAILURE_CAPS.account],
-    [keyOf(null, address), FAILURE_CAPS.address],
+    [keyOf(loginKey, passwordHash, source), FAILURE_CAPS.accountAtSource],
+    // Counted apart, so that no stranger's failure counts against the account's own devices.
+    [keyOf(loginKey, passwordHash, isKnownDevice ? "known" : "unknown"), FAILURE_CAPS.account],
+    [sourceKey, FAILURE_CAPS.source],
   ]);
 
   return {
-    async requireUnderCaps(): Promise<void> {
+    /** Refuses a guess past the account's caps, and says whether the source is past its own. */
+    async check(): Promise<{ isSourceSlowed: boolean }> {
       const counts = await db
         .selectFrom("signInFailures")
         .selectAll()
@@ -33,9 +39,10 @@ export function signInThrottle(context: Context, loginKey: string, ip: string) {
         .where("expiresAt", ">", now().toISOString())
         .orderBy("expiresAt", "desc")
         .execute();
-      const full = counts.find(({ key, count }) => count >= (caps.get(key) ?? 0));
-      if (!full) return;
-      const seconds = Math.ceil((Date.parse(full.expiresAt) - now().getTime()) / 1000);
+      const full = counts.filter(({ key, count }) => count >= (caps.get(key) ?? 0));
+      const refusing = full.find(({ key }) => key !== sourceKey);
+      if (!refusing) return { isSourceSlowed: full.length > 0 };
+      const seconds = Math.ceil((Date.parse(refusing.expiresAt) - now().getTime()) / 1000);
       throw new ApiError(429, "too_many_sign_ins", "Too many tries. Wait a few minutes", seconds);
     },
 
