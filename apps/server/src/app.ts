@@ -10,14 +10,18 @@ import { classRoutes } from "./classes/routes";
 import type { Context } from "./context";
 import { correctionRoutes } from "./corrections/routes";
 import { requireAuthentication } from "./accounts/authentication";
+import { boundBytesInFlight } from "./http/bytes-in-flight";
 import { replyWithError } from "./http/error-handler";
 import { ApiError, notFound } from "./http/errors";
+import { serveHealth } from "./http/health";
+import { boundJsonBodies } from "./http/json-bodies";
 import { loggingOptions, type LogStream } from "./http/logging";
 import { describeRoutes } from "./http/open-api";
 import type { Routes } from "./http/routes";
 import { applyZodSchemas } from "./http/schema-compilers";
 import { sendSecurityHeaders } from "./http/security-headers";
 import { serviceRoutes } from "./http/service-routes";
+import { reportUntrustedProxy } from "./http/untrusted-proxy";
 import { webAppRoutes } from "./http/web-app";
 import { attachLiveLink } from "./live/live-link";
 import { gradebookRoutes } from "./gradebook/routes";
@@ -79,7 +83,10 @@ export async function buildApp(
     done();
   });
   sendSecurityHeaders(app);
+  reportUntrustedProxy(app);
   requireAuthentication(app, context);
+  boundBytesInFlight(app);
+  boundJsonBodies(app);
   await app.register(rateLimit, {
     max: settings.requestsPerMinute,
     timeWindow: 60_000,
@@ -94,6 +101,7 @@ export async function buildApp(
     globalDecompression: false,
   });
   await describeRoutes(app);
+  serveHealth(app, context);
   for (const routes of ROUTES) await app.register(routes, { context });
   await attachLiveLink(app, context);
   return app;

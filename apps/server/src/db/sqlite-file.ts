@@ -6,11 +6,12 @@ import { LRUCache } from "lru-cache";
 
 export type SqliteFile = DatabaseSyncInstance;
 
-export function openSqliteFile(path: string, lockWaitMs: number): SqliteFile {
-  return new DatabaseSync(path, { timeout: lockWaitMs });
+/** A statement that meets another process's lock fails at once; `whenUnlocked` waits for it. */
+export function openSqliteFile(path: string | URL): SqliteFile {
+  return new DatabaseSync(path, { timeout: 0 });
 }
 
-export function isSqliteError(error: unknown): error is Error {
+export function isSqliteError(error: unknown): error is Error & { code: "ERR_SQLITE_ERROR" } {
   return error instanceof Error && "code" in error && error.code === "ERR_SQLITE_ERROR";
 }
 
@@ -43,7 +44,7 @@ export function forKysely(file: SqliteFile): SqliteDatabase {
 function close(file: SqliteFile): void {
   try {
     if (file.isTransaction) file.exec("rollback");
-    file.exec("pragma busy_timeout = 0; pragma wal_checkpoint(truncate)");
+    file.exec("pragma wal_checkpoint(truncate)");
   } finally {
     file.close();
   }
