@@ -40,7 +40,7 @@ const SERVER_LAYERS = [
   ["accounts"],
   ["http"],
   ["context.ts"],
-  ["events"],
+  ["events", "installation"],
   ["settings.ts"],
   ["db", "storage", "workers"],
 ];

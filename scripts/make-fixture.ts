@@ -9,7 +9,7 @@ import { ACTIVITY_TYPES } from "@english-homework/core";
 import { addAcademy } from "../apps/server/src/admin/academies";
 import { commandLineAdmin } from "../apps/server/src/admin/admin-log";
 import { localClips, localTable } from "../apps/server/src/admin/commands/local-files";
-import { backUp } from "../apps/server/src/admin/copy/backup";
+import { backUp, prepareBackupFolder } from "../apps/server/src/admin/copy/backup";
 import { importRoster } from "../apps/server/src/admin/roster/import-roster";
 import { importTextbook } from "../apps/server/src/admin/textbook/import-textbook";
 import { packagePath } from "../apps/server/src/package-path";
@@ -84,6 +84,7 @@ try {
   try {
     await importAcademy(server);
     await liveTheAfternoon(server, scratch);
+    await prepareBackupFolder(join(scratch, "backup"));
     await backUp(server.context, join(scratch, "backup"));
   } finally {
     await server.close();

@@ -1,6 +1,9 @@
 import { randomBytes } from "node:crypto";
 import { openDatabase, type Database } from "./db/database";
 import { LiveNotifier } from "./events/notifier";
+import { refuseMovedData } from "./installation/moved-data";
+import { refuseOtherFiles } from "./installation/pairing";
+import { makeDataPrivate } from "./installation/private-files";
 import type { Settings } from "./settings";
 import type { FileStore } from "./storage/file-store";
 import { openFileStore } from "./storage/open-file-store";
@@ -19,26 +22,30 @@ export interface Context {
 
 export interface ContextOptions {
   now?: (() => Date) | undefined;
+  /** For the commands that give the database its file store. */
+  takesAnyFiles?: boolean;
 }
 
 export async function openContext(
   settings: Settings,
-  { now = () => new Date() }: ContextOptions = {},
+  { now = () => new Date(), takesAnyFiles }: ContextOptions = {},
 ): Promise<Context> {
+  await refuseMovedData(settings);
   const files = await openFileStore(settings);
   const db = await openDatabase(settings);
-  return {
-    settings,
-    db,
-    files,
-    now,
-    signingSecret: await loadSigningSecret(db),
-    live: new LiveNotifier(),
-    async close() {
-      files.close();
-      await db.destroy();
-    },
-  };
+  async function close() {
+    files.close();
+    await db.destroy();
+  }
+  try {
+    await makeDataPrivate(settings.dataDir);
+    if (!takesAnyFiles) await refuseOtherFiles({ settings, db, files });
+    const signingSecret = await loadSigningSecret(db);
+    return { settings, db, files, now, signingSecret, live: new LiveNotifier(), close };
+  } catch (error) {
+    await close();
+    throw error;
+  }
 }
 
 /** The same context with its clock stopped at another time, for making sample history. */

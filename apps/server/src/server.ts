@@ -2,6 +2,7 @@ import type { Socket } from "node:net";
 import type { FastifyInstance } from "fastify";
 import { buildApp, type AppOptions } from "./app";
 import { openContext, type Context, type ContextOptions } from "./context";
+import { pairWithFilesOnce } from "./installation/pairing";
 import type { Settings } from "./settings";
 
 const DRAIN_LIMIT_MS = 10_000;
@@ -21,6 +22,7 @@ export async function startServer(
   const context = await openContext(settings, options);
   let app: FastifyInstance | undefined;
   try {
+    await pairWithFilesOnce(context);
     app = await buildApp(context, options);
     const drain = drainerFor(app);
     const url = await app.listen({ port: settings.port, host: settings.host });

@@ -31,6 +31,7 @@ const environment = z
     LOG_LEVEL: z.enum(["silent", "error", "warn", "info", "debug"]).default("info"),
     ACCESS_TOKEN_SECONDS: wholeNumber(1, 86_400).default(900),
     REQUESTS_PER_MINUTE: wholeNumber(1, 100_000_000).default(6000),
+    DAILY_BACKUPS: wholeNumber(0, 31).default(3),
     SPEECH_WORKERS: wholeNumber(1, 64).optional(),
   })
   .transform((env) => ({
@@ -44,6 +45,7 @@ const environment = z
     logLevel: env.LOG_LEVEL,
     accessTokenSeconds: env.ACCESS_TOKEN_SECONDS,
     requestsPerMinute: env.REQUESTS_PER_MINUTE,
+    dailyBackups: env.DAILY_BACKUPS,
     speechWorkers: env.SPEECH_WORKERS,
   }));
 

@@ -4,6 +4,7 @@ import { accountCommands } from "./commands/account-commands";
 import { classCommands } from "./commands/class-commands";
 import { dataCommands } from "./commands/data-commands";
 import { importCommands } from "./commands/import-commands";
+import { upkeepCommands } from "./commands/upkeep-commands";
 
 export function adminCommand(): Command {
   const admin = new Command("admin")
@@ -21,6 +22,7 @@ export function adminCommand(): Command {
     "Accounts:": accountCommands(),
     "Classes:": classCommands(),
     "Data:": dataCommands(),
+    "Upkeep, which serve does by itself:": upkeepCommands(),
   };
   for (const [heading, commands] of Object.entries(groups)) {
     for (const command of commands) admin.addCommand(command.helpGroup(heading));

@@ -36,7 +36,7 @@ export async function untilHealthy(url: string, hasExited: () => boolean): Promi
 
 /** `english-homework serve` in a process of its own. */
 export function spawnServer(env: Env, args = ["serve"]) {
-  return spawnListener(commandLine(args), { LOG_LEVEL: "error", ...env });
+  return spawnListener(commandLine(args), { LOG_LEVEL: "error", DAILY_BACKUPS: "0", ...env });
 }
 
 /** Runs a Node program until its `/health` answers, on a free port unless `PORT` is given. */

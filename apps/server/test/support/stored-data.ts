@@ -21,7 +21,7 @@ export async function withData<Result>(
 }
 
 /** The server's own notes, which a refused request or the passing of time may change. */
-const BOOKKEEPING = ["signInFailures", "changes", "socket_io_attachments"];
+const BOOKKEEPING = ["signInFailures", "changes", "serverFacts", "socket_io_attachments"];
 
 /** Returns what lists every stored row and recording file, each as one line. */
 export async function contentsReader({ db, files }: Context): Promise<() => Promise<string[]>> {

@@ -58,7 +58,7 @@ export function academyCommands() {
         if (what === "academies") return printCsv(await listAcademies(db));
         if (!academy) throw new AdminError("Name the academy with --academy <id>.");
         await adminOf(db, academy);
-        printCsv(await ACADEMY_LISTS[what](db, academy));
+        await printCsv(await ACADEMY_LISTS[what](db, academy));
       }),
     );
 

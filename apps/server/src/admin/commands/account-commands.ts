@@ -5,8 +5,9 @@ import { AdminError } from "../admin-error";
 import { eraseAccounts } from "../erase";
 import { addPerson, describePerson, newPassword } from "../people";
 import { listDeletionRequests } from "./csv-lists";
-import { adminOf, personNamed } from "./lookups";
-import { printCsv, subcommand, withData } from "./support";
+import { adminOf, personNamed, personOnceNamed } from "./lookups";
+import { printCsv, printOrUndo, subcommand, withData } from "./support";
+import { finishAndReport } from "./upkeep-commands";
 
 type Named = Awaited<ReturnType<typeof personNamed>>;
 
@@ -20,7 +21,8 @@ function personCommand(
     .argument("<loginId>")
     .action(
       withData(async (context, loginId: string) => {
-        console.log(await run(context, await personNamed(context.db, loginId)));
+        const person = await personNamed(context.db, loginId);
+        await printOrUndo(context, (pending) => run(pending, person));
       }),
     );
 }
@@ -33,13 +35,15 @@ async function addAdmin(
   const admin = await adminOf(context.db, academy);
   const secret = await newPassword("admin");
   const given = { loginId, displayName: name, role: "admin" } as const;
-  const person = await addPerson(context, admin, given, secret);
-  console.log(`New password for ${describePerson(person)}: ${secret.password}`);
+  await printOrUndo(context, async (pending) => {
+    const person = await addPerson(pending, admin, given, secret);
+    return `New password for ${describePerson(person)}: ${secret.password}`;
+  });
   console.error("Sign in at /admin on the server's address.");
 }
 
 async function erase(context: Context, loginIds: string[], { yes }: { yes?: boolean }) {
-  const people = await Promise.all(loginIds.map((id) => personNamed(context.db, id)));
+  const people = await Promise.all(loginIds.map((id) => personOnceNamed(context, id)));
   if (!yes) {
     throw new AdminError(
       `This erases ${people.map(({ who }) => who).join(", ")}, and can't be undone. ` +
@@ -51,8 +55,9 @@ async function erase(context: Context, loginIds: string[], { yes }: { yes?: bool
     const ids = group.map(({ id }) => id);
     stubIds.push(...(await eraseAccounts(context, group[0].admin, ids)));
   }
+  await finishAndReport(context);
   console.log(`Erased. What remains, disabled: ${stubIds.join(", ")}.`);
-  console.log("Earlier backups still hold the data.");
+  console.log("Backups that you took yourself still hold the data.");
 }
 
 export function accountCommands() {
@@ -97,7 +102,7 @@ export function accountCommands() {
       .action(
         withData(async ({ db }, { academy }: { academy?: string }) => {
           if (academy) await adminOf(db, academy);
-          printCsv(await listDeletionRequests(db, academy));
+          await printCsv(await listDeletionRequests(db, academy));
         }),
       ),
 

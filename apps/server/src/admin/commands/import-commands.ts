@@ -53,7 +53,10 @@ async function runRoster(context: Context, file: string, options: Options & { sh
   let written = false;
   try {
     const table = await localTable(file);
-    const { issued, counts, notes } = await importRoster(context, admin, table, options);
+    const { issued, counts, notes } = await importRoster(context, admin, table, {
+      ...options,
+      handOver: (slips) => printCsv(writeCsv(["loginId", "name", "class", "password"], slips)),
+    });
     const amounts = [
       plural(counts.newAccounts, "new account"),
       plural(counts.existingAccounts, "existing account"),
@@ -63,7 +66,6 @@ async function runRoster(context: Context, file: string, options: Options & { sh
     const message = conclusion(amounts, notes, options.dryRun);
     if (issued.length === 0) return console.log(message);
 
-    printCsv(writeCsv(["loginId", "name", "class", "password"], issued));
     console.error(`${message}\nThe new passwords are shown only this once.`);
     const address = publicAddressOf(academy, context.settings);
     await slipsFile?.writeFile(slipsPage({ name: academy.name, address }, issued, SLIP_WORDS));

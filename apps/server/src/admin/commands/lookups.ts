@@ -1,8 +1,10 @@
 import { loginKeyOf } from "../../accounts/login-key";
+import type { Context } from "../../context";
 import type { Database } from "../../db/database";
 import { AdminError } from "../admin-error";
 import { commandLineAdmin, type Admin } from "../admin-log";
 import { selectClasses } from "../classes";
+import { erasedLoginHashOf } from "../erase";
 import { describePerson } from "../people";
 import { nameKey } from "../spreadsheets/cell-text";
 
@@ -27,6 +29,23 @@ export async function personNamed(db: Database, loginId: string) {
       () => new AdminError(`No account has the ID "${loginId}". See list users.`),
     );
   return { id: person.id, who: describePerson(person), admin: commandLineAdmin(person.academyId) };
+}
+
+/** Also finds an erased account by the ID that it had, so that an erasure can be run again. */
+export async function personOnceNamed(context: Context, loginId: string) {
+  const loginKey = loginKeyOf(loginId);
+  const matches = await context.db
+    .selectFrom("users")
+    .select(["loginId", "erasedAt"])
+    .where(({ or, eb }) =>
+      or([
+        eb("loginKey", "=", loginKey),
+        eb("erasedLoginHash", "=", erasedLoginHashOf(context, loginKey)),
+      ]),
+    )
+    .execute();
+  const match = matches.find(({ erasedAt }) => !erasedAt) ?? matches[0];
+  return personNamed(context.db, match?.loginId ?? loginId);
 }
 
 export async function classNamed(db: Database, admin: Admin, className: string) {

@@ -1,43 +1,32 @@
-import { createHash } from "node:crypto";
-import { createReadStream, existsSync } from "node:fs";
-import {
-  chmod,
-  copyFile,
-  mkdir,
-  mkdtemp,
-  readdir,
-  readFile,
-  rm,
-  writeFile,
-} from "node:fs/promises";
-import { tmpdir } from "node:os";
-import { join } from "node:path";
-import { pipeline } from "node:stream/promises";
-import { z } from "zod";
+import { createReadStream } from "node:fs";
+import { chmod, link, mkdir, open, readdir } from "node:fs/promises";
+import { dirname, join } from "node:path";
+import { buffer } from "node:stream/consumers";
+import { sql } from "kysely";
+import { hasAnyAcademy } from "../../accounts/empty-server";
 import type { Context } from "../../context";
-import { openDatabase, type Database } from "../../db/database";
+import { isPostgres, type Database } from "../../db/database";
+import { diskFaultOf } from "../../db/faults";
 import { sqlitePath } from "../../db/sqlite";
+import { fileKeysOf } from "../../installation/file-keys";
+import { writeFact } from "../../installation/server-facts";
+import type { FileStore } from "../../storage/file-store";
 import { openFileStore } from "../../storage/open-file-store";
 import { AdminError } from "../admin-error";
-import { copyFiles, copyRows, fileKeysOf, refuseExistingData, withSnapshot } from "./copy-data";
+import { inParallel } from "../in-parallel";
+import { copiedTables } from "./copied-tables";
+import { copyRows, withSnapshot, withSqlite } from "./copy-data";
+import { checksumOf, writeManifest, type Checksum } from "./manifest";
 
 // Whatever the server runs on, a backup is a SQLite data folder, and a manifest written last.
 
-const MANIFEST = "backup.json";
-const manifestSchema = z.object({
-  version: z.literal(1),
-  createdAt: z.string(),
-  databaseSha256: z.string(),
-  /** Files that the server itself had lost. */
-  missingFiles: z.array(z.string()),
-});
-type Manifest = z.infer<typeof manifestSchema>;
+export interface EarlierBackup {
+  folder: string;
+  files: Record<string, Checksum>;
+}
 
-export async function backUp({ db, files, now }: Context, folder: string) {
-  if (!(await db.selectFrom("academies").select("id").limit(1).executeTakeFirst())) {
-    throw new AdminError("There is no academy to back up. Check DATA_DIR and DATABASE_URL.");
-  }
-  await mkdir(folder, { recursive: true });
+export async function prepareBackupFolder(folder: string): Promise<void> {
+  await mkdir(folder, { recursive: true, mode: 0o700 });
   if ((await readdir(folder)).length > 0) {
     throw new AdminError(`${folder} is not empty. Name a new folder for each backup.`);
   }
@@ -45,65 +34,85 @@ export async function backUp({ db, files, now }: Context, folder: string) {
   await chmod(folder, 0o700).catch(() =>
     console.error(`Note: others may be able to read ${folder}.`),
   );
+}
 
+/** Fills a prepared folder. Audio that `earlier` holds is linked to, and not copied again. */
+export async function backUp(
+  { db, files, now }: Pick<Context, "db" | "files" | "now">,
+  folder: string,
+  earlier?: EarlierBackup,
+) {
+  if (!(await hasAnyAcademy(db))) {
+    throw new AdminError("There is no academy to back up. Check DATA_DIR and DATABASE_URL.");
+  }
   const createdAt = now().toISOString();
-  const { rows, keys } = await withSqlite(folder, async (copy) => ({
-    rows: await withSnapshot(db, (snapshot) => copyRows(snapshot, copy)),
-    keys: await fileKeysOf(copy),
-  }));
-  const missingFiles = await copyFiles(files, await openFileStore({ dataDir: folder }), keys);
+  const { rows, keys } = await copyDatabase(db, folder);
+  const target = await openFileStore({ dataDir: folder });
+  const saved: Record<string, Checksum> = {};
+  await inParallel("Copying audio", keys, async (key) => {
+    const checksum = (await linkFile(key, earlier, folder)) ?? (await copyFile(key, files, target));
+    if (checksum) saved[key] = checksum;
+  });
+  const missingFiles = keys.filter((key) => !saved[key]);
 
-  const databaseSha256 = await sha256Of(sqlitePath(folder));
-  const manifest: Manifest = { version: 1, createdAt, databaseSha256, missingFiles };
-  await writeFile(join(folder, MANIFEST), JSON.stringify(manifest, null, 2), { flush: true });
+  const { sha256: databaseSha256 } = await checksumOf(createReadStream(sqlitePath(folder)));
+  await writeManifest(folder, {
+    version: 2,
+    createdAt,
+    databaseSha256,
+    missingFiles,
+    files: saved,
+  });
+  // A server whose own disk is full still gets its backup.
+  await writeFact(db, "lastBackupAt", createdAt).catch((error: unknown) => {
+    if (!diskFaultOf(error)) throw error;
+  });
   return { rows, files: keys.length - missingFiles.length, missingFiles };
 }
 
-export async function restore({ db, files }: Context, folder: string) {
-  const manifest = await readManifest(folder);
-  await refuseExistingData(db);
-
-  // Opening a database upgrades it, so a copy is opened and the backup stays as it is.
-  const scratch = await mkdtemp(join(tmpdir(), "english-homework-restore-"));
-  try {
-    await copyFile(sqlitePath(folder), sqlitePath(scratch));
-    if ((await sha256Of(sqlitePath(scratch))) !== manifest.databaseSha256) {
-      throw new AdminError(`${sqlitePath(folder)} is damaged, or has changed since the backup.`);
-    }
-    return await withSqlite(scratch, async (source) => {
-      const keys = await fileKeysOf(source);
-      const missingFiles = await copyFiles(await openFileStore({ dataDir: folder }), files, keys);
-      const lost = missingFiles.filter((key) => !manifest.missingFiles.includes(key));
-      if (lost.length > 0) {
-        throw new AdminError(`The backup is incomplete. It lacks:\n${lost.join("\n")}`);
-      }
-      const rows = await copyRows(source, db);
-      return { rows, files: keys.length - missingFiles.length, missingFiles };
-    });
-  } finally {
-    await rm(scratch, { recursive: true, force: true });
-  }
+/** Returns how many rows the copy has, and the keys of the files that they point at. */
+async function copyDatabase(db: Database, folder: string) {
+  if (!isPostgres(db)) await sql`vacuum into ${sqlitePath(folder)}`.execute(db);
+  const contents = await withSqlite(folder, async (copy) => {
+    if (isPostgres(db)) await withSnapshot(db, (snapshot) => copyRows(snapshot, copy));
+    await copy.deleteFrom("sessions").execute();
+    await copy.deleteFrom("serverFacts").execute();
+    // With no log beside it, the file is the whole database, and opens on a read-only drive.
+    await sql`pragma journal_mode = delete`.execute(copy);
+    return { rows: await countRows(copy), keys: await fileKeysOf(copy) };
+  });
+  // SQLite doesn't promise to sync what `vacuum into` writes.
+  const file = await open(sqlitePath(folder), "r+");
+  await file.sync().finally(() => file.close());
+  return contents;
 }
 
-async function readManifest(folder: string): Promise<Manifest> {
-  const path = join(folder, MANIFEST);
-  if (!existsSync(path)) {
-    throw new AdminError(`${folder} is not a finished backup: it has no ${MANIFEST}.`);
-  }
-  return readFile(path, "utf8")
-    .then((text) => manifestSchema.parse(JSON.parse(text)))
-    .catch(() => {
-      throw new AdminError(`${path} is damaged, or was written by a later release.`);
-    });
+async function countRows(sqlite: Database): Promise<number> {
+  const counts = (await copiedTables(sqlite)).map(
+    ({ table }) => sql`(select count(*) from ${sql.table(table)})`,
+  );
+  const total = sql<{ total: number }>`select ${sql.join(counts, sql`+`)} as total`;
+  return (await total.execute(sqlite)).rows[0]?.total ?? 0;
 }
 
-export async function withSqlite<Result>(dataDir: string, work: (db: Database) => Promise<Result>) {
-  const db = await openDatabase({ dataDir });
-  return work(db).finally(() => db.destroy());
+/** No clip or recording is empty, so an empty file counts as lost. */
+async function copyFile(key: string, source: FileStore, target: FileStore) {
+  if (!(await source.size(key))) return undefined;
+  const bytes = await buffer(await source.read(key));
+  await target.put(key, bytes);
+  return checksumOf([bytes]);
 }
 
-async function sha256Of(path: string): Promise<string> {
-  const hash = createHash("sha256");
-  await pipeline(createReadStream(path), hash);
-  return hash.digest("hex");
+/** Gives nothing where the earlier file is gone or cut, or the drive has no hard links. */
+async function linkFile(key: string, earlier: EarlierBackup | undefined, folder: string) {
+  const checksum = earlier?.files[key];
+  if (!checksum) return undefined;
+  const earlierFiles = await openFileStore({ dataDir: earlier.folder });
+  if ((await earlierFiles.size(key)) !== checksum.size) return undefined;
+  const path = join(folder, "files", key);
+  await mkdir(dirname(path), { recursive: true, mode: 0o700 });
+  return link(join(earlier.folder, "files", key), path).then(
+    () => checksum,
+    () => undefined,
+  );
 }

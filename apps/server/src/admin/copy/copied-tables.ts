@@ -3,8 +3,8 @@ import { sql } from "kysely";
 import type { Database } from "../../db/database";
 import type { Tables } from "../../db/tables";
 
-/** These last only minutes. Every other table is copied, so that a new one can't be forgotten. */
-const SHORT_LIVED: (keyof Tables)[] = ["signInFailures", "changes"];
+/** These last minutes, or describe one server. Any other is copied, so none can be forgotten. */
+const NOT_COPIED: (keyof Tables)[] = ["signInFailures", "changes", "serverFacts"];
 
 export interface CopiedTable {
   table: string;
@@ -17,7 +17,7 @@ export interface CopiedTable {
 /** Reads the tables from a SQLite database's own schema. Each comes after those that it refers to. */
 export async function copiedTables(sqlite: Database): Promise<CopiedTable[]> {
   const names = (await sqlite.introspection.getTables())
-    .filter(({ name, isView }) => !isView && !SHORT_LIVED.some((skipped) => skipped === name))
+    .filter(({ name, isView }) => !isView && !NOT_COPIED.some((skipped) => skipped === name))
     .map(({ name }) => name);
   const { rows: references } = await sql<{ child: string; parent: string }>`
     select name as child, "table" as parent

@@ -1,6 +1,6 @@
 import { buffer } from "node:stream/consumers";
 import { CompiledQuery, sql } from "kysely";
-import { isPostgres, type Database } from "../../db/database";
+import { isPostgres, openDatabase, type Database } from "../../db/database";
 import { writeTransaction } from "../../db/transactions";
 import type { FileStore } from "../../storage/file-store";
 import { AdminError } from "../admin-error";
@@ -13,6 +13,11 @@ const PAGE_ROWS = 1000;
 const INDEX_CACHE_KB = 128 * 1024;
 
 type Row = Record<string, string | number | null>;
+
+export async function withSqlite<Result>(dataDir: string, work: (db: Database) => Promise<Result>) {
+  const db = await openDatabase({ dataDir });
+  return work(db).finally(() => db.destroy());
+}
 
 /** Reads the database as it stands at one moment, without holding up its writers. */
 export function withSnapshot<Result>(db: Database, read: (db: Database) => Promise<Result>) {
@@ -92,22 +97,12 @@ async function insertRows(db: Database, table: string, rows: Row[]): Promise<voi
   await db.executeQuery(CompiledQuery.raw(text, rows.flatMap(Object.values)));
 }
 
-/** The clips and recordings that rows point at. Synthesised audio is made again when needed. */
-export async function fileKeysOf(db: Database): Promise<string[]> {
-  const rows = await db
-    .selectFrom("items")
-    .select("audioKey as key")
-    .where("audioKey", "is not", null)
-    .union(db.selectFrom("recordings").select("filePath as key"))
-    .execute();
-  return rows.flatMap(({ key }) => key ?? []);
-}
-
-/** A file never changes under its key, so one that is there is skipped. Returns the missing keys. */
+/** A file never changes under its key, so one that is there whole is skipped. Returns those lost. */
 export async function copyFiles(source: FileStore, target: FileStore, keys: string[]) {
   const missing = await inParallel("Copying audio", keys, async (key) => {
-    if ((await target.size(key)) !== null) return [];
-    if ((await source.size(key)) === null) return [key];
+    const [size, sizeThere] = [await source.size(key), await target.size(key)];
+    if (!size) return sizeThere ? [] : [key];
+    if (size === sizeThere) return [];
     await target.put(key, await buffer(await source.read(key)));
     return [];
   });

@@ -1,8 +1,8 @@
-import { randomUUID } from "node:crypto";
-import { appendFile, rm } from "node:fs/promises";
+import { appendFile, cp, readdir, rm, truncate, writeFile } from "node:fs/promises";
 import { join } from "node:path";
 import { describe, expect, onTestFinished, test } from "vitest";
-import { freshData } from "../../../test/support/fresh-data";
+import { emptyData } from "../../../test/support/admin/empty-data";
+import { runCommand } from "../../../test/support/processes";
 import { startTestServer } from "../../../test/support/test-server";
 import {
   rowsOf,
@@ -10,44 +10,12 @@ import {
   scratchFile,
   scratchFolder,
 } from "../../../test/support/admin/admin-console";
-import { addHistory, play } from "../../../test/support/admin/history";
+import { addHistory, play, tracesIn } from "../../../test/support/admin/history";
 import { contentsReader } from "../../../test/support/stored-data";
+import { packagePath } from "../../package-path";
 import { withSnapshot } from "./copy-data";
 
 const POSTGRES = process.env.TEST_DATABASE_URL ?? "";
-
-function newBucket() {
-  if (!process.env.TEST_S3_ENDPOINT) return {};
-  return {
-    S3_ENDPOINT: process.env.TEST_S3_ENDPOINT,
-    S3_BUCKET: `test-${randomUUID()}`,
-    S3_ACCESS_KEY_ID: process.env.TEST_S3_ACCESS_KEY_ID,
-    S3_SECRET_ACCESS_KEY: process.env.TEST_S3_SECRET_ACCESS_KEY,
-  };
-}
-
-/** SQLite and disk, or PostgreSQL and, where there is one, a bucket. */
-async function emptyData(kind) {
-  const data = await freshData(kind === "PostgreSQL" ? POSTGRES : "");
-  onTestFinished(data.remove);
-  const env = { ...data.env, ...(kind === "PostgreSQL" && newBucket()) };
-  if (env.S3_BUCKET) {
-    const { S3 } = await import("@aws-sdk/client-s3");
-    const credentials = {
-      accessKeyId: env.S3_ACCESS_KEY_ID,
-      secretAccessKey: env.S3_SECRET_ACCESS_KEY,
-    };
-    const client = new S3({
-      endpoint: env.S3_ENDPOINT,
-      region: "us-east-1",
-      forcePathStyle: true,
-      defaultsMode: "standard",
-      credentials,
-    });
-    await client.createBucket({ Bucket: env.S3_BUCKET }).finally(() => client.destroy());
-  }
-  return { ...data, env };
-}
 
 async function serve(data) {
   const server = await startTestServer({ data, time: "2027-03-10T03:00:00Z" });
@@ -70,7 +38,8 @@ async function busyAcademy(kind) {
 }
 
 async function everythingOn(server, { school, recording }) {
-  const tables = await (await contentsReader(server.context))();
+  const rows = await (await contentsReader(server.context))();
+  const tables = rows.filter((row) => !row.startsWith("sessions "));
   const report = await server.call(school.teacher, "GET", `/students/${school.student.id}/report`);
   expect(report.body.wrongItems).toHaveLength(3);
   return { tables, report: report.body, sound: await play(server, school.teacher, recording) };
@@ -96,9 +65,16 @@ describe.each(KINDS)("a backup of a running server on %s", (from) => {
     const target = await emptyData(to);
     await runAdmin(target.env, "restore", folder);
 
+    const before = await everythingOn(academy.server, academy);
     const restored = await serve(target);
+    for (const user of [academy.school.teacher, academy.school.student]) {
+      expect((await restored.call(user, "GET", "/me")).status).toBe(401);
+      const { loginId, password } = user;
+      const signedIn = await restored.call(null, "POST", "/auth/login", { loginId, password });
+      Object.assign(user, signedIn.body);
+    }
     const found = await everythingOn(restored, academy);
-    expect(found).toEqual(await everythingOn(academy.server, academy));
+    expect(found).toEqual(before);
     expect(found.sound).toBe("it is raining");
     expect((await answerAgain(restored, academy)).body.results).toMatchObject([
       { status: "accepted" },
@@ -117,21 +93,82 @@ describe.each(KINDS)("a backup of a running server on %s", (from) => {
   });
 });
 
-test("nothing is overwritten, and a damaged backup restores nothing", async () => {
-  const { env } = (await busyAcademy(KINDS.at(-1))).server.data;
-  const target = (await emptyData(KINDS.at(-1))).env;
-  const folder = await scratchFolder();
-  await expect(runAdmin(target, "backup", folder)).rejects.toThrow("no academy to back up");
-  await expect(runAdmin(target, "restore", folder)).rejects.toThrow("not a finished backup");
-  await runAdmin(env, "backup", folder);
-  await expect(runAdmin(env, "backup", folder)).rejects.toThrow("is not empty");
-  await expect(runAdmin(env, "restore", folder)).rejects.toThrow("never overwritten");
+describe.each(KINDS)("on %s", (kind) => {
+  async function backedUp() {
+    const { server, recording } = await busyAcademy(kind);
+    const folder = await scratchFolder();
+    await runAdmin(server.data.env, "backup", folder);
+    const [key] = await server.context.files.list("recordings/");
+    return { server, recording, folder, key, target: (await emptyData(kind)).env };
+  }
 
-  await rm(join(folder, "files"), { recursive: true });
-  await expect(runAdmin(target, "restore", folder)).rejects.toThrow(/incomplete.*\nrecordings/);
-  await appendFile(join(folder, "homework.db"), "x");
-  await expect(runAdmin(target, "restore", folder)).rejects.toThrow("is damaged");
-  expect(rowsOf((await runAdmin(target, "list", "academies")).stdout)).toEqual([]);
+  test("nothing is overwritten, and a damaged database restores nothing", async () => {
+    const { server, folder, target } = await backedUp();
+    const empty = await scratchFolder();
+    await expect(runAdmin(target, "backup", empty)).rejects.toThrow("no academy to back up");
+    await expect(runAdmin(target, "restore", empty)).rejects.toThrow("not a finished backup");
+    await expect(runAdmin(server.data.env, "backup", folder)).rejects.toThrow("is not empty");
+    await expect(runAdmin(server.data.env, "restore", folder)).rejects.toThrow("never overwritten");
+
+    await appendFile(join(folder, "homework.db"), "x");
+    await expect(runAdmin(target, "restore", folder)).rejects.toThrow("is damaged");
+    expect(rowsOf((await runAdmin(target, "list", "academies")).stdout)).toEqual([]);
+  });
+
+  test("a recording that is cut, changed or gone fails the check and the restore", async () => {
+    const { folder, key, target } = await backedUp();
+    expect((await runAdmin({}, "verify-backup", folder)).stdout).toContain("is whole");
+    const path = join(folder, "files", key);
+    for (const damage of [
+      () => writeFile(path, "it is snowing"),
+      () => truncate(path),
+      () => rm(path),
+    ]) {
+      await damage();
+      await expect(runAdmin({}, "verify-backup", folder)).rejects.toThrow("some audio is not");
+      await expect(runAdmin(target, "restore", folder)).rejects.toThrow(key);
+    }
+    expect(rowsOf((await runAdmin(target, "list", "academies")).stdout)).toEqual([]);
+    expect((await runAdmin(target, "restore", folder, "--skip-damaged")).stderr).toContain(key);
+    expect(rowsOf((await runAdmin(target, "list", "academies")).stdout)).toHaveLength(1);
+  });
+
+  test("a backup that lacks a file saves the rest, names it and fails", async () => {
+    const { server, key, target } = await backedUp();
+    await server.context.files.remove(key);
+    const folder = await scratchFolder();
+    const failure = await runCommand(["admin", "backup", folder], server.data.env).catch((e) => e);
+    expect([failure.code, failure.stderr]).toEqual([1, expect.stringContaining(key)]);
+    expect((await runAdmin(target, "restore", folder)).stdout).toContain("and 0 audio files");
+  });
+});
+
+test("a backup by 0.1.0 is checked as far as it can be", async () => {
+  const folder = await scratchFolder();
+  await cp(packagePath("fixtures/0.1.0/backup"), folder, { recursive: true });
+  expect((await runAdmin({}, "verify-backup", folder)).stdout).toContain("2 audio files");
+  const [clip] = await readdir(join(folder, "files/clips"));
+  await truncate(join(folder, "files/clips", clip));
+  await expect(runAdmin((await emptyData("SQLite")).env, "restore", folder)).rejects.toThrow(clip);
+  expect((await readdir(folder)).sort()).toEqual(["backup.json", "files", "homework.db"]);
+});
+
+test.runIf(POSTGRES)("a command that lacks the server's DATA_DIR is refused", async () => {
+  const server = await serve(await emptyData("PostgreSQL", { bucket: false }));
+  const school = await server.make.school();
+  await addHistory(server, school, school.student, "it is raining");
+  const stray = { ...server.data.env, DATA_DIR: await scratchFolder() };
+  const erase = ["erase", school.student.loginId, "--yes"];
+  await expect(runAdmin(stray, ...erase)).rejects.toThrow(server.data.env.DATA_DIR);
+  await expect(runAdmin(stray, "backup", await scratchFolder())).rejects.toThrow("adopt-files");
+  const { DATA_DIR } = server.data.env;
+  await expect(runAdmin({ DATA_DIR }, "list", "academies")).rejects.toThrow("another database");
+
+  // As 0.1.0 left it, with no record of where the files are.
+  await server.context.db.deleteFrom("serverFacts").execute();
+  await expect(runAdmin(stray, ...erase)).rejects.toThrow("audio is not in");
+  await runAdmin(stray, "adopt-files");
+  expect((await runAdmin(stray, ...erase)).stdout).toContain("Erased");
 });
 
 test("move-to-postgres needs DATABASE_URL", async () => {
@@ -148,9 +185,9 @@ test.runIf(POSTGRES)("move-to-postgres moves all, and the old server accepts no 
 
   academy.server.app.log.level = "silent";
   expect((await answerAgain(academy.server, academy)).status).toBeGreaterThanOrEqual(500);
-  await expect(
-    runAdmin(academy.server.data.env, "disable", academy.school.student.loginId),
-  ).rejects.toThrow("The database refused: This data has moved to PostgreSQL");
+  const oldCronJob = runAdmin(academy.server.data.env, "backup", await scratchFolder());
+  await expect(oldCronJob).rejects.toThrow("This data has moved to PostgreSQL");
+  expect(await tracesIn(env.DATA_DIR, [academy.school.student.loginId])).toEqual([]);
   const moved = await serve({ ...target, env });
   expect(await everythingOn(moved, academy)).toEqual(before);
   expect(await moved.context.files.list("recordings/")).toHaveLength(1);

@@ -1,25 +1,41 @@
 import { existsSync } from "node:fs";
-import { sql } from "kysely";
 import type { Context } from "../../context";
-import { isPostgres, type Database } from "../../db/database";
+import { isPostgres } from "../../db/database";
 import { sqlitePath } from "../../db/sqlite";
 import { writeTransaction } from "../../db/transactions";
+import { fileKeysOf } from "../../installation/file-keys";
+import { refuseMovedData, removeMovedData, sealAsMoved } from "../../installation/moved-data";
+import { pairWithFiles, refuseOtherFiles } from "../../installation/pairing";
 import { openFileStore } from "../../storage/open-file-store";
 import { AdminError } from "../admin-error";
-import { withSqlite } from "./backup";
+import { withUpkeepLock } from "../upkeep/upkeep-lock";
 import { copiedTables } from "./copied-tables";
-import { copyFiles, copyRows, fileKeysOf, refuseExistingData } from "./copy-data";
+import { copyFiles, copyRows, refuseExistingData, withSqlite } from "./copy-data";
 
 /** Moves the SQLite data in `DATA_DIR` to the context's PostgreSQL database and file store. */
-export async function moveToPostgres({ db, files, settings: { dataDir } }: Context) {
+export async function moveToPostgres(context: Context) {
+  const { db, settings } = context;
   if (!isPostgres(db)) throw new AdminError("Set DATABASE_URL to the database to move to.");
-  if (!existsSync(sqlitePath(dataDir))) {
-    throw new AdminError(`There is no ${sqlitePath(dataDir)} to move. Check DATA_DIR.`);
-  }
   await refuseExistingData(db);
-  const disk = await openFileStore({ dataDir });
+  if (!existsSync(sqlitePath(settings.dataDir))) {
+    throw new AdminError(`There is no ${sqlitePath(settings.dataDir)} to move. Check DATA_DIR.`);
+  }
+  await refuseMovedData({ ...settings, databaseUrl: undefined });
+  return withUpkeepLock(settings.dataDir, async () => {
+    const moved = await copyAndSeal(context);
+    await removeMovedData(settings);
+    return moved;
+  });
+}
 
-  return withSqlite(dataDir, async (source) => {
+async function copyAndSeal(context: Context) {
+  const { db, files, settings } = context;
+  const disk = await openFileStore({ dataDir: settings.dataDir });
+  return withSqlite(settings.dataDir, async (source) => {
+    // Audio that is in a bucket already would be left behind without that bucket's settings.
+    const before = { ...settings, databaseUrl: undefined };
+    if (!settings.s3) await refuseOtherFiles({ settings: before, db: source, files });
+    await pairWithFiles(context);
     const early = new Set(await fileKeysOf(source));
     const missingFiles = await copyFiles(disk, files, [...early]);
     // The write lock is held from here to the seal, so no answer can fall between the databases.
@@ -28,22 +44,9 @@ export async function moveToPostgres({ db, files, settings: { dataDir } }: Conte
       const latest = keys.filter((key) => !early.has(key));
       missingFiles.push(...(await copyFiles(disk, files, latest)));
       const rows = await copyRows(locked, db);
-      await seal(locked);
+      const tables = (await copiedTables(locked)).map(({ table }) => table);
+      await sealAsMoved(locked, tables);
       return { rows, files: keys.length - missingFiles.length, missingFiles };
     });
   });
-}
-
-/** A server left running on the old file then fails its writes, and phones keep their answers. */
-async function seal(db: Database): Promise<void> {
-  // Every process offers a secret as it opens the file, and `backup` must still open this one.
-  for (const { table } of (await copiedTables(db)).filter(({ table }) => table !== "secrets")) {
-    for (const action of ["insert", "update", "delete"]) {
-      await sql`
-        create trigger if not exists ${sql.id(`moved_${table}_${action}`)}
-        before ${sql.raw(action)} on ${sql.table(table)}
-        begin select raise(abort, 'This data has moved to PostgreSQL. Set DATABASE_URL.'); end
-      `.execute(db);
-    }
-  }
 }

@@ -24,11 +24,16 @@ import { rosterFormat, type RosterRow } from "./roster-format";
 
 type RosterPlan = Awaited<ReturnType<typeof planRoster>>;
 
+interface RosterOptions extends ImportOptions {
+  /** Given the new passwords before the commit. If it rejects, nothing is imported. */
+  handOver?: (issued: ReturnType<typeof slipFor>[]) => Promise<void>;
+}
+
 export async function importRoster(
   context: Context,
   admin: Admin,
   file: TableFile,
-  options: ImportOptions = {},
+  options: RosterOptions = {},
 ) {
   const { db, now } = context;
   await requireAcademy(db, admin);
@@ -56,6 +61,7 @@ export async function importRoster(
       .map((person) => slipFor(person, secretOf(person).password));
     const outcome = outcomeOf(plan);
     await log("roster_imported", outcome.counts);
+    if (issued.length > 0) await options.handOver?.(issued);
     return { ...outcome, issued };
   });
 }

@@ -8,5 +8,6 @@ export async function loadMigrations(postgres: boolean): Promise<Record<string, 
     "002-corrections": await import("./002-corrections"),
     "008-console": await import("./008-console"),
     "009-term": await import("./009-term"),
+    "010-safety": await import("./010-safety"),
   };
 }

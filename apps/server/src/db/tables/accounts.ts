@@ -23,6 +23,8 @@ export interface UsersTable {
   active: Flag;
   deletionRequestedAt: Time | null;
   erasedAt: Time | null;
+  /** A keyed hash of the login ID that an erased account had. */
+  erasedLoginHash: string | null;
   createdAt: Time;
 }
 

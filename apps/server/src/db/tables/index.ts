@@ -6,6 +6,7 @@ import type { CorrectionTables } from "./corrections";
 import type { HousekeepingTables } from "./housekeeping";
 import type { ProgressTables } from "./progress";
 import type { RecordingTables } from "./recordings";
+import type { SafetyTables } from "./safety";
 import type { TextbookTables } from "./textbooks";
 
 export * from "./columns";
@@ -29,4 +30,5 @@ export interface Tables
     HousekeepingTables,
     ProgressTables,
     RecordingTables,
+    SafetyTables,
     TextbookTables {}

@@ -11,6 +11,11 @@ export async function runAdmin(env: Record<string, string>, ...args: string[]) {
   const printed = { stdout: "", stderr: "" };
   const spies = [
     vi.spyOn(console, "log").mockImplementation((line) => (printed.stdout += `${line}\n`)),
+    vi.spyOn(process.stdout, "write").mockImplementation((text, done: unknown) => {
+      printed.stdout += text;
+      if (typeof done === "function") done();
+      return true;
+    }),
     vi.spyOn(console, "error").mockImplementation((line) => (printed.stderr += `${line}\n`)),
   ];
   const realEnv = process.env;

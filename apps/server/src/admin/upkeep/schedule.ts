@@ -1,0 +1,84 @@
+import { execFile, type ChildProcess } from "node:child_process";
+import { existsSync } from "node:fs";
+import { setPriority } from "node:os";
+import type { FastifyInstance } from "fastify";
+import { hasAnyAcademy } from "../../accounts/empty-server";
+import type { Context } from "../../context";
+import { packagePath } from "../../package-path";
+import { isDailyBackupDue } from "./daily-backups";
+import { canDropTracesAtOnce } from "./drop-traces";
+import { unfinishedErasures } from "./finish-erasures";
+import { scratchFolderOf } from "./upkeep-lock";
+
+const TIMING = {
+  lookEveryMs: 2_000,
+  /** With no change for this long, nobody is doing homework. */
+  quietAfterMs: 20 * 60_000,
+  retryAfterMs: 15 * 60_000,
+};
+const NICENESS = 10;
+
+/** Each is an admin command, run in a process of its own so that the event loop never waits. */
+const JOBS = {
+  finish: ["finish-erasures"],
+  rewrite: ["finish-erasures", "--now"],
+  backUp: ["daily-backup"],
+};
+type Job = keyof typeof JOBS;
+
+/** Finishes erasures and takes the daily backup by itself. Returns a function that stops it. */
+export function scheduleUpkeep(
+  { app, context }: { app: FastifyInstance; context: Context },
+  env: NodeJS.ProcessEnv,
+  { lookEveryMs, quietAfterMs, retryAfterMs } = TIMING,
+): () => void {
+  const restsUntil = new Map<Job, number>();
+  let running: { job: Job; child: ChildProcess } | undefined;
+  let lastChangeAt = Date.now();
+  let hasLeftovers = existsSync(scratchFolderOf(context.settings.dataDir));
+  let isStopped = false;
+
+  app.server.on("request", ({ method, url }) => {
+    // Open screens refresh their tokens and poll all night.
+    if (method === "GET" || method === "HEAD" || url?.startsWith("/socket.io/")) return;
+    if (url !== "/auth/refresh") lastChangeAt = Date.now();
+    // The rewrite holds the write lock, so it gives way. SQLite drops what it had done.
+    if (running?.job === "rewrite") running.child.kill("SIGKILL");
+  });
+
+  async function dueJobs(): Promise<Job[]> {
+    const { db } = context;
+    const erasures = await unfinishedErasures(db);
+    const hasCopies = hasLeftovers || erasures.some(({ remains }) => remains === "copies");
+    const due: Job[] = [];
+    if (hasCopies || (erasures.length > 0 && (await canDropTracesAtOnce(db)))) due.push("finish");
+    else if (erasures.length > 0 && Date.now() - lastChangeAt >= quietAfterMs) due.push("rewrite");
+    if ((await isDailyBackupDue(context)) && (await hasAnyAcademy(db))) due.push("backUp");
+    return due.filter((job) => Date.now() >= (restsUntil.get(job) ?? 0));
+  }
+
+  function start(job: Job): void {
+    const command = [packagePath("dist/cli.js"), "admin", ...JOBS[job]];
+    const child = execFile(process.execPath, command, { env }, (error, stdout, stderr) => {
+      running = undefined;
+      if (!error) return app.log.info(stdout.trim());
+      restsUntil.set(job, Date.now() + retryAfterMs);
+      if (!child.killed) app.log.error(`${JOBS[job][0]} failed. ${stderr.trim()}`);
+    });
+    running = { job, child };
+    if (job === "finish") hasLeftovers = false;
+    if (child.pid) setPriority(child.pid, NICENESS);
+  }
+
+  const timer = setInterval(async () => {
+    // A database that is down is reported by every request.
+    const [job] = running ? [] : await dueJobs().catch(() => []);
+    if (job && !running && !isStopped) start(job);
+  }, lookEveryMs).unref();
+
+  return () => {
+    isStopped = true;
+    clearInterval(timer);
+    running?.child.kill("SIGKILL");
+  };
+}

@@ -1,0 +1,120 @@
+import { existsSync } from "node:fs";
+import { mkdir, stat, writeFile } from "node:fs/promises";
+import { join } from "node:path";
+import { sql } from "kysely";
+import { describe, expect, onTestFinished, test, vi } from "vitest";
+import { runAdmin } from "../../../test/support/admin/admin-console";
+import { emptyData } from "../../../test/support/admin/empty-data";
+import { addHistory, tracesIn } from "../../../test/support/admin/history";
+import { startTestServer } from "../../../test/support/test-server";
+import { commandLineAdmin } from "../admin-log";
+import { eraseAccounts } from "../erase";
+import { dailyBackups, isDailyBackupDue, takeDailyBackup } from "./daily-backups";
+import { unfinishedErasures } from "./finish-erasures";
+import { scheduleUpkeep } from "./schedule";
+import { scratchFolderOf } from "./upkeep-lock";
+
+const ANSWER = "a xylophone quartet";
+const eventually = (check) => vi.waitFor(check, { timeout: 50_000, interval: 100 });
+
+async function academyWithHistory(kind = "SQLite") {
+  const server = await startTestServer({ data: await emptyData(kind) });
+  onTestFinished(server.close);
+  const school = await server.make.school();
+  await addHistory(server, school, school.student, ANSWER);
+  const { dataDir } = server.context.settings;
+  return {
+    server,
+    school,
+    dataDir,
+    traces: () => tracesIn(dataDir, [ANSWER, school.student.loginId]),
+    /** As far as a command gets that is killed just after its commit. */
+    eraseRowsOnly: () =>
+      eraseAccounts(server.context, commandLineAdmin(school.academy.id), [school.student.id]),
+    startUpkeep(timing = {}) {
+      const quick = { lookEveryMs: 50, quietAfterMs: 0, retryAfterMs: 0, ...timing };
+      const stop = scheduleUpkeep(server, server.data.env, quick);
+      onTestFinished(stop);
+      return stop;
+    },
+    async untilFinished() {
+      await eventually(async () => expect(await unfinishedErasures(server.context.db)).toEqual([]));
+    },
+  };
+}
+
+describe("daily backups", () => {
+  test("the server takes one by itself, and says how old it is", async () => {
+    const { server, dataDir, startUpkeep } = await academyWithHistory();
+    expect((await runAdmin(server.data.env, "backups")).stdout).toContain("No backup");
+    startUpkeep();
+    await eventually(async () =>
+      expect((await runAdmin(server.data.env, "backups")).stdout).toContain("less than an hour"),
+    );
+    const [{ folder }] = await dailyBackups(dataDir);
+    expect((await runAdmin({}, "verify-backup", folder)).stdout).toContain("1 audio file");
+    expect(await isDailyBackupDue(server.context)).toBe(false);
+  });
+
+  test("only the newest are kept, and they share their audio", async () => {
+    const { server, dataDir } = await academyWithHistory();
+    await mkdir(join(dataDir, "backups/2027-01-01T00-00-00.000Z"), { recursive: true });
+    for (const day of [10, 11, 12, 13]) {
+      server.setTime(`2027-03-${day}T03:00:00Z`);
+      expect(await isDailyBackupDue(server.context)).toBe(true);
+      await takeDailyBackup(server.context, 3);
+    }
+    const kept = await dailyBackups(dataDir);
+    expect(kept.map(({ createdAt }) => createdAt.slice(8, 10))).toEqual(["13", "12", "11"]);
+    expect(existsSync(join(dataDir, "backups/2027-01-01T00-00-00.000Z"))).toBe(false);
+    const [key] = await server.context.files.list("recordings/");
+    expect((await stat(join(kept[0].folder, "files", key))).nlink).toBe(3);
+  });
+
+  test("an erasure leaves one, without the person", async () => {
+    const { server, school, dataDir, traces } = await academyWithHistory();
+    for (let count = 0; count < 2; count++) await takeDailyBackup(server.context, 3);
+    await runAdmin(server.data.env, "erase", school.student.loginId, "--yes");
+    expect([await traces(), (await dailyBackups(dataDir)).length]).toEqual([[], 1]);
+  });
+});
+
+test.each(process.env.TEST_DATABASE_URL ? ["PostgreSQL"] : ["SQLite"])(
+  "on %s, the server finishes an interrupted erasure, and what a killed restore left",
+  async (kind) => {
+    const academy = await academyWithHistory(kind);
+    const { files } = academy.server.context;
+    await mkdir(scratchFolderOf(academy.dataDir));
+    await writeFile(join(scratchFolderOf(academy.dataDir), "homework.db"), ANSWER);
+    await academy.eraseRowsOnly();
+    expect(await files.list("recordings/")).toHaveLength(1);
+    academy.startUpkeep();
+    await academy.untilFinished();
+    expect([await files.list("recordings/"), await academy.traces()]).toEqual([[], []]);
+  },
+);
+
+test("running erase again finishes an interrupted one", async () => {
+  const { server, school, eraseRowsOnly, traces } = await academyWithHistory();
+  await eraseRowsOnly();
+  await runAdmin(server.data.env, "erase", school.student.loginId, "--yes");
+  expect(await traces()).toEqual([]);
+});
+
+test("a large database is rewritten only once nobody is using it", async () => {
+  const academy = await academyWithHistory();
+  const { server, school } = academy;
+  await sql`insert into secrets values ('bulk', zeroblob(30000000))`.execute(server.context.db);
+  const { stdout } = await runAdmin(server.data.env, "erase", school.student.loginId, "--yes");
+  expect(stdout).toContain("when nobody is using it");
+  expect(await server.context.files.list("recordings/")).toEqual([]);
+
+  const stop = academy.startUpkeep({ quietAfterMs: 3_600_000 });
+  await eventually(async () => expect(await dailyBackups(academy.dataDir)).toHaveLength(1));
+  expect(await unfinishedErasures(server.context.db)).toMatchObject([{ remains: "traces" }]);
+  stop();
+
+  academy.startUpkeep();
+  await academy.untilFinished();
+  expect(await academy.traces()).toEqual([]);
+});
