@@ -1,11 +1,11 @@
 import type { Instant } from "./days";
 import { progressId, untouchedProgress } from "./progress";
-import type { Progress, ClassAssignment } from "./schemas";
+import type { ClassAssignment, Progress } from "./schemas";
 import { PRACTISING_NOW_MS } from "./teaching";
 
 /** A class is viewed by one of these names, or else by an assignment's id. */
-export function isNamedScope(scope: string): scope is "today" | "overdue" {
-  return scope === "today" || scope === "overdue";
+export function isNamedScope(scope: string): scope is "today" | "next" | "overdue" {
+  return scope === "today" || scope === "next" || scope === "overdue";
 }
 
 /** One student's activities in order, untouched ones filled in and excused ones left out. */

@@ -1,8 +1,8 @@
 import { groupBy, type ItemResult, type MissedItem } from "@english-homework/core";
-import { joinProgress, selectCurrentHomework } from "../assignments/homework";
+import { joinProgress } from "../assignments/homework";
 import type { Database } from "../db/database";
 import { withQuotedItems } from "../textbooks/items";
-import { selectHomeworkIn, type Scope } from "./scope";
+import { selectActiveHomework, selectHomeworkIn, type Scope } from "./scope";
 import { groupAnswers, selectWrongAnswers } from "./wrong-answers";
 
 const MAX_MISSED_ITEMS = 50;
@@ -53,5 +53,5 @@ function selectHomeworkOfAll(db: Database, scope: Scope) {
   const inScope = selectHomeworkIn(db, scope);
   if (scope.name !== "overdue") return inScope;
   const assignmentIds = inScope.select("homework.assignmentId");
-  return selectCurrentHomework(db).where("homework.assignmentId", "in", assignmentIds);
+  return selectActiveHomework(db).where("homework.assignmentId", "in", assignmentIds);
 }

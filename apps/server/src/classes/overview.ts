@@ -4,6 +4,7 @@ import {
   groupBy,
   totalsOf,
   type ClassOverview,
+  type ClassProgress,
   type Day,
 } from "@english-homework/core";
 import { sql } from "kysely";
@@ -25,14 +26,20 @@ export async function listClasses({ db, now }: Context, teacher: Actor): Promise
     loadClassProgress(db, { classIds, today, name: "today" }),
   ]);
   const rosters = groupBy(enrolled, (row) => row.classId);
-  const progressOn = groupBy(dueToday.progress, (row) => row.assignmentId);
+  const given = dueToday.assignments.filter(({ studentIds }) => studentIds.length > 0);
+  const idleIds = classIds.filter((id) => !given.some(({ classId }) => classId === id));
+  const dueNext =
+    idleIds.length > 0
+      ? await loadClassProgress(db, { classIds: idleIds, today, name: "next" })
+      : undefined;
   const progressById = new Map(dueToday.progress.map((row) => [row.id, row]));
 
   return classes.map(({ id: classId, name }) => {
-    const assignments = dueToday.assignments.filter((assignment) => assignment.classId === classId);
+    const own = shareOf(dueToday, classId);
+    const next = dueNext && shareOf(dueNext, classId);
     const roster = (rosters.get(classId) ?? []).map((student) => ({
       student,
-      activities: studentActivities(assignments, student.id, (id) => progressById.get(id)),
+      activities: studentActivities(own.assignments, student.id, (id) => progressById.get(id)),
     }));
     return {
       id: classId,
@@ -44,9 +51,16 @@ export async function listClasses({ db, now }: Context, teacher: Actor): Promise
         completion: totalsOf(activities).completion,
         overdueAssignmentIds: overdueIds?.split(",") ?? [],
       })),
-      today: { assignments, progress: assignments.flatMap(({ id }) => progressOn.get(id) ?? []) },
+      today: own,
+      next: next?.assignments.length ? next : undefined,
     };
   });
+}
+
+function shareOf(all: ClassProgress, classId: string): ClassProgress {
+  const assignments = all.assignments.filter((assignment) => assignment.classId === classId);
+  const ids = new Set(assignments.map(({ id }) => id));
+  return { assignments, progress: all.progress.filter((row) => ids.has(row.assignmentId)) };
 }
 
 function loadEnrolled(db: Database, classIds: string[], today: Day) {
@@ -80,6 +94,7 @@ function loadEnrolled(db: Database, classIds: string[], today: Day) {
       )
       .where("enrolments.classId", "in", classIds)
       .where("enrolments.leftAt", "is", null)
+      .where("users.active", "=", 1)
       .orderBy("users.displayName")
       .orderBy("users.id")
       .execute()

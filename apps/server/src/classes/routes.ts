@@ -1,3 +1,4 @@
+import { academyDay } from "@english-homework/core";
 import { classEndpoints } from "@english-homework/core/endpoints";
 import type { Routes } from "../http/routes";
 import { requireTeacherOf } from "../accounts/class-access";
@@ -17,7 +18,7 @@ export const classRoutes: Routes = async (app, { context }) => {
 
   serve("GET /classes/:id/assignments", async ({ user, params, query }) => {
     await requireTeacherOf(db, params.id, user.id);
-    return listClassAssignments(db, params.id, query);
+    return listClassAssignments(db, params.id, academyDay(context.now(), user.timeZone), query);
   });
 
   serve("GET /classes/:id/progress", async ({ user, params, query }) =>

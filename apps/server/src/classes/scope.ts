@@ -10,7 +10,7 @@ import { requireTeacherOf } from "../accounts/class-access";
 /** The part of some classes' homework that a teacher is looking at. */
 export interface Scope {
   classIds: string[];
-  /** `today`, `overdue` or an assignment's id. */
+  /** `today`, `next`, `overdue` or an assignment's id. */
   name: string;
   today: Day;
 }
@@ -29,9 +29,40 @@ export async function openScope(
   return scope;
 }
 
+/** What each class has due on its first day of homework after today. */
+function selectNextIds(db: Database, { classIds, today }: Scope) {
+  const open = db
+    .selectFrom("assignments")
+    .where("classId", "in", classIds)
+    .where("dueDate", ">", today)
+    .where("withdrawnAt", "is", null)
+    .where("closedAt", "is", null);
+  const firstDays = open
+    .select(({ fn }) => ["classId", fn.min("dueDate").as("dueDate")])
+    .groupBy("classId");
+  return open
+    .select("id")
+    .where(({ eb, refTuple }) =>
+      eb(refTuple("classId", "dueDate"), "in", firstDays.$asTuple("classId", "dueDate")),
+    );
+}
+
+/** The homework that counts in a class's figures. A disabled student's does not. */
+export function selectActiveHomework(db: Database) {
+  return selectCurrentHomework(db).where(
+    (homework) =>
+      homework.selectFrom("users").select("active").whereRef("users.id", "=", "homework.studentId"),
+    "=",
+    1,
+  );
+}
+
 /** One row for each student and assignment in the scope. */
-export function selectHomeworkIn(db: Database, { classIds, name, today }: Scope) {
-  const current = selectCurrentHomework(db);
+export function selectHomeworkIn(db: Database, scope: Scope) {
+  const { classIds, name, today } = scope;
+  const current = selectActiveHomework(db);
+  if (name === "next")
+    return current.where("homework.assignmentId", "in", selectNextIds(db, scope));
   if (!isNamedScope(name)) {
     return current.where("homework.assignmentId", "=", name);
   }

@@ -1,12 +1,12 @@
 import { z } from "zod";
 import {
   assignmentSchema,
+  classAssignmentsQuerySchema,
   classOverviewSchema,
   classProgressSchema,
   feedEntrySchema,
   feedQuerySchema,
   missedItemSchema,
-  pageQuerySchema,
   scopeQuerySchema,
 } from "../schemas";
 import type { Endpoints } from "./endpoint";
@@ -18,9 +18,9 @@ export const classEndpoints = {
     reply: z.array(classOverviewSchema),
   },
   "GET /classes/:id/assignments": {
-    summary: "A class's assignments, latest due date first",
+    summary: "A class's assignments, by due date",
     access: "teacher",
-    query: pageQuerySchema,
+    query: classAssignmentsQuerySchema,
     reply: z.array(assignmentSchema),
   },
   "GET /classes/:id/progress": {

@@ -49,12 +49,28 @@ export const classOverviewSchema = z.object({
   completion: scoreSchema.nullable(),
   students: z.array(classStudentSchema),
   today: classProgressSchema,
+  next: classProgressSchema
+    .optional()
+    .describe("With nothing due today, the next day's homework, if there is any."),
 });
 export type ClassOverview = z.infer<typeof classOverviewSchema>;
 
 export const scopeQuerySchema = z.object({
-  scope: idSchema.default("today").describe("`today`, `overdue` or an assignment's id."),
+  scope: idSchema
+    .default("today")
+    .describe(
+      "`today`, `next` (the first later day with homework), `overdue` or an assignment's id.",
+    ),
 });
+
+/** `GET /classes/:id/assignments`. Without `due`, all of them, latest first. */
+export const classAssignmentsQuerySchema = pageQuerySchema.extend({
+  due: z
+    .enum(["upcoming", "past"])
+    .optional()
+    .describe("`upcoming` runs on from today, and `past` back from yesterday."),
+});
+export type ClassAssignmentsQuery = z.infer<typeof classAssignmentsQuerySchema>;
 
 /** An entry of `GET /classes/:id/missed`, worst first. Only counted answers are included. */
 export const missedItemSchema = z.object({
