@@ -6,6 +6,7 @@ const REASONS = {
   unknownItem: "This question is not part of the homework.",
   withdrawn: "Your teacher withdrew this homework.",
   left: "You are no longer in this class.",
+  tooMuchPractice: "That was too much practice for one day.",
 };
 
 export function rejected(id: string, cause: keyof typeof REASONS): AttemptOutcome {

@@ -10,6 +10,7 @@ import {
   type StudentProgress,
 } from "@english-homework/core";
 import type { Selectable } from "kysely";
+import { spendAllowance } from "../accounts/daily-allowance";
 import type { Actor } from "../accounts/profiles";
 import type { AssignmentKey } from "../assignments/answer-keys";
 import { owedOf } from "../assignments/rows";
@@ -28,6 +29,9 @@ import {
 } from "./queries";
 import { rejected } from "./rejections";
 import { withUntouched } from "../assignments/progress-rows";
+
+/** What an attempt takes on disk, with its indexes, beside its text. */
+const ATTEMPT_ROW_BYTES = 450;
 
 export type StoredAttempt = Selectable<AttemptsTable>;
 type Student = Pick<Actor, "id" | "timeZone">;
@@ -95,7 +99,6 @@ export class Worksheet {
     // A duplicate is announced too: the server that stored it may have died before it could.
     this.answeredAt.set(activityType, createdAt);
     if (this.storedIds.has(id)) return { id, status: "duplicate" };
-    this.storedIds.add(id);
 
     const { student, key } = this;
     const isOpen = this.wasOpenAt(createdAt);
@@ -107,6 +110,9 @@ export class Worksheet {
     const corrections = key.items.get(itemId)?.corrections ?? [];
     const row = { ...given, ...correctedMark(attempt, given, corrections) };
     const after = isOpen ? applyAnswer(before, toScoredAnswer(row), this.deadline) : before;
+    const isPractice = !row.counted && after === before;
+    if (isPractice && !(await this.hasRoomFor(attempt))) return rejected(id, "tooMuchPractice");
+    this.storedIds.add(id);
     await insertAttempt(this.trx, {
       ...row,
       classId: key.classId,
@@ -155,6 +161,11 @@ export class Worksheet {
       const event = { ...row, classId: key.classId, answeredAt, assignmentDone: day !== null };
       return { event, toClass };
     });
+  }
+
+  private hasRoomFor({ answer, takes, receivedAt: at }: MarkedAttempt): Promise<boolean> {
+    const bytes = ATTEMPT_ROW_BYTES + Buffer.byteLength(answer + (takes ?? ""));
+    return spendAllowance(this.trx, { studentId: this.student.id, kind: "practice", bytes, at });
   }
 
   private get deadline() {

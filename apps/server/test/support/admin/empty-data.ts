@@ -3,7 +3,7 @@ import { onTestFinished } from "vitest";
 import { freshData } from "../fresh-data";
 
 async function newBucket(): Promise<Record<string, string>> {
-  const { TEST_S3_ENDPOINT: endpoint } = process.env;
+  const endpoint = process.env.TEST_S3_ENDPOINT;
   if (!endpoint) return {};
   const credentials = {
     accessKeyId: process.env.TEST_S3_ACCESS_KEY_ID ?? "",
