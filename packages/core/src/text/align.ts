@@ -1,4 +1,4 @@
-import { matchesOf, type Match } from "./matches";
+import { matchesAt, matchesOf, type Match, type Matching } from "./matches";
 import { readText, type Comparison, type ReadText } from "./readings";
 import { speakersOf, splitWords, type Word } from "./words";
 
@@ -18,51 +18,61 @@ export interface Alignment {
 
 /** A wrong word is often two: "it is" for "it's". */
 const REPLACEMENT_WORDS = 2;
+const REPLACEMENTS = Array.from({ length: REPLACEMENT_WORDS + 1 }, (_, words) => words);
 /** A word of credit outweighs any number of matches, which only break ties. */
 const CREDIT = 1 << 12;
 const MATCH = CREDIT + 1;
+const UNREACHABLE = -(1 << 28);
 
-/** The matches, in order, that earn most. A cell of the table is what the rest of both texts earn. */
-function bestMatches(model: ReadText, answer: ReadText, addedWordCost: number) {
-  const [rows, columns] = [model.words.length, answer.words.length];
+/** What the rest of both texts can earn from each pair of places: a row for each model word. */
+function tableOf(model: ReadText, answer: ReadText, matches: Matching[][], addedWordCost: number) {
+  const columns = answer.words.length;
   const width = columns + 1;
-  const worth = new Int32Array((rows + 1) * width);
-  const nextCell = new Int32Array(worth.length);
-  const isMatch = new Uint8Array(worth.length);
-  const offer = (cell: number, next: number, gain: number) => {
-    const total = (worth[next] ?? 0) + gain;
-    if (nextCell[cell] !== 0 && total <= (worth[cell] ?? 0)) return;
-    worth[cell] = total;
-    nextCell[cell] = next;
-    isMatch[cell] = gain > 0 ? 1 : 0;
-  };
-  const longerMatches = matchesOf(model, answer);
-  const answerKeys = answer.readings.map(([itself]) => itself?.keys[0]);
-
-  for (let row = rows; row >= 0; row--) {
-    const key = model.readings[row]?.[0]?.keys[0];
-    for (const { to, answerFrom, answerTo } of longerMatches[row] ?? []) {
-      offer(row * width + answerFrom, to * width + answerTo, (to - row) * MATCH);
-    }
-    for (let column = columns; column >= 0; column--) {
-      const cell = row * width + column;
-      if (row < rows) {
-        if (key === answerKeys[column]) offer(cell, cell + width + 1, MATCH);
-        const most = Math.min(REPLACEMENT_WORDS, columns - column);
-        for (let replacing = 0; replacing <= most; replacing++)
-          offer(cell, cell + width + replacing, 0);
+  const table = new Int32Array((model.words.length + 1) * width);
+  const lastRow = model.words.length * width;
+  for (let column = 0; column < columns; column++) {
+    table[lastRow + column] = (column - columns) * addedWordCost;
+  }
+  for (let row = model.words.length - 1; row >= 0; row--) {
+    const here = table.subarray(row * width, (row + 1) * width).fill(UNREACHABLE);
+    const below = table.subarray((row + 1) * width, (row + 2) * width);
+    for (const { to, answerRuns } of matches[row] ?? []) {
+      for (const { from: answerFrom, to: answerTo } of answerRuns) {
+        const earned = (to - row) * MATCH + (table[to * width + answerTo] ?? 0);
+        if (earned > (here[answerFrom] ?? 0)) here[answerFrom] = earned;
       }
-      if (column < columns) offer(cell, cell + 1, -addedWordCost * CREDIT);
+    }
+    let afterAdded = UNREACHABLE;
+    for (let column = columns; column >= 0; column--) {
+      let best = Math.max(here[column] ?? 0, afterAdded);
+      const last = Math.min(column + REPLACEMENT_WORDS, columns);
+      for (let next = column; next <= last; next++) best = Math.max(best, below[next] ?? 0);
+      here[column] = best;
+      afterAdded = best - addedWordCost;
     }
   }
+  return (row: number, column: number) =>
+    column > columns ? UNREACHABLE : (table[row * width + column] ?? UNREACHABLE);
+}
 
+/** The matches, in order, that earn most. */
+function bestMatches(model: ReadText, answer: ReadText, addedWordCost: number) {
+  const possible = matchesOf(model, answer);
+  const earnedFrom = tableOf(model, answer, possible, addedWordCost);
   const matches: Match[] = [];
-  for (let cell = 0, next; (next = nextCell[cell]); cell = next) {
-    if (!isMatch[cell]) continue;
-    const [from, to] = [Math.floor(cell / width), Math.floor(next / width)];
-    matches.push({ from, to, answerFrom: cell % width, answerTo: next % width });
+  for (let row = 0, column = 0; row < model.words.length; ) {
+    const best = earnedFrom(row, column);
+    const match = matchesAt(possible, row, column).find(
+      ({ to, answerTo }) => (to - row) * MATCH + earnedFrom(to, answerTo) === best,
+    );
+    const replacing = REPLACEMENTS.find((words) => earnedFrom(row + 1, column + words) === best);
+    if (match) {
+      matches.push(match);
+      [row, column] = [match.to, match.answerTo];
+    } else if (replacing === undefined) column++;
+    else [row, column] = [row + 1, column + replacing];
   }
-  return { matches, credit: Math.max(0, Math.floor((worth[0] ?? 0) / CREDIT)) };
+  return { matches, credit: Math.max(0, Math.floor(earnedFrom(0, 0) / CREDIT)) };
 }
 
 export function alignReadTexts(
@@ -71,8 +81,8 @@ export function alignReadTexts(
   comparison: Comparison,
 ): Alignment {
   // Readers hesitate and repeat themselves, so only typed words can be too many.
-  const { matches, credit } = bestMatches(model, given, comparison === "speaking" ? 0 : 1);
-  const unmatched = ({ words }: ReadText) => words.map((word) => ({ ...word, matched: false }));
+  const { matches, credit } = bestMatches(model, given, comparison === "speaking" ? 0 : CREDIT);
+  const unmatched = ({ words }: ReadText) => words.map((word) => Object.assign({ matched: false }, word));
   const [reference, answer] = [unmatched(model), unmatched(given)];
   for (const { from, to, answerFrom, answerTo } of matches) {
     for (const word of [...reference.slice(from, to), ...answer.slice(answerFrom, answerTo)]) {

@@ -67,12 +67,15 @@ function readWithin({ words, readings }: ReadText, { start, end }: Span): ReadTe
 }
 
 function fillsBlank(expected: string, inSentence: ReadText, typed: string): boolean {
+  if (typed === "") return false;
   if (normalise(expected) === normalise(typed)) return true;
   if (normalise(expected).endsWith("'") && !/s'/.test(normalise(typed))) return false;
   const given = readAlone(typed, false);
-  return [readAlone(expected, true), inSentence].some((model) =>
-    hasSameWords(alignReadTexts(model, given, "dictation")),
-  );
+  const isSameAs = (model: ReadText) => hasSameWords(alignReadTexts(model, given, "dictation"));
+  if (isSameAs(inSentence)) return true;
+  // In `$[5]` the sentence has a word that the blank has only part of.
+  const isPart = inSentence.words.some(({ text }) => !expected.includes(text));
+  return isPart && isSameAs(readAlone(expected, true));
 }
 
 export function checkBlanks(sentence: BlankedSentence, answer: string): CheckedBlank[] {

@@ -1,3 +1,4 @@
+import { groupBy } from "../collections";
 import type { ReadText } from "./readings";
 import { valueOf } from "./saying/numerals";
 
@@ -9,67 +10,96 @@ export interface Match {
   answerTo: number;
 }
 
-/** The readings of a text, merged where they begin alike, with the runs that each one reads. */
-interface Branch {
-  next: Map<string, Branch>;
-  runs: [from: number, to: number][];
+interface Run {
+  from: number;
+  to: number;
 }
 
-const newBranch = (): Branch => ({ next: new Map(), runs: [] });
+/** Every run of the answer that matches the model's words from some place up to `to`. */
+export interface Matching {
+  to: number;
+  answerRuns: Run[];
+}
 
-function treeOf({ readings }: ReadText): Branch {
+/** The readings of a text, merged where they begin alike. */
+interface Branch {
+  next: Map<string, Branch>;
+  /** The runs that have the reading which ends here, and those of the other text that spell it. */
+  runs: Run[];
+  otherRuns: Run[];
+}
+
+const newBranch = (): Branch => ({ next: new Map(), runs: [], otherRuns: [] });
+
+/** Each reading of one text that some run of the other's words spells, read in any of its ways. */
+function sharedReadings(text: ReadText, other: ReadText): Branch[] {
   const root = newBranch();
-  readings.forEach((found, from) => {
-    for (const { length, keys } of found.slice(1)) {
+  text.readings.forEach((found, from) => {
+    for (const { length, keys } of found) {
       let branch = root;
       for (const key of keys) {
         const next = branch.next.get(key) ?? newBranch();
         branch.next.set(key, next);
         branch = next;
       }
-      branch.runs.push([from, from + length]);
+      branch.runs.push({ from, to: from + length });
     }
   });
-  return root;
-}
 
-type Found = (from: number, to: number, otherFrom: number, otherTo: number) => void;
-
-/** Finds each reading of one text that some run of the other's words spells, in any of its ways. */
-function findReadings(text: ReadText, other: ReadText, found: Found): void {
-  const root = treeOf(text);
-  if (root.next.size === 0) return;
-  const follow = (start: Branch, otherFrom: number, at: number) => {
+  const shared = new Set<Branch>();
+  const follow = (start: Branch, from: number, at: number) => {
     for (const { length, keys } of other.readings[at] ?? []) {
       let branch: Branch | undefined = start;
       for (let step = 0; branch && step < keys.length; step++) {
         branch = branch.next.get(keys[step] ?? "");
       }
       if (!branch) continue;
-      for (const [from, to] of branch.runs) found(from, to, otherFrom, at + length);
-      if (branch.next.size > 0) follow(branch, otherFrom, at + length);
+      if (branch.runs.length > 0) shared.add(branch);
+      branch.otherRuns.push({ from, to: at + length });
+      if (branch.next.size > 0) follow(branch, from, at + length);
     }
   };
   other.words.forEach((_, index) => follow(root, index, index));
+  return [...shared];
 }
 
-/** The matches beyond those of equal words, listed by the model's word at which they start. */
-export function matchesOf(model: ReadText, answer: ReadText): Match[][] {
-  const matches = model.words.map((): Match[] => []);
-  const [values, answerValues] = [model, answer].map(({ words }) =>
-    words.map(({ key }) => valueOf(key)),
-  );
-  const add: Found = (from, to, answerFrom, answerTo) => {
-    if (to - from === 1 && answerTo - answerFrom === 1) {
-      if (model.words[from]?.key === answer.words[answerFrom]?.key) return;
-      const [value, answerValue] = [values?.[from], answerValues?.[answerFrom]];
-      if (value && answerValue && value !== answerValue) return;
+/** Gives the value of a run that is a single numeral, and "" for any other. */
+function valuesIn({ words }: ReadText) {
+  const values = words.map(({ key }) => valueOf(key) ?? "");
+  return ({ from, to }: Run) => (to === from + 1 && values[from]) || "";
+}
+
+/**
+ * What matches what, listed by the model's word at which it starts. Runs that read alike share one
+ * list, so a text that repeats itself costs little more than another.
+ */
+export function matchesOf(model: ReadText, answer: ReadText): Matching[][] {
+  const [modelValue, answerValue] = [valuesIn(model), valuesIn(answer)];
+  const known = new Map<string, Run[]>();
+  const matches = model.words.map((): Matching[] => []);
+
+  function add(modelRuns: Run[], candidates: Run[]) {
+    for (const [value, runs] of groupBy(modelRuns, modelValue)) {
+      const found = candidates.filter((run) => !value || [value, ""].includes(answerValue(run)));
+      // A numeral has many readings, and they mostly lead to the same runs.
+      const name = found.map(({ from, to }) => `${from}-${to}`).join();
+      const answerRuns = known.get(name) ?? found;
+      known.set(name, answerRuns);
+      for (const { from, to } of runs) {
+        const isListed = matches[from]?.some((m) => m.to === to && m.answerRuns === answerRuns);
+        if (!isListed) matches[from]?.push({ to, answerRuns });
+      }
     }
-    matches[from]?.push({ from, to, answerFrom, answerTo });
-  };
-  findReadings(model, answer, add);
-  findReadings(answer, model, (answerFrom, answerTo, from, to) =>
-    add(from, to, answerFrom, answerTo),
-  );
+  }
+  for (const { runs, otherRuns } of sharedReadings(model, answer)) add(runs, otherRuns);
+  for (const { runs, otherRuns } of sharedReadings(answer, model)) add(otherRuns, runs);
   return matches;
+}
+
+export function matchesAt(matches: Matching[][], from: number, answerFrom: number): Match[] {
+  return (matches[from] ?? []).flatMap(({ to, answerRuns }) =>
+    answerRuns
+      .filter((run) => run.from === answerFrom)
+      .map((run) => ({ from, to, answerFrom, answerTo: run.to })),
+  );
 }

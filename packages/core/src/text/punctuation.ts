@@ -20,9 +20,11 @@ function marksIn({ words, index }: Gap, isStopOptional: boolean): string {
   const isBetweenFigures = /^\d\d$/.test(`${words[index - 1]?.key.at(-1)}${words[index]?.key[0]}`);
   if (gap === "-" || (isBetweenFigures && gap.trim() === "-")) return "";
   if (isStopOptional) gap = gap.replace(/^\./, "");
+  // A bullet or dots before the first word are the page's, not the sentence's.
+  if (index === 0) gap = gap.replace(/[^"'(]/g, "");
   if (index === words.length) gap = gap.replace(/[.!?]/g, "");
   // Single or double quotes, and a comma inside or outside them, are a matter of house style.
-  const marks = gap.replace(/[\s~]/g, "").replaceAll("'", '"').replace(/-+/g, "-");
+  const marks = gap.replace(/[\s~*_]/g, "").replaceAll("'", '"').replaceAll("/", ",").replace(/-+/g, "-");
   return [...marks].sort().join("");
 }
 

@@ -1,3 +1,4 @@
+import { remembering } from "./remembering";
 import { longForms } from "./contractions";
 import { soundOf } from "./homophones";
 import { reorderedDate } from "./saying/dates";
@@ -31,26 +32,26 @@ const OPEN_FORMS = new Map(
     goodbye: "good bye",
   }),
 );
-const LONGEST_COMPOUND = 6;
+
+const isInitial = (word: Word) => /^([a-z]|ph)$/.test(word.key);
+
+function closesUp(word?: Word, next?: Word): boolean {
+  if (!word || !next || /\d/.test(word.key + next.key)) return false;
+  return word.gapAfter === "-" || (/^\. ?$/.test(word.gapAfter) && isInitial(word) && isInitial(next));
+}
 
 /** A hyphenated word or spaced initials, written closed: `e-mail`, `J. K.` */
-function closedForm({ words, index }: Place, isSpoken: boolean): Phrase[] {
-  const isInitial = (word: Word) => /^([a-z]|ph)$/.test(word.key);
-  const closed: Phrase[] = [];
-  let letters = "";
-  for (let length = 1; length <= LONGEST_COMPOUND; length++) {
-    const [word, next] = [words[index + length - 1], words[index + length]];
-    if (!word || /\d/.test(word.key)) break;
-    letters += word.text;
-    if (length > 1) closed.push({ length, ways: [letters] });
-    const joinsNext =
-      word.gapAfter === "-" ||
-      (/^\. ?$/.test(word.gapAfter) && isInitial(word) && next && isInitial(next)) ||
-      // No space can be heard in "home work".
-      (isSpoken && length === 1 && word.gapAfter === " ");
-    if (!joinsNext) break;
-  }
-  return closed;
+function closedForm({ word, words, index }: Place): Phrase | undefined {
+  if (closesUp(words[index - 1], word)) return undefined;
+  let end = index + 1;
+  while (closesUp(words[end - 1], words[end])) end++;
+  const parts = words.slice(index, end).map(({ text }) => text);
+  return parts.length > 1 ? { length: parts.length, ways: [parts.join("")] } : undefined;
+}
+
+/** No space can be heard in "home work". */
+function runTogether({ word, next }: Place): Phrase | undefined {
+  return next && !/\d/.test(word.key + next) ? { length: 2, ways: [word.key + next] } : undefined;
 }
 
 function phrasesAt(place: Place, comparison: Comparison, isModel: boolean) {
@@ -64,7 +65,8 @@ function phrasesAt(place: Place, comparison: Comparison, isModel: boolean) {
     { length: 1, ways: [...waysToSay(place), ...otherForms.filter((form) => form !== undefined)] },
     phraseAt(place),
     reorderedDate(place),
-    ...closedForm(place, comparison === "speaking"),
+    closedForm(place),
+    comparison === "speaking" ? runTogether(place) : undefined,
     ...(comparison === "composition" ? longForms(place, isModel) : []),
   ];
 }
@@ -75,18 +77,13 @@ export function readText(
   isModel: boolean,
 ): ReadText {
   const asCompared = comparison === "speaking" ? soundOf : (key: string) => key;
-  const known = new Map<string, string>();
-  const comparedKeyOf = (word: string) => {
-    const key = known.get(word) ?? asCompared(keyOf(word));
-    known.set(word, key);
-    return key;
-  };
+  const keysOf = remembering((way) => way.split(/[ -]+/).map((word) => asCompared(keyOf(word))));
   const readings = words.map((word, index) => {
     const found: Reading[] = [{ length: 1, keys: [asCompared(word.key)] }];
     const place = placeOf(words, index);
     for (const phrase of place ? phrasesAt(place, comparison, isModel) : []) {
       for (const way of phrase?.ways ?? []) {
-        found.push({ length: phrase?.length ?? 1, keys: way.split(/[ -]+/).map(comparedKeyOf) });
+        found.push({ length: phrase?.length ?? 1, keys: keysOf(way) });
       }
     }
     return found;

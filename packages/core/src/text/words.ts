@@ -1,5 +1,6 @@
 import { labelsIn, withoutLabels } from "./labels";
 import { foldLookalikes, isPlainText } from "./normalise";
+import { remembering } from "./remembering";
 import { commonSpelling } from "./spellings";
 
 export interface Span {
@@ -43,10 +44,11 @@ export function wordSpanIn(chunk: string, offset: number): Span | null {
 /** The text with its lookalikes folded, and the way back from a place in it to the original. */
 function fold(text: string) {
   if (isPlainText(text)) return { folded: text, spanOf: (span: Span) => span };
+  const foldCharacter = remembering(foldLookalikes);
   let folded = "";
   const origins: Span[] = [];
   for (const { 0: character, index } of text.matchAll(/[^]\p{M}*/gu)) {
-    folded += foldLookalikes(character);
+    folded += foldCharacter(character);
     const origin = { start: index, end: index + character.length };
     while (origins.length < folded.length) origins.push(origin);
   }

@@ -1,7 +1,7 @@
 import { wordSet } from "../word-set";
 import { dayOf, monthOf } from "./dates";
 import { cardinal, cardinals, isNumber, ordinals } from "./numbers";
-import { isCapitalised, letterByLetter, type Place } from "./place";
+import { isCapitalised, isSentenceOpener, letterByLetter, type Place } from "./place";
 
 const table = (entries: Record<string, string>) =>
   new Map(Object.entries(entries).map(([key, ways]) => [key, ways.split("|")]));
@@ -69,7 +69,8 @@ function titleOrStreet([title = "", street = ""]: string[], place: Place): strin
   const opensSentence = index === 1 || /[.!?"]/.test(before?.gapBefore ?? "");
   const leadsName = /^\.?\s*$/.test(word.gapAfter) && isCapitalised(words[index + 1]);
   if (/^\d/.test(previous) || (isCapitalised(before) && !opensSentence)) {
-    return leadsName ? (word.key === "dr" ? [title, street] : [street, title]) : [street];
+    if (!leadsName) return [street];
+    return isSentenceOpener(words[index + 1]) ? [street, title] : [title, street];
   }
   if (leadsName) return [title];
   return word.key === "dr" ? [title, street] : [street, title];
@@ -104,7 +105,8 @@ export function abbreviations(place: Place): string[] {
   const either = BEFORE_OR_AFTER_A_NAME.get(key);
   if (either) return titleOrStreet(either, place);
   if (key === "okay") return ["okay", "O K"];
-  if (text.includes(".") || (key === "am" && isNumber(previous))) return [letterByLetter(text)];
+  const isMorning = key === "am" && isNumber(previous) && !(text === "Am" && next === "i");
+  if (text.includes(".") || isMorning) return [letterByLetter(text)];
   if (key === "x" && isNumber(previous) && isNumber(next)) return ["times", "by"];
   if (/^\.\s?\d/.test(word.gapAfter + words[index + 1]?.key) && BEFORE_A_NUMBER.has(key)) {
     return BEFORE_A_NUMBER.get(key) ?? [];

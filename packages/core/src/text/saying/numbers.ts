@@ -20,7 +20,11 @@ export const isNumber = (key: string): boolean =>
 export const isNumberWord = (key: string): boolean =>
   NUMBER_WORDS.has(key) || ORDINAL_WORDS.has(key);
 
-export const cardinal = (value: number): string => toCardinal(value);
+const UNDER_A_HUNDRED: string[] = [];
+
+/** Most numbers in a textbook are small, and each is spelt many times. */
+export const cardinal = (value: number): string =>
+  value < 100 ? (UNDER_A_HUNDRED[value] ??= toCardinal(value)) : toCardinal(value);
 
 export function digitByDigit(digits: string): string[] {
   const said = [...digits].map((digit) => DIGITS[Number(digit)]).join(" ");

@@ -10,7 +10,7 @@ const NUMERAL = /^(-?)([$£€₩¥#\\]?)(\d+(?:[.:/]\d+)*)(.*)$/;
 const AFTER_A_TIME = /^([ap]\.?m|o'clock)$/;
 const BEFORE_A_YEAR = wordSet("in since until till from to year of by before after around and");
 const BEFORE_A_CODE = wordSet("call dial code extension flight");
-const BEFORE_A_ROOM = wordSet("room bus apartment route gate number");
+const BEFORE_A_ROOM = wordSet("room bus apartment route gate");
 const SCALES = new Map(Object.entries({ k: "thousand", m: "million", bn: "billion" }));
 const PHONE_NUMBER = /^(\d{1,4}-){2,}\d{3,4}$|^\d{3}-\d{4}$/;
 
@@ -74,7 +74,8 @@ function wholeNumbers(digits: string, place: Place): string[] {
 
 function withSlashes(figures: string[], { words, index, previous }: Place): string[] {
   const [above = 0, below = 0] = figures.map(Number);
-  const dates = datesInFigures(figures);
+  const isEverydayFraction = figures.length === 2 && above < below && below <= 4;
+  const dates = isEverydayFraction && previous !== "on" ? [] : datesInFigures(figures);
   const inOrder = figures.map((figure) => cardinals(figure)[0]).join(" ");
   if (figures.length > 2 || above === 0 || above >= below || below > 1000)
     return [...dates, inOrder];
@@ -109,7 +110,7 @@ function withSuffix(figure: string, suffix: string, place: Place): string[] {
     const decades = figure.length === 4 ? years(figure) : cardinals(figure);
     return decades.map((decade) => `${decade.replace(/y$/, "ie")}s`);
   }
-  const names = unitNames(suffix, figure, place);
+  const names = place.word.text.endsWith("G") && suffix === "g" ? [] : unitNames(suffix, figure, place);
   if (names.length === 0) {
     const said = /^([ap]\.?m|[a-z])$/.test(suffix) ? letterByLetter(suffix) : suffix;
     return inTurn(bareFigures(figure, place, suffix), [said]);

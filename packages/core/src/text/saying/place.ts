@@ -19,6 +19,9 @@ export interface Phrase {
 
 const JOINING_GAP = /^(\s*|-)$/;
 const DETERMINERS = wordSet("a an the this that my your his her our their each every");
+const SENTENCE_OPENERS =
+  wordSet(`i you he she it we they there this that these those the a an my your
+  his her our their what where when who why how is are do does did can let please then but and so`);
 
 export function placeOf(words: readonly Word[], index: number): Place | undefined {
   const word = words[index];
@@ -35,14 +38,23 @@ export function placeOf(words: readonly Word[], index: number): Place | undefine
 
 export const isCapitalised = (word?: Word): boolean => /^[A-Z]/.test(word?.text ?? "");
 
+/** A capital after a short form's stop begins a name, unless the word is one that begins sentences. */
+export const isSentenceOpener = (word?: Word): boolean =>
+  isCapitalised(word) && SENTENCE_OPENERS.has(word?.key.replace(/'.*/, "") ?? "");
+
 export const isDeterminer = (key: string): boolean => DETERMINERS.has(key);
 
 /** Every way of saying one part after another. */
 export function inTurn(...parts: (readonly string[])[]): string[] {
-  return parts.reduce<string[]>(
-    (heads, tails) => heads.flatMap((head) => tails.map((tail) => `${head} ${tail}`.trim())),
-    [""],
-  );
+  let heads = [""];
+  for (const tails of parts) {
+    const joined = [];
+    for (const head of heads) {
+      for (const tail of tails) joined.push(head && tail ? `${head} ${tail}` : head || tail);
+    }
+    heads = joined;
+  }
+  return heads;
 }
 
 export const letterByLetter = (letters: string): string =>

@@ -1,9 +1,8 @@
-import { wordSet } from "../word-set";
 import { splitWords, type Span, type Word } from "../words";
 import { abbreviations } from "./abbreviations";
 import { largeSum } from "./money";
 import { hyphenatedDate, numerals } from "./numerals";
-import { isCapitalised, placeOf, type Phrase, type Place } from "./place";
+import { isSentenceOpener, placeOf, type Phrase, type Place } from "./place";
 import { units } from "./units";
 
 /** A word, or a run of words that is read as one, and where the text has it. */
@@ -14,11 +13,6 @@ export interface SaidPart extends Span {
   /** The spaces and punctuation that follow it. */
   gapAfter: string;
 }
-
-/** A capital after a short form's stop is a name, unless it is one of these. */
-const SENTENCE_OPENERS =
-  wordSet(`i you he she it we they there this that these those the a an my your
-  his her our their what where when who why how is are do does did can let please then but and so`);
 
 /** How a word is said when that is not as it is spelt. None for an ordinary word. */
 export function waysToSay(place: Place): string[] {
@@ -51,7 +45,7 @@ function pauseAfter(words: readonly Word[], index: number, nextWay = ""): string
     return gap.includes("-") && !/^(to|minus) /.test(nextWay) ? ", " : " ";
   }
   if (nextWay.startsWith("dot ")) return " ";
-  const endsSentence = isCapitalised(next) && SENTENCE_OPENERS.has(next.key.replace(/'.*/, ""));
+  const endsSentence = isSentenceOpener(next);
   const pause = isShortForm(words, index) && !endsSentence ? gap.replace(/^\./, "") : gap;
   return /^[,.!?;]*$/.test(pause) ? `${pause} ` : pause;
 }
