@@ -41,6 +41,7 @@ test("check 3: one right blank of two scores 50, and the model answer is shown",
   await expect(page.getByTestId("model-answer").getByRole("mark")).toHaveText(["tea"]);
   await expectAccessible(page);
   await expectNothingClipped(page);
+  await expect(button(page, "Next")).toBeEnabled();
   await page.keyboard.press("Enter");
   await expect(page.getByTestId("position")).toHaveText("3 / 3");
 });

@@ -1,10 +1,16 @@
 import type { AcceptedAnswerKey, ItemKey } from "./schemas";
-import { FULL_MARKS, isAlternative, scoreAnswer, type GivenAnswer, type Verdict } from "./scoring";
-import type { ActivityType } from "./teaching";
-import type { BlankedSentence } from "./text/blanks";
+import {
+  FULL_MARKS,
+  isAlternative,
+  scoreAnswer,
+  type GivenAnswer,
+  type ScoredItem,
+  type Verdict,
+} from "./scoring";
+import { isCardResponse, type ActivityType } from "./teaching";
 
 /** An item's text, and all else that an answer to it may be right by. */
-export type MarkableItem = BlankedSentence & ItemKey;
+export type MarkableItem = ScoredItem & ItemKey;
 
 /** Of equal marks, the first. */
 export function bestMark<Mark extends Verdict>(first: Mark, ...others: Mark[]): Mark {
@@ -52,8 +58,8 @@ export function markAnswer(item: MarkableItem, given: GivenAnswer): Verdict {
 }
 
 /** Only these can be accepted. A reading is passed for one student, and a card is not an answer. */
-export function isTypedAnswer({ activityType }: GivenAnswer): boolean {
-  return activityType !== "vocab" && activityType !== "speaking";
+export function isTypedAnswer(given: GivenAnswer): boolean {
+  return given.activityType !== "speaking" && !isCardResponse(given);
 }
 
 export function hasWords(text: string): boolean {

@@ -1,19 +1,23 @@
-import { closestModel, type ScoredItem } from "./scoring";
+import type { MarkableItem } from "./corrected-marks";
+import { closestModel, type GivenAnswer, type ScoredItem } from "./scoring";
 import type { ActivityType } from "./teaching";
 import { alignWords, hasSameWords } from "./text/align";
-import { checkBlanks } from "./text/blanks";
+import { BLANK_SEPARATOR, blankSpans, checkBlanks } from "./text/blanks";
 import { punctuationSlips } from "./text/punctuation";
 import type { Comparison } from "./text/readings";
 import { markSpans, type Segment } from "./text/segments";
 import type { Span } from "./text/words";
+import { isNumberInDigits } from "./vocabulary";
 
-/** What differs between a typed sentence and the model answer that it came closest to. */
+/** Where a typed answer differs from the model answer that it came closest to. */
 export interface Differences {
   /** The model answer, with the missed words or punctuation marked. */
   model: Segment[];
-  /** The answer, with its wrong and added words or punctuation marked. */
+  /** A typed sentence, with its wrong and added words or punctuation marked. */
   written: Segment[];
   onlyPunctuation: boolean;
+  /** Whether each blank was filled right. */
+  blanks: boolean[];
 }
 
 const unmatched = (words: (Span & { matched: boolean })[]) => words.filter((word) => !word.matched);
@@ -32,22 +36,31 @@ function slipsIn(reference: string, answer: string, comparison: Comparison) {
 }
 
 export function markDifferences(
-  item: ScoredItem,
-  activityType: "dictation" | "composition",
-  answer: string,
+  item: MarkableItem,
+  { activityType, answer }: GivenAnswer,
 ): Differences {
-  const { model } = closestModel(item, activityType, answer);
-  const slips = slipsIn(model, answer, activityType);
+  if (activityType === "fillBlank") {
+    const blanks = checkBlanks(item, answer);
+    const model = markSpans(item.english, unmatched(blanks));
+    return {
+      model,
+      written: [],
+      onlyPunctuation: false,
+      blanks: blanks.map(({ matched }) => matched),
+    };
+  }
+  const comparison = activityType === "composition" ? activityType : "dictation";
+  const accepted = item.accepted?.filter((other) => other.activityType === activityType) ?? [];
+  const others = [...(item.alternatives ?? []), ...accepted.map((other) => other.answer)];
+  const alternatives = activityType === "composition" ? others : [];
+  const { model } = closestModel({ ...item, alternatives }, comparison, answer);
+  const slips = slipsIn(model, answer, comparison);
   return {
     model: markSpans(model, slips.reference),
     written: markSpans(answer, slips.answer),
     onlyPunctuation: slips.onlyPunctuation,
+    blanks: [],
   };
-}
-
-/** True when the words are the model answer's own, so only punctuation is left to blame. */
-export function differsOnlyInPunctuation(reference: string, answer: string): boolean {
-  return slipsIn(reference, answer, "composition").onlyPunctuation;
 }
 
 /** The book's sentence, with each place marked that any of the answers missed. */
@@ -71,4 +84,14 @@ export function markMissedWords(
 /** A transcript, with the words marked that are not the sentence's. */
 export function markExtraWords(reference: string, heard: string): Segment[] {
   return markSpans(heard, slipsIn(reference, heard, "speaking").answer);
+}
+
+/** Digits where a blank or a spelling test has a number in letters. The app asks again. */
+export function shouldBeSpeltOut(item: ScoredItem, { activityType, answer }: GivenAnswer): boolean {
+  if (activityType === "vocab") return isNumberInDigits(item.english, answer);
+  if (activityType !== "fillBlank") return false;
+  const typed = answer.split(BLANK_SEPARATOR);
+  return blankSpans(item).some(({ start, end }, index) =>
+    isNumberInDigits(item.english.slice(start, end), typed[index] ?? ""),
+  );
 }

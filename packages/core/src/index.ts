@@ -22,5 +22,6 @@ export * from "./text/saying/say-text";
 export * from "./text/segments";
 export * from "./text/words";
 export * from "./totals";
+export * from "./vocabulary";
 // Types only: the zod values are at `@english-homework/core/schemas`, off the app's first load.
 export type * from "./schemas";

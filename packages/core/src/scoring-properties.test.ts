@@ -86,8 +86,7 @@ it("marking loses no character, and scores stay within 0 to 100", () => {
   holds(anyText, anyText, (english, answer) => {
     const { model, written } = markDifferences(
       { english, blankWordIndexes: [] },
-      "composition",
-      answer,
+      { activityType: "composition", answer },
     );
     expect([model, written].map((parts) => parts.map((part) => part.text).join(""))).toEqual([
       english,

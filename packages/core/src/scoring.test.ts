@@ -1,7 +1,7 @@
 import { describe, expect, it } from "vitest";
 import {
   blankSegments,
-  differsOnlyInPunctuation,
+  markDifferences,
   markExtraWords,
   markMissedWords,
   normalise,
@@ -104,7 +104,9 @@ describe("composition", () => {
     ["yes, i do", false],
     ["yes, i really do", false],
   ])("blames punctuation for %j: %s", (answer, expected) => {
-    expect(differsOnlyInPunctuation("Yes, I do.", answer)).toBe(expected);
+    expect(
+      markDifferences(plain("Yes, I do."), { activityType: "composition", answer }).onlyPunctuation,
+    ).toBe(expected);
   });
 });
 

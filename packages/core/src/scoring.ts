@@ -2,18 +2,22 @@ import { roundedPercent } from "./percent";
 import {
   DICTATION_PASS_SCORE,
   SPEAKING_PASS_SCORE,
-  VOCAB_KNEW,
   type ActivityType,
+  type VocabMode,
 } from "./teaching";
-import { alignWords, hasSameWords, type Alignment } from "./text/align";
+import { alignerFor, alignWords, hasSameWords, type Alignment } from "./text/align";
 import { BLANK_SEPARATOR, checkBlanks, type BlankedSentence } from "./text/blanks";
 import { normalise } from "./text/normalise";
 import { punctuationSlips } from "./text/punctuation";
+import { isWordKnown } from "./vocabulary";
 
 export interface Verdict {
   score: number;
   correct: boolean;
 }
+
+/** The activities in which a whole sentence is typed. */
+export type SentenceActivity = Extract<ActivityType, "dictation" | "composition">;
 
 export interface GivenAnswer {
   activityType: ActivityType;
@@ -25,6 +29,9 @@ export interface GivenAnswer {
 export interface ScoredItem extends BlankedSentence {
   /** Other right answers in the activity at hand. For fill-blank, each is a whole answer. */
   alternatives?: readonly string[];
+  /** How a word is asked, and the meaning that a student may have to choose. */
+  vocabMode?: VocabMode;
+  translation?: string;
 }
 
 export const FULL_MARKS: Verdict = { score: 100, correct: true };
@@ -43,29 +50,33 @@ export function answerIdentity(activityType: ActivityType, answer: string): stri
   return parts.map(normalise).join(BLANK_SEPARATOR);
 }
 
-export function scoreVocab(answer: string): Verdict {
-  const correct = answer === VOCAB_KNEW;
-  return { score: correct ? 100 : 0, correct };
-}
-
 export function scoreFillBlank(sentence: BlankedSentence, answer: string): Verdict {
   const blanks = checkBlanks(sentence, answer);
   const right = blanks.filter((blank) => blank.matched).length;
   return { score: roundedPercent(right, blanks.length), correct: right === blanks.length };
 }
 
+/** Scores one typed sentence against any model answer. */
+function scorerFor(activityType: SentenceActivity, answer: string) {
+  const alignWith = alignerFor(answer, activityType);
+  const normalised = normalise(answer);
+  return (model: string): Verdict => {
+    if (normalised !== "" && normalised === normalise(model)) return FULL_MARKS;
+    const alignment = alignWith(model);
+    const score = wordAccuracy(alignment);
+    if (activityType === "dictation") return { score, correct: score >= DICTATION_PASS_SCORE };
+    const isMatch =
+      hasSameWords(alignment) && punctuationSlips(alignment, model, answer).reference.length === 0;
+    return { score, correct: isMatch };
+  };
+}
+
 export function scoreDictation(reference: string, answer: string): Verdict {
-  const score = wordAccuracy(alignWords(reference, answer, "dictation"));
-  return { score, correct: score >= DICTATION_PASS_SCORE };
+  return scorerFor("dictation", answer)(reference);
 }
 
 export function scoreComposition(reference: string, answer: string): Verdict {
-  if (isSameText(reference, answer)) return FULL_MARKS;
-  const alignment = alignWords(reference, answer, "composition");
-  const correct =
-    hasSameWords(alignment) &&
-    punctuationSlips(alignment, reference, answer).reference.length === 0;
-  return { score: wordAccuracy(alignment), correct };
+  return scorerFor("composition", answer)(reference);
 }
 
 export function scoreTake(reference: string, recognisedText: string): Verdict {
@@ -98,15 +109,15 @@ export function takesOf({ answer, takes }: GivenAnswer): string[] {
 /** The model answer that a typed sentence comes closest to. Of equals, the book's own. */
 export function closestModel(
   { english, alternatives = [] }: ScoredItem,
-  activityType: "dictation" | "composition",
+  activityType: SentenceActivity,
   answer: string,
 ): { model: string; verdict: Verdict } {
-  const score = activityType === "dictation" ? scoreDictation : scoreComposition;
+  const score = scorerFor(activityType, answer);
   const merit = ({ score, correct }: Verdict) => score + Number(correct);
-  let closest = { model: english, verdict: score(english, answer) };
+  let closest = { model: english, verdict: score(english) };
   for (const model of alternatives) {
     if (merit(closest.verdict) === merit(FULL_MARKS)) break;
-    const verdict = isSameText(model, answer) ? FULL_MARKS : score(model, answer);
+    const verdict = score(model);
     if (merit(verdict) > merit(closest.verdict)) closest = { model, verdict };
   }
   return closest;
@@ -122,7 +133,7 @@ export function scoreAnswer(item: ScoredItem, given: GivenAnswer): Verdict {
   const { activityType, answer } = given;
   switch (activityType) {
     case "vocab":
-      return scoreVocab(answer);
+      return isWordKnown(item, answer) ? FULL_MARKS : { score: 0, correct: false };
     case "fillBlank":
       return isAlternative(item, given) ? FULL_MARKS : scoreFillBlank(item, answer);
     case "dictation":

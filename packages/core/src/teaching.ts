@@ -7,8 +7,18 @@ export const ACTIVITY_TYPES = [
 ] as const;
 export type ActivityType = (typeof ACTIVITY_TYPES)[number];
 
+/** Flip cards, choosing the meaning, or spelling the word. */
+export const VOCAB_MODES = ["cards", "choose", "spell"] as const;
+export type VocabMode = (typeof VOCAB_MODES)[number];
+
 export const VOCAB_KNEW = "knew";
 export const VOCAB_UNKNOWN = "unknown";
+export const MEANING_CHOICES = 4;
+
+/** A flip card's response, which is the student's own word and no answer to be judged. */
+export function isCardResponse(given: { activityType: ActivityType; answer: string }): boolean {
+  return given.activityType === "vocab" && [VOCAB_KNEW, VOCAB_UNKNOWN].includes(given.answer);
+}
 
 export const DICTATION_PASS_SCORE = 90;
 export const DICTATION_PLAYS = 3;

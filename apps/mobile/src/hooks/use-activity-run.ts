@@ -1,8 +1,10 @@
 import {
   applyAnswer,
+  isCounted,
   untouchedProgress,
   type Homework,
   type StudentProgress,
+  type Verdict,
 } from "@english-homework/core";
 import { useRef, useState } from "react";
 import {
@@ -39,6 +41,7 @@ export function useActivityRun({ place, homework, activity, items }: ActivityRun
   const run = useDraftStore((drafts) => drafts.runs[runKey]) ?? NEW_RUN;
   const [turn, setTurn] = useState<Turn>({ number: 0, skipped: [] });
   const [saveFailed, setSaveFailed] = useState(false);
+  const [saved, setSaved] = useState<{ turn: number; verdict: Verdict; counted: boolean }>();
   const saving = useRef<{ turn: number; saved: Promise<boolean> }>(undefined);
 
   const practice = place.practiceItemIds !== undefined;
@@ -72,6 +75,7 @@ export function useActivityRun({ place, homework, activity, items }: ActivityRun
     setSaveFailed(!scored);
     if (!scored) saving.current = undefined;
     if (!scored || session.closed.aborted) return false;
+    setSaved({ turn: turn.number, verdict: scored, counted: isCounted(progress, item.id) });
     const deadline = { dueDate: homework.dueDate, timeZone: session.user.timeZone };
     if (practice) note(() => ({ practice: applyAnswer(progress, scored, deadline) }));
     if (place.activityType === "vocab" && !scored.correct)
@@ -84,10 +88,14 @@ export function useActivityRun({ place, homework, activity, items }: ActivityRun
     setTurn((now) => (now.number === turn.number ? { number: now.number + 1, skipped } : now));
   }
 
+  const answered = saved?.turn === turn.number ? saved : undefined;
+  const result = answered?.counted && progress.results.find(({ itemId }) => itemId === item?.id);
+
   const view: ItemViewProps<Item> | undefined = item && {
     assignmentId: place.assignmentId,
     item,
     practice,
+    verdict: result || answered?.verdict,
     draft: run.items[item.id] ?? {},
     async saveDraft(patch) {
       // A late reply must not write into the next user's drafts.

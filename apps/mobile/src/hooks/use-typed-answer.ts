@@ -1,32 +1,53 @@
-import { BLANK_SEPARATOR, type Sentence } from "@english-homework/core";
+import {
+  BLANK_SEPARATOR,
+  blankSpans,
+  markDifferences,
+  shouldBeSpeltOut,
+  type ActivityType,
+  type Differences,
+} from "@english-homework/core";
 import { useState } from "react";
+import type { Item } from "@/types/homework";
 import type { ItemViewProps } from "@/types/item-view";
+import { markableOf } from "@/utils/homework/item-queue";
+import { useSettled } from "./use-settled";
 
 export type TypedAnswer = ReturnType<typeof useTypedAnswer>;
 
 /** The fields of a typed item, from the first letter to the checked answer. */
 export function useTypedAnswer(
-  { draft, saveDraft, save, next }: ItemViewProps<Sentence>,
-  fieldCount = 1,
+  activityType: ActivityType,
+  { item, draft, saveDraft, save, verdict, next, skip }: ItemViewProps<Item>,
 ) {
+  const key = markableOf(item);
+  const fieldCount = activityType === "fillBlank" ? blankSpans(key).length : 1;
   const [typed, setTyped] = useState(() =>
     Array.from({ length: fieldCount }, (_, index) => draft.typed?.[index] ?? ""),
   );
-  const [sent, setSent] = useState<string[]>();
+  const [sent, setSent] = useState<{ fields: string[]; differences: Differences }>();
+  const [needsLetters, setNeedsLetters] = useState(false);
+  const feedbackSeen = useSettled(sent !== undefined);
   const empty = typed.every((text) => text.trim() === "");
 
   async function check() {
+    const given = { activityType, answer: typed.join(BLANK_SEPARATOR) };
+    if (shouldBeSpeltOut(key, given)) return setNeedsLetters(true);
+    if (!(await save({ answer: given.answer }))) return;
+    const differences = markDifferences(key, given);
     // Of two quick calls the first is the one that is saved, so it is also the one that is shown.
-    if (await save({ answer: typed.join(BLANK_SEPARATOR) })) setSent((first) => first ?? typed);
+    setSent((first) => first ?? { fields: typed, differences });
   }
 
   return {
-    fields: sent ?? typed,
+    fields: sent?.fields ?? typed,
     empty,
-    /** The answer, once it is on disk. */
-    checked: sent?.join(BLANK_SEPARATOR),
+    /** Digits were typed where the spelling of a number is asked for. */
+    needsLetters,
+    /** Given once the answer is on disk. */
+    checked: sent && verdict && { ...verdict, ...sent.differences },
     check: () => void check(),
     next,
+    skip,
     // A checked field ignores typing and stays editable, which keeps the keyboard up.
     type(index: number, text: string) {
       if (sent) return;
@@ -34,12 +55,13 @@ export function useTypedAnswer(
         at === index ? text.replace(/\p{Cc}/gu, " ") : before,
       );
       setTyped(fields);
+      setNeedsLetters(false);
       saveDraft({ typed: fields }).catch(console.warn);
     },
-    /** Checks the answer, and the second time goes on. */
+    /** Checks the answer, and goes on once its feedback has been on show for a moment. */
     enter() {
-      if (sent) next();
-      else if (!empty) void check();
+      if (feedbackSeen) next();
+      else if (!sent && !empty) void check();
     },
   };
 }

@@ -51,6 +51,8 @@ test("the app mounts and completes an activity, with the keyboard's Enter alone"
     fireEvent.changeText(await field(), text);
     fireEvent(await field(), "submitEditing");
     expect(within(await screen.findByTestId("feedback")).getByText(expected)).toBeTruthy();
+    await screen.findByRole("button", { name: "Next", disabled: false });
+    await act(() => new Promise((resolve) => setTimeout(resolve)));
     fireEvent(await field(), "submitEditing");
   }
 
@@ -60,12 +62,12 @@ test("the app mounts and completes an activity, with the keyboard's Enter alone"
   );
 });
 
-test("every word right but a comma is Almost, and its score of 100 is not Perfect", async () => {
+test("every word right but a comma is amber, and its score of 100 is not Perfect", async () => {
   await begin("composition");
   for (const [text, verdict] of [
     ["It's raining", "Correct"],
     ["I like green tea", "Correct"],
-    ["Yes I do", "Almost"],
+    ["Yes I do", "Every word is right"],
   ]) {
     fireEvent.changeText(await field(), text);
     await press("Check");
@@ -73,7 +75,7 @@ test("every word right but a comma is Almost, and its score of 100 is not Perfec
     await press("Next");
   }
   await screen.findByLabelText("Score: 100");
-  expect(screen.getByText("Great work!")).toBeTruthy();
+  expect(screen.getByText("So close!")).toBeTruthy();
 });
 
 test("homework withdrawn while it is open says No access, one tap from Today", async () => {

@@ -11,7 +11,10 @@ export function PlayerScreen({ route, navigation }: StackProps<"Player">) {
   const { assignmentId, activityType } = place;
 
   function end({ status, results }: StudentProgress) {
-    if (status !== "done") return navigation.popTo("Assignment", { assignmentId });
+    if (status !== "done") {
+      if (!place.practiceItemIds) showToast(t`What you skipped is waiting for you here.`);
+      return navigation.popTo("Assignment", { assignmentId });
+    }
     if (place.practiceItemIds) {
       showToast(
         t`Practice finished: ${{ right: results.filter(({ correct }) => correct).length }} of ${{ total: results.length }} right`,

@@ -9,7 +9,7 @@ import { perSession } from "@/services/session/per-session";
 import type { UserSession } from "@/services/session/user-session";
 import type { ActivityKey, Item } from "@/types/homework";
 import type { GivenItemAnswer } from "@/types/item-view";
-import { englishOf } from "@/utils/homework/item-queue";
+import { markableOf } from "@/utils/homework/item-queue";
 import { planToday, wantedOffline } from "@/utils/homework/today-plan";
 import { useClockStore } from "./clock-store";
 
@@ -57,7 +57,7 @@ export async function saveAnswer(
   given: GivenItemAnswer,
 ) {
   const scored: GivenAnswer = { ...given, activityType };
-  const verdict = markAnswer({ blankWordIndexes: [], ...item, english: englishOf(item) }, scored);
+  const verdict = markAnswer(markableOf(item), scored);
   const createdAt = new Date().toISOString();
   const attempt = { ...given, id: newId(), assignmentId, activityType, itemId: item.id, createdAt };
   await homeworkServices(session).work.answer({ attempt, ...verdict });

@@ -1,4 +1,4 @@
-import type { Attempt } from "@english-homework/core";
+import type { Attempt, ItemResult, Verdict } from "@english-homework/core";
 import type { Take } from "./speaking";
 
 /** What is kept of an unfinished item across a restart. */
@@ -23,6 +23,8 @@ export interface ItemViewProps<Item> {
   saveDraft: (patch: ItemDraft) => Promise<void>;
   /** True once the answer is on disk. A second call makes no second attempt. */
   save: (given: GivenItemAnswer) => Promise<boolean>;
+  /** The saved answer's mark. It follows the server's, so a teacher's correction shows at once. */
+  verdict?: Verdict & Pick<ItemResult, "accepted">;
   next: () => void;
   /** Moves on and leaves the item not done. */
   skip: () => void;

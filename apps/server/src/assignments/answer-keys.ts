@@ -75,6 +75,7 @@ export async function readAnswerKey(db: Database, id: string): Promise<Assignmen
     items.set(item.id, {
       ...textOf(item),
       kind: item.kind,
+      vocabMode: row.vocabMode,
       formerTexts: item.formerTexts,
       accepted: item.accepted.filter(({ assignmentId }) => assignmentId !== id),
       corrections: corrections.filter(({ itemId }) => itemId === item.id),

@@ -6,6 +6,7 @@ import {
 } from "@english-homework/core";
 import type { Database } from "../db/database";
 import { ApiError, notFound } from "../http/errors";
+import { canChooseMeanings } from "../textbooks/meaning-choices";
 
 /** One of the academy's units, with its present items in order. */
 export async function loadUnit(db: Database, academyId: string, unitId: string) {
@@ -41,9 +42,16 @@ export async function loadContent(
     if (ids.length > 0) return JSON.stringify(ids);
     throw new ApiError(422, "empty_activity", `The unit "${titles.title}" has no ${kind}s`);
   };
+  const vocabMode = (activityTypes.includes("vocab") && choices.vocabMode) || "cards";
+  const words = items.filter((item) => item.kind === "word");
+  if (vocabMode === "choose" && !(await canChooseMeanings(trx, unitId, words))) {
+    const message = `"${titles.textbookTitle}" has too few different meanings to choose from`;
+    throw new ApiError(422, "too_few_meanings", message);
+  }
   return {
     ...titles,
     unitId,
+    vocabMode,
     activityTypes: JSON.stringify(activityTypes),
     wordIds: idsOf("word"),
     sentenceIds: idsOf("sentence"),

@@ -17,6 +17,7 @@ import { notFound } from "../http/errors";
 import { loadAssignedItems } from "./answer-keys";
 import { findProgress, toStudentProgress, withUntouched } from "./progress-rows";
 import { toSentence, toVocabWord } from "../textbooks/items";
+import { loadMeaningChoices } from "../textbooks/meaning-choices";
 import { activitiesOf, itemIdsOf, owedOf, toAssignment, toOwnShare } from "./rows";
 import {
   isNotExcused,
@@ -137,8 +138,14 @@ export async function loadHomeworkItems(db: Database, row: AssignmentsTable) {
   const { word, sentence } = itemIdsOf(row);
   const items = await loadAssignedItems(db, row);
   const inOrder = (ids: string[]) => ids.flatMap((id) => items.get(id) ?? []);
+  const { unitId, vocabMode } = row;
+  const words = inOrder(word);
+  const choices = vocabMode === "choose" ? await loadMeaningChoices(db, unitId, words) : undefined;
   return {
-    words: inOrder(word).map(toVocabWord),
+    words: words.map((item) => ({
+      ...toVocabWord(item),
+      ...(vocabMode !== "cards" && { vocabMode, choices: choices?.get(item.id) }),
+    })),
     sentences: inOrder(sentence).map(toSentence),
   };
 }

@@ -16,6 +16,7 @@ export function toAssignment(row: AssignmentsTable): Assignment {
     title,
     textbookTitle,
     activityTypes,
+    vocabMode: row.vocabMode,
     dueDate,
     createdBy,
     createdAt,

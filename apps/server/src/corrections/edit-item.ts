@@ -162,6 +162,7 @@ function activitiesMarkedBy({ before, after }: Edit): readonly ActivityType[] {
   if (before.english !== after.english) return ACTIVITY_TYPES;
   return [
     ...(isSameValue(sentenceOf(before), sentenceOf(after)) ? [] : ["fillBlank" as const]),
+    ...(before.translation === after.translation ? [] : ["vocab" as const]),
     ...(isSameValue(before.alternatives, after.alternatives)
       ? []
       : (["composition", "vocab"] as const)),

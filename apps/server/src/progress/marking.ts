@@ -2,13 +2,12 @@ import { setImmediate } from "node:timers/promises";
 import {
   bestMark,
   clampAnswerTime,
+  isCardResponse,
   itemKindOf,
   markAnswer,
   scoreSpeaking,
   takesOf,
   textsOf,
-  VOCAB_KNEW,
-  VOCAB_UNKNOWN,
   type ActivityType,
   type AttemptOutcome,
   type GivenAnswer,
@@ -56,13 +55,13 @@ async function markAttempt(context: Context, entry: { id: string }, receivedAt: 
   const attempt = attemptSchema.safeParse(entry).data;
   if (!attempt) return rejected(entry.id, "malformed");
   const { id, activityType, itemId } = attempt;
-  if (activityType === "vocab" && ![VOCAB_KNEW, VOCAB_UNKNOWN].includes(attempt.answer)) {
-    return rejected(id, "malformed");
-  }
   const key = await cachedAnswerKey(context, attempt.assignmentId);
   if (!key) return rejected(id, "notAssigned");
   const item = key.items.get(itemId);
   if (item?.kind !== itemKindOf(activityType)) return rejected(id, "unknownItem");
+  if (activityType === "vocab" && item.vocabMode === "cards" && !isCardResponse(attempt)) {
+    return rejected(id, "malformed");
+  }
 
   const createdAt = clampAnswerTime(attempt.createdAt, key.createdAt, receivedAt);
   return { ...markAgainst(item, attempt), id, key, activityType, itemId, createdAt, receivedAt };

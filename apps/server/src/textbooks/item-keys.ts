@@ -22,7 +22,7 @@ export async function loadKeyedItems(
 
   const withKey = (item: ItemsTable): KeyedItem => ({
     ...item,
-    formerTexts: (editsOf.get(item.id) ?? []).map(({ before: { translation, ...text } }) => text),
+    formerTexts: (editsOf.get(item.id) ?? []).map(({ before }) => before),
     accepted: (acceptedFor.get(originOf(item)) ?? [])
       .filter((accepted) => stillHolds(accepted, item))
       .map(({ activityType, answer, assignmentId }) => ({ activityType, answer, assignmentId })),

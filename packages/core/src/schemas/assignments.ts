@@ -2,11 +2,12 @@ import { z } from "zod";
 import { ACTIVITY_TYPES } from "../teaching";
 import { activityTypeSchema, daySchema, idSchema, instantSchema, scoreSchema } from "./common";
 import { studentProgressSchema } from "./progress";
-import { sentenceSchema, vocabWordSchema } from "./textbooks";
+import { sentenceSchema, vocabModeSchema, vocabWordSchema } from "./textbooks";
 
 /** How a unit is practised, whether it is assigned alone or in a plan. */
 export const assignmentChoicesSchema = z.object({
   activityTypes: z.array(activityTypeSchema).min(1).max(ACTIVITY_TYPES.length),
+  vocabMode: vocabModeSchema.optional().describe("How vocabulary is asked. The default is cards."),
 });
 export type AssignmentChoices = z.infer<typeof assignmentChoicesSchema>;
 

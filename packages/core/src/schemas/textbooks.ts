@@ -1,5 +1,8 @@
 import { z } from "zod";
+import { VOCAB_MODES } from "../teaching";
 import { activityTypeSchema, idSchema } from "./common";
+
+export const vocabModeSchema = z.enum(VOCAB_MODES);
 
 const textFields = {
   english: z.string(),
@@ -8,7 +11,11 @@ const textFields = {
 };
 const alternativesSchema = z.array(z.string()).optional().describe("Other right English.");
 
-const formerTextSchema = z.object({ ...textFields, alternatives: alternativesSchema });
+const formerTextSchema = z.object({
+  ...textFields,
+  alternatives: alternativesSchema,
+  translation: z.string().optional(),
+});
 export type FormerText = z.infer<typeof formerTextSchema>;
 
 const acceptedAnswerKeySchema = z.object({ activityType: activityTypeSchema, answer: z.string() });
@@ -32,7 +39,13 @@ const itemFields = {
 export const sentenceSchema = z.object({ ...itemFields, ...textFields, translation: z.string() });
 export type Sentence = z.infer<typeof sentenceSchema>;
 
-export const vocabWordSchema = z.object({ ...itemFields, term: z.string(), meaning: z.string() });
+export const vocabWordSchema = z.object({
+  ...itemFields,
+  term: z.string(),
+  meaning: z.string(),
+  vocabMode: vocabModeSchema.optional().describe("How the assignment asks it. Left out for cards."),
+  choices: z.array(z.string()).optional().describe("For `choose`: its meaning among wrong ones."),
+});
 export type VocabWord = z.infer<typeof vocabWordSchema>;
 
 /** A word or a sentence, as teachers' views quote it. */

@@ -60,7 +60,7 @@ function bestMatches(model: ReadText, answer: ReadText, addedWordCost: number) {
   const possible = matchesOf(model, answer);
   const earnedFrom = tableOf(model, answer, possible, addedWordCost);
   const matches: Match[] = [];
-  for (let row = 0, column = 0; row < model.words.length; ) {
+  for (let row = 0, column = 0; row < model.words.length;) {
     const best = earnedFrom(row, column);
     const match = matchesAt(possible, row, column).find(
       ({ to, answerTo }) => (to - row) * MATCH + earnedFrom(to, answerTo) === best,
@@ -82,7 +82,8 @@ export function alignReadTexts(
 ): Alignment {
   // Readers hesitate and repeat themselves, so only typed words can be too many.
   const { matches, credit } = bestMatches(model, given, comparison === "speaking" ? 0 : CREDIT);
-  const unmatched = ({ words }: ReadText) => words.map((word) => Object.assign({ matched: false }, word));
+  const unmatched = ({ words }: ReadText) =>
+    words.map((word) => Object.assign({ matched: false }, word));
   const [reference, answer] = [unmatched(model), unmatched(given)];
   for (const { from, to, answerFrom, answerTo } of matches) {
     for (const word of [...reference.slice(from, to), ...answer.slice(answerFrom, answerTo)]) {
@@ -93,16 +94,28 @@ export function alignReadTexts(
   return { reference, answer, matches, matchedCount, credit };
 }
 
+/** Reads an answer once, for aligning with each of several sentences. */
+export function alignerFor(answerText: string, comparison: Comparison) {
+  const read = (text: string, speakers: string[], isModel: boolean) =>
+    readText(splitWords(text, speakers), comparison, isModel);
+  let unlabelled: ReadText | undefined;
+  return (referenceText: string): Alignment => {
+    const speakers = speakersOf(referenceText);
+    const given =
+      speakers.length > 0
+        ? read(answerText, speakers, false)
+        : (unlabelled ??= read(answerText, [], false));
+    return alignReadTexts(read(referenceText, speakers, true), given, comparison);
+  };
+}
+
 /** Pairs the words of an answer with a sentence's, in order, in the way that scores best. */
 export function alignWords(
   referenceText: string,
   answerText: string,
   comparison: Comparison = "speaking",
 ): Alignment {
-  const speakers = speakersOf(referenceText);
-  const model = readText(splitWords(referenceText, speakers), comparison, true);
-  const given = readText(splitWords(answerText, speakers), comparison, false);
-  return alignReadTexts(model, given, comparison);
+  return alignerFor(answerText, comparison)(referenceText);
 }
 
 /** True when every word of each text has its match in the other. */

@@ -1,7 +1,6 @@
 import { alignReadTexts, hasSameWords } from "./align";
 import { foldLookalikes, normalise } from "./normalise";
 import { readText, type ReadText } from "./readings";
-import { isNumberWord } from "./saying/numbers";
 import { markSpans, type Segment } from "./segments";
 import { splitWords, wordSpanIn, type Span } from "./words";
 
@@ -90,17 +89,4 @@ export function checkBlanks(sentence: BlankedSentence, answer: string): CheckedB
       typed[index] ?? "",
     ),
   }));
-}
-
-/** The blanks, from 0, that spell out a number and were filled with digits. */
-export function blanksNeedingLetters(sentence: BlankedSentence, answer: string): number[] {
-  const typed = answer.split(BLANK_SEPARATOR);
-  return blankSpans(sentence).flatMap(({ start, end }, index) => {
-    const expected = splitWords(sentence.english.slice(start, end));
-    const isSpeltOut = expected.some(({ key }) => isNumberWord(key));
-    const hasDigits = (text = "") => /\d/.test(foldLookalikes(text));
-    return isSpeltOut && hasDigits(typed[index]) && !expected.some(({ key }) => hasDigits(key))
-      ? index
-      : [];
-  });
 }

@@ -24,7 +24,11 @@ function marksIn({ words, index }: Gap, isStopOptional: boolean): string {
   if (index === 0) gap = gap.replace(/[^"'(]/g, "");
   if (index === words.length) gap = gap.replace(/[.!?]/g, "");
   // Single or double quotes, and a comma inside or outside them, are a matter of house style.
-  const marks = gap.replace(/[\s~*_]/g, "").replaceAll("'", '"').replaceAll("/", ",").replace(/-+/g, "-");
+  const marks = gap
+    .replace(/[\s~*_]/g, "")
+    .replaceAll("'", '"')
+    .replaceAll("/", ",")
+    .replace(/-+/g, "-");
   return [...marks].sort().join("");
 }
 

@@ -37,7 +37,9 @@ const isInitial = (word: Word) => /^([a-z]|ph)$/.test(word.key);
 
 function closesUp(word?: Word, next?: Word): boolean {
   if (!word || !next || /\d/.test(word.key + next.key)) return false;
-  return word.gapAfter === "-" || (/^\. ?$/.test(word.gapAfter) && isInitial(word) && isInitial(next));
+  return (
+    word.gapAfter === "-" || (/^\. ?$/.test(word.gapAfter) && isInitial(word) && isInitial(next))
+  );
 }
 
 /** A hyphenated word or spaced initials, written closed: `e-mail`, `J. K.` */

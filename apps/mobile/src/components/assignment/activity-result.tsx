@@ -1,4 +1,4 @@
-import type { StudentProgress } from "@english-homework/core";
+import { isFlaggedWhenWrong } from "@english-homework/core";
 import { t } from "@lingui/core/macro";
 import { View } from "react-native";
 import { ClipButton } from "@/components/audio/clip-button";
@@ -15,37 +15,17 @@ import { SectionTitle } from "@/components/ui/section-title";
 import { Text } from "@/components/ui/text";
 import { useNextActivity } from "@/hooks/use-today";
 import type { Item, PlayerPlace } from "@/types/homework";
+import { describeResult } from "@/utils/homework/describe-result";
 import { englishOf, translationOf } from "@/utils/homework/item-queue";
 import { activityName } from "@/utils/wording";
 import type { OpenActivity } from "./homework-gate";
 
-interface ScoreCardProps {
-  activity: StudentProgress;
-  score: number;
-  wrong: number;
-}
-
-function praiseFor(score: number): string {
-  if (score >= 80) return t`Great work!`;
-  return score >= 50 ? t`Good effort!` : t`Keep practising!`;
-}
-
-function ScoreCard({
-  activity: { activityType, itemsTotal: total },
-  score,
-  wrong,
-}: ScoreCardProps) {
-  const right = total - wrong;
-  // Speaking counts the best take, and a composition can score 100 without being correct.
-  const tally =
-    activityType === "speaking"
-      ? t`${right} of ${total} well read`
-      : t`${right} of ${total} right the first time`;
+function ScoreCard({ score, praise, tally }: { score: number; praise: string; tally: string }) {
   return (
     <Card className="items-center gap-1 py-6">
       <ProgressRing percent={score} text={String(score)} label={t`Score`} size={120} />
       <Text variant="heading" className="mt-3 text-center">
-        {score === 100 && wrong === 0 ? t`Perfect!` : praiseFor(score)}
+        {praise}
       </Text>
       <Text variant="caption" className="text-center">
         {tally}
@@ -54,9 +34,17 @@ function ScoreCard({
   );
 }
 
-function WrongItems({ items, onPractise }: { items: Item[]; onPractise: () => void }) {
+interface WrongItemsProps {
+  items: Item[];
+  /** They may be good English, which the teacher judges. */
+  flagged: boolean;
+  onPractise: () => void;
+}
+
+function WrongItems({ items, flagged, onPractise }: WrongItemsProps) {
+  const title = flagged ? t`Different from the book` : t`Wrong items`;
   return (
-    <View role="region" aria-label={t`Wrong items`} className="gap-3">
+    <View role="region" aria-label={title} className="gap-3">
       {/* First, so that a long list cannot hide it. */}
       <View className="gap-1.5">
         <Button icon="repeat" label={t`Practise wrong items again`} onPress={onPractise} />
@@ -64,7 +52,12 @@ function WrongItems({ items, onPractise }: { items: Item[]; onPractise: () => vo
           {t`Practice does not change your score.`}
         </Text>
       </View>
-      <SectionTitle title={t`Wrong items`} />
+      <SectionTitle title={title} />
+      {flagged && (
+        <Text variant="label" tone="warning">
+          {t`Your teacher will see what you wrote, and may accept it.`}
+        </Text>
+      )}
       <RowGroup>
         {items.map((item) => (
           <Row
@@ -126,8 +119,14 @@ export function ActivityResult({
         />
       ) : (
         <>
-          <ScoreCard score={score} activity={activity} wrong={wrong.length} />
-          {wrong.length > 0 && <WrongItems items={wrong} onPractise={practise} />}
+          <ScoreCard score={score} {...describeResult(activity, homework.vocabMode)} />
+          {wrong.length > 0 && (
+            <WrongItems
+              items={wrong}
+              flagged={isFlaggedWhenWrong(activityType)}
+              onPractise={practise}
+            />
+          )}
         </>
       )}
       {next && leave}

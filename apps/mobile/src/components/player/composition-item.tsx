@@ -8,11 +8,11 @@ import { SentenceField } from "./sentence-field";
 import { TypedFrame } from "./typed-frame";
 
 export function CompositionItem(props: ItemViewProps<Sentence>) {
-  const typing = useTypedAnswer(props);
+  const typing = useTypedAnswer("composition", props);
   return (
     <TypedFrame
       activityType="composition"
-      item={props.item}
+      english={props.item.english}
       task={t`Write this in English.`}
       typing={typing}
     >

@@ -45,11 +45,11 @@ function LimitedPlay({ item, draft, saveDraft }: ItemViewProps<Sentence>) {
 
 export function DictationItem(props: ItemViewProps<Sentence>) {
   const { item } = props;
-  const typing = useTypedAnswer(props);
+  const typing = useTypedAnswer("dictation", props);
   return (
     <TypedFrame
       activityType="dictation"
-      item={item}
+      english={item.english}
       task={t`Listen, and type the whole sentence.`}
       typing={typing}
     >

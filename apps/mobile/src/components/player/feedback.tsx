@@ -12,13 +12,19 @@ import { haptics } from "@/services/haptics";
 const LOOKS = {
   correct: { name: msg`Correct`, tone: "done", icon: "checkmark-circle" },
   incorrect: { name: msg`Incorrect`, tone: "danger", icon: "close-circle" },
-  // Neither is correct, but a red cross would punish every right word, or an honest "Didn't know".
-  almost: { name: msg`Almost`, tone: "warning", icon: "alert-circle" },
+  // None is correct, but a red cross would punish good English, or an honest "Didn't know".
+  punctuation: { name: msg`Every word is right`, tone: "warning", icon: "alert-circle" },
+  different: { name: msg`Different from the book`, tone: "warning", icon: "flag" },
+  unanswered: { name: msg`No answer`, tone: "warning", icon: "help-circle" },
   notYet: { name: msg`Not yet`, tone: "warning", icon: "refresh-circle" },
 } as const;
 
+const HAPTICS = { done: haptics.success, warning: haptics.tap, danger: haptics.error };
+
+export type Outcome = keyof typeof LOOKS;
+
 interface FeedbackProps {
-  outcome: keyof typeof LOOKS;
+  outcome: Outcome;
   score?: number;
   /** The model answer. */
   children: ReactNode;
@@ -30,14 +36,13 @@ interface FeedbackProps {
 export function Feedback({ score, outcome, children, note, onNext }: FeedbackProps) {
   const settled = useSettled();
   const { name, tone, icon } = LOOKS[outcome];
-  const correct = outcome === "correct";
   const verdict = i18n.t(name);
   const points = score === undefined ? "" : t`Score ${score}`;
 
   useEffect(() => {
-    (correct ? haptics.success : haptics.error)();
+    HAPTICS[tone]();
     AccessibilityInfo.announceForAccessibility(`${verdict}. ${points}`);
-  }, [correct, points, verdict]);
+  }, [tone, points, verdict]);
 
   return (
     <>
@@ -51,7 +56,7 @@ export function Feedback({ score, outcome, children, note, onNext }: FeedbackPro
           <View className="gap-1.5 px-4 py-3">
             <View className="flex-row flex-wrap items-center gap-1.5">
               <Icon name={icon} size={22} tone={tone} />
-              <Text variant="section" tone={tone} className="grow">
+              <Text variant="section" tone={tone} className="flex-1">
                 {verdict}
               </Text>
               <Text weight="bold" tone={tone}>

@@ -1,4 +1,4 @@
-import { blankSpans, isSameText, MAX_ANSWER_LENGTH, type Sentence } from "@english-homework/core";
+import { MAX_ANSWER_LENGTH, type Sentence } from "@english-homework/core";
 import { t } from "@lingui/core/macro";
 import { useEffect, useEffectEvent, useRef } from "react";
 import { View, type TextInput } from "react-native";
@@ -23,17 +23,17 @@ function usePlayOnOpening(item: Sentence) {
 
 export function FillBlankItem(props: ItemViewProps<Sentence>) {
   const { item } = props;
-  const blankCount = blankSpans(item).length;
-  const typing = useTypedAnswer(props, blankCount);
+  const typing = useTypedAnswer("fillBlank", props);
+  const { checked } = typing;
+  const blankCount = typing.fields.length;
   const inputs = useRef<(TextInput | null)[]>([]);
-  const checked = typing.checked !== undefined;
   const size = isLongSentence(item.english) ? "section" : "heading";
   usePlayOnOpening(item);
 
-  function renderBlank(index: number, expected: string) {
+  function renderBlank(index: number) {
     const value = typing.fields[index] ?? "";
     const movesOn = !checked && index < blankCount - 1;
-    const mark = isSameText(value, expected) ? "right" : "wrong";
+    const mark = checked?.correct || checked?.blanks[index] ? "right" : "wrong";
     return (
       <BlankField
         key={`blank ${index}`}
@@ -54,7 +54,7 @@ export function FillBlankItem(props: ItemViewProps<Sentence>) {
   return (
     <TypedFrame
       activityType="fillBlank"
-      item={item}
+      english={item.english}
       task={t`Listen, and type the missing words.`}
       typing={typing}
     >
@@ -70,7 +70,7 @@ export function FillBlankItem(props: ItemViewProps<Sentence>) {
                     {text}
                   </Text>
                 ) : (
-                  renderBlank(blank, text)
+                  renderBlank(blank)
                 ),
               )}
             </View>

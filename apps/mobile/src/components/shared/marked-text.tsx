@@ -6,11 +6,18 @@ import { formatList } from "@/utils/wording";
 
 interface MarkedTextProps extends TextProps {
   segments: readonly Segment[];
-  /** Missed words are red and underlined. Extra ones, which cost nothing, are struck through. */
+  /** Missed words are underlined, and extra ones struck through. */
   mark?: "missed" | "extra";
+  /** Of the missed words. Amber where they may not be a mistake. */
+  markTone?: "danger" | "warning";
 }
 
-export function MarkedText({ segments, mark = "missed", ...props }: MarkedTextProps) {
+export function MarkedText({
+  segments,
+  mark = "missed",
+  markTone = "danger",
+  ...props
+}: MarkedTextProps) {
   const sentence = segments.map(({ text }) => text).join("");
   const marked = segments.filter((segment) => segment.marked).map(({ text }) => text);
   const spoken =
@@ -25,7 +32,7 @@ export function MarkedText({ segments, mark = "missed", ...props }: MarkedTextPr
             key={index}
             // The role that browsers read out as highlighted. React Native's types lack it.
             {...(Platform.OS === "web" && { role: "mark" as "none" })}
-            tone={mark === "missed" ? "danger" : "secondary"}
+            tone={mark === "missed" ? markTone : "secondary"}
             className={mark === "missed" ? "underline" : "line-through"}
           >
             {text}

@@ -1,4 +1,4 @@
-import { isFlaggedWhenWrong } from "@english-homework/core";
+import { isCardResponse, isFlaggedWhenWrong } from "@english-homework/core";
 import { plural, t } from "@lingui/core/macro";
 import type { Tone } from "@/constants/theme";
 import type { IconName } from "@/types/icon";
@@ -56,16 +56,17 @@ export function describeFeedRow(row: FeedRow): FeedLine {
 
   // A word that was not known comes round again within the homework itself.
   const repeat = activityType === "vocab" ? t`another try` : t`practice`;
+  const isCard = isCardResponse({ activityType, answer });
   const what = (verdict: string) => dotted(activity, verdict, practice && repeat);
   if (correct) {
     return {
       icon: "checkmark",
       tone: "done",
-      what: what(activityType === "vocab" ? t`knew it` : t`right`),
+      what: what(isCard ? t`knew it` : t`right`),
       detail: item.english,
     };
   }
-  if (activityType === "vocab")
+  if (isCard)
     return { icon: "close", tone: "danger", what: what(t`didn't know`), detail: item.english };
   const detail = t`${{ answer: quoteAnswer(activityType, answer) }} for “${{ model: item.english }}”`;
   return isFlaggedWhenWrong(activityType)

@@ -1,4 +1,9 @@
-import { itemKindOf, type ActivityType, type StudentProgress } from "@english-homework/core";
+import {
+  itemKindOf,
+  type ActivityType,
+  type MarkableItem,
+  type StudentProgress,
+} from "@english-homework/core";
 import type { HomeworkItems, Item } from "@/types/homework";
 
 export function itemsOf(items: HomeworkItems, activityType: ActivityType): Item[] {
@@ -7,6 +12,14 @@ export function itemsOf(items: HomeworkItems, activityType: ActivityType): Item[
 
 export const englishOf = (item: Item) => ("term" in item ? item.term : item.english);
 export const translationOf = (item: Item) => ("term" in item ? item.meaning : item.translation);
+
+/** A word or a sentence, as marking takes it. */
+export const markableOf = (item: Item): MarkableItem => ({
+  blankWordIndexes: [],
+  ...item,
+  english: englishOf(item),
+  translation: translationOf(item),
+});
 
 export const withLast = (ids: readonly string[], id: string) => [
   ...ids.filter((other) => other !== id),

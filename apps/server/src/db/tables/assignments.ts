@@ -1,4 +1,4 @@
-import type { Day } from "@english-homework/core";
+import type { Day, VocabMode } from "@english-homework/core";
 import type { Flag, Json, Time } from "./columns";
 
 export interface PlansTable {
@@ -15,6 +15,7 @@ export interface AssignmentsTable {
   title: string;
   textbookTitle: string;
   activityTypes: Json;
+  vocabMode: VocabMode;
   wordIds: Json;
   sentenceIds: Json;
   dueDate: Day;

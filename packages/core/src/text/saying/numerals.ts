@@ -110,7 +110,8 @@ function withSuffix(figure: string, suffix: string, place: Place): string[] {
     const decades = figure.length === 4 ? years(figure) : cardinals(figure);
     return decades.map((decade) => `${decade.replace(/y$/, "ie")}s`);
   }
-  const names = place.word.text.endsWith("G") && suffix === "g" ? [] : unitNames(suffix, figure, place);
+  const names =
+    place.word.text.endsWith("G") && suffix === "g" ? [] : unitNames(suffix, figure, place);
   if (names.length === 0) {
     const said = /^([ap]\.?m|[a-z])$/.test(suffix) ? letterByLetter(suffix) : suffix;
     return inTurn(bareFigures(figure, place, suffix), [said]);
