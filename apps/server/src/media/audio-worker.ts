@@ -10,6 +10,8 @@ const MAX_TAKE_SECONDS = MAX_AUDIO_MS / 1000;
 const MAX_SYNTHESISED_SECONDS = 600;
 
 const tasks = {
+  wake: async () => void (await import("mediabunny")),
+
   speakAsMp3: async (text: string) =>
     encodeMp3(await decodeAudio(await synthesise(text), MAX_SYNTHESISED_SECONDS)),
 

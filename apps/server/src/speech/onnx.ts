@@ -15,8 +15,8 @@ export function loadModel(path: string): Promise<InferenceSession> {
 export const floats = (data: Float32Array, shape: number[]): Tensor =>
   new ort.Tensor("float32", data, shape);
 
-export const integer = (value: number, shape: number[]): Tensor =>
-  new ort.Tensor("int64", BigInt64Array.of(BigInt(value)), shape);
+export const integers = (values: number[], shape: number[]): Tensor =>
+  new ort.Tensor("int64", BigInt64Array.from(values, BigInt), shape);
 
 export const flag = (value: boolean): Tensor => new ort.Tensor("bool", [value]);
 

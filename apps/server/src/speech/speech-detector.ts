@@ -1,4 +1,4 @@
-import { floats, floatsOf, integer, loadModel, outputOf } from "./onnx";
+import { floats, floatsOf, integers, loadModel, outputOf } from "./onnx";
 import { SAMPLE_RATE } from "../audio/sample-rate";
 import { speechFiles } from "./speech-files";
 import { FRAME_SAMPLES, SPEECH_PROBABILITY } from "./stretches";
@@ -9,12 +9,12 @@ const CONTEXT_SAMPLES = 64;
 const FRAMES_BEFORE_FRESH_START = 16;
 
 /** Gives, for each frame, the probability that someone is speaking in it. */
-type SpeechDetector = (samples: Float32Array) => Promise<number[]>;
+export type SpeechDetector = (samples: Float32Array) => Promise<number[]>;
 
 export async function loadSpeechDetector(): Promise<SpeechDetector> {
   const model = await loadModel(speechFiles.detector);
   const freshState = floats(new Float32Array(2 * 128), [2, 1, 128]);
-  const sr = integer(SAMPLE_RATE, [1]);
+  const sr = integers([SAMPLE_RATE], [1]);
 
   return async (samples) => {
     const padded = new Float32Array(CONTEXT_SAMPLES + samples.length);

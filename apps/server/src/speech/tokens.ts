@@ -13,3 +13,17 @@ export function textOf(token: number): string {
 export function tokensOf(word: string): number[] {
   return tokenizer.encode(word, false, true);
 }
+
+/** A lone space isn't among them, since it starts a numeral. */
+export const PUNCTUATION_TOKENS = tokenizer.vocabById.flatMap((_, token) =>
+  /^(?! $)[^\p{L}\p{N}']+$/u.test(textOf(token)) ? token : [],
+);
+
+/** The first token of the word with its first letter in the other case, if the rest are the same. */
+export function otherCaseTokenOf(word: string): number | undefined {
+  const initial = word.charAt(0);
+  const flipped = initial === initial.toUpperCase() ? initial.toLowerCase() : initial.toUpperCase();
+  const [own, ...rest] = tokensOf(word);
+  const [other, ...otherRest] = tokensOf(flipped + word.slice(1));
+  return other !== own && otherRest.join() === rest.join() ? other : undefined;
+}

@@ -7,4 +7,8 @@ export const speechEndpoints = {
     form: speechFieldsSchema.extend({ audio: filePart }),
     reply: recognitionSchema,
   },
+  "POST /speech/prepare": {
+    summary: "Start loading the recogniser, so that a take sent soon does not wait for it",
+    access: "student",
+  },
 } satisfies Endpoints;

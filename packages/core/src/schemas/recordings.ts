@@ -6,6 +6,9 @@ import { idSchema, instantSchema, pageQuerySchema, scoreSchema, textSchema } fro
 export const speechFieldsSchema = z.object({ sentenceId: idSchema });
 export const recognitionSchema = z.object({
   recognisedText: z.string().describe("Empty when there was no speech."),
+  unclearWords: z
+    .array(z.int())
+    .describe("The sentence's words, counted from 0, that passed only narrowly."),
 });
 export type Recognition = z.infer<typeof recognitionSchema>;
 

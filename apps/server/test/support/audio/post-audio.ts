@@ -6,9 +6,11 @@ export function postAudio(
   as: { accessToken: string },
   fields: Record<string, string | number>,
   audio?: Uint8Array,
+  signal?: AbortSignal,
 ): Promise<Response> {
   return fetch(url, {
     method: "POST",
+    signal,
     body: formOf({ ...fields, audio }),
     headers: headersFor(as),
   });

@@ -1,0 +1,59 @@
+// Reads the decoder's logits: one row for each step, with a score for every token.
+import { sumOf } from "@english-homework/core";
+import { otherCaseTokenOf, PUNCTUATION_TOKENS, tokensOf } from "./tokens";
+
+const VOCABULARY_SIZE = 32_768;
+/** A token this far behind the likeliest adds nothing to a sum. */
+const NEGLIGIBLE = -14;
+const LEAST_LEFT_FOR_WORDS = 0.001;
+
+/** What the model thought of one word that it was told to write. */
+export interface WordEvidence {
+  /** Natural. Capitals, and a mark that the model would have put first, make no difference. */
+  logProbability: number;
+  /** How unsure it was of what comes at that place. */
+  entropy: number;
+}
+
+export function likeliestIn(logits: Float32Array): number {
+  let best = 0;
+  for (let token = 1; token < logits.length; token++) {
+    if ((logits[token] ?? 0) > (logits[best] ?? 0)) best = token;
+  }
+  return best;
+}
+
+function predictionAt(step: number, rows: Float32Array) {
+  const logits = rows.subarray(step * VOCABULARY_SIZE, (step + 1) * VOCABULARY_SIZE);
+  const highest = logits[likeliestIn(logits)] ?? 0;
+  let total = 0;
+  let weighted = 0;
+  for (let token = 0; token < logits.length; token++) {
+    const behind = (logits[token] ?? 0) - highest;
+    if (behind < NEGLIGIBLE) continue;
+    const weight = Math.exp(behind);
+    total += weight;
+    weighted += weight * behind;
+  }
+  return {
+    entropy: Math.log(total) - weighted / total,
+    probabilityOf: (token = -1) => Math.exp((logits[token] ?? -Infinity) - highest) / total,
+  };
+}
+
+/** `rows` are from feeding the words' own tokens through the decoder. */
+export function evidenceFor(words: string[], rows: Float32Array): WordEvidence[] {
+  let step = 0;
+  return words.map((word) => {
+    const [first, ...rest] = tokensOf(word);
+    const { probabilityOf, entropy } = predictionAt(step++, rows);
+    const leftForWords = 1 - sumOf(PUNCTUATION_TOKENS, probabilityOf);
+    const ofFirst =
+      (probabilityOf(first) + probabilityOf(otherCaseTokenOf(word))) /
+      Math.max(LEAST_LEFT_FOR_WORDS, leftForWords);
+    const ofRest = sumOf(rest, (token) =>
+      Math.log(predictionAt(step++, rows).probabilityOf(token)),
+    );
+    return { logProbability: Math.min(0, Math.log(ofFirst) + ofRest), entropy };
+  });
+}
