@@ -169,7 +169,7 @@ export default defineConfig(
   },
   {
     files: [
-      "apps/mobile/*.js",
+      "apps/mobile/{,plugins/}*.js",
       "**/*.cjs",
       "apps/mobile/**/*.test.{ts,tsx}",
       "apps/mobile/test*/**",

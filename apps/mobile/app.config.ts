@@ -28,15 +28,8 @@ const config: ExpoConfig = {
   },
   web: { output: "single", favicon: "./assets/favicon.png" },
   plugins: [
-    [
-      "expo-audio",
-      {
-        microphonePermission:
-          "The microphone is used only to score the sentences you read aloud, and to record those you choose to send to your teacher.",
-        enableBackgroundPlayback: false,
-        enableBackgroundRecording: false,
-      },
-    ],
+    "./plugins/with-languages",
+    ["expo-audio", { enableBackgroundPlayback: false, enableBackgroundRecording: false }],
     ["expo-secure-store", { faceIDPermission: false }],
     [
       "expo-splash-screen",

@@ -1,3 +1,4 @@
+/* global __dirname */
 const { formatter } = require("@lingui/format-po");
 const { readdirSync } = require("node:fs");
 const { basename, join } = require("node:path");

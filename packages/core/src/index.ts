@@ -11,6 +11,7 @@ export * from "./names";
 export * from "./percent";
 export * from "./progress";
 export * from "./record";
+export * from "./rejections";
 export * from "./scoring";
 export * from "./spreadsheet";
 export * from "./teaching";

@@ -1,5 +1,6 @@
 import { t } from "@lingui/core/macro";
 import { DeletionRow } from "@/components/settings/deletion-row";
+import { LanguageRows } from "@/components/settings/language-rows";
 import { MicrophoneRow } from "@/components/settings/microphone-row";
 import { SignOutRow } from "@/components/settings/sign-out-row";
 import { ThemeRows } from "@/components/settings/theme-rows";
@@ -27,6 +28,7 @@ export function SettingsScreen() {
       <RowGroup title={t`This device`}>
         <MicrophoneRow />
       </RowGroup>
+      <LanguageRows />
       <ThemeRows />
       <RowGroup title={t`Sign out or leave`}>
         <SignOutRow />

@@ -1,11 +1,15 @@
+import type { Credentials } from "@english-homework/core";
 import { t } from "@lingui/core/macro";
+import { useForm, type UseFormReturn } from "react-hook-form";
 import { View } from "react-native";
+import { InLanguage } from "@/components/shared/in-language";
+import { LanguageChips } from "@/components/sign-in/language-chips";
 import { SignInForm } from "@/components/sign-in/sign-in-form";
 import { Icon } from "@/components/ui/icon";
 import { Screen } from "@/components/ui/screen";
 import { Text } from "@/components/ui/text";
 
-export function SignInScreen() {
+function SignInPage({ form }: { form: UseFormReturn<Credentials> }) {
   return (
     <Screen>
       <View className="w-full max-w-md grow justify-center gap-6 self-center py-6">
@@ -21,11 +25,22 @@ export function SignInScreen() {
           </Text>
           <Text tone="secondary">{t`Use the ID and password from your academy.`}</Text>
         </View>
-        <SignInForm />
+        <SignInForm form={form} />
         <Text variant="label" tone="secondary" className="text-center">
           {t`No ID? Ask your academy`}
         </Text>
+        <LanguageChips />
       </View>
     </Screen>
+  );
+}
+
+export function SignInScreen() {
+  // Held out here, so that what was typed outlasts a change of language.
+  const form = useForm<Credentials>({ defaultValues: { loginId: "", password: "" } });
+  return (
+    <InLanguage>
+      <SignInPage form={form} />
+    </InLanguage>
   );
 }

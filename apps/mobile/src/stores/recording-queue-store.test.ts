@@ -83,7 +83,7 @@ test.each([
   [
     "a refusal is set aside with its reason",
     new Reply(422, { code: "audio_empty", message: "No sound." }),
-    "No sound.",
+    "audio_empty",
   ],
   ["a fault stays queued", new Reply(500), undefined],
   ["a proxy's 404 stays queued", new Reply(404, ""), undefined],

@@ -28,5 +28,6 @@ export interface UnsentAnswer extends Verdict {
 
 /** An answer that the server rejected for good. */
 export interface SetAsideAnswer extends UnsentAnswer {
+  /** A code, which `explainSetAside` words. */
   reason: string;
 }

@@ -5,7 +5,7 @@ export interface QueuedRecording extends Required<RecordingFields> {
   english: string;
   audioName: string;
   createdAt: string;
-  /** Why it was set aside. It is not sent again unless the student asks. */
+  /** The code of why it was set aside. It is not sent again unless the student asks. */
   refusal?: string;
 }
 

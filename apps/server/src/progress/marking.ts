@@ -56,9 +56,9 @@ async function markAttempt(context: Context, entry: { id: string }, receivedAt: 
   if (!attempt) return rejected(entry.id, "malformed");
   const { id, activityType, itemId } = attempt;
   const key = await cachedAnswerKey(context, attempt.assignmentId);
-  if (!key) return rejected(id, "notAssigned");
+  if (!key) return rejected(id, "not_assigned");
   const item = key.items.get(itemId);
-  if (item?.kind !== itemKindOf(activityType)) return rejected(id, "unknownItem");
+  if (item?.kind !== itemKindOf(activityType)) return rejected(id, "unknown_item");
   if (activityType === "vocab" && item.vocabMode === "cards" && !isCardResponse(attempt)) {
     return rejected(id, "malformed");
   }

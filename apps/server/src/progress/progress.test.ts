@@ -172,7 +172,12 @@ describe("rejection", () => {
     ];
     const { results, progress } = await send(answer(0), ...bad, answer(2));
     expect(results.slice(1, -1)).toEqual(
-      bad.map(({ id }) => ({ id, status: "rejected", reason: expect.any(String) })),
+      bad.map(({ id }) => ({
+        id,
+        status: "rejected",
+        code: expect.any(String),
+        reason: expect.any(String),
+      })),
     );
     expect(progress).toMatchObject([{ itemsDone: 2 }]);
   });

@@ -74,7 +74,7 @@ async function store(
   sheet: Worksheet | undefined,
 ): Promise<AttemptOutcome> {
   const { id } = attempt;
-  const outcome = (await sheet?.record(attempt)) ?? rejected(id, "notAssigned");
+  const outcome = (await sheet?.record(attempt)) ?? rejected(id, "not_assigned");
   if (outcome.status !== "rejected") return outcome;
   // It may have been stored before the homework ended, and only the reply lost.
   const { rows: earlier } = await findAttempt(trx, { id, studentId: student.id });

@@ -92,9 +92,9 @@ export class Worksheet {
     const { id, activityType, itemId, createdAt } = attempt;
     const { withdrawnAt, leftAt } = this.standing;
     const before = this.activities.find((row) => row.activityType === activityType);
-    if (!before) return rejected(id, "unknownItem");
-    if (withdrawnAt !== null && createdAt > withdrawnAt) return rejected(id, "withdrawn");
-    if (leftAt !== null && createdAt > leftAt) return rejected(id, "left");
+    if (!before) return rejected(id, "unknown_item");
+    if (withdrawnAt !== null && createdAt > withdrawnAt) return rejected(id, "homework_withdrawn");
+    if (leftAt !== null && createdAt > leftAt) return rejected(id, "left_class");
 
     // A duplicate is announced too: the server that stored it may have died before it could.
     this.answeredAt.set(activityType, createdAt);
@@ -111,7 +111,7 @@ export class Worksheet {
     const row = { ...given, ...correctedMark(attempt, given, corrections) };
     const after = isOpen ? applyAnswer(before, toScoredAnswer(row), this.deadline) : before;
     const isPractice = !row.counted && after === before;
-    if (isPractice && !(await this.hasRoomFor(attempt))) return rejected(id, "tooMuchPractice");
+    if (isPractice && !(await this.hasRoomFor(attempt))) return rejected(id, "too_much_practice");
     this.storedIds.add(id);
     await insertAttempt(this.trx, {
       ...row,

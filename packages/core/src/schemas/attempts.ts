@@ -1,5 +1,6 @@
 import { z } from "zod";
 import { MAX_ANSWER_LENGTH, MAX_ATTEMPTS_PER_BATCH, MAX_ID_LENGTH } from "../limits";
+import { REJECTIONS } from "../rejections";
 import { SPEAKING_TAKES } from "../teaching";
 import { activityTypeSchema, idSchema, instantSchema, textSchema } from "./common";
 import { studentProgressSchema } from "./progress";
@@ -30,7 +31,11 @@ export const attemptBatchSchema = z.object({
 export const attemptOutcomeSchema = z.object({
   id: z.string(),
   status: z.enum(["accepted", "duplicate", "rejected"]),
-  reason: z.string().optional().describe("Why it was rejected, in words for the student."),
+  code: z
+    .string()
+    .optional()
+    .describe(`Why it was rejected: ${Object.keys(REJECTIONS).join(", ")}.`),
+  reason: z.string().optional().describe("The same in English."),
 });
 export type AttemptOutcome = z.infer<typeof attemptOutcomeSchema>;
 

@@ -8,6 +8,7 @@ import { Text } from "@/components/ui/text";
 import { useDelivery } from "@/hooks/use-delivery";
 import { useSession } from "@/hooks/use-session";
 import { useColors } from "@/hooks/use-theme";
+import { explainSetAside } from "@/services/sending/set-aside-wording";
 import { takeAudioUri } from "@/services/speaking/take-audio";
 import { recordingQueueOf } from "@/stores/recording-queue-store";
 import { showFailure } from "@/stores/toast-store";
@@ -60,7 +61,9 @@ export function UnsentCard({ entry }: { entry: QueuedRecording }) {
         {delivery && <DeliveryPill {...delivery} />}
       </RecordingSummary>
       <Text variant="caption" tone={entry.refusal ? "danger" : undefined}>
-        {entry.refusal ?? t`Saved on this device. It goes to your teacher as soon as it can.`}
+        {entry.refusal
+          ? explainSetAside(entry.refusal)
+          : t`Saved on this device. It goes to your teacher as soon as it can.`}
       </Text>
       {entry.refusal && <SetAsideActions entry={entry} />}
     </Card>

@@ -25,7 +25,7 @@ export function MarkedText({
       ? t`${sentence} Marked: ${{ words: formatList(marked) }}`
       : undefined;
   return (
-    <Text accessibilityLabel={spoken} {...props}>
+    <Text lang="en" accessibilityLabel={spoken} {...props}>
       {segments.map(({ text, marked }, index) =>
         marked ? (
           <Span

@@ -1,7 +1,7 @@
 import { MAX_LOGIN_ID_LENGTH, MAX_PASSWORD_LENGTH, type Credentials } from "@english-homework/core";
 import { t } from "@lingui/core/macro";
 import { useState } from "react";
-import { Controller, useForm } from "react-hook-form";
+import { Controller, useFormState, type UseFormReturn } from "react-hook-form";
 import { Button } from "@/components/ui/button";
 import { Card } from "@/components/ui/card";
 import { IconButton } from "@/components/ui/icon-button";
@@ -13,12 +13,11 @@ import { SignInNotice } from "./sign-in-notice";
 
 const AS_TYPED = { autoCapitalize: "none", autoCorrect: false, spellCheck: false } as const;
 
-export function SignInForm() {
+export function SignInForm({ form }: { form: UseFormReturn<Credentials> }) {
   const [failure, setFailure] = useState<ApiError>();
   const [passwordShown, setPasswordShown] = useState(false);
-  const { control, handleSubmit, setFocus, formState } = useForm<Credentials>({
-    defaultValues: { loginId: "", password: "" },
-  });
+  const { control, handleSubmit, setFocus } = form;
+  const formState = useFormState({ control });
 
   const send = handleSubmit(async ({ loginId, password }) => {
     setFailure(undefined);
@@ -38,7 +37,7 @@ export function SignInForm() {
       <Controller
         control={control}
         name="loginId"
-        rules={{ validate: (loginId) => loginId.trim() !== "" || t`Enter your ID` }}
+        rules={{ validate: (loginId) => loginId.trim() !== "" }}
         render={({ field, fieldState }) => (
           <TextField
             {...AS_TYPED}
@@ -47,7 +46,7 @@ export function SignInForm() {
             icon="person-outline"
             value={field.value}
             onChangeText={field.onChange}
-            error={fieldState.error?.message}
+            error={fieldState.error && t`Enter your ID`}
             maxLength={MAX_LOGIN_ID_LENGTH}
             autoComplete="username"
             enterKeyHint="next"
@@ -60,7 +59,7 @@ export function SignInForm() {
       <Controller
         control={control}
         name="password"
-        rules={{ required: t`Enter your password` }}
+        rules={{ required: true }}
         render={({ field, fieldState }) => (
           <TextField
             {...AS_TYPED}
@@ -69,7 +68,7 @@ export function SignInForm() {
             icon="lock-closed-outline"
             value={field.value}
             onChangeText={field.onChange}
-            error={fieldState.error?.message}
+            error={fieldState.error && t`Enter your password`}
             maxLength={MAX_PASSWORD_LENGTH}
             secureTextEntry={!passwordShown}
             autoComplete="current-password"

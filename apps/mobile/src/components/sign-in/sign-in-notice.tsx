@@ -27,6 +27,8 @@ export function SignInNotice({ failure, onRetry }: SignInNoticeProps) {
     );
   }
   const { kind, status, retryAfterMs = MINUTE_MS } = failure;
+  if (failure.code === "console_account")
+    return <Banner tone="info" message={failureMessage(failure)} />;
   if (status === 403)
     return <Banner tone="danger" message={t`Account inactive, contact your academy`} />;
   if (status === 429) {

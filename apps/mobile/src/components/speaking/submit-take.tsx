@@ -6,6 +6,7 @@ import { Button } from "@/components/ui/button";
 import { Text } from "@/components/ui/text";
 import { useDelivery } from "@/hooks/use-delivery";
 import { useSession } from "@/hooks/use-session";
+import { explainSetAside } from "@/services/sending/set-aside-wording";
 import { recordingQueueOf } from "@/stores/recording-queue-store";
 import { showToast } from "@/stores/toast-store";
 import type { Delivery } from "@/types/recordings";
@@ -22,7 +23,9 @@ function explain(delivery: Delivery | undefined, number: number): string {
   if (!delivery)
     return t`Sends take ${number} for your teacher to hear. Your score is sent either way.`;
   if (delivery.status === "submitted") return t`Take ${number} is with your teacher.`;
-  return delivery.refusal ?? t`Saved on this device. It goes to your teacher as soon as it can.`;
+  return delivery.refusal
+    ? explainSetAside(delivery.refusal)
+    : t`Saved on this device. It goes to your teacher as soon as it can.`;
 }
 
 export function SubmitTake({ assignmentId, sentence, take, number }: SubmitTakeProps) {

@@ -6,6 +6,7 @@ import { Row, RowGroup } from "@/components/ui/row-group";
 import { Text } from "@/components/ui/text";
 import { activityIcons } from "@/constants/activity-icons";
 import { useUnsentWork } from "@/hooks/use-unsent-work";
+import { explainSetAside } from "@/services/sending/set-aside-wording";
 import type { SyncFacts } from "@/utils/homework/sync-status";
 import { activityName } from "@/utils/wording";
 
@@ -22,7 +23,10 @@ function UnsentRows({ title, answers, recordings }: UnsentGroup & { title: strin
           icon={activityIcons[group.activityType]}
           label={activityName(group.activityType)}
           value={plural({ answers: group.count }, { one: "# answer", other: "# answers" })}
-          detail={lines(group.title ?? t`Homework that was removed`, group.reason)}
+          detail={lines(
+            group.title ?? t`Homework that was removed`,
+            group.reason && explainSetAside(group.reason),
+          )}
         />
       ))}
       {recordings.map(({ id, english, refusal }) => (
@@ -30,7 +34,7 @@ function UnsentRows({ title, answers, recordings }: UnsentGroup & { title: strin
           key={id}
           icon={activityIcons.speaking}
           label={t`Recording`}
-          detail={lines(english, refusal)}
+          detail={lines(english, refusal && explainSetAside(refusal))}
         />
       ))}
     </RowGroup>

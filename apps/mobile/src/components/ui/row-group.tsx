@@ -34,6 +34,8 @@ export function RowGroup({ title, children }: { title?: string; children: ReactN
 
 interface RowProps {
   label: string;
+  /** Set where the label is the lesson's English. */
+  lang?: "en";
   icon?: IconName;
   detail?: string;
   value?: string;
@@ -52,6 +54,7 @@ const ROW = "min-h-control flex-row items-center gap-3 rounded-2xl px-4 py-3";
 
 export function Row({
   label,
+  lang,
   icon,
   detail,
   value,
@@ -69,7 +72,7 @@ export function Row({
       {icon && <Icon name={icon} tone={tone ?? "secondary"} />}
       <View className="flex-1">
         <View className="flex-row flex-wrap items-center justify-between gap-x-3">
-          <Text tone={tone} className="max-w-full">
+          <Text tone={tone} lang={lang} className="max-w-full">
             {label}
           </Text>
           {value ? (

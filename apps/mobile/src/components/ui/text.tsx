@@ -1,4 +1,4 @@
-import { Text as NativeText, type TextProps as NativeTextProps } from "react-native";
+import { Platform, Text as NativeText, type TextProps as NativeTextProps } from "react-native";
 import { TABULAR_DIGITS, type Ink } from "@/constants/theme";
 
 const INKS: Record<Ink, string> = {
@@ -37,11 +37,16 @@ const VARIANTS = {
 
 const HANGUL = /[\uac00-\ud7a3]/;
 
+const inLanguage = (language?: string) =>
+  Platform.OS === "web" ? { lang: language } : { accessibilityLanguage: language };
+
 type TextVariant = keyof typeof VARIANTS;
 
 interface SpanProps extends NativeTextProps {
   tone?: Ink;
   weight?: Weight;
+  /** For the lesson's English, so that it is spoken as English in any interface language. */
+  lang?: "en";
 }
 
 export interface TextProps extends SpanProps {
@@ -59,27 +64,31 @@ export function Text({
   weight,
   heading,
   tabular,
+  lang,
   className = "",
   ...props
 }: TextProps) {
   const look = VARIANTS[variant];
-  // Korean has spaces, but is otherwise broken at any syllable.
-  const breaks = HANGUL.test(String(props.children)) ? "web:break-keep" : "";
+  // Names and translations can be Korean in an English interface too.
+  const language = lang ?? (HANGUL.test(String(props.children)) ? "ko" : undefined);
   return (
     <NativeText
       {...(heading && { role: "heading", "aria-level": heading })}
       {...(tabular && { style: TABULAR_DIGITS })}
+      {...inLanguage(language)}
+      // With `break-keep`, this breaks Korean between its words and not at any syllable.
       lineBreakStrategyIOS="hangul-word"
-      className={`web:font-sans ${breaks} ${look.size} ${WEIGHTS[weight ?? look.weight]} ${INKS[tone ?? look.tone]} ${className}`}
+      className={`web:break-keep web:font-sans ${look.size} ${WEIGHTS[weight ?? look.weight]} ${INKS[tone ?? look.tone]} ${className}`}
       {...props}
     />
   );
 }
 
 /** Part of a Text. It keeps whatever it does not set. */
-export function Span({ tone, weight, className = "", ...props }: SpanProps) {
+export function Span({ tone, weight, lang, className = "", ...props }: SpanProps) {
   return (
     <NativeText
+      {...inLanguage(lang)}
       className={`${weight ? WEIGHTS[weight] : ""} ${tone ? INKS[tone] : ""} ${className}`}
       {...props}
     />

@@ -1,4 +1,5 @@
 import { t } from "@lingui/core/macro";
+import { sentenceFor } from "./failure-wording";
 
 export type FailureKind =
   /** The server could not be reached. */
@@ -6,7 +7,7 @@ export type FailureKind =
   | "timeout"
   /** 403 or 404. */
   | "noAccess"
-  /** Any other 4xx: the same request will fail again, and `message` says why. */
+  /** Any other 4xx: the same request will fail again, and `code` says why. */
   | "refused"
   /** 429 or 5xx. */
   | "retryable"
@@ -46,7 +47,7 @@ export const isLinkDown = (error: unknown): boolean =>
   ["offline", "timeout", "dropped"].includes(toApiError(error).kind);
 
 export function explainFailure(error: unknown): { title: string; advice: string } {
-  const { kind, code, message } = toApiError(error);
+  const { kind, code } = toApiError(error);
   const advice = t`Check your connection and try again.`;
   if (kind === "offline") return { title: t`You are offline`, advice };
   if (kind === "timeout") return { title: t`This is taking too long`, advice };
@@ -54,12 +55,13 @@ export function explainFailure(error: unknown): { title: string; advice: string 
     return { title: t`No access`, advice: t`It may have been removed, or it is not yours.` };
   return {
     title: t`Something went wrong`,
-    advice: kind === "refused" && code ? message : t`Try again in a moment.`,
+    advice: sentenceFor(code) ?? t`Try again in a moment.`,
   };
 }
 
 /** One line for a toast or banner. */
 export function failureMessage(error: unknown): string {
+  const { kind, code } = toApiError(error);
   const { title, advice } = explainFailure(error);
-  return toApiError(error).kind === "noAccess" ? title : t`${title}. ${advice}`;
+  return sentenceFor(code) ?? (kind === "noAccess" ? title : t`${title}. ${advice}`);
 }

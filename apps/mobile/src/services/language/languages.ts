@@ -1,6 +1,7 @@
 import "./plural-rules";
 import { setupI18n, type I18n } from "@lingui/core";
 import { getLocales } from "expo-localization";
+import ISO6391 from "iso-639-1";
 import { LANGUAGES, loadCatalogue } from "./catalogues";
 
 const SOURCE_LANGUAGE = "en";
@@ -26,3 +27,6 @@ export async function translatorFor(language: string): Promise<I18n> {
   translator.loadAndActivate(await loadLanguage(language));
   return translator;
 }
+
+/** A language's name in that language. Hermes has no `Intl.DisplayNames`. */
+export const languageName = (language: string) => ISO6391.getNativeName(language) || language;

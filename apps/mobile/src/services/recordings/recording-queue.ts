@@ -1,5 +1,4 @@
 import { compareText, type Recording } from "@english-homework/core";
-import { t } from "@lingui/core/macro";
 import { isLinkDown, toApiError, type ApiError } from "@/services/api/api-error";
 import { audioFiles } from "@/services/audio/audio-files";
 import type { UserSession } from "@/services/session/user-session";
@@ -19,11 +18,11 @@ interface StoredRecording {
 }
 
 /** Undefined where trying again may help. A reply with no code is a proxy's, and decides nothing. */
-function refusalOf({ kind, code, status, message }: ApiError): string | undefined {
-  if (status === 413) return t`This recording is too large to send.`;
+function refusalOf({ kind, code, status }: ApiError): string | undefined {
+  if (status === 413) return "audio_too_large";
   if (!code) return undefined;
-  if (kind === "noAccess") return t`No access. This homework is no longer open to you.`;
-  return kind === "refused" ? message : undefined;
+  if (kind === "noAccess") return "no_access";
+  return kind === "refused" ? code : undefined;
 }
 
 /** One user's submitted takes, kept on the device until the server has them. */
@@ -72,7 +71,7 @@ export function openRecordingQueue({ user, api, storage }: UserSession) {
 
   async function sendOne(queued: QueuedRecording, onSent: (recording: Recording) => void) {
     if (!(await files.uriOf(queued.audioName))) {
-      return write({ ...queued, refusal: t`The sound is no longer on this device.` });
+      return write({ ...queued, refusal: "audio_gone" });
     }
     try {
       const { id, sentenceId, assignmentId, durationMs, autoScore } = queued;

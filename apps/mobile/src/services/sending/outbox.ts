@@ -61,7 +61,7 @@ export function createOutbox({ userId, api, storage, onReceipt, onChange }: Outb
     for (const answer of batch) {
       const outcome = results.find(({ id }) => id === idOf(answer));
       if (outcome?.status !== "rejected" || already.has(outcome.id)) continue;
-      await rejected.append({ ...answer, reason: outcome.reason ?? "" });
+      await rejected.append({ ...answer, reason: outcome.code ?? "" });
     }
   }
 
