@@ -1,4 +1,4 @@
-import britishSpellings from "american-british-english-translator/data/british_spellings.json";
+import britishSpellings from "american-british-english-translator/data/british_spellings.json" with { type: "json" };
 import { firstOfGroups, wordSet } from "./word-set";
 
 /** The list pairs these with another word, or with a spelling that few Americans use. */
