@@ -41,6 +41,7 @@ const SERVER_LAYERS = [
   ["http"],
   ["context.ts"],
   ["events", "installation"],
+  ["voice-choice.ts"],
   ["settings.ts"],
   ["db", "storage", "workers"],
 ];

@@ -1,5 +1,5 @@
 import type { Page } from "@playwright/test";
-import { synthesise } from "../apps/server/src/voice/synthesise";
+import { synthesise } from "../apps/server/test/support/audio/synthesise";
 import { reviewRecording } from "../apps/server/src/recordings/review-recording";
 import { submitRecording } from "../apps/server/src/recordings/submit-recording";
 import { expectAccessible, expectNothingClipped } from "./support/accessibility";

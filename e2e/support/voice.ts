@@ -2,7 +2,7 @@ import { expect, type Page } from "@playwright/test";
 import { rm, writeFile } from "node:fs/promises";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
-import { synthesise } from "../../apps/server/src/voice/synthesise";
+import { synthesise } from "../../apps/server/test/support/audio/synthesise";
 import { chromiumOptions } from "../../scripts/chromium";
 import { test as base } from "./fixtures";
 

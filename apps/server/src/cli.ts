@@ -10,12 +10,14 @@ import { demoCommand } from "./demo/demo-command";
 import { ApiError } from "./http/errors";
 import { serveCommand } from "./serve-command";
 import { SettingsError } from "./settings";
+import { fetchVoiceCommand } from "./voice/fetch-voice-command";
 
 const program = new Command(manifest.name)
   .description(manifest.description)
   .version(manifest.version)
   .addCommand(demoCommand())
   .addCommand(serveCommand())
+  .addCommand(fetchVoiceCommand())
   .addCommand(adminCommand());
 
 /** What to say, with no stack, of what the user can put right: a setting, a port or a disk. */

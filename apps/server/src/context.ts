@@ -7,12 +7,14 @@ import { makeDataPrivate } from "./installation/private-files";
 import type { Settings } from "./settings";
 import type { FileStore } from "./storage/file-store";
 import { openFileStore } from "./storage/open-file-store";
+import { chooseVoice, type Voice } from "./voice-choice";
 
 /** What routes, the admin console and the demo all work with. */
 export interface Context {
   settings: Settings;
   db: Database;
   files: FileStore;
+  voice: Voice;
   now(): Date;
   /** Signs access tokens and playback links. Every process on one database has the same. */
   signingSecret: Uint8Array;
@@ -41,7 +43,8 @@ export async function openContext(
     await makeDataPrivate(settings.dataDir);
     if (!takesAnyFiles) await refuseOtherFiles({ settings, db, files });
     const signingSecret = await loadSigningSecret(db);
-    return { settings, db, files, now, signingSecret, live: new LiveNotifier(), close };
+    const voice = chooseVoice(settings);
+    return { settings, db, files, voice, now, signingSecret, live: new LiveNotifier(), close };
   } catch (error) {
     await close();
     throw error;

@@ -6,6 +6,7 @@ import { describeLastBackup } from "./admin/upkeep/last-backup";
 import { scheduleUpkeep } from "./admin/upkeep/schedule";
 import type { RunningServer } from "./server";
 import { readSettings, SettingsError, type Settings } from "./settings";
+import { describeVoice } from "./voice/describe-voice";
 
 /** Ctrl-C or a service manager's stop lets the requests under way finish. */
 export function closeOnSignal(server: RunningServer): void {
@@ -42,5 +43,6 @@ export function serveCommand(): Command {
       server.app.server.once("close", scheduleUpkeep(server, process.env));
       server.app.log.info(await describeLastBackup(server.context));
       if (!(await hasAnyAcademy(server.context.db))) console.error(emptyServerWarning(settings));
+      server.app.log.info(describeVoice(server.context));
     });
 }

@@ -1,4 +1,5 @@
-import { resolve } from "node:path";
+import { join, resolve } from "node:path";
+import envPaths from "env-paths";
 import { z } from "zod";
 import { packagePath } from "./package-path";
 import { readS3Settings, type S3Settings } from "./storage/s3-settings";
@@ -33,6 +34,12 @@ const environment = z
     REQUESTS_PER_MINUTE: wholeNumber(1, 100_000_000).default(6000),
     DAILY_BACKUPS: wholeNumber(0, 31).default(3),
     SPEECH_WORKERS: wholeNumber(1, 64).optional(),
+    VOICE: z.enum(["natural", "packaged"]).default("natural"),
+    VOICE_DIR: z
+      .string()
+      .default(join(envPaths("english-homework", { suffix: "" }).cache, "voice")),
+    CLIPS_AHEAD: z.stringbool("must be on or off").default(true),
+    HF_ENDPOINT: z.string().default("https://huggingface.co"),
   })
   .transform((env) => ({
     port: env.PORT,
@@ -47,6 +54,10 @@ const environment = z
     requestsPerMinute: env.REQUESTS_PER_MINUTE,
     dailyBackups: env.DAILY_BACKUPS,
     speechWorkers: env.SPEECH_WORKERS,
+    voice: env.VOICE,
+    voiceDir: resolve(env.VOICE_DIR),
+    clipsAhead: env.CLIPS_AHEAD,
+    modelHub: env.HF_ENDPOINT.replace(/\/$/, ""),
   }));
 
 export type Settings = z.output<typeof environment> & { s3: S3Settings | undefined };

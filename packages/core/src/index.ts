@@ -1,6 +1,7 @@
 export * from "./administration";
 export * from "./api";
 export * from "./class-progress";
+export * from "./clip-paths";
 export * from "./collections";
 export * from "./corrected-marks";
 export * from "./days";
@@ -21,6 +22,7 @@ export * from "./text/blanks";
 export * from "./text/normalise";
 export * from "./text/saying/say-text";
 export * from "./text/segments";
+export * from "./text/word-set";
 export * from "./text/words";
 export * from "./totals";
 export * from "./vocabulary";

@@ -131,10 +131,10 @@ export async function loadHomeworkDetail(
   assignmentId: string,
 ): Promise<HomeworkDetail> {
   const { row, homework } = await loadOwnHomework(context, student, assignmentId);
-  return { ...homework, ...(await loadHomeworkItems(context.db, row)) };
+  return { ...homework, ...(await loadHomeworkItems(context, row)) };
 }
 
-export async function loadHomeworkItems(db: Database, row: AssignmentsTable) {
+export async function loadHomeworkItems({ db, voice }: Context, row: AssignmentsTable) {
   const { word, sentence } = itemIdsOf(row);
   const items = await loadAssignedItems(db, row);
   const inOrder = (ids: string[]) => ids.flatMap((id) => items.get(id) ?? []);
@@ -143,9 +143,9 @@ export async function loadHomeworkItems(db: Database, row: AssignmentsTable) {
   const choices = vocabMode === "choose" ? await loadMeaningChoices(db, unitId, words) : undefined;
   return {
     words: words.map((item) => ({
-      ...toVocabWord(item),
+      ...toVocabWord(item, voice),
       ...(vocabMode !== "cards" && { vocabMode, choices: choices?.get(item.id) }),
     })),
-    sentences: inOrder(sentence).map(toSentence),
+    sentences: inOrder(sentence).map((item) => toSentence(item, voice)),
   };
 }

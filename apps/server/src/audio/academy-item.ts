@@ -12,7 +12,8 @@ export async function requireAcademyItem(
     .selectFrom("items")
     .innerJoin("units", "units.id", "items.unitId")
     .innerJoin("textbooks", "textbooks.id", "units.textbookId")
-    .select(["items.english", "items.audioKey", "textbooks.academyId"])
+    .selectAll("items")
+    .select("textbooks.academyId")
     .where("items.id", "=", id)
     .where("items.kind", "=", kind)
     .executeTakeFirstOrThrow(notFound);

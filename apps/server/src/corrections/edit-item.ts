@@ -148,7 +148,13 @@ async function saveEdits(
   stamp: { keyVersion: number; editedBy: string; editedAt: string },
 ) {
   for (const { item, before, after } of edits) {
-    await trx.updateTable("items").set(columnsOf(after)).where("id", "=", item.id).execute();
+    // A way to say the old English would hide the correction from listeners.
+    const sayAs = before.english === after.english ? item.sayAs : null;
+    await trx
+      .updateTable("items")
+      .set({ ...columnsOf(after), sayAs })
+      .where("id", "=", item.id)
+      .execute();
     const texts = { textBefore: JSON.stringify(before), textAfter: JSON.stringify(after) };
     await trx
       .insertInto("itemEdits")

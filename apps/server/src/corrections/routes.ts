@@ -20,13 +20,13 @@ export const correctionRoutes: Routes = async (app, { context }) => {
     );
   }
   serve("GET /assignments/:id/items", ({ user, params }) =>
-    listAssignedItems(context.db, user.id, params.id),
+    listAssignedItems(context, user.id, params.id),
   );
   serve("PATCH /sentences/:id", async ({ user, params: { id }, body }) =>
-    toSentence(await fixAssignedItem(context, user, { id, kind: "sentence" }, body)),
+    toSentence(await fixAssignedItem(context, user, { id, kind: "sentence" }, body), context.voice),
   );
   serve("PATCH /words/:id", async ({ user, params: { id }, body }) =>
-    toVocabWord(await fixAssignedItem(context, user, { id, kind: "word" }, body)),
+    toVocabWord(await fixAssignedItem(context, user, { id, kind: "word" }, body), context.voice),
   );
   serve("GET /accepted-answers", ({ user, query }) =>
     listAcceptedAnswers(context.db, user.academyId, query),

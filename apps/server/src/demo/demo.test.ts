@@ -8,10 +8,11 @@ import { runCommand } from "../../test/support/processes";
 import { startTestServer } from "../../test/support/test-server";
 import { readMarker, writeMarker } from "../admin/demo-folder";
 import { simulateClass } from "./simulate-class";
+import { IDLE_VOICE } from "../../test/support/idle-voice";
 import { startDemo } from "./start-demo";
 
 async function openDemo(options, env = {}) {
-  const server = await startDemo(options, { PORT: "0", ...env });
+  const server = await startDemo(options, { PORT: "0", ...IDLE_VOICE, ...env });
   onTestFinished(server.close);
   async function as(loginId) {
     const payload = { loginId, password: "demo1234" };

@@ -1,8 +1,11 @@
+import { forLater, wordAudioPath } from "@english-homework/core";
 import { afterAll, expect, test, vi } from "vitest";
 import { startTestServer } from "../../test/support/test-server";
 import { checkClip } from "../audio/academy-clip";
 import { decodeAudio } from "../audio/decode-audio";
 import { fixture } from "../../test/support/audio";
+import { toSentence } from "../textbooks/items";
+import { followChangeOfVoice } from "../voice/change-voice";
 
 const server = await startTestServer({ env: { LOG_LEVEL: "silent" } });
 afterAll(server.close);
@@ -65,4 +68,40 @@ test("a clip belongs to its academy and its kind", async () => {
   const { student: outsider } = await server.make.school();
   expect((await download(unit.sentences[1].audioPath, outsider)).status).toBe(403);
   expect((await download(`/words/${unit.sentences[1].id}/audio`)).status).toBe(404);
+});
+
+test("one word of a sentence has a clip of its own", async () => {
+  const sentence = unit.sentences[2];
+  const [word, whole] = [
+    await download(wordAudioPath(sentence, 3)),
+    await download(sentence.audioPath),
+  ];
+  expect(word).toMatchObject({ status: 200, type: "audio/mpeg" });
+  expect(word.bytes.length).toBeLessThan(whole.bytes.length);
+  expect((await download(wordAudioPath(sentence, 6))).status).toBe(404);
+  expect(await download(forLater(sentence.audioPath))).toEqual(whole);
+});
+
+test("a change of voice removes the old clips, and gives phones new addresses", async () => {
+  const [item] = await db
+    .selectFrom("items")
+    .selectAll()
+    .where("unitId", "=", unit.id)
+    .where("audioKey", "is", null)
+    .execute();
+  const keyVersions = () =>
+    db.selectFrom("units").select("keyVersion").where("id", "=", item.unitId).execute();
+  const natural = { name: "natural", id: "another", folder: "" };
+  await download(unit.sentences[2].audioPath);
+
+  await followChangeOfVoice(server.context);
+  expect(await files.list("synthesised/")).not.toEqual([]);
+  expect(await keyVersions()).toEqual([{ keyVersion: 0 }]);
+
+  await followChangeOfVoice({ ...server.context, voice: natural });
+  expect(await files.list("synthesised/")).toEqual([]);
+  expect(await keyVersions()).toEqual([{ keyVersion: 1 }]);
+  expect(toSentence(item, natural).audioPath).not.toBe(
+    toSentence(item, server.context.voice).audioPath,
+  );
 });

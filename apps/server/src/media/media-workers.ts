@@ -18,7 +18,7 @@ const defaultSpeechWorkers = () => Math.min(4, Math.max(1, availableParallelism(
 
 /**
  * All heavy work on audio, off the event loop. Decoding has a pool of its own, so a bad upload is
- * refused, and a clip is spoken, without waiting behind the takes being recognised.
+ * refused without waiting behind the takes being recognised.
  */
 export function createMediaWorkers(speechWorkers = defaultSpeechWorkers()) {
   const decoderCount = Math.ceil(speechWorkers / 4);
@@ -37,7 +37,6 @@ export function createMediaWorkers(speechWorkers = defaultSpeechWorkers()) {
     prepareScoring: scoring.prepare,
     isScoring: scoring.isScoring,
     recognise: (take: SentTake) => scoring.recognise(take).catch(refuse),
-    speakAsMp3: (text: string) => audio.run("speakAsMp3", [text]).catch(refuse),
     prepareRecording: (upload: Uint8Array) => audio.run("prepareRecording", [upload]).catch(refuse),
     close: () => Promise.all([audio.close(), scoring.close()]),
   };

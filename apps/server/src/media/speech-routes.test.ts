@@ -6,7 +6,7 @@ import { decodeAudio } from "../audio/decode-audio";
 import { fixture, FIXTURE_SENTENCE, joined, noise, silence, wavOf } from "../../test/support/audio";
 import { postAudio } from "../../test/support/audio/post-audio";
 import { encodeMp3 } from "../audio/make-playable";
-import { synthesise } from "../voice/synthesise";
+import { synthesise } from "../../test/support/audio/synthesise";
 import { request } from "../../test/support/http";
 import { startTestServer } from "../../test/support/test-server";
 

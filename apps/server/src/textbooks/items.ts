@@ -3,7 +3,9 @@ import type { ItemKey, QuotedItem, Sentence, VocabWord } from "@english-homework
 import { chunksOf } from "../db/chunks";
 import type { Database } from "../db/database";
 import type { ItemsTable } from "../db/tables";
+import type { Voice } from "../voice-choice";
 import { textOf } from "./item-text";
+import { synthesisedKey, utteranceOf } from "./utterance";
 
 export async function loadItems(db: Database, ids: string[]): Promise<Map<string, ItemsTable>> {
   const items = new Map<string, ItemsTable>();
@@ -31,12 +33,10 @@ export async function withQuotedItems<Row extends { itemId: string }>(db: Databa
   });
 }
 
-function audioPathOf({ id, kind, audioKey, english }: ItemsTable): string {
-  const version = createHash("sha256")
-    .update(audioKey ?? english)
-    .digest("hex")
-    .slice(0, 12);
-  return `/${kind}s/${id}/audio?v=${version}`;
+function audioPathOf(item: ItemsTable, voice: Voice): string {
+  const key = item.audioKey ?? synthesisedKey(voice, utteranceOf(item));
+  const version = createHash("sha256").update(key).digest("hex").slice(0, 12);
+  return `/${item.kind}s/${item.id}/audio?v=${version}`;
 }
 
 function keyOf(item: ItemsTable & Omit<ItemKey, "alternatives">): ItemKey {
@@ -49,16 +49,16 @@ function keyOf(item: ItemsTable & Omit<ItemKey, "alternatives">): ItemKey {
   };
 }
 
-export function toSentence(item: ItemsTable): Sentence {
+export function toSentence(item: ItemsTable, voice: Voice): Sentence {
   return {
     ...toQuotedItem(item),
     ...keyOf(item),
     unitId: item.unitId,
-    audioPath: audioPathOf(item),
+    audioPath: audioPathOf(item, voice),
   };
 }
 
-export function toVocabWord(item: ItemsTable): VocabWord {
+export function toVocabWord(item: ItemsTable, voice: Voice): VocabWord {
   const { id, unitId, english: term, translation: meaning } = item;
-  return { id, unitId, term, meaning, ...keyOf(item), audioPath: audioPathOf(item) };
+  return { id, unitId, term, meaning, ...keyOf(item), audioPath: audioPathOf(item, voice) };
 }

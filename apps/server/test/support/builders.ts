@@ -78,7 +78,7 @@ export function builders(context: Context) {
     });
   }
 
-  const unit = (at: HasId, content?: UnitContent) => addUnit(db, at.id, content);
+  const unit = (at: HasId, content?: UnitContent) => addUnit(context, at.id, content);
 
   /** Dictation, due today, unless told otherwise. */
   function assignment(by: Actor, to: HasId, of: HasId, changes: Partial<NewAssignment> = {}) {

@@ -4,6 +4,7 @@ import { createServer, type AddressInfo } from "node:net";
 import { setTimeout } from "node:timers/promises";
 import { promisify } from "node:util";
 import { packagePath } from "../../src/package-path";
+import { IDLE_VOICE } from "./idle-voice";
 
 type Env = Record<string, string>;
 
@@ -11,7 +12,10 @@ const START_LIMIT_MS = 90_000;
 
 const commandLine = (args: string[]) => [packagePath("dist/cli.js"), ...args];
 
-const optionsFor = (env: Env) => ({ cwd: packagePath(), env: { ...process.env, ...env } });
+const optionsFor = (env: Env) => ({
+  cwd: packagePath(),
+  env: { ...process.env, ...IDLE_VOICE, ...env },
+});
 
 /** Runs `english-homework` to its end, and rejects if it fails. */
 export function runCommand(args: string[], env: Env) {

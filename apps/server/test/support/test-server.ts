@@ -4,6 +4,7 @@ import { startServer } from "../../src/server";
 import { readSettings } from "../../src/settings";
 import { builders } from "./builders";
 import { freshData, type FreshData } from "./fresh-data";
+import { IDLE_VOICE } from "./idle-voice";
 import { openSocket, type ClientSocket } from "./open-socket";
 import { headersFor, type Caller } from "./http";
 
@@ -27,10 +28,13 @@ export async function startTestServer({
   const data = shared ?? (await freshData());
   // Tokens last a day, so that a test can move the clock a little without signing in again.
   const defaults = { PORT: "0", LOG_LEVEL: "error", ACCESS_TOKEN_SECONDS: "86400" };
-  const server = await startServer(readSettings({ ...defaults, ...data.env, ...env }), {
-    ...options,
-    now: () => (time ? new Date(time) : new Date()),
-  });
+  const server = await startServer(
+    readSettings({ ...defaults, ...IDLE_VOICE, ...data.env, ...env }),
+    {
+      ...options,
+      now: () => (time ? new Date(time) : new Date()),
+    },
+  );
   const sockets: ClientSocket[] = [];
 
   /** Calls the API as a user, or with `null` as nobody. `body` is the parsed reply. */

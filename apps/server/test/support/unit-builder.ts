@@ -1,5 +1,5 @@
 import { randomUUID } from "node:crypto";
-import type { Database } from "../../src/db/database";
+import type { Context } from "../../src/context";
 import type { ItemsTable } from "../../src/db/tables";
 import { writeTransaction } from "../../src/db/transactions";
 import { toSentence, toVocabWord } from "../../src/textbooks/items";
@@ -27,7 +27,7 @@ const SAMPLE: Required<UnitContent> = {
   ],
 };
 
-export function addUnit(db: Database, academyId: string, content: UnitContent = {}) {
+export function addUnit({ db, voice }: Context, academyId: string, content: UnitContent = {}) {
   const { textbook, title, words, sentences } = { ...SAMPLE, ...content };
   const id = randomUUID();
   const wordRows = words.map(itemOf(id, "word"));
@@ -57,8 +57,8 @@ export function addUnit(db: Database, academyId: string, content: UnitContent = 
       id,
       textbookId,
       title,
-      words: wordRows.map(toVocabWord),
-      sentences: sentenceRows.map(toSentence),
+      words: wordRows.map((row) => toVocabWord(row, voice)),
+      sentences: sentenceRows.map((row) => toSentence(row, voice)),
     };
   });
 }
@@ -77,6 +77,7 @@ function itemOf(unitId: string, kind: ItemsTable["kind"]) {
       signedBlanks: "[]",
       alternatives: "[]",
       originId: null,
+      sayAs: null,
       audioKey: null,
       retired: 0,
     };

@@ -58,6 +58,18 @@ export const quotedItemSchema = sentenceSchema.pick({
 });
 export type QuotedItem = z.infer<typeof quotedItemSchema>;
 
+export const clipQuerySchema = z.object({
+  for: z
+    .literal("later")
+    .optional()
+    .describe("Nobody is waiting to hear it. A clip that can't be made soon gets 503 busy."),
+});
+
+export const wordParamsSchema = z.object({
+  id: idSchema,
+  index: z.coerce.number().int().min(0).describe("Among the words that a score counts, from 0."),
+});
+
 export const unitSchema = z.object({
   id: idSchema,
   order: z.int(),

@@ -103,7 +103,7 @@ async function listItems(db: Database, academyId: string) {
     .orderBy("items.position")
     .execute();
   return writeCsv(
-    ["textbook", "unit", "type", "english", "translation", "alternatives"],
+    ["textbook", "unit", "type", "english", "translation", "alternatives", "sayAs"],
     rows.map((row) => ({
       ...row,
       type: row.kind,

@@ -117,7 +117,7 @@ export function importCommands() {
     "textbook",
     "Add or update textbook units from a file",
     "book.csv --academy sunrise --audio clips",
-    "textbook, unit, type (word or sentence), english, translation, alternatives and audio (optional)",
+    "textbook, unit, type (word or sentence), english, translation, alternatives, sayAs and audio (optional)",
   )
     .option("--audio <folder>", "where the audio column's files are (default: beside the file)")
     .action(withData(runTextbook));

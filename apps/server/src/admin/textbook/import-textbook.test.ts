@@ -1,6 +1,6 @@
 import { join } from "node:path";
 import { afterAll, beforeAll, beforeEach, expect, test } from "vitest";
-import { synthesise } from "../../voice/synthesise";
+import { synthesise } from "../../../test/support/audio/synthesise";
 import { packagePath } from "../../package-path";
 import { startTestServer } from "../../../test/support/test-server";
 import { WORKERS_FROM } from "../slow-tasks";
@@ -119,6 +119,25 @@ test("the academy's own clip is served, and outlasts a re-import of the list", a
   const headers = { authorization: `Bearer ${student.accessToken}` };
   const reply = await fetch(server.url + words[0].audioPath, { headers });
   expect(Buffer.from(await reply.arrayBuffer()).equals(clip)).toBe(true);
+});
+
+test("sayAs changes the clip of assigned homework, and a cell that can't be said is refused", async () => {
+  const importSaying = async (sayAs) => {
+    const content = `textbook,unit,type,english,translation,sayAs\nBook,Fish,word,bass,농어,${sayAs}`;
+    return admin("import-textbook", await scratchFile("book.csv", content));
+  };
+  await importSaying("");
+  const homework = await assignFirstUnit(["vocab"]);
+  const before = await homework();
+  expect((await importSaying("/beɪs/")).stdout).toContain("1 item kept");
+  const after = await homework();
+  expect(after.words[0].id).toBe(before.words[0].id);
+  expect(after.words[0].audioPath).not.toBe(before.words[0].audioPath);
+  expect(after.keyVersion).toBe(before.keyVersion + 1);
+  expect(rowsOf(await list("items"))[0].sayAs).toBe("/beɪs/");
+
+  await expect(importSaying("배스")).rejects.toThrow(/line 2: sayAs must be in English letters/);
+  await expect(importSaying("/b4s/")).rejects.toThrow(/line 2: sayAs has phonetics/);
 });
 
 test("many clips are checked in worker processes, with the same refusals", async () => {

@@ -3,6 +3,7 @@ import { countOpenAssignmentsOf } from "../../assignments/open-assignments";
 import type { Context } from "../../context";
 import { chunksOf } from "../../db/chunks";
 import type { Database } from "../../db/database";
+import { raiseKeyVersion } from "../../textbooks/key-version";
 import { requireAcademy } from "../academies";
 import { loggedTransaction, type Admin } from "../admin-log";
 import { plural } from "../plural";
@@ -76,6 +77,7 @@ async function applyPlan(trx: Database, plan: TextbookPlan): Promise<void> {
       )
       .execute();
   }
+  for (const unitId of plan.unitsWithNewSound) await raiseKeyVersion(trx, unitId);
   for (const chunk of chunksOf(plan.items)) {
     await trx
       .insertInto("items")
@@ -83,6 +85,7 @@ async function applyPlan(trx: Database, plan: TextbookPlan): Promise<void> {
       .onConflict((conflict) =>
         conflict.column("id").doUpdateSet(({ ref }) => ({
           position: ref("excluded.position"),
+          sayAs: ref("excluded.sayAs"),
           audioKey: ref("excluded.audioKey"),
           retired: ref("excluded.retired"),
         })),

@@ -26,6 +26,8 @@ export function planItems(
   const byUse = [...unit.items].sort((a, b) => b.retired - a.retired);
   const stored = new Map(byUse.map((item) => [identityOf(item.kind, textOf(item)), item]));
   const dropped = new Set(unit.items.filter((item) => !item.retired));
+  const byEnglish = new Map([...dropped].map((item) => [`${item.kind} ${item.english}`, item]));
+  const englishInFile = new Map(inFile.map(({ line, english }) => [line, english]));
   const added: ItemsTable[] = [];
   const seen = new Set<string>();
 
@@ -39,10 +41,15 @@ export function planItems(
     const position = seen.add(identity).size;
     const existing = stored.get(identity);
     const clip = clipOf(row);
-    const audioKey = clip === undefined ? (existing?.audioKey ?? null) : clip;
+    // A row whose translation or blanks changed still says the same words.
+    const present = existing ?? byEnglish.get(`${kind} ${row.english}`);
+    const audioKey = clip === undefined ? (present?.audioKey ?? null) : clip;
+    const sayAs = (englishInFile.get(row.line) === row.english && row.sayAs) || null;
+    const soundsTheSame = existing?.audioKey === audioKey && existing.sayAs === sayAs;
+    if (existing && !soundsTheSame) plan.unitsWithNewSound.add(unit.id);
     const inUse = existing !== undefined && dropped.delete(existing);
     plan.counts[inUse ? "kept" : (`${kind}s` as const)]++;
-    if (inUse && existing.position === position && existing.audioKey === audioKey) continue;
+    if (inUse && existing.position === position && soundsTheSame) continue;
     const item: ItemsTable = {
       ...(existing ?? {
         ...columnsOf(row),
@@ -52,6 +59,7 @@ export function planItems(
         originId: null,
       }),
       position,
+      sayAs,
       audioKey,
       retired: 0,
     };

@@ -15,6 +15,8 @@ export interface TextbookPlan {
   textbooks: TextbooksTable[];
   units: UnitsTable[];
   items: ItemsTable[];
+  /** Units of which phones may hold a clip that is replaced. */
+  unitsWithNewSound: Set<string>;
   counts: Record<"newUnits" | "words" | "sentences" | "kept" | "retired", number>;
   /** Rows that only say again what an earlier row of their unit said. */
   repeats: TextbookRow[];
@@ -32,6 +34,7 @@ export async function planTextbooks(
     textbooks: [],
     units: [],
     items: [],
+    unitsWithNewSound: new Set(),
     counts: { newUnits: 0, words: 0, sentences: 0, kept: 0, retired: 0 },
     repeats: [],
     corrected: [],

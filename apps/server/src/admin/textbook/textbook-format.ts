@@ -5,6 +5,7 @@ import {
   readBlankMarks,
 } from "@english-homework/core";
 import { z } from "zod";
+import { IN_SLASHES, ipaPhones } from "../../voice/pronounce/ipa";
 import { oneOf, optionalText, requiredText } from "../spreadsheets/cell-schemas";
 
 const alternatives = optionalText(MAX_ALTERNATIVES * MAX_ITEM_LENGTH)
@@ -18,6 +19,16 @@ const alternatives = optionalText(MAX_ALTERNATIVES * MAX_ITEM_LENGTH)
   )
   .refine((list) => list.every((text) => /[a-z\d]/i.test(text)), "has one with no English in it");
 
+const sayAs = optionalText(MAX_ITEM_LENGTH)
+  .refine(
+    (cell) => [...cell.matchAll(IN_SLASHES)].every(([, ipa = ""]) => ipaPhones(ipa)),
+    "has phonetics that can't be read. Write one word between each pair of slashes, as in /riːd/",
+  )
+  .refine(
+    (cell) => !/(?![a-z])\p{L}/iu.test(cell.replace(IN_SLASHES, "").normalize("NFD")),
+    "must be in English letters, with any phonetics between slashes, as in /riːd/",
+  );
+
 const row = z
   .object({
     textbook: requiredText(MAX_NAME_LENGTH),
@@ -29,6 +40,7 @@ const row = z
     ),
     translation: requiredText(MAX_ITEM_LENGTH),
     alternatives,
+    sayAs,
     audio: z.string(),
   })
   .transform((cells, context) => {
@@ -41,7 +53,7 @@ const row = z
 
 export const textbookFormat = {
   required: ["textbook", "unit", "type", "english", "translation"],
-  optional: ["alternatives", "audio"],
+  optional: ["alternatives", "sayAs", "audio"],
   row,
 };
 

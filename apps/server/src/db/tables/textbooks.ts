@@ -29,6 +29,8 @@ export interface ItemsTable {
   alternatives: Json;
   /** The first of the rows whose place this one has taken. */
   originId: string | null;
+  /** How the voice says it, where the textbook gives a way. */
+  sayAs: string | null;
   /** The academy's own clip in the file store. */
   audioKey: string | null;
   retired: Flag;
@@ -38,4 +40,6 @@ export interface TextbookTables {
   textbooks: TextbooksTable;
   units: UnitsTable;
   items: ItemsTable;
+  /** One row: the voice of the server that started last. */
+  voices: { id: string };
 }

@@ -3,11 +3,12 @@ import { promisify } from "node:util";
 import { expect, test } from "vitest";
 
 const CLIPS = 40;
+const SYNTHESISE = new URL("../../../test/support/audio/synthesise.ts", import.meta.url);
 
 // A growing heap is often being collected just as Flite opens a file.
 const SCRIPT = `
   import { setTimeout } from "node:timers/promises";
-  import { synthesise } from ${JSON.stringify(new URL("synthesise.ts", import.meta.url))};
+  import { synthesise } from ${JSON.stringify(SYNTHESISE)};
 
   const heap = [];
   for (let clip = 0; clip < ${CLIPS}; clip++) {

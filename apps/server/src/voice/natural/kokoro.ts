@@ -1,0 +1,43 @@
+import { readFile } from "node:fs/promises";
+import { join } from "node:path";
+import { z } from "zod";
+import type { Sound } from "../../audio/decode-audio";
+import { floats, floatsOf, integers, loadModel, outputOf } from "../../speech/onnx";
+import { speechFiles } from "../../speech/speech-files";
+import { VOICE_FILES } from "../../voice-choice";
+import type { SpokenWord } from "../pronounce/pronounce";
+import { kokoroPhonemes } from "./kokoro-phonemes";
+
+const SAMPLE_RATE = 24_000;
+const STYLE_LENGTH = 256;
+const EDGE = 0;
+/** Of Kokoro's own pace, for beginners. */
+const SPEED = 0.85;
+/** Slowed, the silence at the start becomes a vowel. */
+const EDGE_SPEED = 1;
+
+const tokeniserSchema = z.object({ model: z.object({ vocab: z.record(z.string(), z.number()) }) });
+
+export async function loadKokoro(folder: string) {
+  const model = await loadModel(join(folder, VOICE_FILES.graph));
+  const tokeniser = await readFile(join(folder, VOICE_FILES.tokeniser), "utf8");
+  const { vocab } = tokeniserSchema.parse(JSON.parse(tokeniser)).model;
+  // The speaker has one style for each length of text.
+  const styles = new Float32Array(new Uint8Array(await readFile(speechFiles.voiceStyle)).buffer);
+
+  return async (words: SpokenWord[]): Promise<Sound> => {
+    const phonemes = [...kokoroPhonemes(words)].flatMap((symbol) => vocab[symbol] ?? []);
+    const tokens = [EDGE, ...phonemes, EDGE];
+    const speeds = Float32Array.from(tokens, (token) => (token === EDGE ? EDGE_SPEED : SPEED));
+    const style = styles.slice(
+      (phonemes.length - 1) * STYLE_LENGTH,
+      phonemes.length * STYLE_LENGTH,
+    );
+    const outputs = await model.run({
+      input_ids: integers(tokens, [1, tokens.length]),
+      style: floats(style, [1, STYLE_LENGTH]),
+      speed: floats(speeds, [tokens.length]),
+    });
+    return { samples: floatsOf(outputOf(outputs, "waveform")), sampleRate: SAMPLE_RATE };
+  };
+}
