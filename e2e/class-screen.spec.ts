@@ -5,12 +5,15 @@ import { expect, test } from "./support/fixtures";
 import { homeworkCard } from "./support/student-steps";
 import {
   chooseScope,
+  classCard,
   mapleClass,
   numberedSentences,
   openClass,
+  openTab,
   press,
   scopeSummary,
   sendAnswers,
+  studentLine,
   studentRow,
 } from "./support/teacher-steps";
 
@@ -116,7 +119,10 @@ test("Most missed and Activity are live, and an offline batch is one line", asyn
   await expectAccessible(page);
 });
 
-test("overdue work is live, and can be moved or withdrawn", async ({ server, openApp }) => {
+test("overdue work is live, and can be moved, withdrawn and restored", async ({
+  server,
+  openApp,
+}) => {
   const {
     academy,
     teacher,
@@ -157,9 +163,66 @@ test("overdue work is live, and can be moved or withdrawn", async ({ server, ope
   await press(page, "Class options");
   await press(page, "Withdraw");
   await expectAccessible(page);
+  await expect(page.getByRole("alertdialog")).toContainText(/Due .* · Everyday English/);
   await page.getByRole("alertdialog").getByRole("button", { name: "Withdraw" }).click();
   await expect(scopeSummary(page)).toContainText("Due today");
   await expect(page.getByRole("button", { name: "Assign homework" })).toBeVisible();
   await expect(homeworkCard(phone, unit.title)).toHaveCount(0);
   expect(await server.context.db.selectFrom("attempts").select("id").execute()).toHaveLength(3);
+
+  await press(page, "Undo");
+  await expect(studentRow(page, "Mina Kim")).toContainText("100%");
+  await expect(homeworkCard(phone, unit.title)).toBeVisible();
+});
+
+test("with nothing due today, the card and the Class screen follow the next homework", async ({
+  server,
+  openApp,
+  admin,
+}) => {
+  const {
+    academy,
+    teacher,
+    students: [mina, jun],
+    unit,
+    assign,
+  } = await mapleClass(server, ["Mina Kim", "Jun Park"]);
+  const inDays = (days: number) => addDays(academyDay(Date.now(), academy.timeZone), days);
+  const next = await assign({
+    dueDate: inDays(1),
+    activityTypes: ["dictation", "composition", "speaking"],
+  });
+  for (const days of [-2, 3, 5, 8]) await assign({ dueDate: inDays(days) });
+  const page = await openApp(teacher);
+  await expect(classCard(page, "Maple")).toContainText(/Due tomorrow.*0 of 2 finished/s);
+  await sendAnswers(server, mina, next, unit.sentences, { answer: "no" });
+  await expect(studentLine(page, "Mina Kim")).toContainText("33%");
+  await expectAccessible(page);
+
+  await openClass(page, "Maple");
+  await expect(scopeSummary(page)).toContainText("Due tomorrow");
+  await sendAnswers(server, mina, next, unit.sentences, { activityType: "composition" });
+  await expect(studentRow(page, "Mina Kim")).toContainText("Score 50 so far");
+  await admin("disable", jun.loginId);
+  await expect(studentRow(page)).toHaveText(startingWith("Mina Kim"));
+
+  await scopeSummary(page).getByRole("button").click();
+  const assignments = page.getByRole("radio", { name: unit.title });
+  await expect(assignments).toHaveCount(4);
+  await press(page, "Show later");
+  await expect(assignments).toHaveCount(5);
+  await assignments.first().click();
+  await expect(scopeSummary(page)).toContainText(/Due tomorrow · Everyday English/);
+
+  await press(page, "Class options");
+  await press(page, "Change due date");
+  await press(page, "Previous month");
+  await page.getByRole("radio", { name: /^\w+ 15 / }).click();
+  await expect(page.getByText("This date has passed")).toBeVisible();
+  await page.keyboard.press("Escape");
+
+  await page.reload();
+  await expect(studentRow(page, "Mina Kim")).toBeVisible();
+  await openTab(page, "Classes");
+  await expect(classCard(page, "Maple")).toBeVisible();
 });

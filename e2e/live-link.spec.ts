@@ -1,13 +1,15 @@
 import { startTestServer } from "../apps/server/test/support/test-server";
 import { expectAccessible } from "./support/accessibility";
 import { expect, test } from "./support/fixtures";
-import { answerItems, finishActivity, openActivity } from "./support/student-steps";
+import { startSchoolNetwork } from "./support/school-network";
+import { answerItems, finishActivity, homeworkCard, openActivity } from "./support/student-steps";
 import {
   classCard,
   linkPill,
   mapleClass,
   numberedSentences,
   openClass,
+  press,
   sendAnswers,
   studentLine,
   studentRow,
@@ -215,4 +217,42 @@ test("the figures roll over at the academy's midnight", async ({ server, openApp
   await page.clock.fastForward("10:00");
   await expect(page.getByText("Wed 10 Mar")).toBeVisible();
   await expect(classCard(page, school.class.name)).toContainText(/Nothing due today.*2 overdue/s);
+});
+
+test("a hung link stops saying Live, and with no WebSockets both roles keep up over HTTP", async ({
+  server,
+  openApp,
+}) => {
+  test.slow();
+  const {
+    teacher,
+    students: [mina],
+    unit,
+    assign,
+  } = await mapleClass(server, ["Mina Kim"], TEN_SENTENCES);
+  const assignment = await assign();
+  const network = await startSchoolNetwork(server.url);
+  const page = await openApp(teacher, { baseURL: network.url });
+  await openClass(page, "Maple");
+  const patiently = expect.configure({ timeout: 30_000 });
+
+  network.become("hung");
+  await sendAnswers(server, mina, assignment, unit.sentences.slice(0, 1));
+  await patiently(linkPill(page)).toHaveText(/Reconnecting|As of/);
+  await patiently.poll(network.unansweredHandshakes).toBeGreaterThan(0);
+  network.become("noWebSockets");
+  await patiently(studentRow(page)).toContainText("Dictation 1 / 10");
+  await patiently(linkPill(page)).toHaveText(/Not live/);
+  await expectAccessible(page);
+
+  const phone = await openApp(mina, { baseURL: network.url });
+  await expect(homeworkCard(phone, unit.title)).toHaveCount(1);
+  await sendAnswers(server, mina, assignment, unit.sentences.slice(1, 2), { answer: "no" });
+  await assign();
+  await patiently(studentRow(page)).toContainText("Dictation 2 / 10");
+  await patiently(homeworkCard(phone, unit.title)).toHaveCount(2);
+
+  await press(page, "Class options");
+  await expect(page.getByRole("button", { name: "Export as CSV" })).toContainText("As of");
+  network.close();
 });

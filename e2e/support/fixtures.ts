@@ -53,15 +53,16 @@ export const test = base.extend<Fixtures>({
   async openApp({ browser, server }, use) {
     const pages: Page[] = [];
     const faults: string[] = [];
-    const ownHost = new URL(server.url).host;
+    const ownHosts = new Set<string>();
     const watchAddress = (address: string) => {
       const { host } = new URL(address);
-      if (host && host !== ownHost) faults.push(`Contacted another host: ${address}`);
+      if (host && !ownHosts.has(host)) faults.push(`Contacted another host: ${address}`);
     };
 
-    await use(async (user, { prepare, ...options } = {}) => {
-      const storageState = user && (await signedInState(server.url, user));
-      const context = await browser.newContext({ baseURL: server.url, storageState, ...options });
+    await use(async (user, { prepare, baseURL = server.url, ...options } = {}) => {
+      ownHosts.add(new URL(baseURL).host);
+      const storageState = user && (await signedInState(baseURL, user));
+      const context = await browser.newContext({ baseURL, storageState, ...options });
       context.on("request", (request) => watchAddress(request.url()));
       context.on("weberror", (fault) => faults.push(`Uncaught: ${fault.error().message}`));
       context.on("console", (message) => {

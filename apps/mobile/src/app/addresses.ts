@@ -23,13 +23,15 @@ const SCREENS: Record<Role, PathConfigMap<StackParams>> = {
   teacher: {
     Tabs: {
       screens: {
-        Classes: "app/classes",
+        Classes: {
+          initialRouteName: "ClassList",
+          screens: { ClassList: "app/classes", Class: "app/classes/:classId" },
+        },
         Review: "app/review",
         Assign: "app/assign",
         Settings: "app/settings",
       },
     },
-    Class: "app/classes/:classId",
     StudentReport: "app/students/:studentId",
   },
 };

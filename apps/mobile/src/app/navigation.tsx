@@ -21,7 +21,7 @@ import { ReviewScreen } from "@/screens/review-screen";
 import { SettingsScreen } from "@/screens/settings-screen";
 import { StudentReportScreen } from "@/screens/student-report-screen";
 import { TodayScreen } from "@/screens/today-screen";
-import type { StackParams, TabParams } from "@/types/navigation";
+import type { ClassesParams, StackParams, TabParams } from "@/types/navigation";
 import { useLinking } from "./linking";
 import { TabBar } from "./tab-bar";
 
@@ -29,6 +29,7 @@ import { TabBar } from "./tab-bar";
 if (Platform.OS === "web") enableScreens();
 
 const Stack = createNativeStackNavigator<StackParams>();
+const ClassesStack = createNativeStackNavigator<ClassesParams>();
 const Tabs = createBottomTabNavigator<TabParams>();
 
 const NO_HEADER = { headerShown: false };
@@ -57,10 +58,19 @@ function StudentTabs() {
   );
 }
 
+function ClassesTab() {
+  return (
+    <ClassesStack.Navigator screenOptions={NO_HEADER}>
+      <ClassesStack.Screen name="ClassList" component={ClassesScreen} />
+      <ClassesStack.Screen name="Class" component={ClassScreen} layout={guardStacked} />
+    </ClassesStack.Navigator>
+  );
+}
+
 function TeacherTabs() {
   return (
     <Tabs.Navigator screenOptions={NO_HEADER} tabBar={renderTabBar} screenLayout={guardTab}>
-      <Tabs.Screen name="Classes" component={ClassesScreen} />
+      <Tabs.Screen name="Classes" component={ClassesTab} />
       <Tabs.Screen name="Review" component={ReviewScreen} />
       <Tabs.Screen name="Assign" component={AssignScreen} />
       <Tabs.Screen name="Settings" component={SettingsScreen} />
@@ -90,7 +100,6 @@ export function Navigation({ role }: { role: Role }) {
             ) : (
               <>
                 <Stack.Screen name="Tabs" component={TeacherTabs} />
-                <Stack.Screen name="Class" component={ClassScreen} />
                 <Stack.Screen name="StudentReport" component={StudentReportScreen} />
               </>
             )}

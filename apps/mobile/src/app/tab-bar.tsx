@@ -104,6 +104,8 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
               selected={index === state.index}
               onPress={() => {
                 haptics.tap();
+                // A stack inside the open tab goes back to its first screen on this.
+                navigation.emit({ type: "tabPress", target: key, canPreventDefault: true });
                 navigation.navigate(name);
               }}
             />

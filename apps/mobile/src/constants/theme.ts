@@ -91,13 +91,12 @@ export const INK_TOKENS = {
 } as const satisfies Record<string, ColorToken>;
 export type Ink = keyof typeof INK_TOKENS;
 
-// No red or amber: those mean overdue and due.
-// No pink or red, which would pass for overdue.
-const CLASS_PASTELS = ["#60A5FA", "#A78BFA", "#34D399", "#22D3EE", "#9CCC65", "#E879F9"];
+// No red, pink or amber: those would pass for overdue and due.
+export const CLASS_PASTELS = ["#60A5FA", "#A78BFA", "#34D399", "#22D3EE", "#9CCC65", "#E879F9"];
 
 export const OVERDUE_PASTEL = dark["danger-ink"];
 
-/** The same pastel for a class on every screen and phone. */
+/** A class's usual pastel. A teacher's screens take `useClassColor`, so that no two match. */
 export function classColor(classId: string): string {
   let hash = 0;
   for (const character of classId) hash = (hash * 31 + character.charCodeAt(0)) >>> 0;

@@ -20,28 +20,32 @@ async function fetchFigures({ api, live }: UserSession, id: string, scope: Scope
 }
 
 /** A class's figures for one scope, moving with each answer. Those on its card need no fetch. */
-export function useScopeFigures({ id: classId, today }: LiveClass, scope: Scope) {
+export function useScopeFigures({ id: classId, today, next }: LiveClass, scope: Scope) {
   const session = useSession();
-  const onCard = scope === "today" ? today : undefined;
+  const onCard = scope === "today" ? today : scope === "next" ? next : undefined;
   const enabled = !onCard;
   const query = useQuery(
     {
       queryKey: keyOf(classId, scope),
       queryFn: () => fetchFigures(session, classId, scope),
       enabled,
+      // Once off the screen they follow no events, and must not come back as if they had.
+      gcTime: 0,
     },
     session.queries,
   );
 
+  // An event would clear the error, though the figures still lack whatever the failed fetch held.
+  const followsEvents = enabled && !query.error;
   useEffect(() => {
-    if (!enabled) return;
+    if (!followsEvents) return;
     return session.live.on("progress:updated", (event) =>
       session.queries.setQueryData<Figures>(keyOf(classId, scope), (figures) => {
         const moved = figures && figuresAfter(figures, event);
         return moved === figures ? undefined : moved;
       }),
     );
-  }, [session, classId, scope, enabled]);
+  }, [session, classId, scope, followsEvents]);
 
   const fetched = useAsFetched(query);
   return {

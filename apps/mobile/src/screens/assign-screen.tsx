@@ -21,7 +21,7 @@ export function AssignScreen({ route, navigation }: TabProps<"Assign">) {
         preset={route.params}
         onAssigned={({ title }, className) => {
           showToast(t`${title} assigned to ${className}`);
-          navigation.navigate("Classes");
+          navigation.navigate("Classes", { screen: "ClassList", pop: true });
         }}
       />
     );

@@ -1,14 +1,16 @@
 import { t } from "@lingui/core/macro";
+import type { NativeStackScreenProps } from "@react-navigation/native-stack";
 import { ClassView } from "@/components/class/class-view";
 import { ClassesPlaceholder } from "@/components/classes/with-classes";
 import { NoAccessState } from "@/components/shared/failure-state";
 import { Screen } from "@/components/ui/screen";
 import { ScreenHeader } from "@/components/ui/screen-header";
 import { useClassesStore } from "@/stores/classes-store";
-import type { StackProps } from "@/types/navigation";
+import type { ClassesParams } from "@/types/navigation";
+import { currentHomeworkOf } from "@/utils/classes/figures";
 
-export function ClassScreen({ route, navigation }: StackProps<"Class">) {
-  const { classId, scope = "today" } = route.params;
+export function ClassScreen({ route, navigation }: NativeStackScreenProps<ClassesParams, "Class">) {
+  const { classId, scope } = route.params;
   const liveClass = useClassesStore((state) => state.classes?.find((each) => each.id === classId));
   // The cache may simply be older than the class.
   const fetched = useClassesStore((state) => state.fetched);
@@ -18,7 +20,7 @@ export function ClassScreen({ route, navigation }: StackProps<"Class">) {
       <ClassView
         key={classId}
         liveClass={liveClass}
-        scope={scope}
+        scope={scope ?? currentHomeworkOf(liveClass).scope}
         onScope={(chosen) => navigation.setParams({ scope: chosen })}
       />
     );

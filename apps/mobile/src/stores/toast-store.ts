@@ -3,7 +3,7 @@ import { create } from "zustand";
 import { TOAST_MS, UNDO_TOAST_MS } from "@/constants/timing";
 import { failureMessage, toApiError } from "@/services/api/api-error";
 
-export type ToastTone = "done" | "danger";
+export type ToastTone = "done" | "info" | "danger";
 
 interface Toast {
   message: string;

@@ -1,6 +1,6 @@
 import type { ClassStudent, Day, Progress, ClassAssignment } from "@english-homework/core";
 
-/** `today`, `overdue` or an assignment's id. */
+/** `today`, `next`, `overdue` or an assignment's id. */
 export type Scope = string;
 
 /** A set of assignments, with each student's activities on them. */
@@ -19,6 +19,16 @@ export interface LiveClass {
   day: Day;
   students: RosterStudent[];
   today: Figures;
+  /** Only while nothing is due today. */
+  next?: Figures;
+}
+
+export interface ClassExport {
+  liveClass: LiveClass;
+  figures: Figures;
+  scopeTitle: string;
+  /** When the figures were last known to be right, if they are not live. */
+  asOf: number | undefined;
 }
 
 /** `live` holds only while every room is joined and the figures were fetched after joining. */

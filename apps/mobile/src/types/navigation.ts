@@ -3,10 +3,16 @@ import type { BottomTabScreenProps } from "@react-navigation/bottom-tabs";
 import type { CompositeScreenProps, NavigatorScreenParams } from "@react-navigation/native";
 import type { NativeStackScreenProps } from "@react-navigation/native-stack";
 
+/** Inside the Classes tab, so that a class keeps the tab bar. */
+export type ClassesParams = {
+  ClassList: undefined;
+  Class: { classId: string; scope?: string };
+};
+
 export type TabParams = {
   Today: undefined;
   Recordings: undefined;
-  Classes: undefined;
+  Classes: NavigatorScreenParams<ClassesParams> | undefined;
   Review: undefined;
   Assign: { classId?: string } | undefined;
   Settings: undefined;
@@ -17,7 +23,6 @@ export type StackParams = {
   Assignment: { assignmentId: string };
   Player: { assignmentId: string; activityType: ActivityType; practiceItemIds?: string[] };
   Result: { assignmentId: string; activityType: ActivityType };
-  Class: { classId: string; scope?: string };
   StudentReport: { studentId: string };
 };
 

@@ -27,6 +27,12 @@ export const NONE = "—";
 
 export const formatPercent = (value: number | null) => (value === null ? NONE : `${value}%`);
 
+/** The mean of the finished activities, which says so while others remain. */
+export const formatScore = (score: number, activities: readonly { status: ProgressStatus }[]) =>
+  activities.every(({ status }) => status === "done")
+    ? t`Score ${score}`
+    : t`Score ${score} so far`;
+
 export const formatFraction = (part: number, whole: number) => `${part} / ${whole}`;
 
 /** Hermes has no `Intl.ListFormat`, so each language's catalogue says how a list is joined. */

@@ -1,36 +1,33 @@
-import type { Assignment } from "@english-homework/core";
 import { t } from "@lingui/core/macro";
 import { useState } from "react";
 import { IconButton } from "@/components/ui/icon-button";
 import { Row, RowGroup } from "@/components/ui/row-group";
 import { Sheet } from "@/components/ui/sheet";
 import { useOpenAssign } from "@/hooks/use-open-assign";
-import { exportClass } from "@/services/classes/export-class";
-import { showToast } from "@/stores/toast-store";
+import { useClockStore } from "@/stores/clock-store";
 import type { Figures, LiveClass } from "@/types/classes";
-import { formatDay } from "@/utils/dates";
-import { DueDateSheet, WithdrawDialog } from "./assignment-dialogs";
+import { describeAssignment } from "@/utils/classes/scope-names";
+import { DueDateDialog, WithdrawDialog, type AssignmentDialogProps } from "./assignment-dialogs";
+import { ExportRow } from "./export-row";
 
-type Open = { kind: "menu" } | { kind: "dueDate" | "withdraw"; assignment: Assignment };
+type Open =
+  { kind: "menu" } | ({ kind: "dueDate" | "withdraw" } & Omit<AssignmentDialogProps, "onClose">);
 
 interface ClassOptionsProps {
   liveClass: LiveClass;
   figures: Figures | undefined;
+  staleSince: number | undefined;
   scopeTitle: string;
   onWithdrawn: (assignmentId: string) => void;
 }
 
-export function ClassOptions({ liveClass, figures, scopeTitle, onWithdrawn }: ClassOptionsProps) {
+/** What can be done with the class, and with each of the assignments on show. */
+export function ClassOptions({ figures, onWithdrawn, ...shown }: ClassOptionsProps) {
   const [open, setOpen] = useState<Open>();
-  const openAssign = useOpenAssign(liveClass.id);
+  const clock = useClockStore();
+  const openAssign = useOpenAssign(shown.liveClass.id);
   const close = () => setOpen(undefined);
-
-  function exportCsv(shown: Figures) {
-    close();
-    exportClass(liveClass, shown, scopeTitle).catch(() =>
-      showToast(t`The file could not be exported. Try again.`, "danger"),
-    );
-  }
+  const assignments = figures?.assignments ?? [];
 
   return (
     <>
@@ -42,13 +39,8 @@ export function ClassOptions({ liveClass, figures, scopeTitle, onWithdrawn }: Cl
       {open?.kind === "menu" && (
         <Sheet visible title={t`Class options`} onClose={close}>
           <RowGroup>
-            {figures && figures.assignments.length > 0 && (
-              <Row
-                icon="download-outline"
-                label={t`Export as CSV`}
-                detail={scopeTitle}
-                onPress={() => exportCsv(figures)}
-              />
+            {figures && assignments.length > 0 && (
+              <ExportRow {...shown} figures={figures} onPress={close} />
             )}
             <Row
               icon="add-circle-outline"
@@ -59,33 +51,32 @@ export function ClassOptions({ liveClass, figures, scopeTitle, onWithdrawn }: Cl
               }}
             />
           </RowGroup>
-          {figures?.assignments.map((assignment) => (
-            <RowGroup key={assignment.id} title={assignment.title}>
-              <Row
-                icon="calendar-outline"
-                label={t`Change due date`}
-                value={formatDay(assignment.dueDate)}
-                onPress={() => setOpen({ kind: "dueDate", assignment })}
-              />
-              <Row
-                icon="trash-outline"
-                tone="danger"
-                label={t`Withdraw`}
-                onPress={() => setOpen({ kind: "withdraw", assignment })}
-              />
-            </RowGroup>
-          ))}
+          {assignments.map((assignment) => {
+            const detail = describeAssignment(assignment, assignments, clock);
+            return (
+              <RowGroup key={assignment.id} title={assignment.title} detail={detail}>
+                <Row
+                  icon="calendar-outline"
+                  label={t`Change due date`}
+                  onPress={() => setOpen({ kind: "dueDate", assignment, detail })}
+                />
+                <Row
+                  icon="trash-outline"
+                  tone="danger"
+                  label={t`Withdraw`}
+                  onPress={() => setOpen({ kind: "withdraw", assignment, detail })}
+                />
+              </RowGroup>
+            );
+          })}
         </Sheet>
       )}
-      {open?.kind === "dueDate" && <DueDateSheet assignment={open.assignment} onClose={close} />}
+      {open?.kind === "dueDate" && <DueDateDialog {...open} onClose={close} />}
       {open?.kind === "withdraw" && (
         <WithdrawDialog
-          assignment={open.assignment}
+          {...open}
           onClose={close}
-          onWithdrawn={() => {
-            close();
-            onWithdrawn(open.assignment.id);
-          }}
+          onWithdrawn={() => onWithdrawn(open.assignment.id)}
         />
       )}
     </>

@@ -4,57 +4,68 @@ import { OlderDayBanner } from "@/components/classes/older-day-banner";
 import { FetchedView } from "@/components/shared/fetched-view";
 import { Screen } from "@/components/ui/screen";
 import { ScreenHeader } from "@/components/ui/screen-header";
+import { useRefresh } from "@/hooks/use-refresh";
 import { useScopeFigures } from "@/hooks/use-scope-figures";
-import { refreshClasses, useClassesStore } from "@/stores/classes-store";
+import { useSession } from "@/hooks/use-session";
+import { refreshClasses } from "@/stores/classes-store";
+import { useClockStore } from "@/stores/clock-store";
 import type { LiveClass, Scope } from "@/types/classes";
 import { nameScope } from "@/utils/classes/scope-names";
-import { hasWork, summariseStudents, summariseClass } from "@/utils/classes/student-summary";
+import { hasWork, summariseClass, summariseStudents } from "@/utils/classes/student-summary";
 import { ActivityFeed } from "./activity-feed";
 import { ClassOptions } from "./class-options";
 import { ClassPanels, usePanelChoice } from "./class-panels";
 import { EmptyScope } from "./empty-scope";
 import { MostMissed } from "./most-missed";
-import { ScopeSheet } from "./scope-sheet";
+import { ScopePicker } from "./scope-picker";
 import { ScopeSummary } from "./scope-summary";
 import { StudentList, type Arrangement } from "./student-list";
 
 interface ClassViewProps {
   liveClass: LiveClass;
   scope: Scope;
-  onScope: (scope: Scope) => void;
+  /** With no scope, the screen goes back to what the class's card shows. */
+  onScope: (scope?: Scope) => void;
 }
 
 export function ClassView({ liveClass, scope, onScope }: ClassViewProps) {
   const { id: classId, name, students } = liveClass;
   const figures = useScopeFigures(liveClass, scope);
-  const refreshing = useClassesStore((state) => state.refreshing);
+  const today = useClockStore((clock) => clock.today);
+  const { queries } = useSession();
+  const { refresh, refreshing } = useRefresh(() =>
+    Promise.all([refreshClasses(), queries.invalidateQueries()]),
+  );
   const [arrangement, setArrangement] = useState<Arrangement>({ sort: "leastDone" });
   const [choosingScope, setChoosingScope] = useState(false);
   const panelChoice = usePanelChoice();
 
-  const { title, detail } = nameScope(scope, figures.data?.assignments);
+  const { title, detail } = nameScope(scope, today, figures.data?.assignments);
   const everyone = figures.data ? summariseStudents(students, figures.data) : [];
-  // Today lists the whole class. Other scopes list only those whom they concern.
-  const summaries = scope === "today" ? everyone : everyone.filter(hasWork);
+  // The homework at hand lists the whole class, so that every report is in reach.
+  const summaries = scope === "today" || scope === "next" ? everyone : everyone.filter(hasWork);
   const summary = summariseClass(summaries);
 
   const header = (
     <ScreenHeader
       back
       title={name}
+      onRefresh={refresh}
+      refreshing={refreshing}
       pill={<LinkPill staleSince={figures.staleSince} />}
       actions={
         <ClassOptions
           liveClass={liveClass}
           figures={figures.data}
+          staleSince={figures.staleSince}
           scopeTitle={title}
-          onWithdrawn={(id) => id === scope && onScope("today")}
+          onWithdrawn={(id) => id === scope && onScope()}
         />
       }
     />
   );
   return (
-    <Screen wide header={header} onRefresh={refreshClasses} refreshing={refreshing}>
+    <Screen wide header={header} onRefresh={refresh} refreshing={refreshing}>
       <OlderDayBanner />
       <ScopeSummary
         classId={classId}
@@ -96,7 +107,7 @@ export function ClassView({ liveClass, scope, onScope }: ClassViewProps) {
         }}
       </FetchedView>
       {choosingScope && (
-        <ScopeSheet
+        <ScopePicker
           classId={classId}
           scope={scope}
           onClose={() => setChoosingScope(false)}

@@ -15,12 +15,12 @@ export function EmptyScope({ liveClass, scope }: { liveClass: LiveClass; scope: 
       />
     );
   }
-  if (scope === "today") {
+  if (scope === "today" || scope === "next") {
     return (
       <EmptyState
         icon="today-outline"
-        title={t`Nothing due today`}
-        message={t`Assign homework, or choose an earlier assignment above.`}
+        title={scope === "today" ? t`Nothing due today` : t`Nothing assigned after today`}
+        message={t`Assign homework, or choose another assignment above.`}
         action={{ label: t`Assign homework`, onPress: openAssign }}
       />
     );
@@ -36,7 +36,7 @@ export function EmptyScope({ liveClass, scope }: { liveClass: LiveClass; scope: 
     <EmptyState
       icon="people-outline"
       title={t`Nobody has this homework`}
-      message={t`Its students have left the class.`}
+      message={t`Its students are excused, or have left the class.`}
     />
   );
 }

@@ -7,7 +7,7 @@ import { Icon } from "@/components/ui/icon";
 import { ProgressRing } from "@/components/ui/progress-ring";
 import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
-import { classColor } from "@/constants/theme";
+import { useClassColor } from "@/hooks/use-class-color";
 import { useColumns } from "@/hooks/use-columns";
 import type { ClassSummary } from "@/utils/classes/student-summary";
 
@@ -38,10 +38,11 @@ export function ScopeSummary({
   onFilter,
   onChooseScope,
 }: ScopeSummaryProps) {
+  const color = useClassColor(classId);
   const wide = useColumns(2) > 1;
   return (
     <Card
-      edge={classColor(classId)}
+      edge={color}
       padded={false}
       testID="scope-summary"
       className={wide ? "flex-row items-center" : ""}

@@ -11,7 +11,7 @@ import { Touchable } from "@/components/ui/touchable";
 import { useClockStore } from "@/stores/clock-store";
 import { describeLastWork } from "@/utils/classes/last-work";
 import { hasWork, type StudentSummary } from "@/utils/classes/student-summary";
-import { formatPercent } from "@/utils/wording";
+import { formatPercent, formatScore } from "@/utils/wording";
 import { ActivityBar } from "./activity-bar";
 
 /** Apart from its row, so that the clock's tick redraws this line alone. */
@@ -25,7 +25,7 @@ function LastWork({ summary }: { summary: StudentSummary }) {
 }
 
 export const StudentRow = memo(function StudentRow({ summary }: { summary: StudentSummary }) {
-  const { student, activities, completion, status, latestScore, late, stuckOn } = summary;
+  const { student, activities, completion, status, score, late, stuckOn } = summary;
   const { id: studentId, displayName, lastAnswerAt } = student;
   const navigation = useNavigation();
   const overdue = student.overdueAssignmentIds.length;
@@ -63,9 +63,7 @@ export const StudentRow = memo(function StudentRow({ summary }: { summary: Stude
           {hasWork(summary) && <ActivityBar activities={activities} />}
           <View className="flex-row items-start gap-3">
             <LastWork summary={summary} />
-            {latestScore !== null && (
-              <Text variant="caption">{t`Score ${{ score: latestScore }}`}</Text>
-            )}
+            {score !== null && <Text variant="caption">{formatScore(score, activities)}</Text>}
           </View>
         </Touchable>
       </View>

@@ -1,15 +1,19 @@
 import { plural, t } from "@lingui/core/macro";
-import { useNavigation } from "@react-navigation/native";
+import { useNavigation, type NavigationProp } from "@react-navigation/native";
 import { View } from "react-native";
 import { Button } from "@/components/ui/button";
 import { Icon } from "@/components/ui/icon";
+import { Pill } from "@/components/ui/pill";
 import { ProgressRing } from "@/components/ui/progress-ring";
 import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
 import type { Tone } from "@/constants/theme";
 import { useOpenAssign } from "@/hooks/use-open-assign";
+import { useClockStore } from "@/stores/clock-store";
 import type { LiveClass } from "@/types/classes";
 import type { IconName } from "@/types/icon";
+import type { ClassesParams } from "@/types/navigation";
+import { formatDue } from "@/utils/classes/scope-names";
 import type { ClassSummary } from "@/utils/classes/student-summary";
 
 /** Counts a mark of the rows below, and so explains its icon. */
@@ -42,7 +46,9 @@ export function ClassCardHeader({
   summary: ClassSummary;
 }) {
   const { id: classId, name, students } = liveClass;
-  const navigation = useNavigation();
+  const nextDue = liveClass.next?.assignments[0]?.dueDate;
+  const today = useClockStore((clock) => clock.today);
+  const navigation = useNavigation<NavigationProp<ClassesParams>>();
   const openAssign = useOpenAssign(classId);
   const { completion, needingHelp } = summary;
   const withOverdue = students.filter((student) => student.overdueAssignmentIds.length > 0).length;
@@ -59,7 +65,14 @@ export function ClassCardHeader({
           label={t`${{ className: name }}, completion`}
         />
         <View className="flex-1 gap-0.5">
-          <Text variant="section">{name}</Text>
+          <View className="flex-row flex-wrap items-center gap-x-2 gap-y-0.5">
+            <Text variant="section" className="max-w-full">
+              {name}
+            </Text>
+            {nextDue && (
+              <Pill tone="info" icon="calendar-outline" label={formatDue(nextDue, today)} />
+            )}
+          </View>
           <Text variant="caption">{describe(summary, students.length)}</Text>
           <View className="flex-row flex-wrap gap-x-3">
             {completion === 100 && (

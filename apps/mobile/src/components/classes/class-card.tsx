@@ -5,7 +5,7 @@ import { Card } from "@/components/ui/card";
 import { Icon } from "@/components/ui/icon";
 import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
-import { classColor } from "@/constants/theme";
+import { useClassColor } from "@/hooks/use-class-color";
 import { useHeldOrder } from "@/hooks/use-held-order";
 import type { LiveClass } from "@/types/classes";
 import {
@@ -13,6 +13,7 @@ import {
   summariseClass,
   unfinishedNames,
 } from "@/utils/classes/student-summary";
+import { currentHomeworkOf } from "@/utils/classes/figures";
 import { sortStudents } from "@/utils/classes/student-order";
 import { dotted } from "@/utils/wording";
 import { ClassCardHeader } from "./class-card-header";
@@ -27,11 +28,13 @@ interface ClassCardProps {
 }
 
 export const ClassCard = memo(function ClassCard({ liveClass, visit }: ClassCardProps) {
-  const { id, students, today } = liveClass;
+  const { id, students } = liveClass;
+  const { figures } = currentHomeworkOf(liveClass);
+  const color = useClassColor(id);
   const [expanded, setExpanded] = useState(false);
-  const summaries = summariseStudents(students, today);
+  const summaries = summariseStudents(students, figures);
   const summary = summariseClass(summaries);
-  const arrangement = `${visit} ${today.assignments.map((assignment) => assignment.id)}`;
+  const arrangement = `${visit} ${figures.assignments.map((assignment) => assignment.id)}`;
   const { rows } = useHeldOrder(sortStudents(summaries, "leastDone"), summaries, arrangement);
   // The button would take more room than a row or two behind it.
   const isLong = rows.length > FIRST_ROWS + 2;
@@ -43,7 +46,7 @@ export const ClassCard = memo(function ClassCard({ liveClass, visit }: ClassCard
   const foldedUnfinished = unfinishedNames(rows).length - unfinishedNames(shown).length;
 
   return (
-    <Card edge={classColor(id)} padded={false} testID="class-card">
+    <Card edge={color} padded={false} testID="class-card">
       <ClassCardHeader liveClass={liveClass} summary={summary} />
       {summary.assigned > 0 && (
         <>

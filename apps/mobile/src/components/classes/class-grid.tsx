@@ -1,3 +1,4 @@
+import { compareText } from "@english-homework/core";
 import { useIsFocused } from "@react-navigation/native";
 import { useSyncExternalStore } from "react";
 import { View } from "react-native";
@@ -6,12 +7,16 @@ import { useClassesStore } from "@/stores/classes-store";
 import type { LiveClass } from "@/types/classes";
 import { ClassCard } from "./class-card";
 
+const NEVER = "9999-12-31";
+
 const followNothing = () => () => {};
 const readClasses = () => useClassesStore.getState().classes;
 
+/** Classes with homework due today come first, then the others by their next, and last those with none. */
 function dueFirst(classes: LiveClass[]): LiveClass[] {
-  const isIdle = (each: LiveClass) => Number(each.today.assignments.length === 0);
-  return [...classes].sort((a, b) => isIdle(a) - isIdle(b));
+  const dueOf = ({ day, today, next }: LiveClass) =>
+    next?.assignments[0]?.dueDate ?? (today.assignments.length > 0 ? day : NEVER);
+  return [...classes].sort((a, b) => compareText(dueOf(a), dueOf(b)));
 }
 
 /** Cards of different heights, dealt into as many columns as fit. */

@@ -7,7 +7,7 @@ import { Card } from "@/components/ui/card";
 import { IconTile } from "@/components/ui/icon-tile";
 import { Span, Text } from "@/components/ui/text";
 import { TextField } from "@/components/ui/text-field";
-import { classColor } from "@/constants/theme";
+import { useClassColor } from "@/hooks/use-class-color";
 import { useSession } from "@/hooks/use-session";
 import { useSettled } from "@/hooks/use-settled";
 import { failureMessage } from "@/services/api/api-error";
@@ -37,6 +37,7 @@ function MarkReviewed(props: { onPress: () => void; busy: boolean }) {
 
 export function ReviewCard({ recording, position }: { recording: Recording; position: number }) {
   const { id, studentName, className, classId } = recording;
+  const color = useClassColor(classId);
   const session = useSession();
   const comment = useCommentDraftStore((state) => state.comments[id] ?? "");
   const [saving, setSaving] = useState(false);
@@ -56,9 +57,9 @@ export function ReviewCard({ recording, position }: { recording: Recording; posi
   }
 
   return (
-    <Card edge={classColor(classId)} className="gap-3" testID="recording">
+    <Card edge={color} className="gap-3" testID="recording">
       <View className="flex-row items-center gap-2">
-        <IconTile icon="mic-outline" color={classColor(classId)} />
+        <IconTile icon="mic-outline" color={color} />
         <Text variant="label" weight="semibold" heading={2} className="flex-1">
           {studentName}
           <Span weight="regular" tone="secondary">{` · ${className}`}</Span>

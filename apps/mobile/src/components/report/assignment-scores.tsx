@@ -8,7 +8,7 @@ import { Text } from "@/components/ui/text";
 import { activityIcons } from "@/constants/activity-icons";
 import type { More } from "@/hooks/use-api-pages";
 import { formatDay } from "@/utils/dates";
-import { activityName, dotted, formatFraction } from "@/utils/wording";
+import { activityName, dotted, formatFraction, formatScore } from "@/utils/wording";
 import { ReportSection } from "./report-section";
 
 function AssignmentRow({ assignment }: { assignment: ReportAssignment }) {
@@ -23,7 +23,7 @@ function AssignmentRow({ assignment }: { assignment: ReportAssignment }) {
           {overdue && <Pill tone="danger" label={t`Overdue`} />}
           {late && !overdue && <Pill tone="warning" label={t`Late`} />}
         </View>
-        {score !== null && <Text weight="bold">{t`Score ${score}`}</Text>}
+        {score !== null && <Text weight="bold">{formatScore(score, activities)}</Text>}
       </View>
       <Text variant="caption">{dotted(className, t`Due ${{ day: formatDay(dueDate) }}`)}</Text>
       <View className="mt-0.5 flex-row flex-wrap gap-x-4 gap-y-1">

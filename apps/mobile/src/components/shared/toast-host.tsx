@@ -9,6 +9,7 @@ import type { IconName } from "@/types/icon";
 
 const ICONS: Record<ToastTone, IconName> = {
   done: "checkmark-circle",
+  info: "information-circle",
   danger: "alert-circle",
 };
 

@@ -7,8 +7,15 @@ import { Spinner } from "./spinner";
 import { Text } from "./text";
 import { Touchable } from "./touchable";
 
+interface RowGroupProps {
+  title?: string;
+  /** A line beneath the title. */
+  detail?: string;
+  children: ReactNode;
+}
+
 /** Rows in one card, divided by hairlines. */
-export function RowGroup({ title, children }: { title?: string; children: ReactNode }) {
+export function RowGroup({ title, detail, children }: RowGroupProps) {
   return (
     <View className="gap-2">
       {title && (
@@ -19,6 +26,11 @@ export function RowGroup({ title, children }: { title?: string; children: ReactN
           className="ml-1 mt-2 uppercase tracking-wider"
         >
           {title}
+        </Text>
+      )}
+      {detail && (
+        <Text variant="caption" className="-mt-1.5 ml-1">
+          {detail}
         </Text>
       )}
       <View className="rounded-2xl border border-border bg-card">

@@ -7,8 +7,9 @@ import { Text } from "./text";
 
 // Rough widths. A title that would not fit its line is set smaller, or it would fill a small phone.
 const TITLE_CHARACTER = 17;
-const MARGINS_AND_BUTTON = 60;
-const PILL_AND_BUTTON = 110;
+const MARGINS = 20;
+const BUTTON = 40;
+const PILL = 70;
 
 interface ScreenHeaderProps {
   title: string;
@@ -34,11 +35,12 @@ export function ScreenHeader({
   refreshing,
 }: ScreenHeaderProps) {
   const { width } = useWindowDimensions();
-  const room = width - MARGINS_AND_BUTTON - (pill && !subtitle ? PILL_AND_BUTTON : 0);
-  const isLong = title.length * TITLE_CHARACTER > room;
   const refreshButton = Platform.OS === "web" && onRefresh && (
     <IconButton icon="refresh-outline" label={t`Refresh`} onPress={onRefresh} busy={refreshing} />
   );
+  const buttons = [back, actions, refreshButton].filter(Boolean).length;
+  const room = width - MARGINS - buttons * BUTTON - (pill && !subtitle ? PILL : 0);
+  const isLong = title.length * TITLE_CHARACTER > room;
   return (
     <View className="pt-3">
       <View className="min-h-touch flex-row items-center">

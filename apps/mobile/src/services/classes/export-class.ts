@@ -1,11 +1,13 @@
-import type { Figures, LiveClass } from "@/types/classes";
+import { academyDay, academyTime } from "@english-homework/core";
+import type { ClassExport } from "@/types/classes";
 import { shareCsv } from "./share-csv";
 
 export async function exportClass(
-  { name, day, students }: LiveClass,
-  figures: Figures,
-  scopeTitle: string,
+  { liveClass: { name, day, students }, figures, scopeTitle, asOf }: ClassExport,
+  timeZone: string,
 ): Promise<void> {
   const { classCsv, csvFileName } = await import("@/utils/classes/class-csv");
-  await shareCsv(csvFileName(day, name, scopeTitle), classCsv(students, figures));
+  const moment =
+    asOf === undefined ? undefined : `${academyDay(asOf, timeZone)} ${academyTime(asOf, timeZone)}`;
+  await shareCsv(csvFileName(day, name, scopeTitle), classCsv(students, figures, moment));
 }

@@ -2,12 +2,12 @@ import { sampleSchool } from "@/testing/sample-school";
 import { classCsv, csvFileName } from "./class-csv";
 import { liveClassOf } from "./figures";
 
-function maple(firstName = "Mina Kim") {
+function maple(firstName = "Mina Kim", asOf = undefined) {
   const school = sampleSchool();
   for (const correct of [true, true, true, true, false])
     school.answer("maple", "mina", { activity: 1, correct });
   const { students, today } = liveClassOf(school.overview("maple"));
-  return classCsv([{ ...students[0], displayName: firstName }, students[1]], today);
+  return classCsv([{ ...students[0], displayName: firstName }, students[1]], today, asOf);
 }
 
 test("the export has a line for each student, with the finished activities' scores", () => {
@@ -17,6 +17,12 @@ test("the export has a line for each student, with the finished activities' scor
     '"Mina Kim","At the market","Everyday English","=""2027-03-10""","In progress",5,10,50,"No",,80',
     "",
   ]);
+});
+
+test("figures that are not live carry their time on every line", () => {
+  const [header, ...lines] = maple("Mina Kim", "2027-03-10 16:42").trim().split("\r\n");
+  expect(header).toMatch(/,"Figures as of"$/);
+  expect(lines).toEqual(Array(2).fill(expect.stringContaining("2027-03-10 16:42")));
 });
 
 test.each([

@@ -6,11 +6,15 @@ import { activityName, statusName } from "@/utils/wording";
 import { summariseStudents } from "./student-summary";
 import { sortStudents } from "./student-order";
 
-/** One line for each student and assignment, with a score for each finished activity. */
-export function classCsv(students: RosterStudent[], figures: Figures): string {
+/**
+ * One line for each student and assignment, with a score for each finished activity. Figures that
+ * are not live get a last column, `asOf`.
+ */
+export function classCsv(students: RosterStudent[], figures: Figures, asOf?: string): string {
   const types = ACTIVITY_TYPES.filter((type) =>
     figures.assignments.some((assignment) => assignment.activityTypes.includes(type)),
   );
+  const age = asOf ? [asOf] : [];
   const lines = sortStudents(summariseStudents(students, figures), "name").flatMap(
     ({ student, activities }) =>
       figures.assignments.flatMap(({ id, title, textbookTitle, dueDate }) => {
@@ -19,7 +23,7 @@ export function classCsv(students: RosterStudent[], figures: Figures): string {
         const { status, itemsDone, itemsTotal, completion, late } = totalsOf(rows);
         const scores = types.map((type) => rows.find((row) => row.activityType === type)?.score);
         const work = [statusName(status), itemsDone, itemsTotal, completion, late ? t`Yes` : t`No`];
-        return [[student.displayName, title, textbookTitle, dueDate, ...work, ...scores]];
+        return [[student.displayName, title, textbookTitle, dueDate, ...work, ...scores, ...age]];
       }),
   );
   const header = [
@@ -33,6 +37,7 @@ export function classCsv(students: RosterStudent[], figures: Figures): string {
     t`Completion %`,
     t`Late`,
     ...types.map((type) => t`${{ activity: activityName(type) }} score`),
+    ...age.map(() => t`Figures as of`),
   ];
   return stringify([header, ...lines], {
     ...EXCEL_CSV,

@@ -5,7 +5,7 @@ import {
   type ClassProgress,
   type ProgressEvent,
 } from "@english-homework/core";
-import type { Figures, LiveClass, RosterStudent } from "@/types/classes";
+import type { Figures, LiveClass, RosterStudent, Scope } from "@/types/classes";
 
 // Whatever an event leaves unchanged keeps its identity, so that only the changed rows redraw.
 
@@ -18,14 +18,20 @@ export function figuresOf({ assignments, progress }: ClassProgress): Figures {
   return { assignments, activities: Object.fromEntries(entries) };
 }
 
-export function liveClassOf({ id, name, day, students, today }: ClassOverview): LiveClass {
+export function liveClassOf({ id, name, day, students, today, next }: ClassOverview): LiveClass {
   return {
     id,
     name,
     day,
     students: students.map(({ completion, ...student }) => student),
     today: figuresOf(today),
+    next: next && figuresOf(next),
   };
+}
+
+/** What a class's card shows and its screen opens on: today's homework, or else the next. */
+export function currentHomeworkOf({ today, next }: LiveClass): { scope: Scope; figures: Figures } {
+  return next ? { scope: "next", figures: next } : { scope: "today", figures: today };
 }
 
 /** Like `map`, but gives the same array back when no item changed. */
@@ -64,8 +70,9 @@ export function classesAfter(classes: LiveClass[], event: ProgressEvent): LiveCl
     if (known.id !== event.classId) return known;
     const students = mapChanged(known.students, (student) => studentAfter(student, event));
     const today = figuresAfter(known.today, event);
-    return students === known.students && today === known.today
+    const next = known.next && figuresAfter(known.next, event);
+    return students === known.students && today === known.today && next === known.next
       ? known
-      : { ...known, students, today };
+      : { ...known, students, today, next };
   });
 }

@@ -1,27 +1,63 @@
-import { isNamedScope } from "@english-homework/core";
+import { addDays, isNamedScope, type Assignment, type Day } from "@english-homework/core";
 import { plural, t } from "@lingui/core/macro";
 import type { Figures, Scope } from "@/types/classes";
-import { formatDay } from "@/utils/dates";
-import { dotted } from "@/utils/wording";
+import { formatDay, formatMoment } from "@/utils/dates";
+import { activityName, dotted, formatList } from "@/utils/wording";
 
 const MOST_TITLES = 2;
 
+/** `Due today`, `Due tomorrow`, then `Due Mon 11 Jan` */
+export function formatDue(day: Day, today: Day): string {
+  if (day === today) return t`Due today`;
+  return day === addDays(today, 1) ? t`Due tomorrow` : t`Due ${{ day: formatDay(day) }}`;
+}
+
+/** The assignments' titles where they are few and differ, and otherwise their number. */
+export function nameAssignments(assignments: Assignment[]): string {
+  const titles = assignments.map((assignment) => assignment.title);
+  return titles.length > MOST_TITLES || new Set(titles).size < titles.length
+    ? plural({ assignments: titles.length }, { one: "# assignment", other: "# assignments" })
+    : dotted(...titles);
+}
+
 /** A scope's name, and the line beneath it. */
-export function nameScope(scope: Scope, assignments: Figures["assignments"] = []) {
-  if (isNamedScope(scope)) {
-    const titles = assignments.map((assignment) => assignment.title);
+export function nameScope(scope: Scope, today: Day, assignments: Figures["assignments"] = []) {
+  const [first] = assignments;
+  if (!isNamedScope(scope)) {
+    if (!first) return { title: t`Assignment`, detail: "" };
+    const due = formatDue(first.dueDate, today);
     return {
-      title: scope === "today" ? t`Due today` : t`Overdue`,
-      detail:
-        titles.length > MOST_TITLES
-          ? plural({ assignments: titles.length }, { one: "# assignment", other: "# assignments" })
-          : dotted(...titles),
+      title: first.title,
+      detail: dotted(due, first.textbookTitle, first.closed && t`Closed`),
     };
   }
-  const [assignment] = assignments;
-  if (!assignment) return { title: t`Assignment`, detail: "" };
-  return {
-    title: assignment.title,
-    detail: dotted(t`Due ${{ day: formatDay(assignment.dueDate) }}`, assignment.textbookTitle),
+  const titles = {
+    today: t`Due today`,
+    next: first ? formatDue(first.dueDate, today) : t`Next homework`,
+    overdue: t`Overdue`,
   };
+  return { title: titles[scope], detail: nameAssignments(assignments) };
+}
+
+/** The line beneath an assignment's title, with as much as it takes to tell it from the others. */
+export function describeAssignment(
+  assignment: Assignment,
+  others: Assignment[],
+  { now, timeZone }: { now: number; timeZone: string },
+): string {
+  const { id, title, dueDate, textbookTitle, activityTypes, createdAt } = assignment;
+  const twins = others.filter(
+    (other) =>
+      other.id !== id &&
+      other.title === title &&
+      other.dueDate === dueDate &&
+      other.textbookTitle === textbookTitle,
+  );
+  const sameActivities = twins.some((twin) => String(twin.activityTypes) === String(activityTypes));
+  return dotted(
+    t`Due ${{ day: formatDay(dueDate) }}`,
+    textbookTitle,
+    twins.length > 0 && formatList(activityTypes.map((type) => activityName(type))),
+    sameActivities && t`Assigned ${{ when: formatMoment(createdAt, now, timeZone) }}`,
+  );
 }

@@ -11,7 +11,7 @@ const LAST = 101;
 const RANKS: Record<StudentSort, (summary: StudentSummary) => number> = {
   leastDone: (summary) => summary.completion ?? LAST,
   name: () => 0,
-  score: (summary) => summary.latestScore ?? LAST,
+  score: (summary) => summary.score ?? LAST,
 };
 
 export function sortStudents(summaries: StudentSummary[], sort: StudentSort): StudentSummary[] {

@@ -1,5 +1,6 @@
 import {
   lastUpdated,
+  meanScoreOf,
   needsHelpWith,
   totalsOf,
   type Progress,
@@ -12,6 +13,8 @@ import type { Figures, RosterStudent } from "@/types/classes";
 export interface StudentSummary extends Totals {
   student: RosterStudent;
   activities: Progress[];
+  /** The mean of their finished activities. */
+  score: number | null;
   /** The latest activity that they need help with, if any. */
   stuckOn: Progress | undefined;
   lastActivity: Progress | undefined;
@@ -27,6 +30,7 @@ function summariseStudent(student: RosterStudent, activities: Progress[]): Stude
   const summary = summaries.get(activities) ?? {
     ...totalsOf(activities),
     student,
+    score: meanScoreOf(activities),
     activities,
     stuckOn: lastUpdated(activities.filter(needsHelpWith)),
     lastActivity: lastUpdated(activities.filter((row) => row.status !== "notStarted")),
