@@ -1,6 +1,7 @@
 import type { Page } from "@playwright/test";
 import { synthesise } from "../apps/server/test/support/audio/synthesise";
 import { reviewRecording } from "../apps/server/src/recordings/review-recording";
+import { makePlayable } from "../apps/server/src/audio/make-playable";
 import { submitRecording } from "../apps/server/src/recordings/submit-recording";
 import { expectAccessible, expectNothingClipped } from "./support/accessibility";
 import { expect, test as base } from "./support/fixtures";
@@ -10,18 +11,17 @@ const COMMENT = "Clear and steady. <b>Mind</b> the “ing” sound.";
 const test = base.extend<{ submit(sentenceIndex: number): ReturnType<typeof submitRecording> }>({
   async submit({ server, school }, use) {
     const assignment = await school.assign({ activityTypes: ["speaking"] });
-    await use((index) => {
+    await use(async (index) => {
       const { id, english } = school.unit.sentences[index];
       const fields = {
         assignmentId: assignment.id,
         sentenceId: id,
-        durationMs: 1500,
         autoScore: 100,
       };
-      return submitRecording(server.context, school.student, fields, async () => ({
-        bytes: await synthesise(english),
-        extension: "wav",
-      }));
+      const take = { ...fields, audio: await synthesise(english) };
+      return submitRecording(server.context, school.student, take, (audio) =>
+        makePlayable(audio, 25),
+      );
     });
   },
 });

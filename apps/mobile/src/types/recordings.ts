@@ -1,7 +1,8 @@
 import type { RecordingFields, RecordingStatus } from "@english-homework/core";
 
 /** A take that was submitted and has not reached the server. */
-export interface QueuedRecording extends Required<RecordingFields> {
+export interface QueuedRecording extends RecordingFields {
+  id: string;
   english: string;
   audioName: string;
   createdAt: string;

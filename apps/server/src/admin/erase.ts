@@ -15,6 +15,7 @@ const STUDENT_TABLES = [
   "attempts",
   "progress",
   "recordings",
+  "heardTakes",
   "corrections",
   "enrolments",
   "allowances",

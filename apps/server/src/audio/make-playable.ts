@@ -1,14 +1,19 @@
-import { decodeAudio, type Sound } from "./decode-audio";
+import { decodeAudio, secondsOf, type Sound } from "./decode-audio";
 import type { PlayableAudio } from "./playable-formats";
 
 /** A constant rate, because players estimate an MP3's length from it. */
 const MP3_KILOBITS = 48;
 
+export interface MeasuredAudio extends PlayableAudio {
+  durationMs: number;
+}
+
 /** Checks the whole file, and re-encodes it only where some platform could not play it. */
-export async function makePlayable(bytes: Uint8Array, maxSeconds: number): Promise<PlayableAudio> {
+export async function makePlayable(bytes: Uint8Array, maxSeconds: number): Promise<MeasuredAudio> {
   const audio = await decodeAudio(bytes, maxSeconds);
-  if (audio.playableAs) return { bytes, extension: audio.playableAs };
-  return { bytes: await encodeMp3(audio), extension: "mp3" };
+  const durationMs = Math.round(secondsOf(audio) * 1000);
+  if (audio.playableAs) return { bytes, extension: audio.playableAs, durationMs };
+  return { bytes: await encodeMp3(audio), extension: "mp3", durationMs };
 }
 
 export async function encodeMp3({ samples, sampleRate }: Sound): Promise<Buffer> {

@@ -127,6 +127,7 @@ async function loadAnswers(source: Source, since: string): Promise<Entry[]> {
       correct: row.correct === 1,
       accepted: isAccepted(row),
       practice: row.counted === 0,
+      unheard: row.unheard === 1,
       doneAt: row.createdAt,
     };
     if (row.finishedScore === null) return [answer];
@@ -139,7 +140,7 @@ async function loadRecordings(source: Source, since: string): Promise<Entry[]> {
   const { db, ids, before, limit } = source;
   const rows = await db
     .selectFrom("recordings")
-    .select(["id", "studentId", "assignmentId", "sentenceId", "autoScore", "createdAt"])
+    .select(["id", "studentId", "assignmentId", "sentenceId", "autoScore", "unheard", "createdAt"])
     .where("assignmentId", "in", ids)
     .where("createdAt", ">=", since)
     .where(isInScope(source, "recordings"))
@@ -160,6 +161,7 @@ async function loadRecordings(source: Source, since: string): Promise<Entry[]> {
     answer: "",
     correct: row.autoScore >= SPEAKING_PASS_SCORE,
     score: row.autoScore,
+    unheard: row.unheard === 1,
     practice: false,
     doneAt: row.createdAt,
     receivedAt: row.createdAt,

@@ -1,7 +1,7 @@
 import { groupBy, type ItemResult, type MissedItem } from "@english-homework/core";
 import { joinProgress } from "../assignments/homework";
 import type { Database } from "../db/database";
-import { withQuotedItems } from "../textbooks/items";
+import { shownAnswer, withQuotedItems } from "../textbooks/items";
 import { selectActiveHomework, selectHomeworkIn, type Scope } from "./scope";
 import { groupAnswers, selectWrongAnswers } from "./wrong-answers";
 
@@ -42,10 +42,13 @@ export async function listMissedItems(db: Database, scope: Scope): Promise<Misse
     }))
     .sort((a, b) => b.wrongCount - a.wrongCount || a.answeredCount - b.answeredCount)
     .slice(0, MAX_MISSED_ITEMS);
-  return withQuotedItems(
-    db,
-    worst.map(({ answers, ...item }) => ({ ...item, wrongAnswers: groupAnswers(answers) })),
-  );
+  return (await withQuotedItems(db, worst)).map(({ answers, ...missed }) => {
+    const shown = answers.map((given) => ({
+      ...given,
+      answer: shownAnswer(given.activityType, given.answer, missed.item),
+    }));
+    return { ...missed, wrongAnswers: groupAnswers(shown) };
+  });
 }
 
 /** What an overdue assignment's items taught is told by those who finished it in time too. */

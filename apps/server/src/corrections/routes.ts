@@ -7,6 +7,7 @@ import { listAssignedItems } from "./assigned-items";
 import { addCorrection, removeCorrection } from "./corrections";
 import { fixAssignedItem } from "./edit-item";
 import { listFlaggedAnswers } from "./flagged-answers";
+import { setPassed } from "./pass-recording";
 
 export const correctionRoutes: Routes = async (app, { context }) => {
   const serve = serving(app, correctionEndpoints);
@@ -27,6 +28,12 @@ export const correctionRoutes: Routes = async (app, { context }) => {
   );
   serve("PATCH /words/:id", async ({ user, params: { id }, body }) =>
     toVocabWord(await fixAssignedItem(context, user, { id, kind: "word" }, body), context.voice),
+  );
+  serve("PUT /recordings/:id/pass", ({ user, params }) =>
+    setPassed(context, user, params.id, true),
+  );
+  serve("DELETE /recordings/:id/pass", ({ user, params }) =>
+    setPassed(context, user, params.id, false),
   );
   serve("GET /accepted-answers", ({ user, query }) =>
     listAcceptedAnswers(context.db, user.academyId, query),

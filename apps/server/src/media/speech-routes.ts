@@ -1,7 +1,9 @@
+import { scoreTake } from "@english-homework/core";
 import { speechEndpoints } from "@english-homework/core/endpoints";
 import type { FastifyReply } from "fastify";
 import { requireAcademyItem } from "../audio/academy-item";
 import { serving } from "../http/serving";
+import { noteHeardTakes } from "../speech/heard-takes";
 import type { MediaRoutes } from "./media-workers";
 import { readUpload } from "../audio/upload";
 
@@ -20,7 +22,14 @@ export const speechRoutes: MediaRoutes = async (app, { context, workers }) => {
       const sentence = { id: body.sentenceId, kind: "sentence" } as const;
       const { english } = await requireAcademyItem(context.db, sentence, user.academyId);
       const signal = abortedOnClose(reply);
-      return workers.recognise({ audio: body.audio, sentence: english, owner: user.id, signal });
+      const { audio, sentenceId } = body;
+      const heard = await workers.recognise({ audio, sentence: english, owner: user.id, signal });
+      const text = heard.recognisedText;
+      if (text !== "" && user.role === "student") {
+        const { score } = scoreTake(english, text);
+        await noteHeardTakes(context, user.id, [{ sentenceId, audio, text, score }]);
+      }
+      return heard;
     },
     { preValidation: readUpload },
   );

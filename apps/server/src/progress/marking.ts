@@ -17,6 +17,9 @@ import {
 import { attemptSchema } from "@english-homework/core/schemas";
 import { cachedAnswerKey, type AssignmentKey } from "../assignments/answer-keys";
 import type { Context } from "../context";
+import { flag, type Flag } from "../db/tables";
+import { isUnheard } from "../speech/heard-takes";
+import { hideUnsuitable } from "../speech/unsuitable-words";
 import { rejected } from "./rejections";
 
 /** How long a large batch keeps the event loop before other requests get a turn. */
@@ -30,12 +33,14 @@ export interface MarkedAttempt extends ScoredAnswer {
   answer: string;
   takes: string | null;
   failedTakes: number;
+  unheard: Flag;
   receivedAt: string;
 }
 
 /** Checks and scores each attempt. This needs no lock, so it is done before the transaction. */
 export async function markAttempts(
   context: Context,
+  studentId: string,
   sent: readonly { id: string }[],
 ): Promise<(MarkedAttempt | AttemptOutcome)[]> {
   const receivedAt = context.now().toISOString();
@@ -46,12 +51,17 @@ export async function markAttempts(
       await setImmediate();
       turnEndsAt = performance.now() + TURN_MS;
     }
-    marked.push(await markAttempt(context, entry, receivedAt));
+    marked.push(await markAttempt(context, studentId, entry, receivedAt));
   }
   return marked;
 }
 
-async function markAttempt(context: Context, entry: { id: string }, receivedAt: string) {
+async function markAttempt(
+  context: Context,
+  studentId: string,
+  entry: { id: string },
+  receivedAt: string,
+) {
   const attempt = attemptSchema.safeParse(entry).data;
   if (!attempt) return rejected(entry.id, "malformed");
   const { id, activityType, itemId } = attempt;
@@ -64,7 +74,20 @@ async function markAttempt(context: Context, entry: { id: string }, receivedAt: 
   }
 
   const createdAt = clampAnswerTime(attempt.createdAt, key.createdAt, receivedAt);
-  return { ...markAgainst(item, attempt), id, key, activityType, itemId, createdAt, receivedAt };
+  const sent = { id, key, activityType, itemId, createdAt, receivedAt };
+  if (activityType !== "speaking")
+    return { ...markAgainst(item, attempt), ...sent, unheard: flag(false) };
+
+  // A phone can still hold transcripts from a release that hid nothing.
+  const wording = textsOf(item)
+    .map(({ english }) => english)
+    .join(" ");
+  const takes = takesOf(attempt).map((take) => hideUnsuitable(take, wording));
+  const mark = markAgainst(item, { ...attempt, takes });
+  const recordedAt = attempt.recordedAt ?? createdAt;
+  const claim = { studentId, assignmentId: key.id, sentenceId: itemId, recordedAt };
+  const unheard = flag(await isUnheard(context.db, claim, { text: mark.answer }));
+  return { ...mark, ...sent, unheard };
 }
 
 export function markAgainst(item: MarkableItem, given: GivenAnswer) {

@@ -95,6 +95,7 @@ export const insertAttempt = prepared<NewAttempt>()((db, slot) =>
     uncorrectedScore: slot("uncorrectedScore"),
     counted: slot("counted"),
     failedTakes: slot("failedTakes"),
+    unheard: slot("unheard"),
     finishing: slot("finishing"),
     createdAt: slot("createdAt"),
     receivedAt: slot("receivedAt"),

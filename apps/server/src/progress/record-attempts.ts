@@ -24,7 +24,7 @@ export async function recordAttempts<Sent extends { id: string }>(
   student: Actor,
   sent: readonly Sent[],
 ): Promise<AttemptReceipt> {
-  const batch = await markAttempts(context, sent);
+  const batch = await markAttempts(context, student.id, sent);
   const outcome = await sharedTransaction(context.db, async (trx) => {
     const sheets = await openWorksheets(
       trx,

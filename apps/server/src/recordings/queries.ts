@@ -5,12 +5,13 @@ import {
   type RecordingCounts,
   type RecordingsQuery,
 } from "@english-homework/core";
+import type { InferResult } from "kysely";
 import { isTaughtBy, selectTaughtClasses } from "../accounts/class-access";
 import type { Database } from "../db/database";
 import { badRequest, forbidden, notFound } from "../http/errors";
 
 export type Viewer = Pick<Profile, "id" | "role" | "academyId">;
-type StoredRecording = Recording & { filePath: string };
+type StoredRecording = Recording & { filePath: string; passId: string | null };
 
 /** The one access rule: a student's own, or those of the students now in a teacher's classes. */
 function visibleTo(db: Database, viewer: Viewer) {
@@ -43,15 +44,31 @@ function selectRecordings(db: Database, viewer: Viewer) {
       "classes.academyId",
       "classes.name as className",
       "items.english",
-    ]);
+    ])
+    .select(({ selectFrom }) =>
+      selectFrom("corrections")
+        .select("corrections.id")
+        .whereRef("corrections.assignmentId", "=", "recordings.assignmentId")
+        .where("corrections.kind", "=", "passed")
+        .whereRef("corrections.itemId", "=", "recordings.sentenceId")
+        .whereRef("corrections.studentId", "=", "recordings.studentId")
+        .as("passId"),
+    );
 }
 
-export function findRecording(
+function toRecording(
+  row: InferResult<ReturnType<typeof selectRecordings>>[number],
+): StoredRecording {
+  return { ...row, unheard: row.unheard === 1, passed: row.passId !== null };
+}
+
+export async function findRecording(
   db: Database,
   viewer: Viewer,
   id: string,
 ): Promise<StoredRecording | undefined> {
-  return selectRecordings(db, viewer).where("recordings.id", "=", id).executeTakeFirst();
+  const row = await selectRecordings(db, viewer).where("recordings.id", "=", id).executeTakeFirst();
+  return row && toRecording(row);
 }
 
 function findCreationTime(db: Database, id: string) {
@@ -83,7 +100,7 @@ export async function listRecordings(
       eb(refTuple("recordings.createdAt", "recordings.id"), beyond, tuple(last.createdAt, before)),
     );
   }
-  if (viewer.role === "student") return query.execute();
+  if (viewer.role === "student") return (await query.execute()).map(toRecording);
 
   // Each class's page comes straight off an index. One query would sort all the classes' history.
   const classes = await selectTaughtClasses(db, viewer.id).execute();
@@ -92,6 +109,7 @@ export async function listRecordings(
   );
   const oldestFirst = pages
     .flat()
+    .map(toRecording)
     .sort((a, b) => compareText(a.createdAt + a.id, b.createdAt + b.id));
   return (order === "oldest" ? oldestFirst : oldestFirst.reverse()).slice(0, limit);
 }

@@ -12,8 +12,7 @@ export const recordingRoutes: MediaRoutes = async (app, { context, workers }) =>
 
   serve(
     "POST /recordings",
-    ({ body, user }) =>
-      submitRecording(context, user, body, () => workers.prepareRecording(body.audio)),
+    ({ body, user }) => submitRecording(context, user, body, workers.prepareRecording),
     { preValidation: readUpload },
   );
 

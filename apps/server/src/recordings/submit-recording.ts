@@ -1,13 +1,17 @@
 import { randomUUID } from "node:crypto";
 import type { Recording, RecordingFields } from "@english-homework/core";
 import { cachedAnswerKey } from "../assignments/answer-keys";
-import type { PlayableAudio } from "../audio/playable-formats";
+import type { MeasuredAudio } from "../audio/make-playable";
 import type { Context } from "../context";
 import type { Database } from "../db/database";
+import { flag } from "../db/tables";
 import { writeTransaction } from "../db/transactions";
 import { ApiError, badRequest, forbidden, notFound } from "../http/errors";
+import { isUnheard } from "../speech/heard-takes";
 import { announceRecording } from "./announce";
 import { findRecording, requireRecording, type Viewer } from "./queries";
+
+type SentRecording = Omit<RecordingFields, "durationMs"> & { audio: Uint8Array };
 
 /** Ten times the takes that a sentence allows. It bounds the space that one student can fill. */
 export const MAX_RECORDINGS_PER_SENTENCE = 50;
@@ -22,11 +26,11 @@ export const recordingsFolderOf = (studentId: string) => `recordings/${studentId
 export async function submitRecording(
   context: Context,
   student: Viewer,
-  fields: RecordingFields,
-  prepareAudio: () => Promise<PlayableAudio>,
+  fields: SentRecording,
+  prepareAudio: (audio: Uint8Array) => Promise<MeasuredAudio>,
 ): Promise<Recording> {
   const { db, files } = context;
-  const { id = randomUUID(), assignmentId, sentenceId, durationMs, autoScore } = fields;
+  const { id = randomUUID(), assignmentId, sentenceId, autoScore, audio, recordedAt } = fields;
   const earlier = await findRecording(db, student, id);
   if (earlier) return earlier;
 
@@ -39,7 +43,9 @@ export async function submitRecording(
 
   await requireRoom(db, student.id, fields);
 
-  const { bytes, extension } = await prepareAudio();
+  const { bytes, extension, durationMs } = await prepareAudio(audio);
+  const claim = { studentId: student.id, assignmentId, sentenceId, recordedAt };
+  const unheard = flag(await isUnheard(db, claim, { audio, score: autoScore }));
   // A name of its own, so that a repeat racing this upload cannot overwrite or remove the file.
   const filePath = `${recordingsFolderOf(student.id)}${randomUUID()}.${extension}`;
   await files.put(filePath, bytes);
@@ -51,7 +57,7 @@ export async function submitRecording(
     return trx
       .insertInto("recordings")
       .values({
-        ...{ id, assignmentId, sentenceId, filePath, durationMs, autoScore },
+        ...{ id, assignmentId, sentenceId, filePath, durationMs, autoScore, unheard },
         studentId: student.id,
         classId: assignment.classId,
         status: "submitted",
@@ -69,7 +75,7 @@ export async function submitRecording(
   return recording;
 }
 
-async function requireRoom(db: Database, studentId: string, fields: RecordingFields) {
+async function requireRoom(db: Database, studentId: string, fields: SentRecording) {
   const { count } = await db
     .selectFrom("recordings")
     .select(({ fn }) => fn.countAll<number>().as("count"))

@@ -8,14 +8,14 @@ import {
   type ReportAssignment,
   type StudentReport,
 } from "@english-homework/core";
-import { isTaughtBy } from "../accounts/class-access";
 import type { Actor } from "../accounts/profiles";
 import { selectCurrentHomework, toHomework, withAssignments } from "../assignments/homework";
 import type { Context } from "../context";
 import type { Database } from "../db/database";
-import { badRequest, forbidden } from "../http/errors";
+import { badRequest } from "../http/errors";
 import { SUMMARY_COLUMNS, toProgress } from "../assignments/progress-rows";
 import { listHardSentences, listWrongItems, loadTrend, recentAttempts } from "./recent-work";
+import { requireSharedClasses } from "./shared-classes";
 
 /** Covers only the classes in which this teacher teaches the student now. */
 export async function loadStudentReport(
@@ -24,18 +24,7 @@ export async function loadStudentReport(
   studentId: string,
   page: PageQuery,
 ): Promise<StudentReport> {
-  const shared = await db
-    .selectFrom("enrolments")
-    .innerJoin("classes", "classes.id", "enrolments.classId")
-    .innerJoin("users", "users.id", "enrolments.studentId")
-    .select(["enrolments.classId", "users.displayName"])
-    .where("enrolments.studentId", "=", studentId)
-    .where("enrolments.leftAt", "is", null)
-    .where(isTaughtBy(teacher.id))
-    .execute();
-  if (!shared[0]) throw forbidden();
-
-  const classIds = shared.map(({ classId }) => classId);
+  const { displayName, classIds } = await requireSharedClasses(db, teacher, studentId);
   const recent = recentAttempts(db, studentId, classIds, now());
   const [assignments, wrongItems, hardSentences, trend] = await Promise.all([
     listAssignments(db, studentId, classIds, academyDay(now(), teacher.timeZone), page),
@@ -43,7 +32,7 @@ export async function loadStudentReport(
     listHardSentences(db, recent),
     loadTrend(recent, teacher.timeZone),
   ]);
-  const student = { id: studentId, displayName: shared[0].displayName };
+  const student = { id: studentId, displayName };
   return { student, assignments, wrongItems, hardSentences, trend };
 }
 

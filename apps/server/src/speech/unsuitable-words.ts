@@ -43,9 +43,10 @@ export function hideUnsuitable(heard: string, sentence: string): string {
     splitWords(word).some(({ key }) => own.has(key)) ? word : HIDDEN_WORD,
   );
   const words = splitWords(transcript);
+  const hasPattern = patterns.hasMatch(transcript);
   const unsuitable = new Set<number>();
   for (const [at, { start, end }] of words.entries()) {
-    if (patterns.hasMatch(transcript.slice(start, end))) unsuitable.add(at);
+    if (hasPattern && patterns.hasMatch(transcript.slice(start, end))) unsuitable.add(at);
     for (let length = 1; length <= LONGEST_PHRASE; length++) {
       const phrase = words.slice(at, at + length).map((word) => word.key);
       if (isListed(phrase.join(" "))) phrase.forEach((_, offset) => unsuitable.add(at + offset));

@@ -1,9 +1,16 @@
 import { createHash } from "node:crypto";
-import type { ItemKey, QuotedItem, Sentence, VocabWord } from "@english-homework/core";
+import type {
+  ActivityType,
+  ItemKey,
+  QuotedItem,
+  Sentence,
+  VocabWord,
+} from "@english-homework/core";
 import { chunksOf } from "../db/chunks";
 import type { Database } from "../db/database";
 import type { ItemsTable } from "../db/tables";
 import type { Voice } from "../voice-choice";
+import { hideUnsuitable } from "../speech/unsuitable-words";
 import { textOf } from "./item-text";
 import { synthesisedKey, utteranceOf } from "./utterance";
 
@@ -21,15 +28,33 @@ export function toQuotedItem(item: ItemsTable): QuotedItem {
   return { id: item.id, ...text, ...(signedBlanks.length > 0 && { signedBlanks }) };
 }
 
-/** Adds to each row the item that its `itemId` names. */
-export async function withQuotedItems<Row extends { itemId: string }>(db: Database, rows: Row[]) {
+interface ItemRow {
+  itemId: string;
+  activityType?: ActivityType;
+  answer?: string;
+}
+
+/** A stored answer as it may be shown. 0.1.0 stored transcripts with their obscenities. */
+export function shownAnswer(
+  activityType: ActivityType | undefined,
+  answer: string,
+  item: QuotedItem,
+) {
+  return activityType === "speaking" ? hideUnsuitable(answer, item.english) : answer;
+}
+
+/** Adds to each row the item that its `itemId` names, and makes its answer fit to be shown. */
+export async function withQuotedItems<Row extends ItemRow>(db: Database, rows: Row[]) {
   const items = await loadItems(
     db,
     rows.map((row) => row.itemId),
   );
   return rows.flatMap((row) => {
-    const item = items.get(row.itemId);
-    return item ? [{ ...row, item: toQuotedItem(item) }] : [];
+    const stored = items.get(row.itemId);
+    if (!stored) return [];
+    const item = toQuotedItem(stored);
+    const shown = row.answer && { answer: shownAnswer(row.activityType, row.answer, item) };
+    return [{ ...row, ...shown, item }];
   });
 }
 

@@ -7,6 +7,7 @@ import {
   itemChangeSchema,
   judgedAnswerSchema,
   pageQuerySchema,
+  recordingSchema,
   sentenceSchema,
   vocabWordSchema,
 } from "../schemas";
@@ -63,5 +64,15 @@ export const correctionEndpoints = {
     access: "teacher",
     body: itemChangeSchema,
     reply: vocabWordSchema,
+  },
+  "PUT /recordings/:id/pass": {
+    summary: "Give this student full marks for the recording's sentence, in that assignment",
+    access: "teacher",
+    reply: recordingSchema,
+  },
+  "DELETE /recordings/:id/pass": {
+    summary: "Undo that",
+    access: "teacher",
+    reply: recordingSchema,
   },
 } satisfies Endpoints;

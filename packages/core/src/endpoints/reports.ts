@@ -1,4 +1,4 @@
-import { pageQuerySchema, studentReportSchema } from "../schemas";
+import { pageQuerySchema, speakingNotesSchema, studentReportSchema } from "../schemas";
 import type { Endpoints } from "./endpoint";
 
 export const reportEndpoints = {
@@ -7,5 +7,10 @@ export const reportEndpoints = {
     access: "teacher",
     query: pageQuerySchema,
     reply: studentReportSchema,
+  },
+  "GET /students/:id/speaking": {
+    summary: "The words that a student keeps missing, and scores for takes that were never heard",
+    access: "teacher",
+    reply: speakingNotesSchema,
   },
 } satisfies Endpoints;

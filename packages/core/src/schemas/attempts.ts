@@ -15,6 +15,9 @@ export const attemptSchema = z.object({
   answer: answerSchema,
   recognisedText: answerSchema.nullish(),
   takes: z.array(answerSchema).max(SPEAKING_TAKES).nullish(),
+  recordedAt: instantSchema
+    .optional()
+    .describe("When the best take was made, if before `createdAt`."),
   createdAt: instantSchema,
 });
 export type Attempt = z.infer<typeof attemptSchema>;

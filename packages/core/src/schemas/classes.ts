@@ -98,6 +98,7 @@ export const feedEntrySchema = z.object({
   score: scoreSchema.describe("The activity's score when finished, otherwise the item's."),
   practice: z.boolean(),
   accepted: z.boolean().optional().describe("Right because a teacher said so."),
+  unheard: z.boolean().optional().describe("A speaking score for no take that the server heard."),
   doneAt: instantSchema,
   receivedAt: instantSchema,
 });

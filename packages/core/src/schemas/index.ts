@@ -10,4 +10,5 @@ export * from "./plans";
 export * from "./progress";
 export * from "./recordings";
 export * from "./reports";
+export * from "./speaking";
 export * from "./textbooks";

@@ -17,7 +17,13 @@ export const recordingFieldsSchema = z.object({
   id: idSchema.optional(),
   sentenceId: idSchema,
   assignmentId: idSchema,
-  durationMs: z.coerce.number().int().min(0).max(MAX_AUDIO_MS),
+  durationMs: z.coerce
+    .number()
+    .int()
+    .min(0)
+    .max(MAX_AUDIO_MS)
+    .describe("Not stored: the server measures the audio."),
+  recordedAt: instantSchema.optional(),
   autoScore: z.coerce.number().int().min(0).max(100),
 });
 export type RecordingFields = z.infer<typeof recordingFieldsSchema>;
@@ -38,6 +44,8 @@ export const recordingSchema = z.object({
   english: z.string(),
   durationMs: z.int(),
   autoScore: scoreSchema,
+  unheard: z.boolean().describe("The server never gave this audio that score."),
+  passed: z.boolean().describe("A teacher gave the student full marks for the sentence."),
   status: recordingStatusSchema,
   comment: z.string().nullable(),
   createdAt: instantSchema,

@@ -6,6 +6,7 @@ export async function loadMigrations(postgres: boolean): Promise<Record<string, 
   return {
     "001-initial-schema": initialSchema(postgres),
     "002-corrections": await import("./002-corrections"),
+    "003-speaking": await import("./003-speaking"),
     "004-voice": await import("./004-voice"),
     "005-vocabulary-tests": await import("./005-vocabulary-tests"),
     "008-console": await import("./008-console"),

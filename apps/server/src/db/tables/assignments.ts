@@ -22,6 +22,8 @@ export interface AssignmentsTable {
   createdBy: string;
   createdAt: Time;
   withdrawnAt: Time | null;
+  /** On homework from before the server noted the takes that it heard: when it began to. */
+  takesKnownFrom?: Time | null;
   closedAt: Time | null;
   planId: string | null;
 }

@@ -7,6 +7,7 @@ import type { HousekeepingTables } from "./housekeeping";
 import type { ProgressTables } from "./progress";
 import type { RecordingTables } from "./recordings";
 import type { SafetyTables } from "./safety";
+import type { SpeechTables } from "./speech";
 import type { TextbookTables } from "./textbooks";
 
 export * from "./columns";
@@ -31,4 +32,5 @@ export interface Tables
     ProgressTables,
     RecordingTables,
     SafetyTables,
+    SpeechTables,
     TextbookTables {}

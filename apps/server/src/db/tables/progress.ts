@@ -37,6 +37,8 @@ export interface AttemptsTable {
   uncorrectedScore: number | null;
   counted: Flag;
   failedTakes: number;
+  /** Whether it is a spoken answer from no take that the server heard. */
+  unheard: Generated<Flag>;
   /** Whether it finished its activity. */
   finishing: Flag;
   createdAt: Time;

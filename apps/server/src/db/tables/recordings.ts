@@ -1,4 +1,5 @@
 import type { RecordingStatus } from "@english-homework/core";
+import type { Generated } from "kysely";
 import type { Flag, Time } from "./columns";
 
 export interface RecordingsTable {
@@ -11,6 +12,8 @@ export interface RecordingsTable {
   filePath: string;
   durationMs: number;
   autoScore: number;
+  /** Whether the server never gave this audio that score. */
+  unheard: Generated<Flag>;
   status: RecordingStatus;
   comment: string | null;
   commentSeen: Flag;

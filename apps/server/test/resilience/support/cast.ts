@@ -55,7 +55,8 @@ export async function assembleCast() {
     autoScore: 80,
   };
   const submitTake = () =>
-    submitRecording(context, owner, { ...take, id: randomUUID() }, async () => ({
+    submitRecording(context, owner, { ...take, audio, id: randomUUID() }, async () => ({
+      durationMs: take.durationMs,
       bytes: audio,
       extension: "m4a",
     }));

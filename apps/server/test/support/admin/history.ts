@@ -22,8 +22,8 @@ export async function addHistory(
   return submitRecording(
     server.context,
     student,
-    { ...fields, durationMs: 1000, autoScore: 50 },
-    async () => ({ bytes: Buffer.from(answer), extension: "mp3" }),
+    { ...fields, audio: Buffer.from(answer), autoScore: 50 },
+    async (bytes) => ({ bytes, extension: "mp3", durationMs: 1000 }),
   );
 }
 

@@ -23,6 +23,8 @@ export const rows: AccessRows = {
   "POST /recordings/seen":           [[401, 204, 204, 403, 403, 204, 403, 401], seenComment],
   "GET /recordings/:id":             [[401, 200, 403, 200, 403, 403, 403, 401], about("recording")],
   "PATCH /recordings/:id":           [[401, 403, 403, 200, 403, 403, 403, 401], review],
+  "PUT /recordings/:id/pass":        [[401, 403, 403, 200, 403, 403, 403, 401], about("recording")],
+  "DELETE /recordings/:id/pass":     [[401, 403, 403, 200, 403, 403, 403, 401], about("recording")],
   "GET /recordings/:id/playback":    [[401, 200, 403, 200, 403, 403, 403, 401], about("recording")],
   [SIGNED_LINK]:                     [[403, 200, 403, 200, 403, 403, 403, 403], signedLink],
 };
