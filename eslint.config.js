@@ -68,7 +68,7 @@ export default defineConfig(
       react: { version: "19.2" },
       "import/resolver": {
         typescript: {
-          project: ["tsconfig.json", "apps/mobile/tsconfig.json"],
+          project: ["tsconfig.json", "apps/*/tsconfig.json"],
           noWarnOnMultipleProjects: true,
         },
       },

@@ -43,9 +43,11 @@ async function tryDemo(url: string): Promise<void> {
   const json = async <T>(path: string, options?: RequestInit) =>
     (await (await ask(path, options)).json()) as T;
 
-  const script = /src="([^"]+\.js)"/.exec(await (await ask("/")).text())?.[1];
-  assert.ok(script, "The web app's page names no script");
-  await (await ask(script)).arrayBuffer();
+  for (const page of ["/", "/admin"]) {
+    const script = /src="([^"]+\.js)"/.exec(await (await ask(page)).text())?.[1];
+    assert.ok(script, `The page at ${page} names no script`);
+    await (await ask(script)).arrayBuffer();
+  }
 
   const { accessToken } = await json<Session>("/auth/login", {
     method: "POST",

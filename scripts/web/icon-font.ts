@@ -9,14 +9,14 @@ const glyphs: Record<string, number> = createRequire(import.meta.url)(
   "@expo/vector-icons/build/vendor/react-native-vector-icons/glyphmaps/Ionicons.json",
 );
 
-/** Every string in the app's source that names an icon, as that icon's character. */
-function charactersInUse(): string {
-  const source = filesUnder(join(APP_FOLDER, "src"))
+/** Every string in a folder's source that names an icon, with that icon's character. */
+export function iconsNamedIn(folder: string): Record<string, string> {
+  const source = filesUnder(folder)
     .filter((file) => !/\.test\.|[\\/]testing[\\/]/.test(file))
     .map((file) => readFileSync(file, "utf8"))
     .join();
   const used = Object.entries(glyphs).filter(([name]) => source.includes(`"${name}"`));
-  return String.fromCodePoint(...used.map(([, codePoint]) => codePoint));
+  return Object.fromEntries(used.map(([name, code]) => [name, String.fromCodePoint(code)]));
 }
 
 /** Cuts Ionicons down to the icons in use, under a name that changes when they do. */
@@ -26,7 +26,8 @@ export async function trimIconFont(outDir: string): Promise<void> {
   if (!font || otherFonts.length > 0)
     throw new Error("The web build must hold Ionicons and no other font");
 
-  const trimmed = await subsetFont(readFileSync(font), charactersInUse(), { targetFormat: "sfnt" });
+  const characters = Object.values(iconsNamedIn(join(APP_FOLDER, "src"))).join("");
+  const trimmed = await subsetFont(readFileSync(font), characters, { targetFormat: "sfnt" });
   const name = `Ionicons.${digest(trimmed)}.ttf`;
   rmSync(font);
   writeFileSync(join(dirname(font), name), trimmed);

@@ -7,6 +7,7 @@ import { endingWorkRoutes } from "./assignments/ending-routes";
 import { assignmentRoutes } from "./assignments/routes";
 import { mediaRoutes } from "./media-routes";
 import { classRoutes } from "./classes/routes";
+import { consoleRoutes } from "./console/routes";
 import type { Context } from "./context";
 import { correctionRoutes } from "./corrections/routes";
 import { requireAuthentication } from "./accounts/authentication";
@@ -43,6 +44,7 @@ const ROUTES: Routes[] = [
   correctionRoutes,
   reportRoutes,
   mediaRoutes,
+  consoleRoutes,
   webAppRoutes,
 ];
 
@@ -91,7 +93,7 @@ export async function buildApp(
     max: settings.requestsPerMinute,
     timeWindow: 60_000,
     cache: 20_000,
-    keyGenerator: (request) => request.user?.id ?? request.ip,
+    keyGenerator: (request) => (request.user ?? request.admin)?.id ?? request.ip,
     errorResponseBuilder: () => new ApiError(429, "too_many_requests", "Too many requests"),
   });
   await app.register(compress, {

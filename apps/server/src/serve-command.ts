@@ -21,13 +21,19 @@ function emptyServerWarning({ dataDir, databaseUrl }: Settings): string {
   );
 }
 
+async function setupInvitation({ url, context }: RunningServer): Promise<string> {
+  const { setupPath } = await import("./admin/setup");
+  const link = new URL(setupPath(context), context.settings.publicUrl ?? url);
+  return `To set up a new academy, open this link within an hour. It works once:\n\n  ${link}\n`;
+}
+
 export function serveCommand(): Command {
   return new Command("serve")
-    .description("serve your academy's data: API, live link and web app on one port")
+    .description("serve your academy's data: API, live link, web app and console on one port")
     .addHelpText(
       "after",
       "\nSettings come from the environment: PORT (4000), HOST (127.0.0.1), DATA_DIR (./data)," +
-        "\nDATABASE_URL and S3_*.\n\nExample:\n  DATA_DIR=/srv/homework english-homework serve",
+        "\nPUBLIC_URL, DATABASE_URL and S3_*.\n\nExample:\n  DATA_DIR=/srv/homework english-homework serve",
     )
     .action(async () => {
       const settings = readSettings();
@@ -42,7 +48,9 @@ export function serveCommand(): Command {
       closeOnSignal(server);
       server.app.server.once("close", scheduleUpkeep(server, process.env));
       server.app.log.info(await describeLastBackup(server.context));
-      if (!(await hasAnyAcademy(server.context.db))) console.error(emptyServerWarning(settings));
       server.app.log.info(describeVoice(server.context));
+      if (await hasAnyAcademy(server.context.db)) return;
+      console.error(emptyServerWarning(settings));
+      console.log(await setupInvitation(server));
     });
 }

@@ -24,6 +24,7 @@ const environment = z
       .regex(/^postgres(ql)?:\/\//, "must start with postgres://")
       .optional(),
     WEB_DIR: z.string().default(packagePath("dist/web")),
+    CONSOLE_DIR: z.string().default(packagePath("dist/console")),
     TRUST_PROXY: z
       .string()
       .transform((list) => list.split(",").map((address) => address.trim()))
@@ -48,6 +49,7 @@ const environment = z
     dataDir: resolve(env.DATA_DIR),
     databaseUrl: env.DATABASE_URL,
     webDir: resolve(env.WEB_DIR),
+    consoleDir: resolve(env.CONSOLE_DIR),
     trustProxy: env.TRUST_PROXY,
     logLevel: env.LOG_LEVEL,
     accessTokenSeconds: env.ACCESS_TOKEN_SECONDS,

@@ -9,12 +9,16 @@ interface Claims {
   exp: number;
 }
 
-export function signAccessToken(context: Context, sessionId: string): Promise<string> {
+export function signAccessToken(
+  context: Context,
+  sessionId: string,
+  lifeSeconds = context.settings.accessTokenSeconds,
+): Promise<string> {
   const issuedAt = Math.ceil(context.now().getTime() / 1000);
   return new SignJWT({ sid: sessionId })
     .setProtectedHeader({ alg: "HS256" })
     .setAudience(AUDIENCE)
-    .setExpirationTime(issuedAt + context.settings.accessTokenSeconds)
+    .setExpirationTime(issuedAt + lifeSeconds)
     .sign(context.signingSecret);
 }
 

@@ -1,6 +1,8 @@
 import { accountEndpoints } from "@english-homework/core/endpoints";
+import { writeTransaction } from "../db/transactions";
 import type { Routes } from "../http/routes";
 import { serving } from "../http/serving";
+import { checkPasswordChange, storePassword } from "./change-password";
 import { endSession, refreshSession } from "./sessions";
 import { signIn, visitorOf } from "./sign-in";
 
@@ -28,6 +30,12 @@ export const accountRoutes: Routes = async (app, { context }) => {
   });
 
   serve("GET /me", async (request) => request.user);
+
+  serve("POST /account/password", async (request, reply) => {
+    const visitor = visitorOf(context, request, reply);
+    const change = await checkPasswordChange(context, request.user.loginId, request.body, visitor);
+    await writeTransaction(context.db, (trx) => storePassword(trx, change, request.sessionId));
+  });
 
   serve("POST /account/deletion-request", async ({ user }) => {
     await context.db

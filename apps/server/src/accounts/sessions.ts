@@ -32,20 +32,17 @@ const findSession = prepared<{ id: string }>()((db, slot) =>
 );
 
 /** Reads the session, account and academy afresh, so that a change applies to the next request. */
-export async function authenticate(
-  context: Context,
-  accessToken: string,
-): Promise<{ user: Profile; sessionId: string }> {
+export async function requireSession(context: Context, accessToken: string) {
   const id = await sessionIdOf(context, accessToken);
   const session = id && (await findSession(context.db, { id })).rows[0];
   if (!session) await requireAnyAcademy(context.db);
   if (!session || !isActive(session) || session.expiresAt <= context.now().toISOString()) {
     throw unauthorised();
   }
-  return { user: toProfile(session), sessionId: session.sessionId };
+  return session;
 }
 
-/** Those of the sessions that `authenticate` would still let in. */
+/** Those of the sessions that `requireSession` would still let in. */
 export async function validSessionIds({ db, now }: Context, ids: string[]): Promise<Set<string>> {
   const sessions = await selectSessions(db)
     .where("sessions.id", "in", ids)
@@ -54,12 +51,17 @@ export async function validSessionIds({ db, now }: Context, ids: string[]): Prom
   return new Set(sessions.filter(isActive).map((session) => session.sessionId));
 }
 
-/** `passwordHash`, when given, must still be the user's: a reset during sign-in wins. */
 export async function startSession(
   context: Context,
   user: Profile,
   passwordHash?: string,
 ): Promise<Session> {
+  const { sessionId, refreshToken } = await storeSession(context, user.id, passwordHash);
+  return { accessToken: await signAccessToken(context, sessionId), refreshToken, user };
+}
+
+/** `passwordHash`, when given, must still be the user's: a reset during sign-in wins. */
+export async function storeSession(context: Context, userId: string, passwordHash?: string) {
   const id = randomUUID();
   const refreshToken = randomBytes(32).toString("base64url");
   const now = context.now();
@@ -67,33 +69,33 @@ export async function startSession(
     const current = await trx
       .selectFrom("users")
       .select("passwordHash")
-      .where("id", "=", user.id)
+      .where("id", "=", userId)
       .forShare()
       .executeTakeFirstOrThrow();
     if (passwordHash && passwordHash !== current.passwordHash) throw unauthorised();
     const latest = trx
       .selectFrom("sessions")
       .select("id")
-      .where("userId", "=", user.id)
+      .where("userId", "=", userId)
       .where("expiresAt", ">", now.toISOString())
       .orderBy("expiresAt", "desc")
       .limit(MAX_SESSIONS - 1);
     await trx
       .deleteFrom("sessions")
-      .where("userId", "=", user.id)
+      .where("userId", "=", userId)
       .where("id", "not in", latest)
       .execute();
     await trx
       .insertInto("sessions")
       .values({
         id,
-        userId: user.id,
+        userId,
         refreshTokenHash: hashOf(refreshToken),
         expiresAt: expiryFrom(now),
       })
       .execute();
   });
-  return { accessToken: await signAccessToken(context, id), refreshToken, user };
+  return { sessionId: id, refreshToken };
 }
 
 /** The refresh token stays the same, so a refresh whose reply was lost can be repeated. */
@@ -119,12 +121,16 @@ export function endSession(db: Database, refreshToken: string): Promise<void> {
   return deleteSessions(db, "refreshTokenHash", hashOf(refreshToken));
 }
 
+export function revokeSession(db: Database, sessionId: string): Promise<void> {
+  return deleteSessions(db, "id", sessionId);
+}
+
 /** Signs the user out everywhere, open sockets included. */
 export function revokeSessions(db: Database, userId: string): Promise<void> {
   return deleteSessions(db, "userId", userId);
 }
 
-function deleteSessions(db: Database, column: "userId" | "refreshTokenHash", value: string) {
+function deleteSessions(db: Database, column: "id" | "userId" | "refreshTokenHash", value: string) {
   return writeTransaction(db, async (trx) => {
     const ended = await trx
       .deleteFrom("sessions")

@@ -8,7 +8,7 @@ export class Refusal extends AdminError {
   constructor(
     readonly code: RefusalCode,
     message: string,
-    readonly particulars: Record<string, unknown> = {},
+    readonly particulars?: Record<string, unknown>,
   ) {
     super(message);
   }

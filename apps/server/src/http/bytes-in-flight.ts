@@ -33,7 +33,7 @@ export function boundBytesInFlight(app: FastifyInstance): void {
   app.addHook("onRequest", (request, reply, done) => {
     const bytes = bytesOf(request);
     if (bytes <= SMALL_BODY_BYTES) return done();
-    const sender = request.user?.id ?? request.ip;
+    const sender = (request.user ?? request.admin)?.id ?? request.ip;
     if ((bySender.get(sender) ?? 0) + bytes > BYTES_IN_FLIGHT.user) {
       return done(new ApiError(429, "too_many_requests", "Too much at once", RETRY_SECONDS));
     }

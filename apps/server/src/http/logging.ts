@@ -15,7 +15,7 @@ class RouteLog extends LogController {
       route: req.routeOptions.url,
       status: res.statusCode,
       ms: Math.round(res.elapsedTime * 10) / 10,
-      userId: req.user?.id,
+      userId: (req.user ?? req.admin)?.id,
       err: err ?? undefined,
     };
     res.log.info(fields, "request");

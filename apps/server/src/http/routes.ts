@@ -1,4 +1,4 @@
-import type { Profile, Role } from "@english-homework/core";
+import type { AccountRole, Profile } from "@english-homework/core";
 import type { FastifyPluginAsyncZod } from "fastify-type-provider-zod";
 import type { Context } from "../context";
 
@@ -7,12 +7,15 @@ export type Routes = FastifyPluginAsyncZod<{ context: Context }>;
 
 declare module "fastify" {
   interface FastifyContextConfig {
-    /** Left out, the route is open to any signed-in user. */
-    access?: "public" | Role;
+    /** Left out, the route is open to any student or teacher. */
+    access?: "public" | AccountRole;
   }
 
   interface FastifyRequest {
-    /** Not set on public routes. */
+    /** Set on the app's routes that are not public. */
     user: Profile;
+    /** Set in its place on the console's. */
+    admin: Pick<Profile, "id" | "academyId" | "loginId" | "displayName">;
+    sessionId: string;
   }
 }

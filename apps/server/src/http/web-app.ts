@@ -1,13 +1,19 @@
 import { relative } from "node:path";
 import fastifyStatic from "@fastify/static";
-import type { FastifyReply } from "fastify";
+import type { FastifyInstance, FastifyReply } from "fastify";
 import type { Routes } from "./routes";
 
 /** The bundler puts a hash of the content in these files' names. */
 const HASHED_NAME = /[.-][0-9a-f]{16,}[.@]/;
 
-export const webAppRoutes: Routes = async (app, { context }) => {
-  const root = context.settings.webDir;
+export const BUILT_FILE_ROUTE = {
+  config: { access: "public", rateLimit: false },
+  schema: { hide: true },
+  compress: false,
+} as const;
+
+/** Gives this plugin's routes `reply.sendFile`. Browsers keep a file with a hashed name for good. */
+export async function serveBuiltFiles(app: FastifyInstance, root: string, hashedName: RegExp) {
   await app.register(fastifyStatic, {
     root,
     serve: false,
@@ -17,19 +23,17 @@ export const webAppRoutes: Routes = async (app, { context }) => {
     index: false,
     suppressWarning: true,
     setHeaders(reply, path) {
-      const hashed = HASHED_NAME.test(relative(root, path));
+      const hashed = hashedName.test(relative(root, path));
       reply.header("cache-control", hashed ? "public, max-age=31536000, immutable" : "no-cache");
     },
   });
+}
 
-  const options = {
-    config: { access: "public", rateLimit: false },
-    schema: { hide: true },
-    compress: false,
-  } as const;
+export const webAppRoutes: Routes = async (app, { context }) => {
+  await serveBuiltFiles(app, context.settings.webDir, HASHED_NAME);
   const sendPage = (_: unknown, reply: FastifyReply) => reply.sendFile("index.html");
-  for (const url of ["/", "/app", "/app/*"]) app.get(url, options, sendPage);
-  app.get<{ Params: { "*": string } }>("/*", options, (request, reply) =>
+  for (const url of ["/", "/app", "/app/*"]) app.get(url, BUILT_FILE_ROUTE, sendPage);
+  app.get<{ Params: { "*": string } }>("/*", BUILT_FILE_ROUTE, (request, reply) =>
     reply.sendFile(request.params["*"]),
   );
 };

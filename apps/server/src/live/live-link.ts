@@ -2,7 +2,8 @@ import { idSchema } from "@english-homework/core/schemas";
 import type { FastifyBaseLogger, FastifyInstance } from "fastify";
 import { Server } from "socket.io";
 import { z } from "zod";
-import { authenticate } from "../accounts/sessions";
+import { toProfile } from "../accounts/profiles";
+import { requireSession } from "../accounts/sessions";
 import { selectTaughtClasses } from "../accounts/class-access";
 import type { Context } from "../context";
 import { ApiError } from "../http/errors";
@@ -62,8 +63,9 @@ export async function attachLiveLink(app: FastifyInstance, context: Context): Pr
 
 async function admit(context: Context, socket: LiveSocket): Promise<void> {
   const token: unknown = socket.handshake.auth.token;
-  const { user, sessionId } = await authenticate(context, typeof token === "string" ? token : "");
-  socket.data = { user: { id: user.id, role: user.role }, sessionId };
+  const session = await requireSession(context, typeof token === "string" ? token : "");
+  const { id, role } = toProfile(session);
+  socket.data = { user: { id, role }, sessionId: session.sessionId };
 }
 
 function answerJoins({ db }: Context, socket: LiveSocket, log: FastifyBaseLogger): void {

@@ -2,7 +2,7 @@ import { readFile } from "node:fs/promises";
 import { afterAll, beforeAll, describe, expect, test, vi } from "vitest";
 import { recordChange } from "../../src/events/changes";
 import { packagePath } from "../../src/package-path";
-import { CALLERS } from "./support/access-rows";
+import { statusFor } from "./support/access-rows";
 import { callRoute, ROUTE_ACCESS } from "./support/access-table";
 import { assembleCast } from "./support/cast";
 import { contentsReader } from "../support/stored-data";
@@ -24,6 +24,8 @@ const HIDDEN_FROM = {
   foreignStudent: OF_ACADEMY,
   foreignTeacher: OF_ACADEMY,
   disabled: OF_ACADEMY,
+  admin: [recording.id, "A private"],
+  foreignAdmin: OF_ACADEMY,
 };
 
 async function whileDisabled(user, work) {
@@ -38,19 +40,20 @@ describe("routes", () => {
     expect(Object.keys(ROUTE_ACCESS).sort()).toEqual([...cast.routes.keys()].sort());
   });
 
-  test.each(Object.entries(ROUTE_ACCESS))("%s", async (route, [statuses, example]) => {
+  test.each(Object.entries(ROUTE_ACCESS))("%s", async (route, row) => {
+    const [, example] = row;
     async function check(caller, user) {
       const parts = await example(cast, user);
       const before = await readContents();
       const { status, text } = await callRoute(cast, route, user, parts);
       const after = await readContents();
 
-      expect(status, caller).toBe(statuses[CALLERS.indexOf(caller)]);
+      expect(status, caller).toBe(statusFor(row, caller));
       const hidden = HIDDEN_FROM[caller] ?? [];
       const mentionsHidden = (line) => hidden.some((secret) => line.includes(secret));
       expect(mentionsHidden(text), `${caller} was sent ${text}`).toBe(false);
       if (status >= 400) expect(after, caller).toEqual(before);
-      else if (user !== owner && user !== teacher) {
+      else if (![owner, teacher, people.admin].includes(user)) {
         expect(after.filter(mentionsHidden), caller).toEqual(before.filter(mentionsHidden));
       }
     }
@@ -77,8 +80,9 @@ describe("the socket", () => {
   const links = [];
   const hears = (link, event) => link.heard.some((heard) => heard.event === event);
 
-  test("anonymous and disabled callers cannot connect, and so send and hear nothing", async () => {
+  test("anonymous, disabled and console callers cannot connect, and so send and hear nothing", async () => {
     await expect(server.connect(null)).rejects.toThrow("unauthorised");
+    await expect(server.connect(people.admin)).rejects.toThrow("console_account");
     for (const user of [owner, teacher]) {
       await expect(whileDisabled(user, () => server.connect(user))).rejects.toThrow("unauthorised");
     }
@@ -97,7 +101,7 @@ describe("the socket", () => {
       await recordChange(server.context.db, [owner.id]);
       await vi.waitUntil(() => hears(first, "homework:changed"), 20_000);
       for (const [caller, user] of Object.entries(people)) {
-        if (!user) continue;
+        if (!user?.role) continue;
         const link = await server.connect(user);
         links.push({ ...link, caller, joined: (await link.join(cast.class)).ok });
       }

@@ -1,6 +1,7 @@
 import { randomUUID } from "node:crypto";
 import {
   academyDay,
+  type AccountRole,
   type ActivityType,
   type Attempt,
   type NewAssignment,
@@ -12,6 +13,7 @@ import { loadProfile, type Actor } from "../../src/accounts/profiles";
 import { startSession } from "../../src/accounts/sessions";
 import { createAssignment } from "../../src/assignments/create-assignment";
 import { enrol } from "../../src/classes/roster";
+import { startConsoleSession } from "../../src/console/sign-in";
 import type { Context } from "../../src/context";
 import { writeTransaction } from "../../src/db/transactions";
 import { addUnit, type UnitContent } from "./unit-builder";
@@ -22,6 +24,7 @@ let sharedHash: Promise<string> | undefined;
 const uniqueName = (prefix: string) => `${prefix}-${randomUUID().slice(0, 8)}`;
 
 type HasId = { id: string };
+type Names = { loginId?: string; displayName?: string; englishName?: string };
 type Builders = ReturnType<typeof builders>;
 export type TestUser = Awaited<ReturnType<Builders["student"]>>;
 export type School = Awaited<ReturnType<Builders["school"]>>;
@@ -39,29 +42,39 @@ export function builders(context: Context) {
     return row;
   }
 
-  /** A profile with its password and the tokens of one open session. */
-  async function user(role: Role, at: HasId, names: { loginId?: string; displayName?: string }) {
-    const { loginId = uniqueName(role), displayName = loginId } = names;
-    const id = randomUUID();
-    await db
+  async function account(role: AccountRole, at: HasId, names: Names) {
+    const { loginId = uniqueName(role), displayName = loginId, englishName } = names;
+    return db
       .insertInto("users")
       .values({
-        id,
+        id: randomUUID(),
         academyId: at.id,
         loginId,
         loginKey: loginKeyOf(loginId),
         displayName,
+        englishName,
         role,
         passwordHash: await (sharedHash ??= hashPassword(TEST_PASSWORD)),
         active: 1,
         createdAt: now().toISOString(),
       })
-      .execute();
-    const profile = await loadProfile(db, id);
+      .returningAll()
+      .executeTakeFirstOrThrow();
+  }
+
+  /** A console account with its password and the token of one open session. */
+  async function admin(at: HasId, names: Names = {}) {
+    const { id, academyId, loginId, displayName, passwordHash } = await account("admin", at, names);
+    const { accessToken } = await startConsoleSession(context, { id, passwordHash });
+    return { id, academyId, loginId, displayName, password: TEST_PASSWORD, accessToken };
+  }
+
+  /** A profile with its password and the tokens of one open session. */
+  async function user(role: Role, at: HasId, names: Names) {
+    const profile = await loadProfile(db, (await account(role, at, names)).id);
     const { accessToken, refreshToken } = await startSession(context, profile);
     return { ...profile, password: TEST_PASSWORD, accessToken, refreshToken };
   }
-  type Names = Parameters<typeof user>[2];
   const student = (at: HasId, names: Names = {}) => user("student", at, names);
   const teacher = (at: HasId, names: Names = {}) => user("teacher", at, names);
 
@@ -126,5 +139,15 @@ export function builders(context: Context) {
     };
   }
 
-  return { academy, student, teacher, class: schoolClass, unit, assignment, attempt, school };
+  return {
+    academy,
+    admin,
+    student,
+    teacher,
+    class: schoolClass,
+    unit,
+    assignment,
+    attempt,
+    school,
+  };
 }

@@ -1,4 +1,10 @@
-import { credentialsSchema, profileSchema, refreshRequestSchema, sessionSchema } from "../schemas";
+import {
+  credentialsSchema,
+  passwordChangeSchema,
+  profileSchema,
+  refreshRequestSchema,
+  sessionSchema,
+} from "../schemas";
 import type { Endpoints } from "./endpoint";
 
 export const accountEndpoints = {
@@ -16,6 +22,11 @@ export const accountEndpoints = {
   },
   "POST /auth/logout": { summary: "Sign out", access: "public", body: refreshRequestSchema },
   "GET /me": { summary: "The signed-in user", reply: profileSchema },
+  "POST /account/password": {
+    summary: "Change one's own password, and end the other sessions",
+    access: "teacher",
+    body: passwordChangeSchema,
+  },
   "POST /account/deletion-request": {
     summary: "Ask the academy to delete the account",
     reply: profileSchema,

@@ -1,13 +1,13 @@
 import { z } from "zod";
-import type { Role } from "../schemas";
+import type { AccountRole } from "../administration";
 
 export type Method = "GET" | "POST" | "PUT" | "PATCH" | "DELETE";
 
 /** One route of the API. The server checks requests by it, and its callers take their types from it. */
 export interface Endpoint {
   summary: string;
-  /** Left out, the route is open to any signed-in user. */
-  access?: "public" | Role;
+  /** Left out, the route is open to any student or teacher. */
+  access?: "public" | AccountRole;
   /** Left out, each `:name` in the path is an id. */
   params?: z.ZodObject;
   query?: z.ZodObject;

@@ -2,6 +2,7 @@
 export * from "./accounts";
 export * from "./assignments";
 export * from "./classes";
+export * from "./console";
 export * from "./corrections";
 export * from "./ending-work";
 export * from "./endpoint";

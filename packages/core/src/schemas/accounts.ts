@@ -1,4 +1,5 @@
 import { z } from "zod";
+import { MIN_PASSWORD_LENGTH } from "../administration";
 import { MAX_LOGIN_ID_LENGTH, MAX_PASSWORD_LENGTH } from "../limits";
 import { idSchema, textSchema } from "./common";
 
@@ -35,3 +36,10 @@ export const sessionSchema = z.object({
   user: profileSchema,
 });
 export type Session = z.infer<typeof sessionSchema>;
+
+/** For teachers and console accounts. */
+export const passwordChangeSchema = z.object({
+  currentPassword: credentialsSchema.shape.password,
+  newPassword: textSchema(MAX_PASSWORD_LENGTH).min(MIN_PASSWORD_LENGTH.teacher),
+});
+export type PasswordChange = z.infer<typeof passwordChangeSchema>;

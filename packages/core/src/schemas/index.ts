@@ -3,6 +3,7 @@ export * from "./assignments";
 export * from "./attempts";
 export * from "./classes";
 export * from "./common";
+export * from "./console";
 export * from "./corrections";
 export * from "./gradebook";
 export type * from "./live";

@@ -1,4 +1,5 @@
 import type { TestUser } from "../../support/builders";
+import type { Caller } from "../../support/http";
 import type { Cast } from "./cast";
 
 /** The columns. The foreign two are of another academy; `disabled` is the owner, then the teacher. */
@@ -17,6 +18,8 @@ export interface RequestParts {
   params?: Record<string, unknown>;
   querystring?: Record<string, unknown>;
   body?: unknown;
+  /** Another session of the caller's, for a request that ends the one it uses. */
+  as?: Caller;
 }
 
 type Statuses = [number, number, number, number, number, number, number, number];
@@ -31,4 +34,18 @@ export const about =
   ): Example =>
   (cast) => ({ params: { id: cast[name].id }, body });
 
-export type AccessRows = Record<string, [Statuses, Example]>;
+/** What the academy's console account gets, and another academy's. */
+type AdminStatuses = [number, number];
+export type AccessRows = Record<string, [Statuses, Example, AdminStatuses?]>;
+
+/** Unless its row says otherwise, a route that is not open to all refuses console accounts. */
+export function statusFor([statuses, , admins]: AccessRows[string], caller: string) {
+  const usual = statuses[0] < 400 ? statuses[0] : 403;
+  const columns: string[] = [...CALLERS, "admin", "foreignAdmin"];
+  return [...statuses, ...(admins ?? [usual, usual])][columns.indexOf(caller)];
+}
+
+/** The row of a console route, which refuses everyone who uses the app. */
+export function forAdmins(admins: AdminStatuses, example: Example): AccessRows[string] {
+  return [[401, 403, 403, 403, 403, 403, 403, 401], example, admins];
+}

@@ -33,5 +33,5 @@ export function callRoute(cast: Cast, route: string, as: TestUser | null, parts:
   const { method, url } = addressOf(cast, route, parts);
   const { body } = parts;
   const isForm = takesForm(cast, route) && typeof body === "object" && body !== null;
-  return request(as, method, url, isForm ? formOf(body) : body);
+  return request(parts.as ?? as, method, url, isForm ? formOf(body) : body);
 }

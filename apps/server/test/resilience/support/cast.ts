@@ -21,7 +21,7 @@ export async function assembleCast() {
   await writeFile(join(WEB_DIR, "index.html"), "<!doctype html>");
   const server = await startTestServer({
     time: "2027-03-10T03:00:00Z",
-    env: { WEB_DIR, REQUESTS_PER_MINUTE: "1000000" },
+    env: { WEB_DIR, CONSOLE_DIR: WEB_DIR, REQUESTS_PER_MINUTE: "1000000" },
     onRoute(route) {
       // Fastify derives each HEAD route from its GET, hooks and all.
       for (const method of [route.method].flat()) {
@@ -79,6 +79,8 @@ export async function assembleCast() {
       otherTeacher,
       foreignStudent: foreign.student,
       foreignTeacher: foreign.teacher,
+      admin: await make.admin(academy),
+      foreignAdmin: await make.admin(foreign.academy),
     },
   };
 }

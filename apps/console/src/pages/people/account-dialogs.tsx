@@ -1,0 +1,77 @@
+import { fullName, MAX_NAME_LENGTH, type Person } from "@english-homework/core";
+import { t } from "@lingui/core/macro";
+import { useState } from "react";
+import { useLocation } from "wouter";
+import { call } from "../../services/api";
+import { FormDialog } from "../../ui/dialog";
+import { TextField } from "../../ui/fields";
+import { SlipsDialog } from "../../ui/slips-dialog";
+import { NameFields, slipOf } from "./person-parts";
+
+export interface PersonDialogProps {
+  person: Person;
+  onClose(): void;
+}
+
+export function RenameDialog({ person, onClose }: PersonDialogProps) {
+  const { id, displayName, englishName } = person;
+  return (
+    <FormDialog
+      title={t`Rename`}
+      initial={{ displayName, englishName: englishName ?? "" }}
+      submit={(body) => call("PUT /admin/api/people/:id/names", { params: { id }, body })}
+      submitLabel={t`Save`}
+      fieldFor={{ bad_name: "displayName" }}
+      onClose={onClose}
+    >
+      <NameFields />
+    </FormDialog>
+  );
+}
+
+export function ResetPasswordDialog({ person, onClose }: PersonDialogProps) {
+  const [password, setPassword] = useState<string>();
+  if (password) return <SlipsDialog slips={[slipOf(person, password)]} onClose={onClose} />;
+  const params = { id: person.id };
+  return (
+    <FormDialog
+      title={t`Reset the password of ${{ name: fullName(person) }}?`}
+      initial={{}}
+      submit={async () =>
+        setPassword((await call("POST /admin/api/people/:id/reset-password", { params })).password)
+      }
+      submitLabel={t`Reset password`}
+      onDone={undefined}
+      onClose={onClose}
+    >
+      <p>{t`The old password stops working, and they are signed out everywhere. You get a new one to print.`}</p>
+    </FormDialog>
+  );
+}
+
+export function EraseDialog({ person, onClose }: PersonDialogProps) {
+  const [, navigate] = useLocation();
+  const name = person.displayName;
+  return (
+    <FormDialog
+      title={t`Erase ${name} for good?`}
+      initial={{ name: "" }}
+      submit={async (body) => {
+        await call("POST /admin/api/people/:id/erase", { params: { id: person.id }, body });
+        navigate("/people", { replace: true });
+        return t`Erased.`;
+      }}
+      submitLabel={t`Erase for good`}
+      fieldFor={{ name_differs: "name" }}
+      destructive
+      onClose={onClose}
+    >
+      <p>{t`Their name, ID, answers, scores and recordings are deleted. This can't be undone.`}</p>
+      <TextField
+        name="name"
+        label={t`To confirm, type the name: ${name}`}
+        maxLength={MAX_NAME_LENGTH}
+      />
+    </FormDialog>
+  );
+}

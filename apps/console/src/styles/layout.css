@@ -1,0 +1,172 @@
+.stack {
+  display: flex;
+  flex-direction: column;
+  gap: 12px;
+}
+.stack.loose {
+  gap: 32px;
+}
+.row {
+  display: flex;
+  flex-wrap: wrap;
+  align-items: center;
+  gap: 4px 8px;
+}
+.grow {
+  flex: 1 1 0;
+  min-width: 0;
+}
+.narrow {
+  max-width: 30rem;
+}
+.grid {
+  display: grid;
+  grid-template-columns: repeat(auto-fill, minmax(min(100%, 16rem), 1fr));
+  gap: 12px;
+}
+.scrolling {
+  max-height: 40vh;
+  overflow-y: auto;
+}
+
+main {
+  display: flex;
+  flex-direction: column;
+  gap: 24px;
+  width: 100%;
+  min-width: 0;
+  max-width: 64rem;
+  margin-inline: auto;
+  padding: 20px 16px 96px;
+}
+main.entry {
+  max-width: 26rem;
+  padding-top: min(10vh, 96px);
+}
+.entry .form-buttons > * {
+  flex: 1;
+}
+
+.page-header {
+  display: flex;
+  flex-wrap: wrap;
+  align-items: center;
+  gap: 12px 4px;
+}
+.page-header > .grow {
+  flex-basis: 10rem;
+}
+.page-header > a {
+  margin-left: -12px;
+}
+.page-header .secondary {
+  margin-top: 4px;
+}
+
+.sidebar {
+  display: grid;
+  grid-template-columns: 1fr auto;
+  align-items: center;
+  padding: 8px 8px 4px;
+  border-bottom: 1px solid var(--border);
+}
+.identity {
+  display: grid;
+  padding-inline: 8px;
+}
+.sidebar nav {
+  display: grid;
+  grid-area: 2 / 1 / 3 / 3;
+  grid-template-columns: repeat(auto-fit, minmax(4.25rem, 1fr));
+}
+.sidebar nav a {
+  display: flex;
+  flex-direction: column;
+  align-items: center;
+  justify-content: center;
+  gap: 2px;
+  min-height: 52px;
+  border-radius: 12px;
+  color: var(--secondary);
+  font-size: 0.75rem;
+  font-weight: 500;
+}
+.sidebar nav .icon {
+  font-size: 1.25rem;
+}
+.sidebar nav a:is(:hover, [aria-current]) {
+  background: var(--chip);
+  color: var(--foreground);
+}
+.sidebar nav a[aria-current] {
+  font-weight: 600;
+}
+
+@media (min-width: 56rem) {
+  .shell {
+    display: grid;
+    grid-template-columns: 15rem 1fr;
+    align-items: start;
+  }
+  .shell main {
+    padding: 32px 40px 96px;
+  }
+  .sidebar {
+    position: sticky;
+    top: 0;
+    display: flex;
+    flex-direction: column;
+    align-items: stretch;
+    gap: 20px;
+    height: 100vh;
+    padding: 32px 12px 16px;
+    overflow-y: auto;
+    border-right: 1px solid var(--border);
+    border-bottom: 0;
+  }
+  .identity {
+    padding-inline: 12px;
+  }
+  .sidebar nav {
+    display: flex;
+    flex: 1;
+    flex-direction: column;
+    gap: 2px;
+  }
+  .sidebar nav a,
+  .sidebar > .button {
+    flex-direction: row;
+    justify-content: start;
+    gap: 12px;
+    min-height: 48px;
+    padding-inline: 12px;
+    font-size: 1rem;
+  }
+}
+
+dialog {
+  width: min(30rem, 100vw - 24px);
+  max-width: none;
+  max-height: calc(100dvh - 24px);
+  margin: auto;
+  padding: 20px;
+  border: 1px solid var(--outline);
+  border-radius: 16px;
+  background: var(--background);
+  color: inherit;
+}
+dialog::backdrop {
+  background: var(--scrim);
+}
+
+.toasts {
+  position: fixed;
+  inset: auto 16px 16px;
+  display: flex;
+  justify-content: center;
+  pointer-events: none;
+}
+.toasts .banner {
+  flex-wrap: nowrap;
+  box-shadow: 0 4px 16px #0003;
+}

@@ -1,0 +1,52 @@
+import type { Slip } from "@english-homework/core/slips";
+import { plural, t } from "@lingui/core/macro";
+import { useEffect, type ReactNode } from "react";
+import { useProfile } from "../hooks/use-server";
+import { discardSlips, printSlips } from "../services/print-slips";
+import { Button } from "./button";
+import { Dialog } from "./dialog";
+import { Banner } from "./status";
+
+interface SlipsDialogProps {
+  slips: Slip[];
+  onClose(): void;
+  otherButtons?: ReactNode;
+}
+
+/** New passwords, shown this once, and ready to print. */
+export function SlipsDialog({ slips, onClose, otherButtons }: SlipsDialogProps) {
+  const { academy } = useProfile();
+  useEffect(() => discardSlips, []);
+  const count = slips.length;
+  return (
+    <Dialog
+      title={plural(count, { one: "New password", other: "# new passwords" })}
+      onClose={onClose}
+    >
+      <p className="secondary">{t`Passwords are shown only this once. Print them before you close this.`}</p>
+      <div className="stack scrolling" role="group" aria-label={t`Sign-in slips`} tabIndex={0}>
+        {slips.map(({ name, loginId, password }) => (
+          <div key={loginId} className="card slip">
+            <h3>{name}</h3>
+            <dl>
+              <dt>{t`ID`}</dt>
+              <dd>{loginId}</dd>
+              <dt>{t`Password`}</dt>
+              <dd data-testid="password">{password}</dd>
+            </dl>
+          </div>
+        ))}
+      </div>
+      {!academy.address && (
+        <Banner>{t`Slips show no address or QR code until you set the public address in Settings.`}</Banner>
+      )}
+      <div className="form-buttons">
+        <Button variant="plain" onClick={onClose}>{t`Close`}</Button>
+        {otherButtons}
+        <Button variant="primary" icon="print-outline" onClick={() => printSlips(academy, slips)}>
+          {t`Print`}
+        </Button>
+      </div>
+    </Dialog>
+  );
+}

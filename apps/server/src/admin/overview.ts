@@ -1,0 +1,124 @@
+import {
+  academyDay,
+  addDays,
+  groupBy,
+  recordOf,
+  type AcademyOverview,
+  type Day,
+} from "@english-homework/core";
+import { UNTIL_FINISHED } from "../assignments/shown-until";
+import { loadWorks } from "../assignments/works";
+import type { Context } from "../context";
+import type { Database } from "../db/database";
+import { requireAcademy } from "./academies";
+import type { Admin } from "./admin-log";
+import { NAME_COLUMNS } from "./find-people";
+import { listClasses } from "./list-classes";
+
+const WEEK_MS = 7 * 86_400_000;
+
+const mondayOf = (day: Day) => addDays(day, -((new Date(day).getUTCDay() + 6) % 7));
+
+/** The director's view of the week so far. */
+export async function loadOverview({ db, now }: Context, admin: Admin): Promise<AcademyOverview> {
+  const { id: academyId, timeZone } = await requireAcademy(db, admin);
+  const to = academyDay(now(), timeZone);
+  const from = mondayOf(to);
+  const weekAgo = new Date(now().getTime() - WEEK_MS).toISOString();
+
+  const classes = [];
+  for (const group of await listClasses(db, admin)) {
+    if (group.archived) continue;
+    const assignments = await db
+      .selectFrom("assignments")
+      .selectAll()
+      .where((row) => row.and({ classId: group.id, withdrawnAt: null }))
+      .where((row) => row.between("dueDate", from, to))
+      .execute();
+    const { completion } = recordOf(await loadWorks(db, assignments, { timeZone }), to);
+    classes.push({ ...group, completion, recordingsWaiting: await countWaiting(db, group.id) });
+  }
+  const idleStudents = await listIdleStudents(db, academyId, to, weekAgo);
+  return { from, to, classes, idleStudents, ...(await milestonesOf(db, academyId)) };
+}
+
+async function countWaiting(db: Database, classId: string): Promise<number> {
+  const { count } = await db
+    .selectFrom("recordings")
+    .select(({ fn }) => fn.countAll<number>().as("count"))
+    .where((row) => row.and({ classId, status: "submitted" }))
+    .executeTakeFirstOrThrow();
+  return count;
+}
+
+/** Those who owe homework and have not answered in any class for a week. Newcomers get that week. */
+async function listIdleStudents(db: Database, academyId: string, today: Day, weekAgo: string) {
+  const seats = await db
+    .selectFrom("users")
+    .innerJoin("enrolments", "enrolments.studentId", "users.id")
+    .innerJoin("classes", "classes.id", "enrolments.classId")
+    .select([...NAME_COLUMNS, "classes.name as className", "enrolments.leftAt"])
+    .select(({ selectFrom, exists }) => [
+      selectFrom("attempts")
+        .select("attempts.createdAt")
+        .whereRef("attempts.studentId", "=", "users.id")
+        .whereRef("attempts.classId", "=", "classes.id")
+        .orderBy("attempts.createdAt", "desc")
+        .limit(1)
+        .as("answeredAt"),
+      exists(
+        selectFrom("homework")
+          .select("homework.dueDate")
+          .whereRef("homework.studentId", "=", "users.id")
+          .whereRef("homework.classId", "=", "classes.id")
+          .where("homework.shownUntil", "=", UNTIL_FINISHED)
+          .where("homework.dueDate", "<=", today),
+      ).as("owesWork"),
+    ])
+    .where("users.academyId", "=", academyId)
+    .where("users.active", "=", 1)
+    .where("users.createdAt", "<=", weekAgo)
+    .orderBy("classes.name")
+    .orderBy("users.displayName")
+    .execute();
+
+  return [...groupBy(seats, ({ id }) => id).values()].flatMap((own) => {
+    const current = own.filter(({ leftAt }) => leftAt === null);
+    const lastAnswerAt =
+      own
+        .flatMap(({ answeredAt }) => answeredAt ?? [])
+        .sort()
+        .at(-1) ?? null;
+    if ((lastAnswerAt ?? "") > weekAgo || !current.some(({ owesWork }) => owesWork)) return [];
+    const { id, loginId, displayName, englishName } = own[0];
+    const classNames = current.map(({ className }) => className);
+    return { id, loginId, displayName, englishName, classNames, lastAnswerAt };
+  });
+}
+
+/** How far a new academy is on its way to the first homework. */
+async function milestonesOf(db: Database, academyId: string) {
+  const { teacher, textbook, homework } = await db
+    .selectNoFrom(({ exists, selectFrom }) => [
+      exists(
+        selectFrom("users")
+          .select("id")
+          .where((user) => user.and({ academyId, role: "teacher", active: 1 })),
+      ).as("teacher"),
+      exists(selectFrom("textbooks").select("id").where("academyId", "=", academyId)).as(
+        "textbook",
+      ),
+      exists(
+        selectFrom("classes")
+          .innerJoin("assignments", "assignments.classId", "classes.id")
+          .select("assignments.id")
+          .where("classes.academyId", "=", academyId),
+      ).as("homework"),
+    ])
+    .executeTakeFirstOrThrow();
+  return {
+    hasTeacher: Boolean(teacher),
+    hasTextbook: Boolean(textbook),
+    hasHomework: Boolean(homework),
+  };
+}
