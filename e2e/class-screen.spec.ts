@@ -106,8 +106,8 @@ test("Most missed and Activity are live, and an offline batch is one line", asyn
 
   const missed = page.getByTestId("missed-item");
   await expect(missed).toHaveText([
-    /Dictation.*2 of 3 wrong.*“I like clean tea”Mina Kim, Jun Park$/,
-    /Composition.*1 of 1 flagged.*“It rains.”Jun Park$/,
+    /Dictation.*2 of 3 wrong.*“I like clean tea”Mina Kim, Jun Park.*Accept$/,
+    /Composition.*1 of 1 flagged.*“It rains.”Jun Park.*Accept$/,
   ]);
   await expect(missed.first().getByRole("mark")).toHaveText(["green"]);
   await expect(page.getByTestId("feed-item")).toHaveText([

@@ -33,6 +33,10 @@ const SCREENS: Record<Role, PathConfigMap<StackParams>> = {
       },
     },
     StudentReport: "app/students/:studentId",
+    Flagged: "app/review/compositions",
+    AcceptedAnswers: "app/review/accepted",
+    FixTextbook: "app/textbook/:assignmentId",
+    FixItem: "app/textbook/:assignmentId/:itemId",
   },
 };
 

@@ -10,10 +10,14 @@ import { FaultBoundary } from "@/components/shared/fault-boundary";
 import { InLanguage } from "@/components/shared/in-language";
 import { PAGE_ID } from "@/constants/page";
 import { useColors, useScheme } from "@/hooks/use-theme";
+import { AcceptedAnswersScreen } from "@/screens/accepted-answers-screen";
 import { AssignScreen } from "@/screens/assign-screen";
 import { AssignmentScreen } from "@/screens/assignment-screen";
 import { ClassScreen } from "@/screens/class-screen";
 import { ClassesScreen } from "@/screens/classes-screen";
+import { FixItemScreen } from "@/screens/fix-item-screen";
+import { FixTextbookScreen } from "@/screens/fix-textbook-screen";
+import { FlaggedScreen } from "@/screens/flagged-screen";
 import { PlayerScreen } from "@/screens/player-screen";
 import { RecordingsScreen } from "@/screens/recordings-screen";
 import { ResultScreen } from "@/screens/result-screen";
@@ -101,6 +105,10 @@ export function Navigation({ role }: { role: Role }) {
               <>
                 <Stack.Screen name="Tabs" component={TeacherTabs} />
                 <Stack.Screen name="StudentReport" component={StudentReportScreen} />
+                <Stack.Screen name="Flagged" component={FlaggedScreen} />
+                <Stack.Screen name="AcceptedAnswers" component={AcceptedAnswersScreen} />
+                <Stack.Screen name="FixTextbook" component={FixTextbookScreen} />
+                <Stack.Screen name="FixItem" component={FixItemScreen} />
               </>
             )}
           </Stack.Navigator>

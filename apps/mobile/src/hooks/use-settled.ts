@@ -1,6 +1,6 @@
 import { useEffect, useState } from "react";
 
-const DOUBLE_TAP_MS = 300;
+export const DOUBLE_TAP_MS = 300;
 
 /** False for a moment after something is shown, so that a double tap cannot press it. */
 export function useSettled(shown = true): boolean {

@@ -3,11 +3,13 @@ import { useClassesStore } from "@/stores/classes-store";
 
 export type StudentNames = Partial<Record<string, string>>;
 
-/** By student id. It changes with the roster only, not with each answer. */
-export function useStudentNames(classId: string): StudentNames {
+/** By student id, in one class or in all. It changes with the roster only, not with each answer. */
+export function useStudentNames(classId?: string): StudentNames {
   return useClassesStore(
     useShallow(({ classes }) => {
-      const students = classes?.find((each) => each.id === classId)?.students ?? [];
+      const students = (classes ?? []).flatMap((each) =>
+        (classId ?? each.id) === each.id ? each.students : [],
+      );
       return Object.fromEntries(students.map((student) => [student.id, student.displayName]));
     }),
   );

@@ -1,11 +1,13 @@
 import { plural, t } from "@lingui/core/macro";
 import { useEffect } from "react";
+import { CorrectionRows } from "@/components/corrections/correction-rows";
 import { ReviewCard } from "@/components/recordings/review-card";
 import { EmptyState } from "@/components/shared/empty-state";
 import { FetchedView } from "@/components/shared/fetched-view";
 import { ShowMore } from "@/components/shared/show-more";
 import { Screen } from "@/components/ui/screen";
 import { ScreenHeader } from "@/components/ui/screen-header";
+import { SectionTitle } from "@/components/ui/section-title";
 import { useRecordingCounts } from "@/hooks/use-recording-counts";
 import { useRecordingList } from "@/hooks/use-recording-list";
 import { dropCommentDrafts } from "@/stores/comment-draft-store";
@@ -34,6 +36,8 @@ export function ReviewScreen() {
       header={<ScreenHeader title={t`Review Queue`} subtitle={subtitle} {...refresh} />}
       {...refresh}
     >
+      <CorrectionRows />
+      <SectionTitle title={t`Recordings`} />
       <FetchedView fetched={list}>
         {({ items: recordings }) => (
           <>

@@ -56,6 +56,7 @@ const ACCOUNT_ROUTES: Record<string, Handler> = {
   "POST /account/deletion-request": ({ user }) => ({ ...user, deletionRequested: true }),
   "GET /assignments": () => [],
   "GET /classes": () => [],
+  "GET /flagged-answers": () => ({ total: 0, answers: [] }),
   "GET /recordings": () => [],
   "GET /recordings/counts": () => ({ submitted: 0, newCommentIds: [] }),
   "GET /textbooks": () => [],

@@ -24,6 +24,10 @@ export type StackParams = {
   Player: { assignmentId: string; activityType: ActivityType; practiceItemIds?: string[] };
   Result: { assignmentId: string; activityType: ActivityType };
   StudentReport: { studentId: string };
+  Flagged: undefined;
+  AcceptedAnswers: undefined;
+  FixTextbook: { assignmentId: string };
+  FixItem: { assignmentId: string; itemId: string };
 };
 
 export type StackProps<Name extends keyof StackParams> = NativeStackScreenProps<StackParams, Name>;

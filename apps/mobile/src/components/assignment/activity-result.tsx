@@ -2,6 +2,7 @@ import { isFlaggedWhenWrong } from "@english-homework/core";
 import { t } from "@lingui/core/macro";
 import { View } from "react-native";
 import { ClipButton } from "@/components/audio/clip-button";
+import { AcceptedByTeacher } from "@/components/corrections/accepted-by-teacher";
 import { EmptyState } from "@/components/shared/empty-state";
 import { ContinueButton } from "@/components/today/continue-button";
 import { SyncPill } from "@/components/today/sync-pill";
@@ -120,6 +121,7 @@ export function ActivityResult({
       ) : (
         <>
           <ScoreCard score={score} {...describeResult(activity, homework.vocabMode)} />
+          <AcceptedByTeacher activity={activity} items={items} />
           {wrong.length > 0 && (
             <WrongItems
               items={wrong}

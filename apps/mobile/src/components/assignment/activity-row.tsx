@@ -1,5 +1,5 @@
 import type { StudentProgress } from "@english-homework/core";
-import { t } from "@lingui/core/macro";
+import { plural, t } from "@lingui/core/macro";
 import { useNavigation } from "@react-navigation/native";
 import { View } from "react-native";
 import { STATUS_LOOKS } from "@/components/today/activity-marks";
@@ -22,6 +22,7 @@ export function ActivityRow({ activity }: { activity: StudentProgress }) {
   const hasTakesWaiting = useDraftStore(
     ({ runs }) => itemAwaitingNext(runs[runKeyOf(key)] ?? NEW_RUN, activity) !== undefined,
   );
+  const accepted = results.filter((result) => result.accepted).length;
   const place =
     status === "done" && !hasTakesWaiting
       ? { ...key, practiceItemIds: results.map(({ itemId }) => itemId) }
@@ -57,6 +58,14 @@ export function ActivityRow({ activity }: { activity: StudentProgress }) {
           <Text variant="small">{t`Score`}</Text>
           <Text variant="heading">{score}</Text>
         </Touchable>
+      )}
+      {accepted > 0 && (
+        <Text variant="caption" tone="done" className="-mt-1 w-full px-4 pb-3">
+          {plural(accepted, {
+            one: "Your teacher accepted # answer",
+            other: "Your teacher accepted # answers",
+          })}
+        </Text>
       )}
     </Card>
   );

@@ -1,4 +1,5 @@
 import { t } from "@lingui/core/macro";
+import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { IconButton } from "@/components/ui/icon-button";
 import { Row, RowGroup } from "@/components/ui/row-group";
@@ -25,6 +26,7 @@ interface ClassOptionsProps {
 export function ClassOptions({ figures, onWithdrawn, ...shown }: ClassOptionsProps) {
   const [open, setOpen] = useState<Open>();
   const clock = useClockStore();
+  const navigation = useNavigation();
   const openAssign = useOpenAssign(shown.liveClass.id);
   const close = () => setOpen(undefined);
   const assignments = figures?.assignments ?? [];
@@ -59,6 +61,14 @@ export function ClassOptions({ figures, onWithdrawn, ...shown }: ClassOptionsPro
                   icon="calendar-outline"
                   label={t`Change due date`}
                   onPress={() => setOpen({ kind: "dueDate", assignment, detail })}
+                />
+                <Row
+                  icon="pencil-outline"
+                  label={t`Fix the textbook`}
+                  onPress={() => {
+                    close();
+                    navigation.navigate("FixTextbook", { assignmentId: assignment.id });
+                  }}
                 />
                 <Row
                   icon="trash-outline"

@@ -1,6 +1,7 @@
 import { t } from "@lingui/core/macro";
 import { memo } from "react";
 import { View } from "react-native";
+import { AcceptButton } from "@/components/corrections/accept-button";
 import { Icon } from "@/components/ui/icon";
 import { Text } from "@/components/ui/text";
 import { TINTS } from "@/components/ui/tones";
@@ -14,12 +15,17 @@ interface FeedItemProps {
   studentName: string | undefined;
 }
 
-// An entry never changes, though each reply brings a new copy of it.
+// Each reply brings new copies of entries, which only a correction changes.
+const marksOf = (row: FeedRow) =>
+  row.map(({ id, score, correct }) => `${id} ${score} ${correct}`).join();
 const isSame = (a: FeedItemProps, b: FeedItemProps) =>
-  a.row[0].id === b.row[0].id && a.row.length === b.row.length && a.studentName === b.studentName;
+  a.studentName === b.studentName &&
+  a.row[0].item.english === b.row[0].item.english &&
+  marksOf(a.row) === marksOf(b.row);
 
 export const FeedItem = memo(function FeedItem({ row, studentName }: FeedItemProps) {
   const [latest] = row;
+  const { kind, correct, assignmentId, activityType, item, answer } = latest;
   const arrived = useClockStore(({ now, timeZone }) => formatAgo(latest.receivedAt, now, timeZone));
   const doneAt = useClockStore(
     ({ now, timeZone }) => wasDoneOffline(latest) && formatMoment(latest.doneAt, now, timeZone),
@@ -51,6 +57,14 @@ export const FeedItem = memo(function FeedItem({ row, studentName }: FeedItemPro
           <Text variant="caption" tone="info">
             {t`Done ${{ when: doneAt }}, sent later`}
           </Text>
+        )}
+        {row.length === 1 && kind === "answer" && !correct && (
+          <AcceptButton
+            {...{ activityType, answer }}
+            itemId={item.id}
+            assignmentIds={[assignmentId]}
+            className="-mb-2 -mt-1 self-start"
+          />
         )}
       </View>
     </View>

@@ -2,6 +2,7 @@ import { isFlaggedWhenWrong, type MissedItem } from "@english-homework/core";
 import { plural, t } from "@lingui/core/macro";
 import { memo, useState } from "react";
 import { View } from "react-native";
+import { AcceptButton } from "@/components/corrections/accept-button";
 import { Button } from "@/components/ui/button";
 import { Card } from "@/components/ui/card";
 import { Pill } from "@/components/ui/pill";
@@ -47,16 +48,24 @@ export const MissedCard = memo(function MissedCard({ entry, names }: MissedCardP
         activityType={activityType}
         item={item}
         given={shown.map(({ answer }) => answer)}
+        assignmentId={wrongAnswers[0]?.assignmentIds[0]}
       />
-      <View className="gap-1.5">
-        {shown.map(({ answer, studentIds }) => (
-          <View key={answer} className="flex-row flex-wrap justify-between gap-x-4">
-            <Text variant="caption" tone="default" className="max-w-full">
-              {quoteAnswer(activityType, answer)}
-            </Text>
-            <Text variant="caption" className="max-w-full">
-              {formatList(studentIds.flatMap((id) => names[id] ?? []))}
-            </Text>
+      <View className="gap-2">
+        {shown.map(({ answer, studentIds, assignmentIds }) => (
+          <View key={answer} className="flex-row flex-wrap items-center justify-end gap-x-3">
+            <View className="max-w-full grow basis-32">
+              <Text
+                variant="label"
+                weight="regular"
+                lang={activityType === "vocab" ? undefined : "en"}
+              >
+                {quoteAnswer(activityType, answer)}
+              </Text>
+              <Text variant="caption">
+                {formatList(studentIds.flatMap((id) => names[id] ?? []))}
+              </Text>
+            </View>
+            <AcceptButton short {...{ activityType, answer, assignmentIds }} itemId={item.id} />
           </View>
         ))}
       </View>

@@ -1,6 +1,12 @@
-import { markMissedWords, type ActivityType, type QuotedItem } from "@english-homework/core";
+import {
+  isFlaggedWhenWrong,
+  markMissedWords,
+  type ActivityType,
+  type QuotedItem,
+} from "@english-homework/core";
 import type { ReactNode } from "react";
 import { View } from "react-native";
+import { FixButton } from "@/components/corrections/fix-button";
 import { MarkedText } from "@/components/shared/marked-text";
 import { Icon } from "@/components/ui/icon";
 import { Span, Text } from "@/components/ui/text";
@@ -30,9 +36,22 @@ interface ModelAnswerProps {
   item: QuotedItem;
   /** The words that any of these answers missed are marked. */
   given: string[];
+  /** Where the teacher assigned the item, which lets them fix it. */
+  assignmentId?: string | undefined;
 }
 
-export function ModelAnswer({ activityType, item, given }: ModelAnswerProps) {
+export function ModelAnswer({ assignmentId, ...model }: ModelAnswerProps) {
+  return (
+    <View className="flex-row items-start gap-2">
+      <View className="flex-1">
+        <ModelText {...model} />
+      </View>
+      {assignmentId && <FixButton item={model.item} assignmentId={assignmentId} />}
+    </View>
+  );
+}
+
+function ModelText({ activityType, item, given }: ModelAnswerProps) {
   if (activityType === "vocab") {
     return (
       <Text variant="cardTitle">
@@ -45,7 +64,11 @@ export function ModelAnswer({ activityType, item, given }: ModelAnswerProps) {
   }
   return (
     <View>
-      <MarkedText variant="cardTitle" segments={markMissedWords(item, activityType, given)} />
+      <MarkedText
+        variant="cardTitle"
+        markTone={isFlaggedWhenWrong(activityType) ? "warning" : "danger"}
+        segments={markMissedWords(item, activityType, given)}
+      />
       {activityType === "composition" && <Text variant="caption">{item.translation}</Text>}
     </View>
   );

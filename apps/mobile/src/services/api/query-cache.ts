@@ -12,7 +12,10 @@ const BROAD_EVENTS: (keyof ServerEvents)[] = ["classes:changed", "homework:chang
 
 /** Picks out live events by their name, or by ids that they carry. */
 export type EventPattern = Partial<
-  { event: keyof ServerEvents } & Record<"classId" | "studentId" | "assignmentId", string>
+  { event: keyof ServerEvents } & Record<
+    "classId" | "studentId" | "assignmentId" | "activityType",
+    string
+  >
 >;
 
 export type QueryOptions = {

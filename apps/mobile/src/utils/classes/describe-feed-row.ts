@@ -36,7 +36,7 @@ function describeBatch(row: FeedRow): FeedLine {
 
 export function describeFeedRow(row: FeedRow): FeedLine {
   if (row.length > 1) return describeBatch(row);
-  const [{ kind, activityType, item, answer, correct, score, practice }] = row;
+  const [{ kind, activityType, item, answer, correct, score, practice, accepted }] = row;
   const activity = activityName(activityType);
   if (kind === "finished") {
     return {
@@ -58,6 +58,12 @@ export function describeFeedRow(row: FeedRow): FeedLine {
   const repeat = activityType === "vocab" ? t`another try` : t`practice`;
   const isCard = isCardResponse({ activityType, answer });
   const what = (verdict: string) => dotted(activity, verdict, practice && repeat);
+  const versus = () =>
+    t`${{ answer: quoteAnswer(activityType, answer) }} for “${{ model: item.english }}”`;
+  if (accepted) {
+    const detail = activityType === "speaking" ? item.english : versus();
+    return { icon: "checkmark-done", tone: "done", what: what(t`accepted`), detail };
+  }
   if (correct) {
     return {
       icon: "checkmark",
@@ -68,7 +74,7 @@ export function describeFeedRow(row: FeedRow): FeedLine {
   }
   if (isCard)
     return { icon: "close", tone: "danger", what: what(t`didn't know`), detail: item.english };
-  const detail = t`${{ answer: quoteAnswer(activityType, answer) }} for “${{ model: item.english }}”`;
+  const detail = versus();
   return isFlaggedWhenWrong(activityType)
     ? { icon: "flag-outline", tone: "warning", what: what(t`flagged`), detail }
     : { icon: "close", tone: "danger", what: what(t`wrong`), detail };

@@ -1,0 +1,40 @@
+import type { JudgedAnswer } from "@english-homework/core";
+import { t } from "@lingui/core/macro";
+import { useIsMutating, useMutation } from "@tanstack/react-query";
+import { judgeAnswer, type Judgement } from "@/services/classes/judge-answer";
+import { showFailure, showUndoToast } from "@/stores/toast-store";
+import { useSession } from "./use-session";
+import { DOUBLE_TAP_MS } from "./use-settled";
+
+const JUDGING = { mutationKey: ["judge"] };
+
+/** Accepts an answer or keeps it as wrong, in each assignment where it was given, and offers Undo. */
+export function useJudge(judgement: Judgement, answer: JudgedAnswer, assignmentIds: string[]) {
+  const { api, queries } = useSession();
+
+  async function judge() {
+    const undo = await judgeAnswer(api, judgement, answer, assignmentIds);
+    const message = judgement === "accepted" ? t`Accepted. Scores are updated.` : t`Kept as wrong`;
+    showUndoToast(message, () => undo().finally(() => void queries.invalidateQueries()));
+  }
+
+  // The next answer moves under the finger, where a double tap would judge that one too.
+  async function settle() {
+    await queries.invalidateQueries();
+    await new Promise((resolve) => setTimeout(resolve, DOUBLE_TAP_MS));
+  }
+
+  const { mutate, isPending } = useMutation(
+    {
+      ...JUDGING,
+      mutationFn: judge,
+      onError: showFailure,
+      onSettled: settle,
+      networkMode: "always",
+      gcTime: 0,
+    },
+    queries,
+  );
+  const isAnyPending = useIsMutating(JUDGING, queries) > 0;
+  return { onPress: () => mutate(), busy: isPending, disabled: isAnyPending && !isPending };
+}
