@@ -21,6 +21,7 @@ import { describeRoutes } from "./http/open-api";
 import type { Routes } from "./http/routes";
 import { applyZodSchemas } from "./http/schema-compilers";
 import { sendSecurityHeaders } from "./http/security-headers";
+import { sendServerTime } from "./http/server-time";
 import { serviceRoutes } from "./http/service-routes";
 import { reportUntrustedProxy } from "./http/untrusted-proxy";
 import { webAppRoutes } from "./http/web-app";
@@ -86,6 +87,7 @@ export async function buildApp(
   });
   sendSecurityHeaders(app);
   reportUntrustedProxy(app);
+  sendServerTime(app, context.now);
   requireAuthentication(app, context);
   boundBytesInFlight(app);
   boundJsonBodies(app);

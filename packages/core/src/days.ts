@@ -2,6 +2,9 @@
 export type Day = string;
 export type Instant = Date | string | number;
 
+/** Each reply carries the server's time in this header. `Date` gives only whole seconds. */
+export const SERVER_TIME_HEADER = "server-time";
+
 const DAY_MS = 86_400_000;
 
 // Making a formatter costs about a hundred times more than using one.

@@ -9,6 +9,7 @@ export * from "./lessons";
 export * from "./feedback";
 export * from "./limits";
 export * from "./names";
+export * from "./own-record";
 export * from "./percent";
 export * from "./progress";
 export * from "./record";

@@ -18,13 +18,17 @@ const MAX_SESSIONS = 200;
 export const accountInactive = () =>
   new ApiError(403, "account_inactive", "Account inactive, contact your academy");
 
+/** An erased account's sessions stay on record, so that its phones learn to remove its data. */
+const accountErased = () =>
+  new ApiError(403, "account_erased", "Account inactive, contact your academy");
+
 const hashOf = (refreshToken: string) => createHash("sha256").update(refreshToken).digest("hex");
 const expiryFrom = (now: Date) => new Date(now.getTime() + IDLE_SESSION_MS).toISOString();
 
 function selectSessions(db: Database) {
   return selectAccounts(db)
     .innerJoin("sessions", "sessions.userId", "users.id")
-    .select(["sessions.id as sessionId", "sessions.expiresAt"]);
+    .select(["sessions.id as sessionId", "sessions.expiresAt", "users.erasedAt"]);
 }
 
 const findSession = prepared<{ id: string }>()((db, slot) =>
@@ -36,6 +40,7 @@ export async function requireSession(context: Context, accessToken: string) {
   const id = await sessionIdOf(context, accessToken);
   const session = id && (await findSession(context.db, { id })).rows[0];
   if (!session) await requireAnyAcademy(context.db);
+  if (session && session.erasedAt !== null) throw accountErased();
   if (!session || !isActive(session) || session.expiresAt <= context.now().toISOString()) {
     throw unauthorised();
   }
@@ -103,10 +108,10 @@ export async function refreshSession(context: Context, refreshToken: string): Pr
   const now = context.now();
   const session = await selectSessions(context.db)
     .where("sessions.refreshTokenHash", "=", hashOf(refreshToken))
-    .where("sessions.expiresAt", ">", now.toISOString())
     .executeTakeFirst();
   if (!session) await requireAnyAcademy(context.db);
-  if (!session) throw unauthorised();
+  if (session?.erasedAt) throw accountErased();
+  if (!session || session.expiresAt <= now.toISOString()) throw unauthorised();
   if (!isActive(session)) throw accountInactive();
   await context.db
     .updateTable("sessions")

@@ -9,6 +9,7 @@ import { rowsOf, runAdmin } from "../../test/support/admin/admin-console";
 import { addHistory, play, tracesIn } from "../../test/support/admin/history";
 
 let server, school;
+const ERASED = { status: 403, body: { code: "account_erased" } };
 const admin = (...args) => runAdmin(server.data.env, ...args);
 
 beforeEach(async () => {
@@ -56,9 +57,9 @@ test("after an erase, the name and answers are nowhere, and a classmate's are in
   await admin("erase", loginId, "--yes");
   expect(await traces(personal)).toEqual([]);
   expect(rowsOf((await admin("deletion-requests")).stdout)).toEqual([]);
-  expect((await server.call(zelda, "GET", "/me")).status).toBe(401);
+  expect(await server.call(zelda, "GET", "/me")).toMatchObject(ERASED);
   const { refreshToken } = zelda;
-  expect((await server.call(null, "POST", "/auth/refresh", { refreshToken })).status).toBe(401);
+  expect(await server.call(null, "POST", "/auth/refresh", { refreshToken })).toMatchObject(ERASED);
   expect((await reportOf(school.student)).body).toEqual(classmateReport);
   expect(await play(server, school.teacher, theirs)).toBe("a classmate's answer");
 

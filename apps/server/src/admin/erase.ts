@@ -1,6 +1,5 @@
 import { keyedHash } from "../accounts/keyed-hash";
 import { loginKeyOf } from "../accounts/login-key";
-import { revokeSessions } from "../accounts/sessions";
 import { leaveAllClasses } from "../classes/teachers";
 import type { Context } from "../context";
 import type { Database } from "../db/database";
@@ -43,7 +42,6 @@ export function eraseAccounts(context: Context, admin: Admin, personIds: string[
 
 async function reduceToStub(trx: Database, id: string, loginHash: string, now: Date) {
   await recordPersonChange(trx, id);
-  await revokeSessions(trx, id);
   for (const table of STUDENT_TABLES) {
     await trx.deleteFrom(table).where("studentId", "=", id).execute();
   }

@@ -2,6 +2,7 @@ import {
   academyDay,
   addDays,
   groupBy,
+  REJECTIONS,
   totalsOf,
   type Day,
   type Homework,
@@ -13,7 +14,7 @@ import type { Actor } from "../accounts/profiles";
 import type { Context } from "../context";
 import type { Database } from "../db/database";
 import type { AssignmentsTable, HomeworkTable } from "../db/tables";
-import { notFound } from "../http/errors";
+import { ApiError, notFound } from "../http/errors";
 import { loadAssignedItems } from "./answer-keys";
 import { findProgress, toStudentProgress, withUntouched } from "./progress-rows";
 import { toSentence, toVocabWord } from "../textbooks/items";
@@ -111,11 +112,12 @@ export async function listHomework(
 /** Closed and excused homework is off Today, but can still be opened and practised. */
 async function loadOwnHomework({ db, now }: Context, student: Actor, assignmentId: string) {
   const row = await withAssignments(selectHomework(db))
-    .where("assignments.withdrawnAt", "is", null)
     .where("enrolments.leftAt", "is", null)
     .where("homework.assignmentId", "=", assignmentId)
     .where("homework.studentId", "=", student.id)
     .executeTakeFirstOrThrow(notFound);
+  if (row.withdrawnAt !== null)
+    throw new ApiError(404, "homework_withdrawn", REJECTIONS.homework_withdrawn);
   const { rows } = await findProgress(db, { assignmentId, studentId: student.id });
   const today = academyDay(now(), student.timeZone);
   return { row, homework: toHomework(row, student.id, rows.map(toStudentProgress), today) };

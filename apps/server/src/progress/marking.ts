@@ -42,6 +42,7 @@ export async function markAttempts(
   context: Context,
   studentId: string,
   sent: readonly { id: string }[],
+  clockBehindMs: number,
 ): Promise<(MarkedAttempt | AttemptOutcome)[]> {
   const receivedAt = context.now().toISOString();
   const marked = [];
@@ -51,7 +52,7 @@ export async function markAttempts(
       await setImmediate();
       turnEndsAt = performance.now() + TURN_MS;
     }
-    marked.push(await markAttempt(context, studentId, entry, receivedAt));
+    marked.push(await markAttempt(context, studentId, entry, receivedAt, clockBehindMs));
   }
   return marked;
 }
@@ -61,6 +62,7 @@ async function markAttempt(
   studentId: string,
   entry: { id: string },
   receivedAt: string,
+  clockBehindMs: number,
 ) {
   const attempt = attemptSchema.safeParse(entry).data;
   if (!attempt) return rejected(entry.id, "malformed");
@@ -73,7 +75,8 @@ async function markAttempt(
     return rejected(id, "malformed");
   }
 
-  const createdAt = clampAnswerTime(attempt.createdAt, key.createdAt, receivedAt);
+  const answeredAt = Date.parse(attempt.createdAt) + clockBehindMs;
+  const createdAt = clampAnswerTime(answeredAt, key.createdAt, receivedAt);
   const sent = { id, key, activityType, itemId, createdAt, receivedAt };
   if (activityType !== "speaking")
     return { ...markAgainst(item, attempt), ...sent, unheard: flag(false) };

@@ -23,8 +23,10 @@ export async function recordAttempts<Sent extends { id: string }>(
   context: Context,
   student: Actor,
   sent: readonly Sent[],
+  /** How far the clock that stamped them is behind the server's. */
+  clockBehindMs = 0,
 ): Promise<AttemptReceipt> {
-  const batch = await markAttempts(context, student.id, sent);
+  const batch = await markAttempts(context, student.id, sent, clockBehindMs);
   const outcome = await sharedTransaction(context.db, async (trx) => {
     const sheets = await openWorksheets(
       trx,
@@ -47,7 +49,7 @@ export async function recordAttempts<Sent extends { id: string }>(
 
   if (outcome.outdatedKeys) {
     for (const key of outcome.outdatedKeys) forgetAnswerKey(context, key);
-    return recordAttempts(context, student, sent);
+    return recordAttempts(context, student, sent, clockBehindMs);
   }
   announceProgress(context.live, outcome.updates);
   return { results: outcome.results, progress: outcome.updates.map(({ event }) => event) };

@@ -10,10 +10,15 @@ import { recordAttempts } from "./record-attempts";
 const MAX_BATCH_BYTES = 6 * 1024 * 1024;
 
 export const progressRoutes: Routes = async (app, { context }) => {
+  const msSince = (time?: string) => (time ? context.now().getTime() - Date.parse(time) : 0);
   const serve = serving(app, progressEndpoints);
-  serve("POST /attempts", ({ user, body }) => recordAttempts(context, user, body.attempts), {
-    bodyLimit: MAX_BATCH_BYTES,
-  });
+  serve(
+    "POST /attempts",
+    ({ user, body }) => recordAttempts(context, user, body.attempts, msSince(body.sentAt)),
+    {
+      bodyLimit: MAX_BATCH_BYTES,
+    },
+  );
 
   serve("PUT /progress/:id", async ({ user, params: { id } }) => {
     const endings = ACTIVITY_TYPES.map((type) => progressId("", user.id, type));

@@ -1,9 +1,13 @@
-import { scoreAnswer } from "@english-homework/core";
+import { requestOf, scoreAnswer } from "@english-homework/core";
 import fc from "fast-check";
 import { afterAll, beforeAll, expect, test, vi } from "vitest";
 import { ApiError } from "../../../mobile/src/services/api/api-error";
 import { createStudentWork } from "../../../mobile/src/services/homework/student-work";
 import { startTestServer } from "../../test/support/test-server";
+
+// The app's wording needs Babel, and its clock React Native.
+vi.mock("@lingui/core/macro", () => ({ msg: String, t: String }));
+vi.mock("@/services/clock", () => ({ serverNow: Date.now }));
 
 let server;
 beforeAll(async () => void (server = await startTestServer()));
@@ -34,15 +38,16 @@ function phoneOf(student, disk = new Map(), id = `phone-${++phonesMade}`) {
         if (phone.app !== app || phone.stepsToLive-- <= 0) throw new ApiError("dropped");
         return structuredClone(await act(...given));
       };
-    const call = (method) => async (path, body) => {
+    const call = async (route, input) => {
+      const { method, url, data } = requestOf(route, input);
       if (phone.link === "down") throw new ApiError("offline");
-      const reply = await server.call(student, method, path, body);
+      const reply = await server.call(student, method, url, data);
       if (phone.link === "losesReplies") throw new ApiError("offline");
       return reply.body;
     };
     const app = (phone.app = createStudentWork({
       user: { ...student, id },
-      api: { get: step(call("GET")), post: step(call("POST")) },
+      api: { call: step(call) },
       storage: {
         get: step((key) => disk.get(key)),
         set: step((key, value) => void disk.set(key, structuredClone(value))),

@@ -29,6 +29,9 @@ const malformedAttemptSchema = z
 /** `POST /attempts` */
 export const attemptBatchSchema = z.object({
   attempts: z.array(z.union([attemptSchema, malformedAttemptSchema])).max(MAX_ATTEMPTS_PER_BATCH),
+  sentAt: instantSchema
+    .optional()
+    .describe("The sender's time, by the clock that stamped the attempts."),
 });
 
 export const attemptOutcomeSchema = z.object({

@@ -7,6 +7,7 @@ export * from "./console";
 export * from "./corrections";
 export * from "./gradebook";
 export type * from "./live";
+export * from "./own-record";
 export * from "./plans";
 export * from "./progress";
 export * from "./recordings";
