@@ -1,6 +1,6 @@
-import { academyDay, addDays } from "@english-homework/core";
 import { expectAccessible, expectNothingClipped } from "./support/accessibility";
 import { expect, test } from "./support/fixtures";
+import { assign, dayAt } from "./support/homework";
 import {
   answerItems,
   backToToday,
@@ -11,17 +11,6 @@ import {
   syncPill,
   untilDownloaded,
 } from "./support/student-steps";
-
-const dayAt = (school, offset) => addDays(academyDay(Date.now(), school.academy.timeZone), offset);
-
-async function assign(server, school, title, dueDate, activityTypes = ["dictation"], content = {}) {
-  const unit = await server.make.unit(school.academy, { title, ...content });
-  const homework = await server.make.assignment(school.teacher, school.class, unit, {
-    dueDate,
-    activityTypes,
-  });
-  return { ...homework, unit };
-}
 
 const cardsIn = (page, name) => section(page, name).getByTestId("homework-card");
 
@@ -68,7 +57,7 @@ test("new, moved and withdrawn homework, and another phone's progress, arrive by
 
   await homeworkCard(page, "Second").click();
   await server.call(school.teacher, "DELETE", `/assignments/${second.id}`);
-  await expect(page.getByText("No access")).toBeVisible();
+  await expect(page.getByText("Your teacher withdrew this homework")).toBeVisible();
   await button(page, "Back").click();
   await expect(page.getByTestId("homework-card")).toHaveText([/First/]);
 });
@@ -119,7 +108,7 @@ test.describe("at 320 wide, with axe in light and dark", () => {
     let answer = (route) => void held.push(route);
     const page = await openApp(school.student, {
       ...small,
-      prepare: (fresh) => fresh.route("/assignments", (route) => answer(route)),
+      prepare: (fresh) => fresh.route("/assignments?*", (route) => answer(route)),
     });
     await expect(page.getByLabel("Loading your homework")).toBeVisible();
     await expectSound(page);
@@ -170,13 +159,13 @@ test.describe("at 320 wide, with axe in light and dark", () => {
     await expectSound(page);
     await button(page, "2 more").click();
 
-    await page.route("/assignments", (route) => route.fulfill({ status: 500, json: {} }));
+    await page.route("/assignments?*", (route) => route.fulfill({ status: 500, json: {} }));
     await button(page, "Refresh").click();
     await expect(button(page, "Retry")).toBeVisible();
     await expect(cardsIn(page, "Overdue")).toHaveCount(5);
     await expectSound(page);
 
-    await page.unroute("/assignments");
+    await page.unroute("/assignments?*");
     await page.context().setOffline(true);
     await button(page, "Refresh").click();
     await expect(syncPill(page)).toContainText("Offline · updated");
@@ -199,10 +188,12 @@ test.describe("at 320 wide, with axe in light and dark", () => {
     await button(page, "Continue: Vocabulary 1 / 2").click();
     await finishActivity(page, [true, true]);
     await Promise.all([
-      page.waitForFunction(() => document.querySelector("[data-testid=celebration]")),
+      page.waitForFunction(() =>
+        document.querySelector("[data-testid=day] [data-testid=celebration]"),
+      ),
       backToToday(page),
     ]);
-    await expect(page.getByTestId("summary")).toContainText(
+    await expect(page.getByTestId("day")).toContainText(
       /All done for today.*2 answers go out when you are online/,
     );
     await expectSound(page);
@@ -220,6 +211,15 @@ test.describe("at 320 wide, with axe in light and dark", () => {
     await expect(page.getByTestId("sync-pill")).toContainText("1 not sent");
     await expectSound(page);
     await page.unroute("/attempts");
+    await button(page, "Close").click();
+
+    await page.getByRole("tab", { name: "Settings" }).click();
+    await button(page, "Sign out").click();
+    await expect(page.getByRole("alertdialog")).toContainText("waiting will not change that");
+    await expect(page.getByRole("alertdialog")).not.toContainText(/stay signed in/i);
+    await button(page, "Cancel").click();
+    await page.getByRole("tab", { name: "Today" }).click();
+    await syncPill(page).click();
     await button(page, "Clear this list").click();
     await button(page, "Close").click();
 

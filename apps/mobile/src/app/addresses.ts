@@ -12,6 +12,8 @@ const SCREENS: Record<Role, PathConfigMap<StackParams>> = {
     Tabs: {
       screens: { Today: "app/today", Recordings: "app/recordings", Settings: "app/settings" },
     },
+    History: "app/history",
+    Mistakes: "app/history/mistakes",
     Assignment: "app/assignments/:assignmentId",
     Player: {
       path: "app/assignments/:assignmentId/:activityType",
@@ -48,6 +50,7 @@ export function addressesFor(role: Role): LinkingOptions<StackParams> {
     getStateFromPath(path, config) {
       const state = getStateFromPath(path, config);
       const top = state?.routes.at(-1);
+      if (top?.name === "Mistakes") return { routes: [{ name: "Tabs" }, { name: "History" }, top] };
       if (top?.name !== "Player" && top?.name !== "Result") return state;
       // An activity lies on top of its assignment, so that Back leads there.
       const { assignmentId, activityType } = top.params as StackParams["Result"];

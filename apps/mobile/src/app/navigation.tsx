@@ -18,6 +18,8 @@ import { ClassesScreen } from "@/screens/classes-screen";
 import { FixItemScreen } from "@/screens/fix-item-screen";
 import { FixTextbookScreen } from "@/screens/fix-textbook-screen";
 import { FlaggedScreen } from "@/screens/flagged-screen";
+import { HistoryScreen } from "@/screens/history-screen";
+import { MistakesScreen } from "@/screens/mistakes-screen";
 import { PlayerScreen } from "@/screens/player-screen";
 import { RecordingsScreen } from "@/screens/recordings-screen";
 import { ResultScreen } from "@/screens/result-screen";
@@ -100,6 +102,8 @@ export function Navigation({ role }: { role: Role }) {
                 <Stack.Screen name="Assignment" component={AssignmentScreen} />
                 <Stack.Screen name="Player" component={PlayerScreen} />
                 <Stack.Screen name="Result" component={ResultScreen} />
+                <Stack.Screen name="History" component={HistoryScreen} />
+                <Stack.Screen name="Mistakes" component={MistakesScreen} />
               </>
             ) : (
               <>

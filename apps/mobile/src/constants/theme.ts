@@ -94,8 +94,6 @@ export type Ink = keyof typeof INK_TOKENS;
 // No red, pink or amber: those would pass for overdue and due.
 export const CLASS_PASTELS = ["#60A5FA", "#A78BFA", "#34D399", "#22D3EE", "#9CCC65", "#E879F9"];
 
-export const OVERDUE_PASTEL = dark["danger-ink"];
-
 /** A class's usual pastel. A teacher's screens take `useClassColor`, so that no two match. */
 export function classColor(classId: string): string {
   let hash = 0;

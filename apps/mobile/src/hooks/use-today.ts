@@ -1,7 +1,9 @@
-import type { Homework } from "@english-homework/core";
+import { onTimeInARow, type ActivityType, type Homework } from "@english-homework/core";
 import { useClockStore } from "@/stores/clock-store";
 import { homeworkServices, useDownloadStore, useHomeworkStore } from "@/stores/homework-store";
+import type { ActivityKey } from "@/types/homework";
 import { nextActivity, planToday } from "@/utils/homework/today-plan";
+import { useApi } from "./use-fetched";
 import { useOnline } from "./use-online";
 import { useRefresh } from "./use-refresh";
 import { useSession } from "./use-session";
@@ -15,16 +17,35 @@ export function useTodayPlan() {
   return homework && planToday(homework, today, timeZone);
 }
 
-/** The activity that Continue opens, among those that can be done just now. */
-export function useNextActivity(assignments: readonly Homework[]) {
+const NEEDS_CLIPS: ActivityType[] = ["fillBlank", "dictation"];
+
+/** Whether an activity can be done just now, with the connection and microphone as they are. */
+export function useCanStart() {
   const online = useOnline();
-  const downloaded = useDownloadStore((state) => state.complete);
+  const complete = useDownloadStore((state) => state.complete);
+  const withItems = useDownloadStore((state) => state.withItems);
   const speakingAvailable = useSpeakingAvailable();
-  const openable = assignments.filter(({ id }) => online || downloaded.has(id));
-  return nextActivity(openable, speakingAvailable);
+  return ({ assignmentId, activityType }: ActivityKey) => {
+    if (activityType === "speaking") return speakingAvailable;
+    return online || (NEEDS_CLIPS.includes(activityType) ? complete : withItems).has(assignmentId);
+  };
 }
 
-/** The student's refresh. Those of the app's own show no spinner. */
+/** The activity that Continue opens. */
+export const useNextActivity = (assignments: readonly Homework[]) =>
+  nextActivity(assignments, useCanStart());
+
+/** How many assignments in a row were on time, those finished offline included. */
+export function useOnTimeInARow(): number {
+  const { data: earlier } = useApi("GET /me/streak", { saved: true });
+  const homework = useHomeworkStore((state) => state.homework);
+  const today = useClockStore((clock) => clock.today);
+  if (!earlier || !homework) return 0;
+  const since = homework.filter(({ dueDate }) => dueDate >= earlier.before);
+  return onTimeInARow(since, today, earlier.onTimeInARow);
+}
+
+/** A refresh that the student asks for. Automatic ones show no spinner. */
 export function useHomeworkRefresh() {
   const { work } = homeworkServices(useSession());
   const failure = useHomeworkStore((state) => state.failure);

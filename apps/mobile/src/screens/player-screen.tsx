@@ -24,7 +24,11 @@ export function PlayerScreen({ route, navigation }: StackProps<"Player">) {
   }
 
   return (
-    <ActivityGate assignmentId={assignmentId} activityType={activityType}>
+    <ActivityGate
+      assignmentId={assignmentId}
+      activityType={activityType}
+      forScore={!place.practiceItemIds}
+    >
       {(open) => <ActivityPlayer key={runKeyOf(place)} place={place} {...open} onEnd={end} />}
     </ActivityGate>
   );

@@ -2,12 +2,14 @@ import { t } from "@lingui/core/macro";
 import { DeletionRow } from "@/components/settings/deletion-row";
 import { LanguageRows } from "@/components/settings/language-rows";
 import { MicrophoneRow } from "@/components/settings/microphone-row";
+import { ReminderRow } from "@/components/settings/reminder-row";
 import { SignOutRow } from "@/components/settings/sign-out-row";
 import { ThemeRows } from "@/components/settings/theme-rows";
 import { Row, RowGroup } from "@/components/ui/row-group";
 import { Screen } from "@/components/ui/screen";
 import { ScreenHeader } from "@/components/ui/screen-header";
 import { useProfile } from "@/hooks/use-session";
+import { canRemind } from "@/services/notifications";
 import { dotted } from "@/utils/wording";
 
 export function SettingsScreen() {
@@ -27,6 +29,7 @@ export function SettingsScreen() {
       </RowGroup>
       <RowGroup title={t`This device`}>
         <MicrophoneRow />
+        {canRemind && role === "student" && <ReminderRow />}
       </RowGroup>
       <LanguageRows />
       <ThemeRows />

@@ -1,6 +1,7 @@
 import { academyDay, type Day } from "@english-homework/core";
 import { create } from "zustand";
-import { onForeground } from "@/services/foreground";
+import { onClockChange, saveClock, serverNow } from "@/services/clock";
+import { onForeground, onLeavingForeground } from "@/services/foreground";
 import type { Feature } from "@/services/session/user-session";
 import type { Unsubscribe } from "@/types/unsubscribe";
 import { useSessionStore } from "./session-store";
@@ -8,7 +9,7 @@ import { useSessionStore } from "./session-store";
 const MINUTE_MS = 60_000;
 
 interface Clock {
-  /** Up to a minute old. Stamp new records with `Date.now()`. */
+  /** Up to a minute old. Stamp new records with `serverNow()`. */
   now: number;
   /** The date at the academy. */
   today: Day;
@@ -16,7 +17,7 @@ interface Clock {
 }
 
 function readClock(timeZone: string): Clock {
-  const now = Date.now();
+  const now = serverNow();
   return { now, today: academyDay(now, timeZone), timeZone };
 }
 
@@ -35,11 +36,17 @@ export const clockFeature: Feature = {
     function tick() {
       const { timeZone } = useSessionStore.getState().profile ?? session.user;
       clearTimeout(timer);
-      timer = setTimeout(tick, MINUTE_MS - (Date.now() % MINUTE_MS));
+      timer = setTimeout(tick, MINUTE_MS - (serverNow() % MINUTE_MS));
       useClockStore.setState(readClock(timeZone));
+      saveClock();
     }
     tick();
     session.onClose(onForeground(tick));
+    session.onClose(onLeavingForeground(saveClock));
+    // Any request brings the server's time.
+    session.onClose(
+      onClockChange((change) => (change === "unsure" ? session.live.catchUp() : tick())),
+    );
     session.onClose(() => clearTimeout(timer));
   },
 };

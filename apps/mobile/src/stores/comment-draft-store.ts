@@ -5,6 +5,7 @@ export const useCommentDraftStore = createUserStore<{ comments: Record<string, s
   name: "comment-drafts",
   version: 1,
   initial: { comments: {} },
+  draft: { whole: [] },
 });
 
 export function setCommentDraft(recordingId: string, text: string): void {

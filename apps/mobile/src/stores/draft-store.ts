@@ -23,7 +23,7 @@ interface Drafts {
   runs: Record<string, RunDraft>;
   /** Set while the player is open, so that a restart on that day returns to it. */
   resume: { place: PlayerPlace; day: string } | null;
-  /** The finished day that Today last celebrated. */
+  /** The ids of the homework that Today last celebrated, joined. */
   celebrated: string | null;
 }
 
@@ -31,10 +31,13 @@ export const useDraftStore = createUserStore<Drafts>({
   name: "drafts",
   version: 1,
   initial: { runs: {}, resume: null, celebrated: null },
+  draft: { whole: ["resume", "practice"] },
 });
 
 export const runKeyOf = ({ assignmentId, activityType, practiceItemIds }: PlayerPlace) =>
   `${assignmentId}/${activityType}/${practiceItemIds?.join() ?? ""}`;
+
+export const assignmentOfRun = (key: string) => key.slice(0, key.indexOf("/"));
 
 /** Applies at once, and resolves when the change is on disk. */
 export function changeRun(

@@ -1,6 +1,7 @@
 import { markAnswer, type GivenAnswer } from "@english-homework/core";
 import { create, type StoreApi } from "zustand";
 import { audioFiles } from "@/services/audio/audio-files";
+import { stampNow } from "@/services/clock";
 import { createDownloads, NO_DOWNLOADS } from "@/services/homework/downloads";
 import { createStudentWork, NO_WORK } from "@/services/homework/student-work";
 import { newId } from "@/services/ids";
@@ -58,8 +59,8 @@ export async function saveAnswer(
 ) {
   const scored: GivenAnswer = { ...given, activityType };
   const verdict = markAnswer(markableOf(item), scored);
-  const createdAt = new Date().toISOString();
+  const { createdAt, stretch } = stampNow();
   const attempt = { ...given, id: newId(), assignmentId, activityType, itemId: item.id, createdAt };
-  await homeworkServices(session).work.answer({ attempt, ...verdict });
+  await homeworkServices(session).work.answer({ attempt, stretch, ...verdict });
   return { ...verdict, itemId: item.id, createdAt };
 }

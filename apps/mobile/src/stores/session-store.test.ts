@@ -139,7 +139,7 @@ test("sign-out sends first, counts what is left, then removes that user's data f
   await signOut(session);
   await session.storage.set("late", 3);
   expect(feature.wipe).toHaveBeenCalledWith(session);
-  expect([...asyncStorage.values.keys()]).toEqual([`user/${sibling.id}/queue`]);
+  expect([...asyncStorage.values.keys()]).toEqual(["clock", `user/${sibling.id}/queue`]);
 });
 
 test("a sign-in that expires during the last send keeps its queue", async () => {
@@ -194,6 +194,7 @@ test("the clock turns over at the academy's midnight and on return to the foregr
   expect(useClockStore.getState().today).toBe("2027-03-09");
   await jest.advanceTimersByTimeAsync(30_000);
   expect(useClockStore.getState().today).toBe("2027-03-10");
+  appState.set("background");
   jest.setSystemTime(Date.parse("2027-03-12T00:00Z"));
   appState.set("active");
   expect(useClockStore.getState().today).toBe("2027-03-12");

@@ -7,6 +7,7 @@ import {
 } from "@english-homework/core";
 import { create } from "zustand";
 import { callPublic } from "@/services/api/http";
+import { restoreClock } from "@/services/clock";
 import type { EndReason } from "@/services/session/access-token";
 import {
   forgetSignIn,
@@ -62,7 +63,10 @@ async function eachFeature({ user }: UserSession, task: (feature: Feature) => un
 
 async function openSession(signIn: Session) {
   if (opened) closeSession();
-  const controls = createUserSession(signIn, closeSession);
+  const controls = createUserSession(signIn, (reason) => {
+    if (reason === "erased") signOut(session, reason).catch(console.warn);
+    else closeSession(reason);
+  });
   const { session } = controls;
   opened = controls;
   await loadUserStores(session);
@@ -95,7 +99,7 @@ async function followSavedSignIn() {
 /** Opens the saved sign-in without the network, and follows what other tabs do to it. */
 export function startSessions(featuresByRole: Record<Role, Feature[]>): Unsubscribe {
   features = featuresByRole;
-  void followSavedSignIn();
+  void restoreClock().then(followSavedSignIn);
   const stop = tokenStorage.onChangeElsewhere(() => void followSavedSignIn());
   return () => {
     stop();
@@ -130,7 +134,7 @@ export async function countUnsent(session: UserSession): Promise<number> {
 }
 
 /** Ends the session, revokes its tokens and removes the user's data from the device. */
-export async function signOut(session: UserSession): Promise<void> {
+export async function signOut(session: UserSession, ended: EndReason | null = null): Promise<void> {
   // An expired sign-in keeps its queue, even if it expired on the way out.
   if (session !== opened?.session) return;
   opened.close();
@@ -142,7 +146,7 @@ export async function signOut(session: UserSession): Promise<void> {
     await eachFeature(session, (feature) => feature.wipe?.(session));
     await session.storage.wipe();
   } finally {
-    if (session === opened?.session) closeSession();
+    if (session === opened?.session) closeSession(ended);
   }
 }
 

@@ -150,6 +150,37 @@ describe("sending", () => {
   });
 });
 
+describe("the end of an account", () => {
+  const ownKeys = () => [...asyncStorage.values.keys()].filter((key) => key.includes(student.id));
+
+  async function refuse(status, code) {
+    await start();
+    server.failWith(500, "POST /attempts");
+    await answer(0);
+    for (const route of ["GET /assignments", "POST /auth/refresh"])
+      server.route(route, () => new Reply(status, { code }));
+    if (code === "account_inactive") server.expireAccessTokens();
+    await work().refresh();
+  }
+
+  test("an erasure removes the student's data from the device", async () => {
+    await refuse(403, "account_erased");
+    await until(() => expect(useSessionStore.getState().ended).toBe("erased"));
+    expect(ownKeys()).toEqual([]);
+    expect(await audioFiles(student.id).names()).toEqual([]);
+  });
+
+  test.each([
+    [403, "account_inactive"],
+    [401, "unauthorised"],
+    [403, undefined],
+  ])("%i %s keeps the queue", async (status, code) => {
+    await refuse(status, code);
+    expect(useSessionStore.getState().ended).not.toBe("erased");
+    expect(outboxKeys()).toHaveLength(1);
+  });
+});
+
 describe("progress", () => {
   test("never goes back when a reply from before an answer lands after it", async () => {
     const academy = await start();
@@ -206,6 +237,7 @@ describe("downloading ahead", () => {
     server.failWith(500, "GET /words/rain/audio");
     await start(sampleHomework("a"), { ...sampleHomework("b", -1), words: [] });
     expect(downloaded()).toEqual(["b"]);
+    expect([...useDownloadStore.getState().withItems]).toEqual(["a", "b"]);
     expect(await audioFiles(student.id).names()).toHaveLength(5);
   });
 

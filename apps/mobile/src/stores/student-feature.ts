@@ -1,11 +1,22 @@
+import type { Homework } from "@english-homework/core";
 import { audioFiles } from "@/services/audio/audio-files";
 import { playback } from "@/services/audio/playback";
 import type { Feature } from "@/services/session/user-session";
 import { acceptedNews } from "@/utils/homework/accepted-news";
-import { onNewDay } from "./clock-store";
-import { dropRuns } from "./draft-store";
+import { isFinished, isLater } from "@/utils/homework/today-plan";
+import { onNewDay, useClockStore } from "./clock-store";
+import { assignmentOfRun, dropRuns, useDraftStore } from "./draft-store";
 import { homeworkServices } from "./homework-store";
 import { showToast } from "./toast-store";
+
+/** Its drafts would be dropped if the next refresh left it out. */
+function hasBegunLaterWork(list: Homework[] | null): boolean {
+  const begun = Object.keys(useDraftStore.getState().runs).map(assignmentOfRun);
+  const { today } = useClockStore.getState();
+  return (list ?? []).some(
+    (homework) => isLater(homework, today) && !isFinished(homework) && begun.includes(homework.id),
+  );
+}
 
 export const studentFeature: Feature = {
   async start(session) {
@@ -21,7 +32,10 @@ export const studentFeature: Feature = {
     session.onClose(
       work.state.subscribe(({ homework, fetchedAt }, before) => {
         if (fetchedAt === before.fetchedAt) return;
-        dropRuns((key) => !homework?.some(({ id }) => key.startsWith(`${id}/`)));
+        // Past homework is off the list, and may be open for practice.
+        const openId = useDraftStore.getState().resume?.place.assignmentId;
+        const kept = [openId, ...(homework ?? []).map(({ id }) => id)];
+        dropRuns((key) => !kept.includes(assignmentOfRun(key)));
         void downloads.flush();
       }),
     );
@@ -31,6 +45,7 @@ export const studentFeature: Feature = {
         if (news) showToast(news);
       }),
     );
+    if (hasBegunLaterWork(work.state.getState().homework)) void work.fetchLater();
     void catchUp();
   },
 

@@ -1,4 +1,5 @@
 import { removeSharedFiles } from "@/services/classes/share-csv";
+import { serverNow } from "@/services/clock";
 import { connectivity } from "@/services/connectivity";
 import { onForeground } from "@/services/foreground";
 import type { Feature } from "@/services/session/user-session";
@@ -21,7 +22,7 @@ export const teacherFeature: Feature = {
       void link.catchUp();
     }
 
-    const ticker = setInterval(() => useClockStore.setState({ now: Date.now() }), TICK_MS);
+    const ticker = setInterval(() => useClockStore.setState({ now: serverNow() }), TICK_MS);
     const stops = [
       () => clearInterval(ticker),
       live.on("progress:updated", link.applyEvent),

@@ -1,5 +1,7 @@
 import { create, type StoreApi, type UseBoundStore } from "zustand";
+import { onForeground } from "@/services/foreground";
 import type { UserSession } from "@/services/session/user-session";
+import { createSharedValue } from "@/services/storage/shared-value";
 
 interface UserStoreOptions<State> {
   name: string;
@@ -11,6 +13,11 @@ interface UserStoreOptions<State> {
   saved?: (state: State) => Partial<State>;
   /** Changes are saved together after this long. */
   saveDelayMs?: number;
+  /**
+   * For drafts, which can't be fetched again. Tabs' changes are merged, except within these keys,
+   * and a copy that can't be read is never overwritten.
+   */
+  draft?: { whole: string[] };
 }
 
 type UserStore<State> = UseBoundStore<StoreApi<State>> & {
@@ -28,16 +35,16 @@ export async function loadUserStores(session: UserSession): Promise<void> {
 }
 
 /**
- * A cache that belongs to whoever is signed in: loaded before their first screen, saved as it
+ * A cache or a draft that belongs to whoever is signed in: loaded before their first screen, saved as it
  * changes, and emptied from memory when their session closes.
  */
 export function createUserStore<State extends object>(
   options: UserStoreOptions<State>,
 ): UserStore<State> {
-  const { name, version, initial, saved = (state) => state, saveDelayMs = 200 } = options;
+  const { name, version, initial, saved = (state) => state, saveDelayMs = 200, draft } = options;
   const key = `cache/${name}`;
   const store = create<State>(() => initial);
-  let owner: UserSession | undefined;
+  let write: (() => Promise<void>) | undefined;
   let timer: ReturnType<typeof setTimeout> | undefined;
 
   function cancelSave() {
@@ -47,26 +54,44 @@ export function createUserStore<State extends object>(
 
   async function save() {
     cancelSave();
-    await owner?.storage.set(key, { version, state: saved(store.getState()) });
+    await write?.();
+  }
+
+  /** Each of these fills the store, and gives the way to save it. */
+  async function openCache({ storage, closed }: UserSession) {
+    // A cache that cannot be read is fetched again.
+    const copy = await storage
+      .get<{ version: number; state: Partial<State> }>(key)
+      .catch(() => undefined);
+    if (!closed.aborted && copy?.version === version) store.setState(copy.state);
+    return () => storage.set(key, { version, state: saved(store.getState()) });
+  }
+
+  async function openDraft({ storage, closed, onClose }: UserSession, whole: string[]) {
+    // A write may finish after the session, when the store is already another user's.
+    let own = initial;
+    onClose(store.subscribe((state) => (own = state)));
+    const set = (state: State) => !closed.aborted && store.setState(state, true);
+    const sync = createSharedValue({ storage, key, version, initial, whole, get: () => own, set });
+    onClose(onForeground(() => void sync().catch(console.warn)));
+    await sync().catch(console.warn);
+    return sync;
   }
 
   async function load(session: UserSession) {
-    // A cache that cannot be read is fetched again.
-    const copy = await session.storage
-      .get<{ version: number; state: Partial<State> }>(key)
-      .catch(() => undefined);
+    const opening = draft ? openDraft(session, draft.whole) : openCache(session);
     if (session.closed.aborted) return;
-    store.setState({ ...initial, ...(copy?.version === version ? copy.state : null) }, true);
-    owner = session;
     session.onClose(() => {
-      owner = undefined;
+      write = undefined;
       cancelSave();
       store.setState(initial, true);
     });
+    const writer = await opening;
+    if (!session.closed.aborted) write = writer;
   }
 
   store.subscribe(() => {
-    if (owner) timer ??= setTimeout(() => void save().catch(console.warn), saveDelayMs);
+    if (write) timer ??= setTimeout(() => void save().catch(console.warn), saveDelayMs);
   });
   loaders.push(load);
   // A store in a lazily loaded screen is made after the session has opened.

@@ -8,6 +8,7 @@ import { setMaxListeners } from "node:events";
 import { appState } from "./doubles/app-state";
 import { asyncStorage } from "./doubles/async-storage";
 import { phoneAudio } from "./doubles/expo-audio";
+import { phoneNotifications } from "./doubles/expo-notifications";
 import { network } from "./doubles/net-info";
 import { keychain } from "./doubles/secure-store";
 import { server } from "./stand-in-server";
@@ -19,6 +20,7 @@ jest.mock("@react-native-community/netinfo", () => jest.requireActual("./doubles
 jest.mock("@/services/language/catalogues", () => jest.requireActual("./doubles/catalogues"));
 jest.mock("expo-localization", () => ({ getLocales: jest.fn(() => [{ languageCode: "en" }]) }));
 jest.mock("expo-audio", () => jest.requireActual("./doubles/expo-audio"));
+jest.mock("expo-notifications", () => jest.requireActual("./doubles/expo-notifications"));
 jest.mock("expo-secure-store", () => jest.requireActual("./doubles/secure-store"));
 jest.mock("expo-crypto", () => ({
   getRandomBytes: (count: number) =>
@@ -40,6 +42,14 @@ axios.defaults.adapter = server.adapter;
 setMaxListeners(100);
 
 beforeEach(() => {
-  for (const double of [server, asyncStorage, keychain, network, appState, phoneAudio])
+  for (const double of [
+    server,
+    asyncStorage,
+    keychain,
+    network,
+    appState,
+    phoneAudio,
+    phoneNotifications,
+  ])
     double.reset();
 });

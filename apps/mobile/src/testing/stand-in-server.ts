@@ -55,6 +55,7 @@ const ACCOUNT_ROUTES: Record<string, Handler> = {
   "GET /me": ({ user }) => user,
   "POST /account/deletion-request": ({ user }) => ({ ...user, deletionRequested: true }),
   "GET /assignments": () => [],
+  "GET /me/streak": () => ({ onTimeInARow: 0, before: "2020-01-01" }),
   "GET /classes": () => [],
   "GET /flagged-answers": () => ({ total: 0, answers: [] }),
   "GET /recordings": () => [],

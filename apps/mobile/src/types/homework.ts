@@ -24,6 +24,8 @@ export interface PlayerPlace extends ActivityKey {
 /** An answer that the server has not acknowledged, with the score that the app gave it. */
 export interface UnsentAnswer extends Verdict {
   attempt: Attempt;
+  /** The stretch of the app's clock that dated it. Release 0.1.0 used the phone's clock, and gave none. */
+  stretch?: string;
 }
 
 /** An answer that the server rejected for good. */

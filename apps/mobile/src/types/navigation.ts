@@ -23,6 +23,8 @@ export type StackParams = {
   Assignment: { assignmentId: string };
   Player: { assignmentId: string; activityType: ActivityType; practiceItemIds?: string[] };
   Result: { assignmentId: string; activityType: ActivityType };
+  History: undefined;
+  Mistakes: undefined;
   StudentReport: { studentId: string };
   Flagged: undefined;
   AcceptedAnswers: undefined;

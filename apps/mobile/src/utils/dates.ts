@@ -28,6 +28,10 @@ export const weekdayNames = (): string[] =>
     i18n.date(new Date(2024, 0, 1 + index), { weekday: "short" }),
   );
 
+/** `16:30`, from the minutes since midnight. */
+export const formatTimeOfDay = (minutes: number): string =>
+  i18n.date(new Date(minutes * MINUTE_MS), { timeStyle: "short", timeZone: "UTC" });
+
 const yearOf = (day: Day) => day.slice(0, 4);
 
 /** The ends of a chart's axis: one label for a single day, and years only where they differ. */

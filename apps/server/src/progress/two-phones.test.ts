@@ -7,7 +7,7 @@ import { startTestServer } from "../../test/support/test-server";
 
 // The app's wording needs Babel, and its clock React Native.
 vi.mock("@lingui/core/macro", () => ({ msg: String, t: String }));
-vi.mock("@/services/clock", () => ({ serverNow: Date.now }));
+vi.mock("@/services/clock", () => ({ serverNow: Date.now, stampNow: () => ({ stretch: "now" }) }));
 
 let server;
 beforeAll(async () => void (server = await startTestServer()));

@@ -1,9 +1,11 @@
 import { isFlaggedWhenWrong } from "@english-homework/core";
 import { t } from "@lingui/core/macro";
+import { useState } from "react";
 import { View } from "react-native";
 import { ClipButton } from "@/components/audio/clip-button";
 import { AcceptedByTeacher } from "@/components/corrections/accepted-by-teacher";
 import { EmptyState } from "@/components/shared/empty-state";
+import { Confetti } from "@/components/today/celebration";
 import { ContinueButton } from "@/components/today/continue-button";
 import { SyncPill } from "@/components/today/sync-pill";
 import { Button } from "@/components/ui/button";
@@ -15,16 +17,32 @@ import { ScreenHeader } from "@/components/ui/screen-header";
 import { SectionTitle } from "@/components/ui/section-title";
 import { Text } from "@/components/ui/text";
 import { useNextActivity } from "@/hooks/use-today";
+import { serverNow } from "@/services/clock";
 import type { Item, PlayerPlace } from "@/types/homework";
 import { describeResult } from "@/utils/homework/describe-result";
 import { englishOf, translationOf } from "@/utils/homework/item-queue";
 import { activityName } from "@/utils/wording";
 import type { OpenActivity } from "./homework-gate";
 
-function ScoreCard({ score, praise, tally }: { score: number; praise: string; tally: string }) {
+const RING = 120;
+/** A result that is opened later than this is only being looked up. */
+const JUST_FINISHED_MS = 2 * 60_000;
+
+interface ScoreCardProps {
+  score: number;
+  praise: string;
+  tally: string;
+  finishedAt: string;
+}
+
+function ScoreCard({ score, praise, tally, finishedAt }: ScoreCardProps) {
+  const [justFinished] = useState(() => serverNow() - Date.parse(finishedAt) < JUST_FINISHED_MS);
   return (
     <Card className="items-center gap-1 py-6">
-      <ProgressRing percent={score} text={String(score)} label={t`Score`} size={120} />
+      <View>
+        <ProgressRing percent={score} text={String(score)} label={t`Score`} size={RING} />
+        {justFinished && <Confetti radius={RING / 2} />}
+      </View>
       <Text variant="heading" className="mt-3 text-center">
         {praise}
       </Text>
@@ -64,6 +82,7 @@ function WrongItems({ items, flagged, onPractise }: WrongItemsProps) {
           <Row
             key={item.id}
             label={englishOf(item)}
+            lang="en"
             detail={translationOf(item)}
             trailing={<ClipButton item={item} iconOnly />}
           />
@@ -120,7 +139,11 @@ export function ActivityResult({
         />
       ) : (
         <>
-          <ScoreCard score={score} {...describeResult(activity, homework.vocabMode)} />
+          <ScoreCard
+            finishedAt={activity.updatedAt}
+            score={score}
+            {...describeResult(activity, homework.vocabMode)}
+          />
           <AcceptedByTeacher activity={activity} items={items} />
           {wrong.length > 0 && (
             <WrongItems

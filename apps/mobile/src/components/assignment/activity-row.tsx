@@ -10,10 +10,17 @@ import { TINTS } from "@/components/ui/tones";
 import { Touchable } from "@/components/ui/touchable";
 import { activityIcons } from "@/constants/activity-icons";
 import { itemAwaitingNext, NEW_RUN, runKeyOf, useDraftStore } from "@/stores/draft-store";
+import type { Item } from "@/types/homework";
 import { activityName, formatFraction, statusName } from "@/utils/wording";
 
+interface ActivityRowProps {
+  activity: StudentProgress;
+  /** Its items, once the homework is closed or excused. */
+  practiceOnly?: Item[];
+}
+
 /** Opens the player: for the items that are left, or for practice once the activity is done. */
-export function ActivityRow({ activity }: { activity: StudentProgress }) {
+export function ActivityRow({ activity, practiceOnly }: ActivityRowProps) {
   const { assignmentId, activityType, status, itemsDone, itemsTotal, score, results } = activity;
   const navigation = useNavigation();
   const name = activityName(activityType);
@@ -23,14 +30,15 @@ export function ActivityRow({ activity }: { activity: StudentProgress }) {
     ({ runs }) => itemAwaitingNext(runs[runKeyOf(key)] ?? NEW_RUN, activity) !== undefined,
   );
   const accepted = results.filter((result) => result.accepted).length;
-  const place =
-    status === "done" && !hasTakesWaiting
-      ? { ...key, practiceItemIds: results.map(({ itemId }) => itemId) }
-      : key;
+  const doneIds =
+    status === "done" && !hasTakesWaiting ? results.map(({ itemId }) => itemId) : undefined;
+  const practiceItemIds = practiceOnly?.map(({ id }) => id) ?? doneIds;
+  const place = practiceItemIds ? { ...key, practiceItemIds } : key;
 
   return (
     <Card padded={false} className="flex-row flex-wrap" testID={`activity-${activityType}`}>
       <Touchable
+        disabled={practiceItemIds?.length === 0}
         onPress={() => navigation.navigate("Player", place)}
         className="max-w-full grow flex-row items-center gap-3 rounded-2xl p-4"
       >

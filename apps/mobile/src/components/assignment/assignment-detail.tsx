@@ -15,18 +15,21 @@ import { Text } from "@/components/ui/text";
 import { useHomeworkItems } from "@/hooks/use-homework-items";
 import { useNextActivity } from "@/hooks/use-today";
 import { formatDay } from "@/utils/dates";
+import { itemsOf } from "@/utils/homework/item-queue";
+import { isEnded } from "@/utils/homework/today-plan";
 import { dotted } from "@/utils/wording";
 import { ActivityRow } from "./activity-row";
-import { HomeworkGone } from "./homework-gate";
+import { explainEnded, HomeworkGone } from "./homework-gate";
 
 export function AssignmentDetail({ homework }: { homework: Homework }) {
   const { id, title, textbookTitle, className, dueDate, activities } = homework;
   const navigation = useNavigation();
-  const { error, refresh } = useHomeworkItems(id);
+  const { data, error, refresh } = useHomeworkItems(id);
+  const ended = isEnded(homework);
   const next = useNextActivity([homework]);
   const { itemsDone, itemsTotal, completion } = totalsOf(activities);
 
-  if (error?.kind === "noAccess") return <HomeworkGone />;
+  if (error?.kind === "noAccess") return <HomeworkGone error={error} />;
   return (
     <Screen
       footer={
@@ -56,6 +59,9 @@ export function AssignmentDetail({ homework }: { homework: Homework }) {
       ) : (
         error && <FailureBanner error={error} onRetry={refresh} />
       )}
+      {ended && (
+        <Banner tone="info" icon="information-circle-outline" message={explainEnded(homework)} />
+      )}
       <Card className="flex-row items-center gap-4">
         <ProgressRing percent={completion} label={t`Homework done`} />
         <View className="flex-1 gap-0.5">
@@ -65,7 +71,11 @@ export function AssignmentDetail({ homework }: { homework: Homework }) {
       </Card>
       <SectionTitle title={t`Activities`} />
       {activities.map((activity) => (
-        <ActivityRow key={activity.id} activity={activity} />
+        <ActivityRow
+          key={activity.id}
+          activity={activity}
+          practiceOnly={ended ? (data ? itemsOf(data, activity.activityType) : []) : undefined}
+        />
       ))}
       {activities.some(({ status }) => status === "done") && (
         <Text variant="caption" className="text-center">

@@ -55,7 +55,7 @@ function ModelText({ activityType, item, given }: ModelAnswerProps) {
   if (activityType === "vocab") {
     return (
       <Text variant="cardTitle">
-        {item.english}{" "}
+        <Span lang="en">{item.english}</Span>{" "}
         <Span tone="secondary" weight="regular">
           {item.translation}
         </Span>

@@ -9,7 +9,7 @@ import { CompositionItem } from "./composition-item";
 import { DictationItem } from "./dictation-item";
 import { FillBlankItem } from "./fill-blank-item";
 import { PlayerHeaderContext } from "./item-frame";
-import { PlayerHeader } from "./player-header";
+import { PlayerHeader, type Series } from "./player-header";
 import { VocabItem } from "./vocab-item";
 
 const SENTENCE_VIEWS = {
@@ -31,11 +31,12 @@ function ItemView({
 }
 
 interface ActivityPlayerProps extends ActivityRunOptions {
+  series?: Series;
   /** No item is left to ask. The progress is not done if any was skipped. */
   onEnd: (progress: StudentProgress) => void;
 }
 
-export function ActivityPlayer({ onEnd, ...options }: ActivityPlayerProps) {
+export function ActivityPlayer({ onEnd, series, ...options }: ActivityPlayerProps) {
   const { view, turn, ...status } = useActivityRun(options);
   useResumePoint(options.place);
 
@@ -47,7 +48,16 @@ export function ActivityPlayer({ onEnd, ...options }: ActivityPlayerProps) {
 
   if (!view) return null;
   return (
-    <PlayerHeaderContext value={<PlayerHeader {...status} practice={view.practice} />}>
+    <PlayerHeaderContext
+      value={
+        <PlayerHeader
+          {...status}
+          practice={view.practice}
+          title={options.homework.title}
+          series={series}
+        />
+      }
+    >
       <ItemView key={turn} activityType={options.place.activityType} {...view} />
     </PlayerHeaderContext>
   );

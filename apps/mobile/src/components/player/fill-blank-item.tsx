@@ -66,7 +66,7 @@ export function FillBlankItem(props: ItemViewProps<Sentence>) {
             <View key={position} className="max-w-full flex-row items-center gap-0.5">
               {group.map(({ text, blank }, index) =>
                 blank === undefined ? (
-                  <Text key={index} variant={size} weight="semibold" className="shrink">
+                  <Text key={index} variant={size} weight="semibold" className="shrink" lang="en">
                     {text}
                   </Text>
                 ) : (

@@ -11,11 +11,12 @@ const HEIGHT = { others: 440, least: 164, most: 360 };
 interface FlipCardProps {
   /** What is on the side that faces up. The card turns when it changes. */
   face: string;
+  lang?: "en";
   hint: string;
   onFlip: () => void;
 }
 
-export function FlipCard({ face, hint, onFlip }: FlipCardProps) {
+export function FlipCard({ face, lang, hint, onFlip }: FlipCardProps) {
   const [turn] = useState(() => new Animated.Value(1));
   const room = useWindowDimensions().height - HEIGHT.others;
   const minHeight = Math.min(Math.max(room, HEIGHT.least), HEIGHT.most);
@@ -37,7 +38,7 @@ export function FlipCard({ face, hint, onFlip }: FlipCardProps) {
     <Animated.View style={{ minHeight, transform: [{ perspective: 900 }, { rotateY }] }}>
       <Card onPress={onFlip} className="grow items-center gap-3">
         <View className="max-w-full grow justify-center pt-6">
-          <Text variant="title" testID="prompt" className="text-center">
+          <Text variant="title" testID="prompt" className="text-center" lang={lang}>
             {face}
           </Text>
         </View>

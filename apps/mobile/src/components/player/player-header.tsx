@@ -9,7 +9,16 @@ import { Text } from "@/components/ui/text";
 import { useOnline } from "@/hooks/use-online";
 import { activityName, formatFraction } from "@/utils/wording";
 
+/** For a run that is one of several, whose items are counted together. */
+export interface Series {
+  before: number;
+  total: number;
+}
+
 interface PlayerHeaderProps {
+  /** The homework's. */
+  title: string;
+  series?: Series;
   progress: Progress;
   position: number;
   practice: boolean;
@@ -17,9 +26,17 @@ interface PlayerHeaderProps {
 }
 
 /** Lower than other screens' headers, to leave room for a keyboard. */
-export function PlayerHeader({ progress, position, practice, saveFailed }: PlayerHeaderProps) {
+export function PlayerHeader({
+  title,
+  series,
+  progress,
+  position,
+  practice,
+  saveFailed,
+}: PlayerHeaderProps) {
   const online = useOnline();
   const { activityType, itemsDone, itemsTotal } = progress;
+  const { before, total } = series ?? { before: 0, total: itemsTotal };
   return (
     <View className="gap-1 pb-3 pt-1">
       <View className="flex-row items-center gap-2">
@@ -31,11 +48,14 @@ export function PlayerHeader({ progress, position, practice, saveFailed }: Playe
           {practice && <Pill tone="info" label={t`Practice`} />}
           {!online && <Pill tone="warning" icon="cloud-offline-outline" label={t`Offline`} />}
           <Text variant="label" weight="bold" testID="position" className="ml-auto">
-            {formatFraction(Math.min(position, itemsTotal), itemsTotal)}
+            {formatFraction(before + Math.min(position, itemsTotal), total)}
+          </Text>
+          <Text variant="small" numberOfLines={1} testID="player-title" className="-mt-0.5 w-full">
+            {title}
           </Text>
         </View>
       </View>
-      <ProgressBar value={itemsDone} max={itemsTotal} label={t`Items done`} />
+      <ProgressBar value={before + itemsDone} max={total} label={t`Items done`} />
       {saveFailed && (
         <View className="pt-2">
           <Banner

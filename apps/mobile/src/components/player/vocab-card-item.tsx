@@ -35,6 +35,7 @@ export function VocabCardItem({ item, save, verdict, next }: ItemViewProps<Vocab
       <Text tone="secondary">{t`Do you know this word?`}</Text>
       <FlipCard
         face={flipped ? item.meaning : item.term}
+        lang={flipped ? undefined : "en"}
         hint={flipped ? t`Tap to see the word` : t`Tap to see the meaning`}
         onFlip={() => setFlipped(!flipped)}
       />

@@ -70,7 +70,7 @@ export function VocabChoiceItem({ item, save, verdict, next }: ItemViewProps<Voc
     >
       <Text tone="secondary">{t`Choose the meaning.`}</Text>
       <Card className="flex-row items-center gap-2">
-        <Text variant="display" weight="bold" testID="prompt" className="flex-1">
+        <Text variant="display" weight="bold" testID="prompt" className="flex-1" lang="en">
           {item.term}
         </Text>
         <ClipButton item={item} iconOnly />

@@ -19,7 +19,7 @@ export function WordFeedback({ word, known, onNext }: WordFeedbackProps) {
       onNext={onNext}
     >
       <View className="flex-row flex-wrap items-baseline gap-x-3">
-        <Text variant="section" className="max-w-full">
+        <Text variant="section" className="max-w-full" lang="en">
           {word.term}
         </Text>
         <Text testID="model-answer" className="max-w-full">

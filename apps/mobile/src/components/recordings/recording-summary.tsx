@@ -24,7 +24,9 @@ export function RecordingSummary({ recording, source, children }: RecordingSumma
   return (
     <>
       <View className="gap-0.5">
-        <Text variant="cardTitle">{english}</Text>
+        <Text variant="cardTitle" lang="en">
+          {english}
+        </Text>
         <Text variant="caption">
           {dotted(t`Score ${{ score: autoScore }}`, t`${seconds} s`, when)}
         </Text>

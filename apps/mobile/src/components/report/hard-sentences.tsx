@@ -23,7 +23,9 @@ export function HardSentences({ sentences }: { sentences: HardSentence[] }) {
           className="flex-row flex-wrap items-center gap-x-3 gap-y-1 px-4 py-3"
         >
           <View className="shrink grow basis-40">
-            <Text weight="medium">{english}</Text>
+            <Text weight="medium" lang="en">
+              {english}
+            </Text>
             {failedTakes > 0 && (
               <Text
                 variant="caption"

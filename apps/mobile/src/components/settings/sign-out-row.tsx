@@ -22,13 +22,29 @@ const WARNINGS = {
     }),
 };
 
+const warnOfRejected = (rejected: number) =>
+  plural(rejected, {
+    one: "Your academy could not accept # item, and waiting will not change that. Signing out deletes it.",
+    other:
+      "Your academy could not accept # items, and waiting will not change that. Signing out deletes them.",
+  });
+
 export function SignOutRow() {
   const session = useSession();
   const [busy, setBusy] = useState(false);
   const [unsent, setUnsent] = useState(0);
   const warning = unsent > 0;
   const answers = useOutboxStore((outbox) => outbox.waiting);
-  const recordings = useUnsentRecordings().length;
+  const queued = useUnsentRecordings();
+  const recordings = queued.length;
+  const rejected =
+    useOutboxStore((outbox) => outbox.setAside.length) +
+    queued.filter(({ refusal }) => refusal).length;
+  const sendable = unsent - rejected;
+  const message = [
+    sendable > 0 && WARNINGS[session.user.role](sendable),
+    rejected > 0 && warnOfRejected(rejected),
+  ];
 
   // Sending goes on behind the warning, whose count has to stay true.
   useEffect(() => {
@@ -66,9 +82,9 @@ export function SignOutRow() {
       <ConfirmDialog
         visible={warning}
         title={plural(unsent, { one: "# item not sent", other: "# items not sent" })}
-        message={WARNINGS[session.user.role](unsent)}
+        message={message.filter(Boolean).join("\n\n")}
         confirmLabel={t`Delete and sign out`}
-        cancelLabel={t`Stay signed in`}
+        cancelLabel={sendable > 0 ? t`Stay signed in` : undefined}
         busy={busy}
         onConfirm={() => run(() => signOut(session))}
         onCancel={() => setUnsent(0)}

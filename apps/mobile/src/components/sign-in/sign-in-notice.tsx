@@ -14,7 +14,7 @@ interface SignInNoticeProps {
 export function SignInNotice({ failure, onRetry }: SignInNoticeProps) {
   const ended = useSessionStore((state) => state.ended);
   if (!failure) {
-    if (ended === "inactive")
+    if (ended === "inactive" || ended === "erased")
       return <Banner tone="danger" message={t`Account inactive, contact your academy`} />;
     return (
       ended && (

@@ -6,6 +6,7 @@ import { Button } from "@/components/ui/button";
 import { Text } from "@/components/ui/text";
 import { useDelivery } from "@/hooks/use-delivery";
 import { useSession } from "@/hooks/use-session";
+import { serverNow } from "@/services/clock";
 import { explainSetAside } from "@/services/sending/set-aside-wording";
 import { recordingQueueOf } from "@/stores/recording-queue-store";
 import { showToast } from "@/stores/toast-store";
@@ -45,7 +46,7 @@ export function SubmitTake({ assignmentId, sentence, take, number }: SubmitTakeP
         sentenceId: sentence.id,
         english: sentence.english,
         autoScore: scoreTake(sentence.english, recognisedText).score,
-        createdAt: new Date().toISOString(),
+        createdAt: new Date(serverNow()).toISOString(),
       })
       .catch(() => showToast(t`This take couldn't be saved for sending. Try again.`, "danger"));
     setSaving(false);

@@ -3,14 +3,12 @@ import { useEffect, useState } from "react";
 import { AccessibilityInfo, Animated, Easing, Platform, View } from "react-native";
 import { useColors } from "@/hooks/use-theme";
 import { haptics } from "@/services/haptics";
-import { useClockStore } from "@/stores/clock-store";
 import { useDraftStore } from "@/stores/draft-store";
 
 const BURST_MS = 1400;
 const PIECES = 18;
-const START_RADIUS = 34;
 
-function Confetti({ burst }: { burst: Animated.Value }) {
+function Pieces({ burst, radius }: { burst: Animated.Value; radius: number }) {
   const { accent, done, info } = useColors();
   const opacity = burst.interpolate({ inputRange: [0, 0.05, 0.8, 1], outputRange: [0, 1, 1, 0] });
   return Array.from({ length: PIECES }, (_, index) => (
@@ -28,7 +26,7 @@ function Confetti({ burst }: { burst: Animated.Value }) {
           {
             translateX: burst.interpolate({
               inputRange: [0, 1],
-              outputRange: [START_RADIUS, START_RADIUS + (index % 2 ? 22 : 12)],
+              outputRange: [radius, radius + (index % 2 ? 22 : 12)],
             }),
           },
         ],
@@ -37,21 +35,16 @@ function Confetti({ burst }: { burst: Animated.Value }) {
   ));
 }
 
-/** A burst around the ring, once for each time that the day's work is finished. */
-export function Celebration({ itemsDone }: { itemsDone: number }) {
-  const occasion = useClockStore((clock) => `${clock.today}/${itemsDone}`);
-  const focused = useIsFocused();
+/** Bursts once, from a circle of this radius at the centre of its parent. */
+export function Confetti({ radius }: { radius: number }) {
   const [burst] = useState(() => new Animated.Value(0));
   const [bursting, setBursting] = useState(false);
 
   useEffect(() => {
-    if (!focused || useDraftStore.getState().celebrated === occasion) return;
-    useDraftStore.setState({ celebrated: occasion });
     haptics.success();
     void AccessibilityInfo.isReduceMotionEnabled().then((still) => {
       if (still) return;
       setBursting(true);
-      burst.setValue(0);
       Animated.timing(burst, {
         toValue: 1,
         duration: BURST_MS,
@@ -59,7 +52,7 @@ export function Celebration({ itemsDone }: { itemsDone: number }) {
         useNativeDriver: Platform.OS !== "web",
       }).start(() => setBursting(false));
     });
-  }, [burst, focused, occasion]);
+  }, [burst]);
 
   if (!bursting) return null;
   return (
@@ -68,7 +61,22 @@ export function Celebration({ itemsDone }: { itemsDone: number }) {
       testID="celebration"
       className="pointer-events-none absolute inset-0 items-center justify-center"
     >
-      <Confetti burst={burst} />
+      <Pieces burst={burst} radius={radius} />
     </View>
   );
+}
+
+/** Confetti when Today is in view with finished homework that it has not yet celebrated. */
+export function DayCelebration({ ids, radius }: { ids: string[]; radius: number }) {
+  const focused = useIsFocused();
+  const isNews = useDraftStore(({ celebrated }) => ids.some((id) => !celebrated?.includes(id)));
+  const occasion = ids.join();
+  const [shown, setShown] = useState<string>();
+  if (focused && isNews && shown !== occasion) setShown(occasion);
+
+  useEffect(() => {
+    if (shown) useDraftStore.setState({ celebrated: shown });
+  }, [shown]);
+
+  return shown ? <Confetti key={shown} radius={radius} /> : null;
 }

@@ -11,10 +11,12 @@ const WIDTH_FOR_ICON = 360;
 
 interface ContinueButtonProps {
   activity: StudentProgress;
+  /** Names the homework, where the screen does not. */
+  title?: string;
   onOpen: (activity: ActivityKey) => void;
 }
 
-export function ContinueButton({ activity, onOpen }: ContinueButtonProps) {
+export function ContinueButton({ activity, title, onOpen }: ContinueButtonProps) {
   const { assignmentId, activityType, itemsDone, itemsTotal } = activity;
   const { width } = useWindowDimensions();
   return (
@@ -22,6 +24,7 @@ export function ContinueButton({ activity, onOpen }: ContinueButtonProps) {
       variant="accent"
       icon={width < WIDTH_FOR_ICON ? undefined : "play"}
       label={t`Continue: ${{ activity: activityName(activityType) }} ${{ position: itemsDone + 1 }}\u00a0/\u00a0${{ total: itemsTotal }}`}
+      detail={title}
       onPress={() => {
         haptics.tap();
         onOpen({ assignmentId, activityType });

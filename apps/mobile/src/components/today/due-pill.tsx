@@ -1,13 +1,14 @@
-import { totalsOf, type Homework } from "@english-homework/core";
+import { totalsOf, type PastHomework } from "@english-homework/core";
 import { t } from "@lingui/core/macro";
 import { Pill } from "@/components/ui/pill";
 import { useClockStore } from "@/stores/clock-store";
 import { formatRelativeDay, formatShortDay } from "@/utils/dates";
 
-export function DuePill({ homework }: { homework: Homework }) {
+export function DuePill({ homework }: { homework: Omit<PastHomework, "leftClass"> }) {
   const today = useClockStore((clock) => clock.today);
   const { dueDate, activities } = homework;
   const { status, late } = totalsOf(activities);
+  if (homework.excused) return <Pill label={t`Excused`} />;
   if (status === "done") {
     return (
       <Pill
@@ -17,6 +18,7 @@ export function DuePill({ homework }: { homework: Homework }) {
       />
     );
   }
+  if (homework.closed) return <Pill label={t({ message: "Closed", context: "homework" })} />;
   if (dueDate < today)
     return <Pill tone="danger" label={t`Overdue · ${{ day: formatShortDay(dueDate) }}`} />;
   if (dueDate === today) return <Pill tone="accent" label={t`Due today`} />;

@@ -7,7 +7,7 @@ import { Icon } from "@/components/ui/icon";
 import { IconTile } from "@/components/ui/icon-tile";
 import { ProgressBar } from "@/components/ui/progress-bar";
 import { Span, Text } from "@/components/ui/text";
-import { classColor, OVERDUE_PASTEL } from "@/constants/theme";
+import { classColor } from "@/constants/theme";
 import { haptics } from "@/services/haptics";
 import { useClockStore } from "@/stores/clock-store";
 import { useDownloadStore } from "@/stores/homework-store";
@@ -24,9 +24,11 @@ function Note({
   text: string;
 }) {
   return (
-    <View className="flex-row items-center gap-1">
+    <View className="max-w-full flex-row items-center gap-1">
       <Icon name={icon} size={14} tone="secondary" />
-      <Text variant="small">{text}</Text>
+      <Text variant="small" className="shrink">
+        {text}
+      </Text>
     </View>
   );
 }
@@ -34,10 +36,10 @@ function Note({
 function DownloadNote({ id }: { id: string }) {
   const complete = useDownloadStore((state) => state.complete.has(id));
   const underWay = useDownloadStore((state) => state.underWay.has(id));
+  const withItems = useDownloadStore((state) => state.withItems.has(id));
   if (complete) return null;
-  return (
-    <Note icon="cloud-download-outline" text={underWay ? t`Downloading` : t`Not downloaded`} />
-  );
+  const missing = withItems ? t`Some sounds not downloaded` : t`Not downloaded`;
+  return <Note icon="cloud-download-outline" text={underWay ? t`Downloading` : missing} />;
 }
 
 export function HomeworkCard({ homework }: { homework: Homework }) {
@@ -46,7 +48,7 @@ export function HomeworkCard({ homework }: { homework: Homework }) {
   const pastDue = useClockStore((clock) => dueDate < clock.today);
   const { itemsDone, itemsTotal, latestScore, status } = totalsOf(activities);
   const finished = status === "done";
-  const color = pastDue && !finished ? OVERDUE_PASTEL : classColor(classId);
+  const color = classColor(classId);
 
   function open() {
     haptics.tap();

@@ -1,15 +1,18 @@
-import { groupBy, type Homework } from "@english-homework/core";
+import { groupBy, type Day, type Homework } from "@english-homework/core";
 import { t } from "@lingui/core/macro";
 import { useState, type ReactNode } from "react";
 import { View } from "react-native";
 import { Button } from "@/components/ui/button";
 import { SectionTitle } from "@/components/ui/section-title";
 import { Text } from "@/components/ui/text";
+import { useRefresh } from "@/hooks/use-refresh";
+import { useSession } from "@/hooks/use-session";
+import { homeworkServices } from "@/stores/homework-store";
 import { formatDay } from "@/utils/dates";
+import { isLater } from "@/utils/homework/today-plan";
 import { HomeworkCard } from "./homework-card";
 
 const OVERDUE_SHOWN = 3;
-const UPCOMING_SHOWN = 6;
 
 interface SectionProps {
   list: Homework[];
@@ -26,28 +29,8 @@ function Section({ name, children }: { name: string; children: ReactNode }) {
   );
 }
 
-interface FirstFewProps extends SectionProps {
-  count: number;
-  children: (shown: Homework[]) => ReactNode;
-}
-
-function FirstFew({ list, count, children }: FirstFewProps) {
-  const [all, setAll] = useState(false);
-  const hidden = all ? 0 : list.length - count;
-  return (
-    <>
-      {children(all ? list : list.slice(0, count))}
-      {hidden > 0 && (
-        <Button
-          variant="secondary"
-          compact
-          icon="chevron-down"
-          label={t`${{ assignments: hidden }} more`}
-          onPress={() => setAll(true)}
-        />
-      )}
-    </>
-  );
+function MoreButton(props: { label: string; onPress: () => void; busy?: boolean }) {
+  return <Button variant="secondary" compact icon="chevron-down" {...props} />;
 }
 
 function Timeline({ list }: SectionProps) {
@@ -75,34 +58,39 @@ export function DueTodaySection({ list }: SectionProps) {
 }
 
 export function OverdueSection({ list, unfinished }: SectionProps & { unfinished: boolean }) {
+  const [all, setAll] = useState(false);
   if (list.length === 0) return null;
+  const shown = all ? list : list.slice(0, OVERDUE_SHOWN);
+  const assignments = list.length - shown.length;
   return (
     <Section name={t`Overdue`}>
-      <SectionTitle
-        title={t`Overdue`}
-        {...(unfinished && { icon: "alert-circle", tone: "danger" })}
-      />
-      <FirstFew list={list} count={OVERDUE_SHOWN}>
-        {cardsOf}
-      </FirstFew>
+      <SectionTitle title={t`Overdue`} icon={unfinished ? "time-outline" : undefined} />
+      {cardsOf(shown)}
+      {assignments > 0 && (
+        <MoreButton label={t`${assignments} more`} onPress={() => setAll(true)} />
+      )}
     </Section>
   );
 }
 
-export function UpcomingSection({ list }: SectionProps) {
+export function UpcomingSection({ list, today }: SectionProps & { today: Day }) {
   const [expanded, setExpanded] = useState(true);
+  const [all, setAll] = useState(false);
+  const { fetchLater } = homeworkServices(useSession()).work;
+  const later = useRefresh(() => fetchLater().then(() => setAll(true)));
   if (list.length === 0) return null;
+  const shown = all ? list : list.filter((homework) => !isLater(homework, today));
+  const assignments = shown.length;
   return (
     <Section name={t`Upcoming`}>
       <SectionTitle
-        title={t`Upcoming (${{ assignments: list.length }})`}
+        title={assignments > 0 ? t`Upcoming (${assignments})` : t`Upcoming`}
         expanded={expanded}
         onToggle={() => setExpanded(!expanded)}
       />
-      {expanded && (
-        <FirstFew list={list} count={UPCOMING_SHOWN}>
-          {(shown) => <Timeline list={shown} />}
-        </FirstFew>
+      {expanded && <Timeline list={shown} />}
+      {expanded && assignments < list.length && (
+        <MoreButton label={t`Later homework`} onPress={later.refresh} busy={later.refreshing} />
       )}
     </Section>
   );

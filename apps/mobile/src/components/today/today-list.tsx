@@ -1,38 +1,42 @@
 import { t } from "@lingui/core/macro";
-import { EmptyState } from "@/components/shared/empty-state";
-import { Card } from "@/components/ui/card";
-import { useOnline } from "@/hooks/use-online";
-import { isFinished, type TodayPlan } from "@/utils/homework/today-plan";
+import { useNavigation } from "@react-navigation/native";
+import { useDeferredValue } from "react";
+import { View } from "react-native";
+import { Row, RowGroup } from "@/components/ui/row-group";
+import { useOnTimeInARow } from "@/hooks/use-today";
+import type { TodayPlan } from "@/utils/homework/today-plan";
 import { CommentsRow } from "./comments-row";
+import { DayCard } from "./day-card";
+import { FocusCard } from "./focus-card";
 import { DueTodaySection, OverdueSection, UpcomingSection } from "./homework-sections";
-import { SummaryCard } from "./summary-card";
-
-function NoHomework({ canStartEarly }: { canStartEarly: boolean }) {
-  const advice = canStartEarly ? t`You can start the next one early.` : t`Enjoy your day!`;
-  return (
-    <Card padded={false}>
-      <EmptyState
-        icon="sunny-outline"
-        tone="accent"
-        title={t`No homework today`}
-        message={useOnline() ? advice : t`Nothing new can arrive until you are online.`}
-      />
-    </Card>
-  );
-}
 
 export function TodayList({ plan }: { plan: TodayPlan }) {
+  const navigation = useNavigation();
+  const streak = useOnTimeInARow();
+  const [focus] = plan.toDo;
+  // What lies further down is drawn after the first paint.
+  const below = useDeferredValue<TodayPlan | null>(plan, null);
   return (
     <>
-      {plan.today.length + plan.overdue.length > 0 ? (
-        <SummaryCard plan={plan} />
-      ) : (
-        <NoHomework canStartEarly={!plan.upcoming.every(isFinished)} />
-      )}
+      {focus?.section !== "today" && <DayCard plan={plan} streak={streak} />}
+      {focus && <FocusCard plan={plan} focus={focus} />}
       <CommentsRow />
       <DueTodaySection list={plan.today} />
-      <OverdueSection list={plan.overdue} unfinished={plan.overdueCount > 0} />
-      <UpcomingSection list={plan.upcoming} />
+      {below && (
+        <>
+          <OverdueSection list={below.overdue} unfinished={below.overdueCount > 0} />
+          <UpcomingSection list={below.upcoming} today={below.day} />
+          <View className="mt-2">
+            <RowGroup>
+              <Row
+                icon="ribbon-outline"
+                label={t`Past homework`}
+                onPress={() => navigation.navigate("History")}
+              />
+            </RowGroup>
+          </View>
+        </>
+      )}
     </>
   );
 }

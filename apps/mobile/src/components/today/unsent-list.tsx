@@ -50,6 +50,12 @@ export function UnsentList({ facts }: { facts: SyncFacts }) {
       : t`These are on their way to your teacher.`;
   return (
     <>
+      {facts.online && facts.polling && (
+        <Banner
+          icon="sync-outline"
+          message={t`This network blocks live updates. Your answers are still sent, and your list is checked every few seconds.`}
+        />
+      )}
       {facts.unreadable && (
         <Banner
           message={t`Some saved answers can't be read just now. They are kept, and will be tried again.`}

@@ -18,6 +18,8 @@ const VARIANTS = {
 
 interface ButtonProps {
   label: string;
+  /** A smaller second line. */
+  detail?: string;
   onPress: () => void;
   /** Amber (`accent`) is for Continue alone. */
   variant?: keyof typeof VARIANTS;
@@ -35,13 +37,14 @@ interface ButtonProps {
 
 export function Button({
   label,
+  detail,
   onPress,
   variant = "primary",
   icon,
   compact = false,
   busy = false,
   disabled = false,
-  accessibilityLabel = label,
+  accessibilityLabel,
   className = "",
   testID,
 }: ButtonProps) {
@@ -54,7 +57,7 @@ export function Button({
       onPress={busy ? undefined : onPress}
       disabled={disabled}
       aria-busy={busy}
-      aria-label={accessibilityLabel}
+      aria-label={accessibilityLabel ?? (detail ? `${label}, ${detail}` : label)}
       testID={testID}
       className={`min-w-touch flex-row items-center justify-center gap-2 rounded-xl py-2 ${size} ${padding} ${surface} ${className}`}
     >
@@ -71,14 +74,21 @@ export function Button({
       ) : (
         icon && <Icon name={icon} size={compact ? 16 : 18} tone={ink} />
       )}
-      <Text
-        variant={compact ? "label" : "body"}
-        weight={variant === "plain" ? "medium" : "semibold"}
-        tone={ink}
-        className="shrink text-center"
-      >
-        {label}
-      </Text>
+      <View className="shrink">
+        <Text
+          variant={compact ? "label" : "body"}
+          weight={variant === "plain" ? "medium" : "semibold"}
+          tone={ink}
+          className="text-center"
+        >
+          {label}
+        </Text>
+        {detail ? (
+          <Text variant="caption" tone={ink} numberOfLines={1} className="text-center">
+            {detail}
+          </Text>
+        ) : null}
+      </View>
     </Touchable>
   );
 }

@@ -1,6 +1,8 @@
 import { t } from "@lingui/core/macro";
 import { sentenceFor } from "./failure-wording";
 
+export const ACCOUNT_ERASED = "account_erased";
+
 export type FailureKind =
   /** The server could not be reached. */
   | "offline"

@@ -7,7 +7,7 @@ import {
 } from "@english-homework/core";
 import type { AxiosRequestConfig, AxiosResponse } from "axios";
 import type { AccessToken } from "@/services/session/access-token";
-import { ApiError } from "./api-error";
+import { ACCOUNT_ERASED, ApiError } from "./api-error";
 import { send } from "./http";
 
 type Options = Pick<AxiosRequestConfig, "timeout">;
@@ -18,7 +18,9 @@ export interface Api {
   download(path: string): Promise<{ bytes: Uint8Array<ArrayBuffer>; contentType: string }>;
 }
 
-const isUnauthorised = (error: unknown) => error instanceof ApiError && error.status === 401;
+/** The refresh that follows either renews the token or ends the sign-in. */
+const isUnauthorised = (error: unknown) =>
+  error instanceof ApiError && (error.status === 401 || error.code === ACCOUNT_ERASED);
 
 /** Once `closed` aborts, nothing more is sent and no reply gets through. */
 export function createApi(token: AccessToken, closed: AbortSignal): Api {

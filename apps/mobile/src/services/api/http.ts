@@ -1,5 +1,6 @@
 import {
   requestOf,
+  SERVER_TIME_HEADER,
   type ApiErrorBody,
   type CallArguments,
   type ReplyOf,
@@ -9,6 +10,7 @@ import {
 import axios, { isAxiosError, type AxiosRequestConfig, type AxiosResponse } from "axios";
 import axiosRetry, { isIdempotentRequestError } from "axios-retry";
 import { REQUEST_TIMEOUT_MS } from "@/constants/timing";
+import { noteServerTime, serverNow } from "@/services/clock";
 import {
   isPage,
   noteServerAnswered,
@@ -47,6 +49,7 @@ function classifyReply({
 
 /** Sends one request as nobody in particular. It fails with an ApiError. */
 export async function send<T>(config: AxiosRequestConfig): Promise<AxiosResponse<T>> {
+  const askedAt = serverNow();
   const deadline = Date.now() + (config.timeout ?? REQUEST_TIMEOUT_MS);
   const reply = await http
     .request<T>({ ...config, validateStatus: null })
@@ -64,6 +67,9 @@ export async function send<T>(config: AxiosRequestConfig): Promise<AxiosResponse
     else noteServerUnreachable();
     throw new ApiError("offline");
   }
+  // A reply that may have come from a cache carries an old time.
+  const time = Date.parse(String(reply.headers[SERVER_TIME_HEADER]));
+  if (time && reply.headers["cache-control"] === "no-store") noteServerTime(time, askedAt);
   noteServerAnswered();
   if (reply.status >= 400) throw classifyReply(reply as AxiosResponse);
   return reply;

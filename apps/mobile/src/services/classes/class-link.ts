@@ -1,5 +1,6 @@
 import type { ClassOverview, ProgressEvent } from "@english-homework/core";
 import { throttle } from "throttle-debounce";
+import { serverNow } from "@/services/clock";
 import type { LinkStatus, LiveClass } from "@/types/classes";
 import { backOffMs } from "@/utils/back-off";
 import { classesAfter, liveClassOf } from "@/utils/classes/figures";
@@ -45,7 +46,7 @@ export function createClassLink(options: ClassLinkOptions) {
 
   const classIds = () => classes?.map((each) => each.id) ?? [];
   const showEvents = throttle(BATCH_MS, () =>
-    report(status === "live" ? { classes, asOf: Date.now() } : { classes }),
+    report(status === "live" ? { classes, asOf: serverNow() } : { classes }),
   );
 
   function setStatus(next: LinkStatus) {
@@ -75,7 +76,7 @@ export function createClassLink(options: ClassLinkOptions) {
       if (run < shownRun) return;
       shownRun = run;
       classes = events.reduce(classesAfter, reply.map(liveClassOf));
-      report({ classes, asOf: Date.now(), failure: undefined, fetched: true });
+      report({ classes, asOf: serverNow(), failure: undefined, fetched: true });
     } finally {
       eventsDuringFetches.delete(events);
     }

@@ -18,11 +18,17 @@ const CLIPS_AT_ONCE = 2;
 interface DownloadState {
   /** The assignments that open and play offline. */
   complete: ReadonlySet<string>;
+  /** Those whose items are here, perhaps without every clip. */
+  withItems: ReadonlySet<string>;
   /** Those that are being fetched or are next in line. */
   underWay: ReadonlySet<string>;
 }
 
-export const NO_DOWNLOADS: DownloadState = { complete: new Set(), underWay: new Set() };
+export const NO_DOWNLOADS: DownloadState = {
+  complete: new Set(),
+  withItems: new Set(),
+  underWay: new Set(),
+};
 
 interface DownloadPlan {
   /** Most urgent first. */
@@ -65,7 +71,9 @@ export function createDownloads({
     (await storage.keys(prefix)).map((key) => key.slice(prefix.length));
 
   async function load() {
-    state.setState({ complete: new Set(await idsUnder(COMPLETE).catch(() => [])) });
+    const stored = async (prefix: string) => new Set(await idsUnder(prefix).catch(() => []));
+    const [complete, withItems] = await Promise.all([stored(COMPLETE), stored(ITEMS)]);
+    state.setState({ complete, withItems });
   }
 
   async function storedItems(id: string): Promise<HomeworkItems | undefined> {
@@ -102,6 +110,7 @@ export function createDownloads({
     if (isCorrected) await storage.remove([COMPLETE + id]);
     await keepItems(id, items);
     if (isCorrected) onCorrected(id, items);
+    await load();
     const paths = audioPathsOf(items);
     const failures: unknown[] = [];
     const work = async () => {
@@ -132,7 +141,8 @@ export function createDownloads({
   async function followPlan() {
     const { wanted, kept } = plan() ?? {};
     if (!wanted || !kept) return;
-    await prune(kept);
+    // Past homework is off the list, and may be open for practice.
+    await prune([...kept, ...opened]);
     await load();
     const missing = new Set<string>();
     for (const id of [...opened, ...wanted]) {

@@ -2,11 +2,13 @@ import type { Homework, StudentProgress } from "@english-homework/core";
 import { createStore } from "zustand/vanilla";
 import type { Api } from "@/services/api/api";
 import { toApiError, type ApiError } from "@/services/api/api-error";
+import { serverNow } from "@/services/clock";
 import { createFlusher } from "@/services/sending/flusher";
 import { createOutbox } from "@/services/sending/outbox";
 import type { KeyValueStorage } from "@/services/storage/device-storage";
 import type { UnsentAnswer } from "@/types/homework";
 import { withAnswers, withRows } from "@/utils/homework/overlay";
+import { UPCOMING_DAYS } from "@/utils/homework/today-plan";
 
 const KEY = "homework";
 const VERSION = 1;
@@ -27,9 +29,17 @@ interface WorkState {
   sentAt: number | null;
   /** Why the last fetch failed. */
   failure: ApiError | null;
+  /** Whether the whole term is fetched. Otherwise the list ends a lesson after two weeks. */
+  withLater: boolean;
 }
 
-export const NO_WORK: WorkState = { homework: null, fetchedAt: null, sentAt: null, failure: null };
+export const NO_WORK: WorkState = {
+  homework: null,
+  fetchedAt: null,
+  sentAt: null,
+  failure: null,
+  withLater: false,
+};
 
 interface StudentWorkOptions {
   user: { id: string; timeZone: string };
@@ -41,8 +51,8 @@ interface StudentWorkOptions {
 export function createStudentWork({ user, api, storage }: StudentWorkOptions) {
   const state = createStore<WorkState>(() => NO_WORK);
   let copy: ServerCopy | undefined;
-  /** Rows that came while a fetch was under way, which its reply may be older than. */
-  let overtakers: StudentProgress[] | undefined;
+  /** Rows that arrive during a fetch. They may be newer than its reply. */
+  let newerRows: StudentProgress[] | undefined;
 
   function redraw() {
     if (!copy) return;
@@ -69,7 +79,7 @@ export function createStudentWork({ user, api, storage }: StudentWorkOptions) {
   }
 
   function mergeRows(rows: StudentProgress[], sentAt: number | null = null) {
-    overtakers?.push(...rows);
+    newerRows?.push(...rows);
     copy &&= { ...copy, list: withRows(copy.list, rows), sentAt: sentAt ?? copy.sentAt };
   }
 
@@ -78,7 +88,7 @@ export function createStudentWork({ user, api, storage }: StudentWorkOptions) {
     api,
     storage,
     async onReceipt(rows) {
-      mergeRows(rows, Date.now());
+      mergeRows(rows, serverNow());
       await saveCopy();
     },
     async onChange(elsewhere) {
@@ -94,12 +104,14 @@ export function createStudentWork({ user, api, storage }: StudentWorkOptions) {
 
   const fetcher = createFlusher({
     async send() {
-      const arrived: StudentProgress[] = (overtakers = []);
+      const arrived: StudentProgress[] = (newerRows = []);
+      const { withLater } = state.getState();
+      const query = withLater ? {} : { days: UPCOMING_DAYS };
       try {
         // The reply replaces the copy and is not merged with it: it brings a moved due date's
         // lateness, and the lower revisions of a server that was restored from a backup.
-        const list = withRows(await api.call("GET /assignments"), arrived);
-        copy = { version: VERSION, list, fetchedAt: Date.now(), sentAt: copy?.sentAt ?? null };
+        const list = withRows(await api.call("GET /assignments", { query }), arrived);
+        copy = { version: VERSION, list, fetchedAt: serverNow(), sentAt: copy?.sentAt ?? null };
       } catch (error) {
         const failure = toApiError(error);
         // Without a code it is a proxy's refusal, which says nothing about this student.
@@ -107,7 +119,7 @@ export function createStudentWork({ user, api, storage }: StudentWorkOptions) {
         state.setState({ failure });
         throw error;
       } finally {
-        overtakers = undefined;
+        newerRows = undefined;
       }
       state.setState({ failure: null });
       redraw();
@@ -119,6 +131,10 @@ export function createStudentWork({ user, api, storage }: StudentWorkOptions) {
     state,
     outbox,
     refresh: fetcher.flush,
+    fetchLater() {
+      state.setState({ withLater: true });
+      return fetcher.flush();
+    },
     /** Reads the disk alone. */
     async load() {
       [copy] = await Promise.all([readCopy(), outbox.load()]);

@@ -10,6 +10,7 @@ import type { KeyValueStorage } from "@/services/storage/device-storage";
 import type { SetAsideAnswer, UnsentAnswer } from "@/types/homework";
 import { createChunkedList } from "./chunked-list";
 import { createFlusher } from "./flusher";
+import { nextBatch } from "./next-batch";
 
 /** So that a long queue also gets through a link too slow for a full batch within the timeout. */
 const SMALLEST_BATCH = 10;
@@ -65,12 +66,13 @@ export function createOutbox({ userId, api, storage, onReceipt, onChange }: Outb
     }
   }
 
-  async function sendBatch(batch: UnsentAnswer[]) {
-    const attempts = batch.map((answer) => answer.attempt);
-    const receipt = await api.call("POST /attempts", { body: { attempts } });
+  async function sendBatch(head: UnsentAnswer[]) {
+    const { answers, body } = nextBatch(head);
+    const receipt = await api.call("POST /attempts", { body });
     const judged = new Set(receipt.results.map(({ id }) => id));
-    if (!attempts.some(({ id }) => judged.has(id))) throw new Error("The receipt names no answer");
-    await setAside(batch, receipt);
+    if (!body.attempts.some(({ id }) => judged.has(id)))
+      throw new Error("The receipt names no answer");
+    await setAside(answers, receipt);
     if (receipt.results.some(({ status }) => status !== "rejected"))
       await onReceipt(receipt.progress);
     await queue.remove(judged);

@@ -1,10 +1,10 @@
 import type { Session } from "@english-homework/core";
-import { ApiError, toApiError } from "@/services/api/api-error";
+import { ACCOUNT_ERASED, ApiError, toApiError } from "@/services/api/api-error";
 import { callPublic } from "@/services/api/http";
 import { readSignIn, withSignInLock, writeSignIn } from "./saved-sign-in";
 import { tokenStorage } from "./token-storage";
 
-export type EndReason = "expired" | "inactive";
+export type EndReason = "expired" | "inactive" | "erased";
 
 export interface AccessToken {
   current(): string;
@@ -36,6 +36,8 @@ export function createAccessToken(
       accessToken = renewed.accessToken;
     } catch (error) {
       const { kind, status, code } = toApiError(error);
+      // Its sign-in goes with the rest of its data.
+      if (code === ACCOUNT_ERASED) end("erased");
       if (code && (status === 401 || status === 403)) {
         await tokenStorage.clear();
         end(status === 403 ? "inactive" : "expired");

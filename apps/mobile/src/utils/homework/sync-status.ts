@@ -4,6 +4,8 @@ import type { IconName } from "@/types/icon";
 
 export interface SyncFacts {
   online: boolean;
+  /** The server answers, but no socket gets through, so changes come a little late. */
+  polling: boolean;
   /** Answers and recordings that will be tried again. */
   waiting: number;
   /** Those that were rejected for good. */
@@ -39,6 +41,13 @@ export function syncStatusOf(facts: SyncFacts): SyncStatus {
       ...offline,
       label: updated ? t`Offline · updated ${{ moment: updated }}` : t`Offline`,
     };
+  if (facts.polling && updated) {
+    return {
+      label: t`Not live · updated ${{ moment: updated }}`,
+      icon: "sync-outline",
+      tone: "warning",
+    };
+  }
   if (facts.sentToday && !facts.fetchFailed) {
     return { label: t`Sent to teacher`, icon: "checkmark-done", tone: "neutral", iconTone: "done" };
   }

@@ -1,21 +1,42 @@
 import {
+  addDays,
   compareText,
+  daysBetween,
+  groupBy,
   lastUpdated,
   todaySectionOf,
-  totalsOf,
   type Day,
   type Homework,
   type StudentProgress,
   type TodaySection,
-  type Totals,
 } from "@english-homework/core";
 
+/** Upcoming shows this many days. The rest is behind one row. */
+export const UPCOMING_DAYS = 14;
+/** A lesson further off than this comes after overdue work. */
+const NEXT_LESSON_DAYS = 7;
+
+/** The work that the main card is about. */
+export interface Focus {
+  section: TodaySection;
+  /** All that is due on one day, or one overdue assignment. */
+  homework: Homework[];
+}
+
 export interface TodayPlan extends Record<TodaySection, Homework[]> {
-  /** Of the work due today, or of the overdue work on a day with none due. */
-  totals: Totals;
+  day: Day;
+  /** The unfinished work, most urgent first. */
+  toDo: Focus[];
   /** Overdue assignments that are not finished. */
   overdueCount: number;
 }
+
+/** Closed and excused homework can only be practised. */
+export const isEnded = ({ closed, excused }: Pick<Homework, "closed" | "excused">) =>
+  closed || excused;
+
+export const isLater = ({ dueDate }: Homework, today: Day) =>
+  dueDate > addDays(today, UPCOMING_DAYS);
 
 export const isFinished = (homework: Homework) =>
   homework.activities.every((row) => row.status === "done");
@@ -30,38 +51,48 @@ const finishedLast = (list: Homework[]) => [
   ...list.filter(isFinished),
 ];
 
-/** Sorts by the date alone and not by the server's lists, so that it rolls over offline too. */
-export function planToday(list: readonly Homework[], day: Day, timeZone: string): TodayPlan {
-  const sorted = [...list].sort(earliestFirst);
-  const within = (section: TodaySection) =>
-    sorted.filter((homework) => todaySectionOf(homework, day, timeZone) === section);
-  const today = finishedLast(within("today"));
-  const overdue = finishedLast(within("overdue").reverse());
-  return {
-    today,
-    overdue,
-    upcoming: within("upcoming"),
-    totals: totalsOf(
-      (today.length > 0 ? today : overdue).flatMap((homework) => homework.activities),
-    ),
-    overdueCount: overdue.filter((homework) => !isFinished(homework)).length,
+function byUrgency(
+  { today, overdue, upcoming }: Record<TodaySection, Homework[]>,
+  day: Day,
+): Focus[] {
+  const nextDay = upcoming.find((homework) => !isFinished(homework))?.dueDate ?? day;
+  const next: Focus = {
+    section: "upcoming",
+    homework: upcoming.filter(({ dueDate }) => dueDate === nextDay),
   };
+  const late = overdue.map((homework): Focus => ({ section: "overdue", homework: [homework] }));
+  const rest = daysBetween(day, nextDay) <= NEXT_LESSON_DAYS ? [next, ...late] : [...late, next];
+  const all: Focus[] = [{ section: "today", homework: today }, ...rest];
+  return all.filter(({ homework }) => !homework.every(isFinished));
 }
 
-/** Where Continue leads: the activity last worked on, then today's work, then overdue work. */
+/** Sorts by the date alone and not by the server's lists, so that it rolls over offline too. */
+export function planToday(list: readonly Homework[], day: Day, timeZone: string): TodayPlan {
+  const sections = groupBy([...list].sort(earliestFirst), (homework) =>
+    todaySectionOf(homework, day, timeZone),
+  );
+  const sorted = {
+    today: finishedLast(sections.get("today") ?? []),
+    overdue: finishedLast([...(sections.get("overdue") ?? [])].reverse()),
+    upcoming: sections.get("upcoming") ?? [],
+  };
+  const overdueCount = sorted.overdue.filter((homework) => !isFinished(homework)).length;
+  return { ...sorted, day, toDo: byUrgency(sorted, day), overdueCount };
+}
+
+/** Where Continue leads within these assignments: the activity last worked on, or else the first. */
 export function nextActivity(
   assignments: readonly Homework[],
-  speakingAvailable: boolean,
+  canStart: (activity: StudentProgress) => boolean,
 ): StudentProgress | undefined {
   const open = assignments
+    .filter((homework) => !isEnded(homework))
     .flatMap((homework) => homework.activities)
-    .filter((row) => row.status !== "done")
-    .filter((row) => speakingAvailable || row.activityType !== "speaking");
+    .filter((row) => row.status !== "done" && canStart(row));
   return lastUpdated(open.filter((row) => row.status === "inProgress")) ?? open[0];
 }
 
-/** What should open offline, most urgent first: today's, overdue, and the next due day's. */
-export function wantedOffline({ today, overdue, upcoming }: TodayPlan): Homework[] {
-  const nextDay = upcoming.find((homework) => !isFinished(homework))?.dueDate;
-  return [...today, ...overdue, ...upcoming.filter((homework) => homework.dueDate === nextDay)];
+/** What should open offline, most urgent first. */
+export function wantedOffline({ toDo, today, overdue }: TodayPlan): Homework[] {
+  return [...new Set([...toDo.flatMap(({ homework }) => homework), ...today, ...overdue])];
 }
