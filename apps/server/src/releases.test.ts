@@ -42,7 +42,11 @@ describe.each(releases())("what release %s stored", (release) => {
       return Buffer.from(await reply.arrayBuffer());
     }
 
-    const mina = await post("/auth/refresh", { refreshToken: savedSignIn(release).refreshToken });
+    const { refreshToken } = savedSignIn(release);
+    const resumed = await post("/auth/refresh", { refreshToken });
+    // A restore ends every session.
+    expect(resumed.code).toBe(open === restoredBackup ? "unauthorised" : undefined);
+    const mina = await post("/auth/login", { loginId: "0042", password: "fixture-password" });
     expect(mina.user).toMatchObject({
       loginId: "0042",
       displayName: "김민아",

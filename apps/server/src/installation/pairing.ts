@@ -21,7 +21,7 @@ interface Stores {
 }
 
 function placeOf({ s3, databaseUrl, dataDir }: Settings): string {
-  if (s3) return `the bucket ${s3.bucket}`;
+  if (s3) return `the bucket ${s3.bucket} at ${s3.endpoint}`;
   return databaseUrl ? join(dataDir, "files") : BESIDE_DATABASE;
 }
 
@@ -53,7 +53,9 @@ export async function refuseOtherFiles(stores: Stores): Promise<void> {
 async function mismatchOf({ settings, db, files }: Stores): Promise<string | undefined> {
   const here = settings.s3 ? placeOf(settings) : join(settings.dataDir, "files");
   const recorded = await readFact(db, "filesPlace");
-  if (recorded === BESIDE_DATABASE && recorded === placeOf(settings)) return undefined;
+  // A folder of the same name may be another machine's. A bucket that is down mustn't stop a start.
+  const isLocalFolder = settings.databaseUrl && !settings.s3;
+  if (recorded === placeOf(settings) && !isLocalFolder) return undefined;
 
   const marks = await files.list(MARKS);
   if (marks.includes(MARKS + (await readFact(db, "databaseId")))) return undefined;

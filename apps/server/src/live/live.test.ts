@@ -52,9 +52,9 @@ async function watchedClass(options) {
 }
 
 test("a socket needs a valid token, and only the class's teacher joins its room", async () => {
+  const school = await make.school();
   await expect(connect(null)).rejects.toThrow("unauthorised");
   await expect(connect({ accessToken: "forged" })).rejects.toThrow("unauthorised");
-  const school = await make.school();
   for (const outsider of [school.student, await make.teacher(school.academy)]) {
     expect(await (await connect(outsider)).join(school.class)).toEqual({ ok: false });
   }

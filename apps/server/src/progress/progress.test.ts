@@ -201,7 +201,9 @@ describe("rejection", () => {
     const millions = Array(2_000_000).fill(0);
     const { error } = attemptBatchSchema.safeParse({ attempts: millions });
     expect(error.issues).toMatchObject([{ code: "too_big" }]);
-    expect(statuses(await send({ ...answer(0), takes: millions }))).toEqual(["rejected"]);
+    expect((await send({ ...answer(0), takes: millions })).code).toBe("bad_request");
+    const many = millions.slice(0, 10_000);
+    expect(statuses(await send({ ...answer(0), takes: many }))).toEqual(["rejected"]);
   });
 
   test.each([

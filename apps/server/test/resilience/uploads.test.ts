@@ -46,6 +46,7 @@ async function unreliableBucket() {
   const bucket = { fault: undefined, faultsMet: 0 };
   const server = createServer(async (call, reply) => {
     const [key] = call.url.split("?");
+    if (call.url.includes("list-type")) return reply.end("<ListBucketResult/>");
     if (call.method !== "PUT") {
       const bytes = objects.get(key);
       return reply
