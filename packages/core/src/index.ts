@@ -5,6 +5,7 @@ export * from "./clip-paths";
 export * from "./collections";
 export * from "./corrected-marks";
 export * from "./days";
+export * from "./html";
 export * from "./lessons";
 export * from "./feedback";
 export * from "./limits";

@@ -8,6 +8,8 @@ export const MAX_ALTERNATIVES = 20;
 /** For one item in one assignment. */
 export const MAX_ACCEPTED_ANSWERS = 100;
 export const MAX_COMMENT_LENGTH = 2000;
+/** What fits on the one page. */
+export const MAX_PARENT_COMMENT_LENGTH = 500;
 export const MAX_ATTEMPTS_PER_BATCH = 500;
 export const MAX_AUDIO_BYTES = 5 * 1024 * 1024;
 export const MAX_AUDIO_MS = 25_000;

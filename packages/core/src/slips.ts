@@ -1,4 +1,5 @@
 import { renderSVG } from "uqr";
+import { escapeHtml } from "./html";
 
 /** A new password, with what its owner needs to sign in. */
 export interface Slip {
@@ -19,10 +20,6 @@ const STYLE = `
   dl { clear: both; display: grid; grid-template-columns: 22mm 1fr; gap: 2mm; margin: 0; align-items: baseline }
   dd { font: bold 13pt ui-monospace, Consolas, monospace; margin: 0 }
   dd.address { font: inherit }`;
-
-function escapeHtml(text: string): string {
-  return text.replace(/[&<>"']/g, (character) => `&#${character.charCodeAt(0)};`);
-}
 
 /** A page of slips to print and cut apart, a class at a time. */
 export function slipsPage(

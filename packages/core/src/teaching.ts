@@ -29,6 +29,8 @@ export const TAKE_LIMIT_MS = 20_000;
 
 /** Speaking takes under the pass score that put a sentence first among the hard ones. */
 export const HARD_SENTENCE_FAILED_TAKES = 3;
+/** Any other sentence is hard only with an average under this. */
+export const HARD_SENTENCE_UNDER_SCORE = 90;
 
 export const NEEDS_HELP_WRONG_STREAK = 4;
 export const NEEDS_HELP_UNDER_SCORE = 50;

@@ -18,6 +18,7 @@ const STUDENT_TABLES = [
   "corrections",
   "enrolments",
   "allowances",
+  "parentComments",
 ] as const;
 
 /** All that is kept of an erased login ID, by which it is known again without being readable. */

@@ -13,24 +13,14 @@ import { badRequest, forbidden, notFound } from "../http/errors";
 export type Viewer = Pick<Profile, "id" | "role" | "academyId">;
 type StoredRecording = Recording & { filePath: string; passId: string | null };
 
-/** The one access rule: a student's own, or those of the students now in a teacher's classes. */
+/** The one access rule: a student's own, or those made in a teacher's classes. */
 function visibleTo(db: Database, viewer: Viewer) {
   const inAcademy = db
     .selectFrom("recordings")
     .innerJoin("classes", "classes.id", "recordings.classId")
     .where("classes.academyId", "=", viewer.academyId);
   if (viewer.role === "student") return inAcademy.where("recordings.studentId", "=", viewer.id);
-  return inAcademy
-    .where(isTaughtBy(viewer.id))
-    .where(({ exists, selectFrom }) =>
-      exists(
-        selectFrom("enrolments")
-          .select("enrolments.studentId")
-          .whereRef("enrolments.classId", "=", "recordings.classId")
-          .whereRef("enrolments.studentId", "=", "recordings.studentId")
-          .where("enrolments.leftAt", "is", null),
-      ),
-    );
+  return inAcademy.where(isTaughtBy(viewer.id));
 }
 
 function selectRecordings(db: Database, viewer: Viewer) {
@@ -84,7 +74,7 @@ export async function requireRecording(db: Database, viewer: Viewer, id: string)
 export async function listRecordings(
   db: Database,
   viewer: Viewer,
-  { status, order, limit, before }: RecordingsQuery,
+  { status, classId, order, limit, before }: RecordingsQuery,
 ): Promise<Recording[]> {
   const [direction, beyond] =
     order === "oldest" ? (["asc", ">"] as const) : (["desc", "<"] as const);
@@ -93,6 +83,7 @@ export async function listRecordings(
     .orderBy("recordings.id", direction)
     .limit(limit);
   if (status) query = query.where("recordings.status", "=", status);
+  if (classId) query = query.where("recordings.classId", "=", classId);
   if (before) {
     const last = await findCreationTime(db, before);
     if (!last) throw badRequest("before: no such recording");
@@ -105,7 +96,9 @@ export async function listRecordings(
   // Each class's page comes straight off an index. One query would sort all the classes' history.
   const classes = await selectTaughtClasses(db, viewer.id).execute();
   const pages = await Promise.all(
-    classes.map(({ id }) => query.where("recordings.classId", "=", id).execute()),
+    classes
+      .filter(({ id }) => id === (classId ?? id))
+      .map(({ id }) => query.where("recordings.classId", "=", id).execute()),
   );
   const oldestFirst = pages
     .flat()

@@ -3,7 +3,7 @@ import { serving } from "../http/serving";
 import type { MediaRoutes } from "../media/media-workers";
 import { readUpload } from "../audio/upload";
 import { countRecordings, listRecordings, markCommentsSeen, requireRecording } from "./queries";
-import { reviewRecording } from "./review-recording";
+import { listRecentComments, reviewRecording } from "./review-recording";
 import { submitRecording } from "./submit-recording";
 
 export const recordingRoutes: MediaRoutes = async (app, { context, workers }) => {
@@ -19,6 +19,8 @@ export const recordingRoutes: MediaRoutes = async (app, { context, workers }) =>
   serve("GET /recordings", ({ query, user }) => listRecordings(db, user, query));
 
   serve("GET /recordings/counts", ({ user }) => countRecordings(db, user));
+
+  serve("GET /recordings/recent-comments", ({ user }) => listRecentComments(db, user.id));
 
   serve("POST /recordings/seen", ({ body, user }) => markCommentsSeen(db, user.id, body.ids));
 

@@ -2,6 +2,7 @@ import {
   academyDay,
   groupBy,
   HARD_SENTENCE_FAILED_TAKES,
+  HARD_SENTENCE_UNDER_SCORE,
   isFlaggedWhenWrong,
   roundedMean,
   type HardSentence,
@@ -12,23 +13,27 @@ import { finishedScoreOf } from "../assignments/progress-rows";
 import { isOfCountedWork } from "../assignments/select-homework";
 import type { Database } from "../db/database";
 import { withQuotedItems } from "../textbooks/items";
+import type { ReportRange } from "./report-range";
 
-/** The report looks this far back, so that its cost doesn't grow with the years. */
-const REPORT_DAYS = 180;
 const MAX_WRONG_ITEMS = 30;
 const MAX_HARD_SENTENCES = 10;
 
-export function recentAttempts(db: Database, studentId: string, classIds: string[], now: Date) {
-  const since = new Date(now.getTime() - REPORT_DAYS * 86_400_000).toISOString();
+export function attemptsWithin(
+  db: Database,
+  studentId: string,
+  classIds: string[],
+  { startsAt, endsAt }: ReportRange,
+) {
   return db
     .selectFrom("attempts")
     .where("studentId", "=", studentId)
     .where("classId", "in", classIds)
-    .where("createdAt", ">=", since)
+    .where("createdAt", ">=", startsAt)
+    .where("createdAt", "<", endsAt)
     .where(isOfCountedWork(db));
 }
 
-type RecentAttempts = ReturnType<typeof recentAttempts>;
+type RecentAttempts = ReturnType<typeof attemptsWithin>;
 
 /** Counted answers only, latest first. */
 export async function listWrongItems(db: Database, recent: RecentAttempts): Promise<WrongItem[]> {
@@ -46,7 +51,7 @@ export async function listWrongItems(db: Database, recent: RecentAttempts): Prom
   );
 }
 
-/** Practice counts here. A sentence that was always perfect is not hard. */
+/** Practice counts here. */
 export async function listHardSentences(
   db: Database,
   recent: RecentAttempts,
@@ -69,15 +74,32 @@ export async function listHardSentences(
       average: scoreSum / count,
       keptFailing: failedTakes >= HARD_SENTENCE_FAILED_TAKES,
     }))
-    .filter(({ keptFailing, average }) => keptFailing || average < 100)
+    .filter(
+      ({ keptFailing, average }) => keptFailing || Math.round(average) < HARD_SENTENCE_UNDER_SCORE,
+    )
     .sort((a, b) => Number(b.keptFailing) - Number(a.keptFailing) || a.average - b.average)
     .slice(0, MAX_HARD_SENTENCES);
   return (await withQuotedItems(db, hardest)).map(({ item, average, failedTakes }) => ({
     sentenceId: item.id,
     english: item.english,
+    translation: item.translation,
     averageScore: Math.round(average),
     failedTakes,
   }));
+}
+
+/** The words that were missed most often, and of those the latest first. Practice counts here. */
+export async function listHardWords(db: Database, recent: RecentAttempts, limit: number) {
+  const missed = await recent
+    .select("itemId")
+    .where("activityType", "=", "vocab")
+    .where("correct", "=", 0)
+    .groupBy("itemId")
+    .orderBy(({ fn }) => fn.countAll(), "desc")
+    .orderBy(({ fn }) => fn.max("seq"), "desc")
+    .limit(limit)
+    .execute();
+  return (await withQuotedItems(db, missed)).map(({ item }) => item);
 }
 
 /** For each day on which activities were finished, the mean of their scores. */

@@ -2,6 +2,8 @@ import { ownRecordEndpoints, reportEndpoints } from "@english-homework/core/endp
 import type { Routes } from "../http/routes";
 import { serving } from "../http/serving";
 import { listMistakes } from "./own-mistakes";
+import { saveParentComment } from "./parent-comments";
+import { loadParentReports } from "./parent-reports";
 import { listPastHomework, loadStreak } from "./past-homework";
 import { loadSpeakingNotes } from "./speaking-notes";
 import { loadStudentReport } from "./student-report";
@@ -16,5 +18,13 @@ export const reportRoutes: Routes = async (app, { context }) => {
   );
   serve("GET /students/:id/speaking", ({ user, params }) =>
     loadSpeakingNotes(context, user, params.id),
+  );
+
+  serve("GET /classes/:id/parent-reports", ({ user, params, query }) =>
+    loadParentReports(context, user, params.id, query),
+  );
+
+  serve("PUT /classes/:id/parent-reports/:studentId", ({ user, params: { id, studentId }, body }) =>
+    saveParentComment(context, user.id, { classId: id, studentId }, body),
   );
 };

@@ -2,8 +2,9 @@ import { alignWords, groupBy, type MissedWord, type SpeakingNotes } from "@engli
 import type { Actor } from "../accounts/profiles";
 import type { Context } from "../context";
 import { withQuotedItems } from "../textbooks/items";
-import { recentAttempts } from "./recent-work";
-import { requireSharedClasses } from "./shared-classes";
+import { attemptsWithin } from "./recent-work";
+import { reportRange } from "./report-range";
+import { ownIdsOf, requireReportedClasses } from "./reported-classes";
 
 /** The latest so many, so that a word which has been learnt drops out. */
 const ATTEMPTS_READ = 300;
@@ -11,14 +12,19 @@ const KEEPS_MISSING = { takes: 3, share: 0.5 };
 const MAX_MISSED_WORDS = 12;
 const MAX_UNHEARD = 10;
 
-/** Covers only the classes in which this teacher teaches the student now. */
+/** It is drawn from transcripts, so it covers only the teacher's own classes. */
 export async function loadSpeakingNotes(
   { db, now }: Context,
   teacher: Actor,
   studentId: string,
 ): Promise<SpeakingNotes> {
-  const { classIds } = await requireSharedClasses(db, teacher, studentId);
-  const rows = await recentAttempts(db, studentId, classIds, now())
+  const classIds = ownIdsOf(await requireReportedClasses(db, teacher, studentId));
+  const rows = await attemptsWithin(
+    db,
+    studentId,
+    classIds,
+    reportRange({}, now(), teacher.timeZone),
+  )
     .select(["id", "assignmentId", "itemId", "takes", "score", "createdAt"])
     .select(["counted", "unheard", "uncorrectedScore"])
     .where("activityType", "=", "speaking")

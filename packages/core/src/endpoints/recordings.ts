@@ -26,6 +26,11 @@ export const recordingEndpoints = {
     summary: "How many recordings await review, and which comments are new",
     reply: recordingCountsSchema,
   },
+  "GET /recordings/recent-comments": {
+    summary: "The comments that the teacher has sent most often lately",
+    access: "teacher",
+    reply: z.array(z.string()),
+  },
   "POST /recordings/seen": {
     summary: "Mark comments as seen",
     access: "student",

@@ -17,6 +17,8 @@ export function textSchema(maxLength: number) {
 }
 
 export const daySchema = z.iso.date();
+/** For a day that others are counted from, so that those have four-digit years too. */
+export const nearDaySchema = daySchema.regex(/^2/, "must be in the years 2000 to 2999");
 export const instantSchema = z.iso.datetime({ offset: true });
 export const scoreSchema = z.int().min(0).max(100);
 export const activityTypeSchema = z.enum(ACTIVITY_TYPES);

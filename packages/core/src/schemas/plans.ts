@@ -2,7 +2,7 @@ import { z } from "zod";
 import { WEEKDAYS } from "../lessons";
 import { MAX_PLAN_ASSIGNMENTS, MAX_SKIP_DATES } from "../limits";
 import { assignmentChoicesSchema, assignmentSchema } from "./assignments";
-import { daySchema, idSchema } from "./common";
+import { daySchema, idSchema, nearDaySchema } from "./common";
 import { quotedItemSchema } from "./textbooks";
 
 const weekdaysSchema = z
@@ -17,7 +17,9 @@ export const newPlanSchema = assignmentChoicesSchema.extend({
   id: idSchema.optional(),
   classIds: idsSchema,
   unitIds: idsSchema,
-  firstDate: daySchema.describe("The first unit is due on the first lesson day from this date."),
+  firstDate: nearDaySchema.describe(
+    "The first unit is due on the first lesson day from this date.",
+  ),
   weekdays: weekdaysSchema,
   skipDates: z.array(daySchema).max(MAX_SKIP_DATES).optional(),
 });

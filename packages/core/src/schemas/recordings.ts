@@ -56,6 +56,7 @@ export type Recording = z.infer<typeof recordingSchema>;
 /** `GET /recordings` */
 export const recordingsQuerySchema = pageQuerySchema.extend({
   status: recordingStatusSchema.optional(),
+  classId: idSchema.optional(),
   order: z.enum(["newest", "oldest"]).default("newest").describe("Which come first."),
 });
 export type RecordingsQuery = z.infer<typeof recordingsQuerySchema>;
@@ -73,6 +74,9 @@ export const seenCommentsSchema = z.object({ ids: z.array(idSchema).max(MAX_PAGE
 /** `PATCH /recordings/:id` */
 export const reviewSchema = z.object({
   comment: textSchema(MAX_COMMENT_LENGTH).nullish(),
+  replaces: textSchema(MAX_COMMENT_LENGTH)
+    .nullish()
+    .describe("The comment as the sender last saw it. Needed to remove one."),
   status: z.literal("reviewed"),
 });
 export type Review = z.infer<typeof reviewSchema>;

@@ -12,5 +12,6 @@ export async function loadMigrations(postgres: boolean): Promise<Record<string, 
     "008-console": await import("./008-console"),
     "009-term": await import("./009-term"),
     "010-safety": await import("./010-safety"),
+    "011-reports": await import("./011-reports"),
   };
 }

@@ -6,6 +6,7 @@ import type { CorrectionTables } from "./corrections";
 import type { HousekeepingTables } from "./housekeeping";
 import type { ProgressTables } from "./progress";
 import type { RecordingTables } from "./recordings";
+import type { ReportTables } from "./reports";
 import type { SafetyTables } from "./safety";
 import type { SpeechTables } from "./speech";
 import type { TextbookTables } from "./textbooks";
@@ -31,6 +32,7 @@ export interface Tables
     HousekeepingTables,
     ProgressTables,
     RecordingTables,
+    ReportTables,
     SafetyTables,
     SpeechTables,
     TextbookTables {}

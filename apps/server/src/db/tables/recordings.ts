@@ -19,6 +19,7 @@ export interface RecordingsTable {
   commentSeen: Flag;
   createdAt: Time;
   reviewedAt: Time | null;
+  reviewedBy: string | null;
 }
 
 export interface RecordingTables {

@@ -20,6 +20,7 @@ export const rows: AccessRows = {
   "POST /recordings":                [[401, 200, 200, 403, 403, 403, 403, 401], newTake],
   "GET /recordings":                 [[401, 200, 200, 200, 200, 200, 200, 401], plain],
   "GET /recordings/counts":          [[401, 200, 200, 200, 200, 200, 200, 401], plain],
+  "GET /recordings/recent-comments": [[401, 403, 403, 200, 200, 403, 200, 401], plain],
   "POST /recordings/seen":           [[401, 204, 204, 403, 403, 204, 403, 401], seenComment],
   "GET /recordings/:id":             [[401, 200, 403, 200, 403, 403, 403, 401], about("recording")],
   "PATCH /recordings/:id":           [[401, 403, 403, 200, 403, 403, 403, 401], review],
