@@ -8,11 +8,16 @@ export interface MeasuredAudio extends PlayableAudio {
   durationMs: number;
 }
 
-/** Checks the whole file, and re-encodes it only where some platform could not play it. */
-export async function makePlayable(bytes: Uint8Array, maxSeconds: number): Promise<MeasuredAudio> {
+/** Checks the whole file, and re-encodes it only if it is too bulky or some platform can't play it. */
+export async function makePlayable(
+  bytes: Uint8Array,
+  maxSeconds: number,
+  maxBytesPerSecond = Infinity,
+): Promise<MeasuredAudio> {
   const audio = await decodeAudio(bytes, maxSeconds);
   const durationMs = Math.round(secondsOf(audio) * 1000);
-  if (audio.playableAs) return { bytes, extension: audio.playableAs, durationMs };
+  const isBulky = bytes.length > maxBytesPerSecond * Math.max(1, secondsOf(audio));
+  if (audio.playableAs && !isBulky) return { bytes, extension: audio.playableAs, durationMs };
   return { bytes: await encodeMp3(audio), extension: "mp3", durationMs };
 }
 

@@ -9,8 +9,8 @@ const MAX_FORM_BYTES = MAX_AUDIO_BYTES + 64 * 1024;
 const tooLarge = () =>
   new ApiError(413, "audio_too_large", `The audio is over ${MAX_AUDIO_BYTES / 2 ** 20} MB`);
 
-/** A `preValidation` hook that makes the form the request's body. The file stays in memory. */
-export async function readUpload(request: FastifyRequest): Promise<void> {
+/** Makes the form the request's body. The file stays in memory. */
+async function readUpload(request: FastifyRequest): Promise<void> {
   if (Number(request.headers["content-length"]) > MAX_FORM_BYTES) throw tooLarge();
   const entries: [string, unknown][] = [];
   try {
@@ -23,3 +23,6 @@ export async function readUpload(request: FastifyRequest): Promise<void> {
   }
   request.body = Object.fromEntries(entries);
 }
+
+/** The options of a route that takes audio. */
+export const AUDIO_UPLOAD = { bodyLimit: MAX_FORM_BYTES, preValidation: readUpload };

@@ -6,11 +6,14 @@ import { decodeAudio } from "../audio/decode-audio";
 import { makePlayable } from "../audio/make-playable";
 
 const MAX_TAKE_SECONDS = MAX_AUDIO_MS / 1000;
+/** 320 kbit/s, over twice what a phone records. A file with more is padded. */
+const MAX_TAKE_BYTES_PER_SECOND = 40_000;
 
 const tasks = {
   wake: async () => void (await import("mediabunny")),
 
-  prepareRecording: (upload: Uint8Array) => makePlayable(upload, MAX_TAKE_SECONDS),
+  prepareRecording: (upload: Uint8Array) =>
+    makePlayable(upload, MAX_TAKE_SECONDS, MAX_TAKE_BYTES_PER_SECOND),
 
   async prepareForRecognition(upload: Uint8Array) {
     const { samples, sampleRate } = await decodeAudio(upload, MAX_TAKE_SECONDS);

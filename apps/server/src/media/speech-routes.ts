@@ -5,7 +5,7 @@ import { requireAcademyItem } from "../audio/academy-item";
 import { serving } from "../http/serving";
 import { noteHeardTakes } from "../speech/heard-takes";
 import type { MediaRoutes } from "./media-workers";
-import { readUpload } from "../audio/upload";
+import { AUDIO_UPLOAD } from "../audio/upload";
 
 function abortedOnClose({ raw }: FastifyReply): AbortSignal {
   const closing = new AbortController();
@@ -31,7 +31,7 @@ export const speechRoutes: MediaRoutes = async (app, { context, workers }) => {
       }
       return heard;
     },
-    { preValidation: readUpload },
+    AUDIO_UPLOAD,
   );
   serve("POST /speech/prepare", async () => void workers.prepareScoring());
 };

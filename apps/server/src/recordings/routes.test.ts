@@ -5,7 +5,9 @@ import { postAudio } from "../../test/support/audio/post-audio";
 import { unenrol } from "../classes/roster";
 import { startTestServer } from "../../test/support/test-server";
 import { setTeacher } from "../classes/teachers";
-import { MAX_RECORDINGS_PER_SENTENCE, recordingsFolderOf } from "./submit-recording";
+import { DAILY_BYTES, spendAllowance } from "../accounts/daily-allowance";
+import { MAX_RECORDINGS_PER_SENTENCE } from "./recording-bounds";
+import { recordingsFolderOf } from "./submit-recording";
 
 const NOW = "2027-03-10T03:00:00.000Z";
 const secondsLater = (seconds) => new Date(Date.parse(NOW) + seconds * 1000).toISOString();
@@ -219,6 +221,52 @@ describe("access", () => {
     const nextTeacher = await make.teacher(academy);
     await make.class(nextTeacher, [student]);
     expect(await idsSeenBy(nextTeacher)).toEqual([]);
+  });
+});
+
+describe("what one student can store", () => {
+  test("uploads sent together stop at the sentence's cap, and leave no file over", async () => {
+    const { submit, storedFiles } = await speakingClass();
+    for (let n = 0; n < MAX_RECORDINGS_PER_SENTENCE - 2; n++) await submit();
+    const replies = await Promise.all(Array.from({ length: 8 }, () => submit()));
+    expect(replies.map(({ status }) => status).sort()).toEqual([200, 200, ...Array(6).fill(409)]);
+    expect(await storedFiles()).toHaveLength(MAX_RECORDINGS_PER_SENTENCE);
+  });
+
+  test("a padded file is stored at the size of its sound", async () => {
+    const { submit, storedFiles } = await speakingClass();
+    const freeBox = Buffer.alloc(4 * 2 ** 20);
+    freeBox.writeUInt32BE(freeBox.length);
+    freeBox.write("free", 4);
+    expect((await submit({ audio: Buffer.concat([m4a, freeBox]) })).status).toBe(200);
+    expect(await files.size((await storedFiles())[0])).toBeLessThan(20_000);
+  });
+
+  test("past the day's allowance, a take waits for the next day", async () => {
+    const { submit, storedFiles, student } = await speakingClass();
+    const bytes = DAILY_BYTES.recordings;
+    await spendAllowance(db, { studentId: student.id, kind: "recordings", bytes, at: NOW });
+    expect([(await submit({ id: "waits" })).status, await storedFiles()]).toEqual([429, []]);
+    server.setTime("2027-03-11T00:00:00Z");
+    expect((await submit({ id: "waits" })).status).toBe(200);
+  });
+
+  test("a leaver can send only what was recorded before leaving", async () => {
+    const { submit, student, take, unit, class: group } = await speakingClass();
+    const spoken = make.attempt({ id: take.assignmentId }, "speaking", unit.sentences[1], "tea");
+    await call(student, "POST", "/attempts", { attempts: [spoken] });
+    await unenrol(db, { classId: group.id, studentId: student.id }, new Date(secondsLater(10)));
+    server.setTime(secondsLater(60));
+    const statuses = [];
+    for (const fields of [
+      {},
+      { recordedAt: secondsLater(20) },
+      { recordedAt: secondsLater(5) },
+      { sentenceId: unit.sentences[1].id },
+    ]) {
+      statuses.push((await submit(fields)).status);
+    }
+    expect(statuses).toEqual([403, 403, 200, 200]);
   });
 });
 

@@ -1,7 +1,7 @@
 import { recordingEndpoints } from "@english-homework/core/endpoints";
 import { serving } from "../http/serving";
 import type { MediaRoutes } from "../media/media-workers";
-import { readUpload } from "../audio/upload";
+import { AUDIO_UPLOAD } from "../audio/upload";
 import { countRecordings, listRecordings, markCommentsSeen, requireRecording } from "./queries";
 import { listRecentComments, reviewRecording } from "./review-recording";
 import { submitRecording } from "./submit-recording";
@@ -13,7 +13,7 @@ export const recordingRoutes: MediaRoutes = async (app, { context, workers }) =>
   serve(
     "POST /recordings",
     ({ body, user }) => submitRecording(context, user, body, workers.prepareRecording),
-    { preValidation: readUpload },
+    AUDIO_UPLOAD,
   );
 
   serve("GET /recordings", ({ query, user }) => listRecordings(db, user, query));
