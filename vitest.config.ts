@@ -5,7 +5,7 @@ export default defineConfig({
   // The app's outbox has no React in it, so it is tested against the real server.
   resolve: { alias: { "@/": fileURLToPath(new URL("apps/mobile/src/", import.meta.url)) } },
   test: {
-    include: ["packages/*/src/**/*.test.ts", "apps/server/**/*.test.ts"],
+    include: ["packages/*/src/**/*.test.ts", "apps/{server,console}/**/*.test.ts"],
     globalSetup: "scripts/build-for-tests.ts",
     testTimeout: 60_000,
     hookTimeout: 60_000,

@@ -9,7 +9,7 @@ import type { FileStore } from "./storage/file-store";
 import { openFileStore } from "./storage/open-file-store";
 import { chooseVoice, type Voice } from "./voice-choice";
 
-/** What routes, the admin console and the demo all work with. */
+/** What routes, admin operations and the demo all work with. */
 export interface Context {
   settings: Settings;
   db: Database;

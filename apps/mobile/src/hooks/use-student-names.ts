@@ -1,3 +1,4 @@
+import { fullName } from "@english-homework/core";
 import { useShallow } from "zustand/react/shallow";
 import { useClassesStore } from "@/stores/classes-store";
 
@@ -10,7 +11,7 @@ export function useStudentNames(classId?: string): StudentNames {
       const students = (classes ?? []).flatMap((each) =>
         (classId ?? each.id) === each.id ? each.students : [],
       );
-      return Object.fromEntries(students.map((student) => [student.id, student.displayName]));
+      return Object.fromEntries(students.map((student) => [student.id, fullName(student)]));
     }),
   );
 }

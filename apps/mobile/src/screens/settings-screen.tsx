@@ -3,6 +3,7 @@ import { DeletionRow } from "@/components/settings/deletion-row";
 import { LanguageRows } from "@/components/settings/language-rows";
 import { MicrophoneRow } from "@/components/settings/microphone-row";
 import { ReminderRow } from "@/components/settings/reminder-row";
+import { PasswordRow } from "@/components/settings/password-row";
 import { SignOutRow } from "@/components/settings/sign-out-row";
 import { ThemeRows } from "@/components/settings/theme-rows";
 import { Row, RowGroup } from "@/components/ui/row-group";
@@ -26,6 +27,7 @@ export function SettingsScreen() {
       <RowGroup title={t`Account`}>
         <Row icon="person-outline" label={t`Account ID`} value={loginId} />
         <Row icon="school-outline" label={t`Academy`} value={academyName} />
+        {role === "teacher" && <PasswordRow />}
       </RowGroup>
       <RowGroup title={t`This device`}>
         <MicrophoneRow />

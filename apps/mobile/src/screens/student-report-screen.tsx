@@ -1,3 +1,4 @@
+import { fullName } from "@english-homework/core";
 import { t } from "@lingui/core/macro";
 import { LinkPill } from "@/components/classes/link-pill";
 import { ReportBody } from "@/components/report/report-body";
@@ -19,11 +20,11 @@ export function StudentReportScreen({ route }: StackProps<"StudentReport">) {
     listOf: (report) => report.assignments,
   });
   const { data, error, refresh, refreshing, more } = fetched;
-  const knownName = useClassesStore(
-    ({ classes }) =>
-      classes?.flatMap((each) => each.students).find((each) => each.id === studentId)?.displayName,
+  const known = useClassesStore(({ classes }) =>
+    classes?.flatMap((each) => each.students).find((each) => each.id === studentId),
   );
-  const title = data?.first.student.displayName ?? knownName ?? t`Student report`;
+  const student = data?.first.student ?? known;
+  const title = student ? fullName(student) : t`Student report`;
   return (
     <Screen
       wide

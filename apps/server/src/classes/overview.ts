@@ -68,7 +68,7 @@ function loadEnrolled(db: Database, classIds: string[], today: Day) {
     db
       .selectFrom("enrolments")
       .innerJoin("users", "users.id", "enrolments.studentId")
-      .select(["enrolments.classId", "users.id", "users.displayName"])
+      .select(["enrolments.classId", "users.id", "users.displayName", "users.englishName"])
       .select((enrolment) =>
         enrolment
           .selectFrom("attempts")

@@ -85,7 +85,13 @@ function loadMembers(db: Database, classId: string) {
   return db
     .selectFrom("enrolments")
     .innerJoin("users", "users.id", "enrolments.studentId")
-    .select(["users.id", "users.loginId", "users.displayName", "enrolments.leftAt"])
+    .select([
+      "users.id",
+      "users.loginId",
+      "users.displayName",
+      "users.englishName",
+      "enrolments.leftAt",
+    ])
     .where("enrolments.classId", "=", classId)
     .orderBy("users.displayName")
     .orderBy("users.id")

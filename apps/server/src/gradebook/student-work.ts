@@ -23,7 +23,7 @@ export async function loadStudentWork(
   await requireTeacherOf(db, classId, teacher.id);
   const row = await withAssignments(selectHomework(db))
     .innerJoin("users", "users.id", "homework.studentId")
-    .select(["users.displayName", "enrolments.leftAt"])
+    .select(["users.displayName", "users.englishName", "enrolments.leftAt"])
     .where("homework.assignmentId", "=", assignmentId)
     .where("homework.studentId", "=", studentId)
     .where("assignments.withdrawnAt", "is", null)
@@ -47,7 +47,12 @@ export async function loadStudentWork(
   return {
     ...homework,
     classDueDate,
-    student: { id: studentId, displayName: row.displayName, left: row.leftAt !== null },
+    student: {
+      id: studentId,
+      displayName: row.displayName,
+      englishName: row.englishName,
+      left: row.leftAt !== null,
+    },
     wrongItems: await withQuotedItems(
       db,
       wrong

@@ -9,7 +9,7 @@ import { JOINS_PER_MINUTE } from "./live-link";
 
 const server = await startTestServer({ time: "2027-03-10T03:00:00Z" });
 const { make, call, connect, context } = server;
-// The admin console's view of the database: a connection that the server knows nothing of.
+// An admin command's view of the database: a connection that the server knows nothing of.
 const admin = await openDatabase(context.settings);
 afterAll(async () => {
   await admin.destroy();

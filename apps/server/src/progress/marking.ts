@@ -25,7 +25,7 @@ import { rejected } from "./rejections";
 /** How long a large batch keeps the event loop before other requests get a turn. */
 const TURN_MS = 10;
 
-/** With its own mark: the worksheet adds the assignment's corrections. */
+/** With its own mark: `LockedHomework` adds the assignment's corrections. */
 export interface MarkedAttempt extends ScoredAnswer {
   id: string;
   key: AssignmentKey;

@@ -59,14 +59,14 @@ export async function lockAndReadHomework(trx: Database, key: HomeworkKey, attem
   // Two statements, because one would show the progress from before any wait for the lock.
   await lockHomework(trx, key);
   const { rows } = await findHomework(trx, { ...key, attemptIds: JSON.stringify(attemptIds) });
-  const [standing] = rows;
-  if (!standing) return undefined;
+  const [state] = rows;
+  if (!state) return undefined;
   const started = rows
     .map(({ dueDate, finishedOn, withdrawnAt, leftAt, storedIds, ...rest }) => rest)
     .map(({ excused, excusedActivities, closedAt, keyVersion, ...progress }) => progress)
     .filter((progress): progress is ProgressTable => progress.activityType !== null);
-  const storedIds = standing.storedIds?.split(",") ?? [];
-  return { standing, storedIds, started: started.map(toStudentProgress) };
+  const storedIds = state.storedIds?.split(",") ?? [];
+  return { state, storedIds, started: started.map(toStudentProgress) };
 }
 
 export const findAttempt = prepared<{ id: string; studentId: string }>()((db, slot) =>

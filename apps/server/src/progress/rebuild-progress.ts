@@ -5,7 +5,7 @@ import { notFound } from "../http/errors";
 import type { ProgressUpdate } from "./announce";
 import { correctedMark, ownMarkOf } from "./corrected-marks";
 import { markAgainst } from "./marking";
-import { Worksheet, type StoredAttempt } from "./worksheet";
+import { LockedHomework, type StoredAttempt } from "./locked-homework";
 
 interface Rebuild {
   assignmentId: string;
@@ -50,12 +50,12 @@ export async function rebuildProgress(trx: Database, rebuild: Rebuild): Promise<
   );
   const updates = [];
   for (const [id, own] of groupBy(remarked, (attempt) => attempt.studentId)) {
-    const sheet = await Worksheet.open(trx, { id, timeZone }, key);
-    if (!sheet) continue;
+    const homework = await LockedHomework.lock(trx, { id, timeZone }, key);
+    if (!homework) continue;
     for (const activityType of new Set(own.map((attempt) => attempt.activityType))) {
-      await sheet.replay(activityType, history.get(id) ?? []);
+      await homework.replay(activityType, history.get(id) ?? []);
     }
-    updates.push(...(await sheet.save()));
+    updates.push(...(await homework.save()));
   }
   return updates;
 }

@@ -13,7 +13,7 @@ import { announceProgress } from "./announce";
 import { markAttempts, type MarkedAttempt } from "./marking";
 import { findAttempt } from "./queries";
 import { rejected } from "./rejections";
-import { Worksheet } from "./worksheet";
+import { LockedHomework } from "./locked-homework";
 
 /**
  * Scores a student's attempts again, then in one transaction stores the new ones in order and
@@ -28,22 +28,22 @@ export async function recordAttempts<Sent extends { id: string }>(
 ): Promise<AttemptReceipt> {
   const batch = await markAttempts(context, student.id, sent, clockBehindMs);
   const outcome = await sharedTransaction(context.db, async (trx) => {
-    const sheets = await openWorksheets(
+    const locked = await lockEachHomework(
       trx,
       student,
       batch.filter((entry) => "key" in entry),
     );
-    const outdatedKeys = [...sheets.values()].flatMap((sheet) => sheet.outdatedKey ?? []);
+    const outdatedKeys = [...locked.values()].flatMap((homework) => homework.outdatedKey ?? []);
     if (outdatedKeys.length > 0) return { outdatedKeys };
 
     const results: AttemptOutcome[] = [];
     for (const entry of batch) {
       results.push(
-        "key" in entry ? await store(trx, student, entry, sheets.get(entry.key.id)) : entry,
+        "key" in entry ? await store(trx, student, entry, locked.get(entry.key.id)) : entry,
       );
     }
     const updates = [];
-    for (const sheet of sheets.values()) updates.push(...(await sheet.save()));
+    for (const homework of locked.values()) updates.push(...(await homework.save()));
     return { results, updates };
   });
 
@@ -56,27 +56,27 @@ export async function recordAttempts<Sent extends { id: string }>(
 }
 
 /** Always in the same order, so that two batches never wait for each other's locks. */
-async function openWorksheets(trx: Database, student: Actor, attempts: MarkedAttempt[]) {
+async function lockEachHomework(trx: Database, student: Actor, attempts: MarkedAttempt[]) {
   const byAssignment = [...groupBy(attempts, ({ key }) => key.id)];
   const stored = new Set<string>();
-  const sheets = new Map<string, Worksheet>();
+  const locked = new Map<string, LockedHomework>();
   for (const [assignmentId, own] of byAssignment.sort(([a], [b]) => compareText(a, b))) {
     const sent = own.map(({ id }) => id);
     // The first attempt has the oldest copy of the key.
-    const sheet = await Worksheet.open(trx, student, own[0].key, { sent, stored });
-    if (sheet) sheets.set(assignmentId, sheet);
+    const homework = await LockedHomework.lock(trx, student, own[0].key, { sent, stored });
+    if (homework) locked.set(assignmentId, homework);
   }
-  return sheets;
+  return locked;
 }
 
 async function store(
   trx: Database,
   student: Actor,
   attempt: MarkedAttempt,
-  sheet: Worksheet | undefined,
+  homework: LockedHomework | undefined,
 ): Promise<AttemptOutcome> {
   const { id } = attempt;
-  const outcome = (await sheet?.record(attempt)) ?? rejected(id, "not_assigned");
+  const outcome = (await homework?.record(attempt)) ?? rejected(id, "not_assigned");
   if (outcome.status !== "rejected") return outcome;
   // It may have been stored before the homework ended, and only the reply lost.
   const { rows: earlier } = await findAttempt(trx, { id, studentId: student.id });

@@ -30,6 +30,7 @@ function selectRecordings(db: Database, viewer: Viewer) {
     .selectAll("recordings")
     .select([
       "users.displayName as studentName",
+      "users.englishName as studentEnglishName",
       "classes.teacherId",
       "classes.academyId",
       "classes.name as className",

@@ -3,6 +3,7 @@ import { assignmentSchema, ownShareSchema } from "./assignments";
 import {
   activityTypeSchema,
   daySchema,
+  englishNameSchema,
   idSchema,
   instantSchema,
   pageQuerySchema,
@@ -35,6 +36,7 @@ export type ClassProgress = z.infer<typeof classProgressSchema>;
 export const classStudentSchema = z.object({
   id: idSchema,
   displayName: z.string(),
+  englishName: englishNameSchema,
   completion: scoreSchema.nullable(),
   overdueAssignmentIds: z.array(idSchema),
   lastAnswerAt: instantSchema.nullable().describe("In this class, practice included."),

@@ -33,3 +33,6 @@ export type PageQuery = z.infer<typeof pageQuerySchema>;
 
 export const apiErrorSchema = z.object({ code: z.string(), message: z.string() });
 export type ApiErrorBody = z.infer<typeof apiErrorSchema>;
+
+/** Beside a student's name, wherever a teacher sees it. */
+export const englishNameSchema = z.string().nullish();

@@ -1,7 +1,7 @@
 import { z } from "zod";
 import { OUTCOMES } from "../record";
 import { assignmentSchema, homeworkSchema } from "./assignments";
-import { daySchema, idSchema, scoreSchema, textSchema } from "./common";
+import { daySchema, englishNameSchema, idSchema, scoreSchema, textSchema } from "./common";
 import { progressSchema } from "./progress";
 import { wrongItemSchema } from "./reports";
 
@@ -41,6 +41,7 @@ export const gradebookRowSchema = recordSchema.extend({
   id: idSchema,
   loginId: z.string(),
   displayName: z.string(),
+  englishName: englishNameSchema,
   leftOn: daySchema.nullable(),
   cells: z.array(gradebookCellSchema).describe("One for each assignment that was theirs."),
 });
@@ -55,7 +56,12 @@ export type Gradebook = z.infer<typeof gradebookSchema>;
 
 /** `GET /assignments/:id/students/:studentId`: what a cell of the gradebook opens. */
 export const studentWorkSchema = homeworkSchema.extend({
-  student: z.object({ id: idSchema, displayName: z.string(), left: z.boolean() }),
+  student: z.object({
+    id: idSchema,
+    displayName: z.string(),
+    englishName: englishNameSchema,
+    left: z.boolean(),
+  }),
   classDueDate: daySchema.describe("`dueDate` is the student's own, which may be later."),
   activities: z.array(progressSchema),
   wrongItems: z.array(wrongItemSchema).describe("Counted answers only, in order."),

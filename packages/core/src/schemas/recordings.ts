@@ -1,6 +1,13 @@
 import { z } from "zod";
 import { MAX_AUDIO_MS, MAX_COMMENT_LENGTH, MAX_PAGE_SIZE } from "../limits";
-import { idSchema, instantSchema, pageQuerySchema, scoreSchema, textSchema } from "./common";
+import {
+  englishNameSchema,
+  idSchema,
+  instantSchema,
+  pageQuerySchema,
+  scoreSchema,
+  textSchema,
+} from "./common";
 
 /** `POST /speech/score`, beside the `audio` part. */
 export const speechFieldsSchema = z.object({ sentenceId: idSchema });
@@ -35,6 +42,7 @@ export const recordingSchema = z.object({
   id: idSchema,
   studentId: idSchema,
   studentName: z.string(),
+  studentEnglishName: englishNameSchema,
   teacherId: idSchema.nullable().describe("The class's current lead teacher."),
   academyId: z.string(),
   classId: idSchema,

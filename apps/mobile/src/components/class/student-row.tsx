@@ -1,3 +1,4 @@
+import { fullName } from "@english-homework/core";
 import { t } from "@lingui/core/macro";
 import { useNavigation } from "@react-navigation/native";
 import { memo } from "react";
@@ -26,7 +27,7 @@ function LastWork({ summary }: { summary: StudentSummary }) {
 
 export const StudentRow = memo(function StudentRow({ summary }: { summary: StudentSummary }) {
   const { student, activities, completion, status, score, late, stuckOn } = summary;
-  const { id: studentId, displayName, lastAnswerAt } = student;
+  const { id: studentId, lastAnswerAt } = student;
   const navigation = useNavigation();
   const overdue = student.overdueAssignmentIds.length;
   return (
@@ -40,7 +41,7 @@ export const StudentRow = memo(function StudentRow({ summary }: { summary: Stude
           <View className="flex-row items-start gap-2">
             <View className="flex-1 flex-row flex-wrap items-center gap-x-1.5 gap-y-1">
               <Text variant="cardTitle" className="max-w-full">
-                {displayName}
+                {fullName(student)}
               </Text>
               <PractisingDot lastAnswerAt={lastAnswerAt} />
               {status === "done" && (

@@ -1,3 +1,4 @@
+import { fullName } from "@english-homework/core";
 import { t } from "@lingui/core/macro";
 import { memo } from "react";
 import { View } from "react-native";
@@ -21,7 +22,7 @@ export const StudentLine = memo(function StudentLine({ summary }: { summary: Stu
       <ChangeFlash summary={summary} />
       <View className="w-[46%] flex-row items-center gap-1.5">
         <Text variant="label" numberOfLines={2} className="shrink">
-          {student.displayName}
+          {fullName(student)}
         </Text>
         <PractisingDot lastAnswerAt={student.lastAnswerAt} />
         {stuckOn && <Icon name="help-buoy-outline" size={15} tone="danger" label={t`Needs help`} />}

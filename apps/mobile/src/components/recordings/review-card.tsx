@@ -1,4 +1,4 @@
-import { MAX_COMMENT_LENGTH, type Recording } from "@english-homework/core";
+import { fullName, MAX_COMMENT_LENGTH, type Recording } from "@english-homework/core";
 import { t } from "@lingui/core/macro";
 import { useState } from "react";
 import { View } from "react-native";
@@ -36,7 +36,8 @@ function MarkReviewed(props: { onPress: () => void; busy: boolean }) {
 }
 
 export function ReviewCard({ recording, position }: { recording: Recording; position: number }) {
-  const { id, studentName, className, classId } = recording;
+  const { id, className, classId, studentEnglishName: englishName } = recording;
+  const studentName = fullName({ displayName: recording.studentName, englishName });
   const color = useClassColor(classId);
   const session = useSession();
   const comment = useCommentDraftStore((state) => state.comments[id] ?? "");

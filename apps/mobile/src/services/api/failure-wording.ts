@@ -29,6 +29,7 @@ const SENTENCES: Record<string, MessageDescriptor> = {
   too_many_recordings: msg`This sentence has too many recordings.`,
   too_much_practice: msg`That was too much practice for one day.`,
   unknown_item: msg`This question is not part of the homework.`,
+  wrong_password: msg`This isn't your current password.`,
 };
 
 export function sentenceFor(code: string | undefined): string | undefined {

@@ -36,7 +36,7 @@ const ATTEMPT_ROW_BYTES = 450;
 export type StoredAttempt = Selectable<AttemptsTable>;
 type Student = Pick<Actor, "id" | "timeZone">;
 
-interface Standing {
+interface HomeworkState {
   keyVersion: number;
   dueDate: Day;
   finishedOn: Day | null;
@@ -48,14 +48,14 @@ interface Standing {
 }
 
 interface BatchIds {
-  /** Of the attempts that this worksheet will be given. */
+  /** The attempts that are about to be recorded. */
   sent: string[];
-  /** Of those known to be stored. A batch's worksheets share it, since an id can come twice. */
+  /** Those known to be stored. The whole batch shares this, since an id can come twice. */
   stored: Set<string>;
 }
 
 /** One student's work on one assignment, locked for the length of a transaction. */
-export class Worksheet {
+export class LockedHomework {
   private readonly changed = new Set<StudentProgress["id"]>();
   private readonly answeredAt = new Map<ActivityType, string>();
 
@@ -63,13 +63,13 @@ export class Worksheet {
     private readonly trx: Database,
     private readonly student: Student,
     private readonly key: AssignmentKey,
-    private readonly standing: Standing,
+    private readonly state: HomeworkState,
     private activities: StudentProgress[],
     private readonly storedIds: Set<string>,
   ) {}
 
   /** Undefined when the student was never given the assignment. */
-  static async open(
+  static async lock(
     trx: Database,
     student: Student,
     key: AssignmentKey,
@@ -80,17 +80,17 @@ export class Worksheet {
     if (!found) return undefined;
     for (const id of found.storedIds) stored.add(id);
     const activities = withUntouched(key, student.id, found.started);
-    return new Worksheet(trx, student, key, found.standing, activities, stored);
+    return new LockedHomework(trx, student, key, found.state, activities, stored);
   }
 
   /** The answer key, if a correction has outdated it. Then nothing may be recorded by it. */
   get outdatedKey(): AssignmentKey | undefined {
-    return this.key.version === this.standing.keyVersion ? undefined : this.key;
+    return this.key.version === this.state.keyVersion ? undefined : this.key;
   }
 
   async record(attempt: MarkedAttempt): Promise<AttemptOutcome> {
     const { id, activityType, itemId, createdAt } = attempt;
-    const { withdrawnAt, leftAt } = this.standing;
+    const { withdrawnAt, leftAt } = this.state;
     const before = this.activities.find((row) => row.activityType === activityType);
     if (!before) return rejected(id, "unknown_item");
     if (withdrawnAt !== null && createdAt > withdrawnAt) return rejected(id, "homework_withdrawn");
@@ -146,15 +146,15 @@ export class Worksheet {
 
   /** Writes what changed, and returns one update for each activity that was answered or replayed. */
   async save(): Promise<ProgressUpdate[]> {
-    const { trx, student, key, standing, activities } = this;
+    const { trx, student, key, state, activities } = this;
     for (const row of activities) if (this.changed.has(row.id)) await saveProgress(trx, row);
-    const day = finishedOn(owedOf(activities, standing), student.timeZone);
-    if (day !== standing.finishedOn) {
+    const day = finishedOn(owedOf(activities, state), student.timeZone);
+    if (day !== state.finishedOn) {
       const ids = { assignmentId: key.id, studentId: student.id };
-      const shownUntil = lastDayShown({ ...standing, finishedOn: day });
+      const shownUntil = lastDayShown({ ...state, finishedOn: day });
       await saveFinishedOn(trx, ids, { finishedOn: day, shownUntil });
     }
-    const toClass = standing.leftAt === null && standing.withdrawnAt === null;
+    const toClass = state.leftAt === null && state.withdrawnAt === null;
     return activities.flatMap((row) => {
       const answeredAt = this.answeredAt.get(row.activityType);
       if (!answeredAt) return [];
@@ -169,12 +169,12 @@ export class Worksheet {
   }
 
   private get deadline() {
-    return { dueDate: this.standing.dueDate, timeZone: this.student.timeZone };
+    return { dueDate: this.state.dueDate, timeZone: this.student.timeZone };
   }
 
   /** Closing fixes the scores, so what is answered afterwards is practice. */
   private wasOpenAt(time: string): boolean {
-    return this.standing.closedAt === null || time <= this.standing.closedAt;
+    return this.state.closedAt === null || time <= this.state.closedAt;
   }
 
   private replace(changed: StudentProgress): void {
