@@ -1,6 +1,10 @@
+import { sumOf } from "@english-homework/core";
 import type { Feature } from "@/services/session/user-session";
 import { countCommentDrafts } from "./comment-draft-store";
+import { useDraftStore } from "./draft-store";
+import { useHomeworkStore } from "./homework-store";
 import { recordingQueueOf, useRecordingQueueStore } from "./recording-queue-store";
+import { waitingTakesIn } from "./waiting-takes";
 
 export const recordingsFeature: Feature = {
   async start(session) {
@@ -16,6 +20,11 @@ export const recordingsFeature: Feature = {
   async countUnsent(session) {
     // Another tab may have added to the queue.
     await recordingQueueOf(session).reload().catch(console.warn);
-    return useRecordingQueueStore.getState().entries.length + countCommentDrafts();
+    const submitted = useRecordingQueueStore.getState().entries.length;
+    const waiting = waitingTakesIn(
+      useDraftStore.getState().runs,
+      useHomeworkStore.getState().homework,
+    );
+    return submitted + sumOf(waiting, ({ sentences }) => sentences) + countCommentDrafts();
   },
 };

@@ -46,7 +46,9 @@ export function serveRecordings(recordings: Recording[] = []) {
 
   server.route("POST /speech/score", ({ body }) => ({
     recognisedText: readForm(body).audio.sound,
+    unclearWords: [],
   }));
+  server.route("POST /speech/prepare", () => {});
   server.route("POST /recordings", ({ body, user }) => {
     const form = readForm(body);
     state.uploads.push(form);

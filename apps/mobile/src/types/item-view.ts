@@ -11,7 +11,7 @@ export interface ItemDraft {
   takes?: Take[];
 }
 
-export type GivenItemAnswer = Pick<Attempt, "answer" | "recognisedText" | "takes">;
+export type GivenItemAnswer = Pick<Attempt, "answer" | "recognisedText" | "takes" | "recordedAt">;
 
 /** What the player gives the view of one item. The view is mounted anew for each turn. */
 export interface ItemViewProps<Item> {

@@ -11,6 +11,11 @@ export interface Take {
   audioName: string;
   recognisedText: string;
   durationMs: number;
+  /** The sentence's words, counted from 0, that passed only narrowly. 0.1.0's takes lack this. */
+  unclearWords?: number[];
+  /** They lack this too. */
+  recordedAt?: string;
+  submitted?: boolean;
 }
 
 export type UncountedReason =

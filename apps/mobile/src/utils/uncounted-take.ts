@@ -8,7 +8,7 @@ const EXPLANATIONS: Record<UncountedReason, MessageDescriptor> = {
   busy: msg`Lots of students are speaking right now. That take wasn't counted, so try again in a moment.`,
   offline: msg`The connection dropped. That take wasn't counted.`,
   noAccess: msg`No access. This homework may have been withdrawn.`,
-  interrupted: msg`Recording stopped when you left. That take wasn't counted.`,
+  interrupted: msg`The recording was interrupted. That take wasn't counted.`,
   microphone: msg`The microphone didn't work. That take wasn't counted, so try again.`,
   failed: msg`Something went wrong. That take wasn't counted, so try again.`,
 };

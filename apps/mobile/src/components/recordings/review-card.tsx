@@ -18,6 +18,7 @@ import {
   useCommentDraftStore,
 } from "@/stores/comment-draft-store";
 import { showToast } from "@/stores/toast-store";
+import { PassButton } from "./pass-button";
 import { RecordingSummary } from "./recording-summary";
 
 /** Waits a moment each time its card moves, or a double tap would review the next recording too. */
@@ -66,7 +67,14 @@ export function ReviewCard({ recording, position }: { recording: Recording; posi
           <Span weight="regular" tone="secondary">{` · ${className}`}</Span>
         </Text>
       </View>
-      <RecordingSummary recording={recording} source={() => fetchPlaybackUrl(session.api, id)} />
+      <RecordingSummary recording={recording} source={() => fetchPlaybackUrl(session.api, id)}>
+        <PassButton recording={recording} />
+      </RecordingSummary>
+      {recording.unheard && (
+        <Text variant="caption" tone="warning">
+          {t`Score not checked: the server never gave this recording that score. Listen to judge it.`}
+        </Text>
+      )}
       <TextField
         label={t`Comment for ${studentName}`}
         placeholder={t`What went well, and what to practise`}

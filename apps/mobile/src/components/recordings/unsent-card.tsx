@@ -50,7 +50,7 @@ function SetAsideActions({ entry }: { entry: QueuedRecording }) {
 export function UnsentCard({ entry }: { entry: QueuedRecording }) {
   const userId = useSession().user.id;
   const colors = useColors();
-  const delivery = useDelivery(entry.id);
+  const delivery = useDelivery(entry);
   return (
     <Card
       edge={entry.refusal ? colors.danger : colors.warning}

@@ -6,6 +6,7 @@ import { useColumns } from "@/hooks/use-columns";
 import { AssignmentScores } from "./assignment-scores";
 import { HardSentences } from "./hard-sentences";
 import { ScoreTrend } from "./score-trend";
+import { SpeakingNotes } from "./speaking-notes";
 import { WrongItems } from "./wrong-items";
 
 interface ReportBodyProps {
@@ -21,6 +22,7 @@ export function ReportBody({ report, more }: ReportBodyProps) {
   const toTeach = (
     <>
       <HardSentences sentences={report.hardSentences} />
+      <SpeakingNotes studentId={report.student.id} />
       <WrongItems
         title={t`Recent wrong answers`}
         items={report.wrongItems.filter((item) => !item.flagged)}

@@ -5,7 +5,7 @@ import { Span, Text, type TextProps } from "@/components/ui/text";
 import { formatList } from "@/utils/wording";
 
 interface MarkedTextProps extends TextProps {
-  segments: readonly Segment[];
+  segments: readonly (Segment & { onPress?: () => void })[];
   /** Missed words are underlined, and extra ones struck through. */
   mark?: "missed" | "extra";
   /** Of the missed words. Amber where they may not be a mistake. */
@@ -26,15 +26,20 @@ export function MarkedText({
       : undefined;
   return (
     <Text lang="en" accessibilityLabel={spoken} {...props}>
-      {segments.map(({ text, marked }, index) =>
+      {segments.map(({ text, marked, onPress }, index) =>
         marked ? (
           <Span
             key={index}
+            onPress={onPress}
             // The role that browsers read out as highlighted. React Native's types lack it.
             {...(Platform.OS === "web" && { role: "mark" as "none" })}
             tone={mark === "missed" ? markTone : "secondary"}
             className={mark === "missed" ? "underline" : "line-through"}
           >
+            {text}
+          </Span>
+        ) : onPress ? (
+          <Span key={index} onPress={onPress}>
             {text}
           </Span>
         ) : (

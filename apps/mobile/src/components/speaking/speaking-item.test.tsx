@@ -1,14 +1,16 @@
 import { academyDay, untouchedProgress } from "@english-homework/core";
-import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { act, fireEvent, screen, waitFor, within } from "@testing-library/react-native";
 import { Linking } from "react-native";
 import { audioFiles } from "@/services/audio/audio-files";
 import { useOutboxStore } from "@/stores/homework-store";
 import { useMicrophoneStore } from "@/stores/microphone-store";
+import { countUnsent } from "@/stores/session-store";
 import { appState } from "@/testing/doubles/app-state";
 import { asyncStorage } from "@/testing/doubles/async-storage";
 import { phoneAudio } from "@/testing/doubles/expo-audio";
 import { renderApp } from "@/testing/render-app";
 import { serveRecordings } from "@/testing/sample-recordings";
+import { currentSession } from "@/testing/sessions";
 import { server } from "@/testing/stand-in-server";
 import { student } from "@/testing/users";
 
@@ -121,7 +123,7 @@ test("takes are scored, the best is submitted from its file, and Next saves one 
 
 test("leaving the screen leaves recording mode, and keeps the earlier takes", async () => {
   await openSpeaking();
-  await say("I like tea");
+  await say("I like");
   await press("Record again");
   await screen.findByText("Speak now");
   expect(phoneAudio.mode.allowsRecording).toBe(true);
@@ -131,6 +133,47 @@ test("leaving the screen leaves recording mode, and keeps the earlier takes", as
   expect(phoneAudio.isListening()).toBe(false);
   expect(server.count("POST /speech/score")).toBe(1);
   expect(await takeAudio()).toHaveLength(1);
+  expect(server.count("POST /attempts")).toBe(0);
+  expect(await countUnsent(currentSession())).toBe(1);
+});
+
+const sentTakes = () =>
+  server.requests
+    .filter(({ line }) => line === "POST /attempts")
+    .flatMap(({ body }) => body.attempts.map(({ takes }) => takes))[0];
+
+test.each([
+  ["passed", "I like green tea", false],
+  ["was submitted", "I like", true],
+])("Back after a take that %s saves the attempt", async (_, words, submits) => {
+  await openSpeaking();
+  await say(words);
+  if (submits) {
+    await press("Submit to teacher");
+    await screen.findByText("Submitted");
+  }
+  await press("Back");
+  await waitFor(() => expect(sentTakes()).toEqual([words]));
+  await waitFor(async () => expect(await takeAudio()).toEqual([]));
+  expect(await countUnsent(currentSession())).toBe(1);
+});
+
+test("missed and unclear words are named from the sentence, and each can be heard", async () => {
+  server.route("POST /speech/score", () => ({
+    recognisedText: "I like green coffee",
+    unclearWords: [1],
+  }));
+  await openSpeaking();
+  expect(server.count("POST /speech/prepare")).toBe(1);
+  await say("anything");
+  screen.getByText("Score 75");
+  within(screen.getByTestId("missed-words")).getByLabelText("Hear “tea”");
+  within(screen.getByTestId("unclear-words")).getByLabelText("Hear “like”");
+
+  await press("Hear “tea”");
+  await act(async () => fireEvent.press(within(screen.getByTestId("sentence")).getByText("green")));
+  const asked = server.requests.map(({ line }) => /words\/(\d)/.exec(line)?.[1]).filter(Boolean);
+  expect([...new Set(asked)]).toEqual(["3", "2"]);
 });
 
 test("five takes outlast a restart and a way out, until Next, and make one attempt", async () => {

@@ -1,28 +1,20 @@
-import {
-  markMissedWords,
-  scoreSpeaking,
-  SPEAKING_TAKES,
-  type Sentence,
-} from "@english-homework/core";
+import { SPEAKING_TAKES, type Sentence } from "@english-homework/core";
 import { t } from "@lingui/core/macro";
 import { useState } from "react";
 import { View } from "react-native";
-import { ClipButton } from "@/components/audio/clip-button";
 import { ItemFrame } from "@/components/player/item-frame";
-import { MarkedText } from "@/components/shared/marked-text";
 import { Banner } from "@/components/ui/banner";
 import { Button } from "@/components/ui/button";
-import { Card } from "@/components/ui/card";
-import { Text } from "@/components/ui/text";
 import { useMicrophone } from "@/hooks/use-microphone";
 import { useOnline } from "@/hooks/use-online";
 import { useSettled } from "@/hooks/use-settled";
 import { useSpeakingTurn } from "@/hooks/use-speaking-turn";
+import { useWordSounds } from "@/hooks/use-word-sounds";
 import type { ItemViewProps } from "@/types/item-view";
-import { isLongSentence } from "@/utils/long-sentence";
 import { explainUncounted } from "@/utils/uncounted-take";
 import { MicrophoneNeeded } from "./microphone-needed";
 import { RecordButton } from "./record-button";
+import { SentenceCard } from "./sentence-card";
 import { SubmitTake } from "./submit-take";
 import { TakeList } from "./take-list";
 import { TakeResult } from "./take-result";
@@ -30,7 +22,8 @@ import { TakeStatus } from "./take-status";
 
 export function SpeakingItem(props: ItemViewProps<Sentence>) {
   const { assignmentId, item, skip } = props;
-  const { takes, recorder, finish } = useSpeakingTurn(props);
+  const { takes, bestTakeIndex, passed, recorder, noteSubmitted, finish } = useSpeakingTurn(props);
+  const sounds = useWordSounds(item);
   const microphone = useMicrophone();
   const settled = useSettled();
   const online = useOnline();
@@ -38,10 +31,6 @@ export function SpeakingItem(props: ItemViewProps<Sentence>) {
   const [choice, setChoice] = useState<{ index: number; among: number }>();
 
   const chosenIndex = choice?.among === takes.length ? choice.index : undefined;
-  const { bestTakeIndex, correct: passed } = scoreSpeaking(
-    item.english,
-    takes.map((take) => take.recognisedText),
-  );
   const shownIndex = chosenIndex ?? takes.length - 1;
   const submitIndex = chosenIndex ?? bestTakeIndex;
   const shown = takes[shownIndex];
@@ -51,7 +40,6 @@ export function SpeakingItem(props: ItemViewProps<Sentence>) {
   const blockedBy =
     takesLeft && (microphone === "denied" || microphone === "unavailable") ? microphone : null;
   const timeToGoOn = shown !== undefined && (passed || !takesLeft || !online);
-  const heard = shown && !busy ? [shown.recognisedText] : [];
 
   const footer = (
     <>
@@ -63,6 +51,15 @@ export function SpeakingItem(props: ItemViewProps<Sentence>) {
           recording={recorder.phase === "recording"}
           english={item.english}
           takes={takes}
+        />
+      )}
+      {toSubmit && !busy && (
+        <SubmitTake
+          assignmentId={assignmentId}
+          sentence={item}
+          take={toSubmit}
+          number={submitIndex + 1}
+          onSubmitted={noteSubmitted}
         />
       )}
       <View className="flex-row flex-wrap gap-2">
@@ -87,38 +84,23 @@ export function SpeakingItem(props: ItemViewProps<Sentence>) {
 
   return (
     <ItemFrame footer={footer}>
-      <Card className="gap-2">
-        <View className="flex-row flex-wrap items-center justify-between gap-2">
-          <Text tone="secondary" className="max-w-full">
-            {t`Read this aloud`}
-          </Text>
-          <ClipButton item={item} disabled={busy} />
-        </View>
-        <MarkedText
-          variant={isLongSentence(item.english) ? "section" : "display"}
-          weight="semibold"
-          testID="sentence"
-          segments={markMissedWords(item, "speaking", heard)}
-        />
-        <Text tone="secondary">{item.translation}</Text>
-      </Card>
+      <SentenceCard
+        sentence={item}
+        heard={busy ? undefined : shown?.recognisedText}
+        words={sounds}
+        silent={busy}
+      />
       {blockedBy && <MicrophoneNeeded status={blockedBy} />}
       {/* Gone during a take, which brings the sentence back into view on a small screen. */}
-      {shown && toSubmit && !busy && (
+      {shown && !busy && (
         <>
-          <TakeResult english={item.english} take={shown} number={shownIndex + 1} />
+          <TakeResult sentence={item} take={shown} number={shownIndex + 1} sounds={sounds} />
           <TakeList
             english={item.english}
             takes={takes}
             bestIndex={bestTakeIndex}
             chosenIndex={submitIndex}
             onChoose={(index) => setChoice({ index, among: takes.length })}
-          />
-          <SubmitTake
-            assignmentId={assignmentId}
-            sentence={item}
-            take={toSubmit}
-            number={submitIndex + 1}
           />
         </>
       )}

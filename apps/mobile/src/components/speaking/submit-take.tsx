@@ -8,6 +8,7 @@ import { useDelivery } from "@/hooks/use-delivery";
 import { useSession } from "@/hooks/use-session";
 import { serverNow } from "@/services/clock";
 import { explainSetAside } from "@/services/sending/set-aside-wording";
+import { AudioGone } from "@/services/speaking/take-audio";
 import { recordingQueueOf } from "@/stores/recording-queue-store";
 import { showToast } from "@/stores/toast-store";
 import type { Delivery } from "@/types/recordings";
@@ -18,6 +19,7 @@ interface SubmitTakeProps {
   sentence: Sentence;
   take: Take;
   number: number;
+  onSubmitted: (take: Take) => void;
 }
 
 function explain(delivery: Delivery | undefined, number: number): string {
@@ -29,32 +31,42 @@ function explain(delivery: Delivery | undefined, number: number): string {
     : t`Saved on this device. It goes to your teacher as soon as it can.`;
 }
 
-export function SubmitTake({ assignmentId, sentence, take, number }: SubmitTakeProps) {
+const explainFailure = (error: unknown) =>
+  error instanceof AudioGone
+    ? t`This take's sound is no longer on this device. Choose another, or record again.`
+    : t`This take couldn't be saved for sending. Try again.`;
+
+export function SubmitTake({ assignmentId, sentence, take, number, onSubmitted }: SubmitTakeProps) {
   const session = useSession();
-  const delivery = useDelivery(take.id);
+  const delivery = useDelivery(take);
   const [saving, setSaving] = useState(false);
 
   async function submit() {
-    const { id, audioName, durationMs, recognisedText } = take;
+    const { id, audioName, durationMs, recognisedText, recordedAt } = take;
     setSaving(true);
     await recordingQueueOf(session)
       .submit({
         id,
         audioName,
         durationMs,
+        recordedAt,
         assignmentId,
         sentenceId: sentence.id,
         english: sentence.english,
         autoScore: scoreTake(sentence.english, recognisedText).score,
         createdAt: new Date(serverNow()).toISOString(),
       })
-      .catch(() => showToast(t`This take couldn't be saved for sending. Try again.`, "danger"));
+      .then(
+        () => onSubmitted(take),
+        (error: unknown) => showToast(explainFailure(error), "danger"),
+      );
     setSaving(false);
   }
 
   return (
-    <View className="gap-2">
+    <View className="gap-1">
       <Button
+        compact
         variant="secondary"
         icon="paper-plane-outline"
         label={t`Submit to teacher`}
@@ -63,7 +75,7 @@ export function SubmitTake({ assignmentId, sentence, take, number }: SubmitTakeP
         disabled={delivery !== undefined}
       />
       <Text
-        variant="caption"
+        variant="small"
         accessibilityLiveRegion="polite"
         tone={delivery?.refusal ? "danger" : undefined}
         className="text-center"

@@ -24,7 +24,7 @@ interface TakeRowProps {
 
 function TakeRow({ take, number, score, best, chosen, onChoose }: TakeRowProps) {
   const userId = useSession().user.id;
-  const delivery = useDelivery(take.id);
+  const delivery = useDelivery(take);
   return (
     <View className={`flex-row items-center pr-1 ${number > 1 ? "border-t border-border" : ""}`}>
       <Touchable

@@ -3,6 +3,9 @@ import { File } from "expo-file-system";
 import { Platform } from "react-native";
 import { enterPlaybackMode, enterRecordingMode } from "@/services/audio/audio-mode";
 import type { Recorded } from "@/types/speaking";
+import { Interruption } from "./interruption";
+
+const WATCH_EVERY_MS = 200;
 
 const { android, ios, extension, sampleRate } = RecordingPresets.HIGH_QUALITY;
 
@@ -27,7 +30,7 @@ export async function record(whileRecording: () => Promise<void>): Promise<Recor
     recorder = new AudioModule.AudioRecorder(OPTIONS);
     await recorder.prepareToRecordAsync();
     recorder.record();
-    await Promise.race([whileRecording(), endedBySystem(recorder)]);
+    await whileUninterrupted(recorder, whileRecording());
     await recorder.stop();
     if (!recorder.uri) throw new Error("The recorder wrote no file");
     return { uri: recorder.uri, extension };
@@ -40,12 +43,17 @@ export async function record(whileRecording: () => Promise<void>): Promise<Recor
   }
 }
 
-function endedBySystem(recorder: AudioRecorder): Promise<never> {
-  return new Promise((_, reject) => {
+/** iOS pauses a recorder for an interruption, and may resume it, with no event. So it is watched. */
+async function whileUninterrupted(recorder: AudioRecorder, reading: Promise<void>): Promise<void> {
+  let watch: ReturnType<typeof setInterval> | undefined;
+  const endedBySystem = new Promise<never>((_, reject) => {
+    watch = setInterval(() => recorder.isRecording || reject(new Interruption()), WATCH_EVERY_MS);
     recorder.addListener("recordingStatusUpdate", ({ isFinished, error }) => {
       if (isFinished) reject(new Error(error ?? "The recording was ended by the system"));
     });
   });
+  await Promise.race([reading, endedBySystem]).finally(() => clearInterval(watch));
+  if (!recorder.isRecording) throw new Interruption();
 }
 
 export async function dropRecorded(uri: string): Promise<void> {

@@ -1,8 +1,14 @@
 import type { Recorded } from "@/types/speaking";
+import { Interruption } from "./interruption";
 
 const WEBM = { mimeType: "audio/webm", extension: ".webm" };
-/** For older Safari. */
 const MP4 = { mimeType: "audio/mp4", extension: ".m4a" };
+
+/** From 18.4 Safari offers to record WebM, but has been reported not to play it back. */
+function chooseFormat() {
+  const [preferred, other] = navigator.vendor.startsWith("Apple") ? [MP4, WEBM] : [WEBM, MP4];
+  return MediaRecorder.isTypeSupported(preferred.mimeType) ? preferred : other;
+}
 
 /**
  * Uses MediaRecorder itself. expo-audio's wrapper reports no failure, never settles once the
@@ -11,7 +17,7 @@ const MP4 = { mimeType: "audio/mp4", extension: ".m4a" };
 export async function record(whileRecording: () => Promise<void>): Promise<Recorded> {
   const stream = await navigator.mediaDevices.getUserMedia({ audio: true });
   try {
-    const { mimeType, extension } = MediaRecorder.isTypeSupported(WEBM.mimeType) ? WEBM : MP4;
+    const { mimeType, extension } = chooseFormat();
     const recorder = new MediaRecorder(stream, { mimeType, audioBitsPerSecond: 64_000 });
     const recorded = new Promise<Blob>((resolve) => {
       recorder.ondataavailable = ({ data }) => resolve(data);
@@ -19,8 +25,12 @@ export async function record(whileRecording: () => Promise<void>): Promise<Recor
     const endedBySystem = recorded.then(() => {
       throw new Error("The recording was ended by the system");
     });
+    // A phone's browser mutes the microphone for a call, and goes on recording silence.
+    const muted = new Promise<never>((_, reject) => {
+      for (const track of stream.getTracks()) track.onmute = () => reject(new Interruption());
+    });
     recorder.start();
-    await Promise.race([whileRecording(), endedBySystem]);
+    await Promise.race([whileRecording(), endedBySystem, muted]);
     recorder.stop();
     return { uri: URL.createObjectURL(await recorded), extension };
   } finally {

@@ -1,5 +1,8 @@
 import { audioFiles } from "@/services/audio/audio-files";
 import { withLock } from "@/services/locks";
+import type { Take } from "@/types/speaking";
+
+export class AudioGone extends Error {}
 
 /** Keeps a take from being removed while it is copied for sending. */
 export const withTakeAudioLock = (userId: string, task: () => Promise<void>): Promise<void> =>
@@ -7,13 +10,12 @@ export const withTakeAudioLock = (userId: string, task: () => Promise<void>): Pr
 
 export async function takeAudioUri(userId: string, audioName: string): Promise<string> {
   const uri = await audioFiles(userId).uriOf(audioName);
-  if (!uri) throw new Error("The take's audio is gone");
+  if (!uri) throw new AudioGone();
   return uri;
 }
 
-export function removeTakeAudio(userId: string, prefix: string): Promise<void> {
-  const files = audioFiles(userId);
+export function removeTakeAudio(userId: string, takes: Take[]): Promise<void> {
   return withTakeAudioLock(userId, async () => {
-    for (const name of await files.names()) if (name.startsWith(prefix)) await files.remove(name);
+    for (const { audioName } of takes) await audioFiles(userId).remove(audioName);
   });
 }

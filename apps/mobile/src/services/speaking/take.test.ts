@@ -86,6 +86,19 @@ describe("recording mode is left when a take ends", () => {
     expect(server.count("POST /speech/score")).toBe(0);
   });
 
+  test.each([
+    ["that is over before the student stops", 1000],
+    ["just as the student stops", 0],
+  ])("with a silent interruption %s", async (_, beforeStopping) => {
+    const take = await speak();
+    phoneAudio.recorders[0].interruptFor(500);
+    await jest.advanceTimersByTimeAsync(beforeStopping);
+    take.stop();
+    expect(await take.outcome).toEqual({ uncounted: "interrupted" });
+    expectMicrophoneReleased();
+    expect(server.count("POST /speech/score")).toBe(0);
+  });
+
   test("before it has started", async () => {
     const take = startTake(session, { sentenceId: "tea", audioPrefix: "take_", onPhase() {} });
     take.abandon();

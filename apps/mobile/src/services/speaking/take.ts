@@ -6,6 +6,7 @@ import { onLeavingForeground } from "@/services/foreground";
 import { newId } from "@/services/ids";
 import type { UserSession } from "@/services/session/user-session";
 import type { Take, TakeOutcome, TakePhase, UncountedReason } from "@/types/speaking";
+import { Interruption } from "./interruption";
 import { recognise } from "./recognise";
 import { dropRecorded, record } from "./recorder";
 
@@ -77,25 +78,27 @@ export function startTake(
     if (take.durationMs < SHORTEST_TAKE_MS) return { uncounted: "silent" };
     onPhase("scoring");
     await files.keep(take.audioName, uri);
-    const recognisedText = await recognise(
+    const heard = await recognise(
       api,
       sentenceId,
       await files.uploadPart(take.audioName),
       abandoned,
     );
     if (abandoned.aborted) return { uncounted: "interrupted" };
-    return recognisedText ? { take: { ...take, recognisedText } } : { uncounted: "silent" };
+    return heard.recognisedText ? { take: { ...take, ...heard } } : { uncounted: "silent" };
   }
 
   async function run(): Promise<TakeOutcome> {
     playback.stop();
     onPhase("starting");
-    const recorded = await capture().catch(() => undefined);
+    const recorded = await capture().catch((error: unknown) => {
+      if (error instanceof Interruption) abandon();
+    });
     if (!recorded) return { uncounted: abandoned.aborted ? "interrupted" : "microphone" };
     const id = newId();
     const audioName = audioPrefix + id + recorded.extension;
     const outcome = await score(
-      { id, audioName, durationMs: recorded.durationMs },
+      { id, audioName, durationMs: recorded.durationMs, recordedAt: new Date().toISOString() },
       recorded.uri,
     ).catch((error: unknown): TakeOutcome => ({ uncounted: reasonFor(error) }));
     await Promise.allSettled([

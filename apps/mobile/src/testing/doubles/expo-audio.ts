@@ -61,7 +61,7 @@ class SharedObject {
 }
 
 class Recorder extends SharedObject {
-  state: "idle" | "prepared" | "recording" = "idle";
+  state: "idle" | "prepared" | "recording" | "paused" = "idle";
   private path = "";
 
   constructor(readonly options: { extension: string }) {
@@ -74,6 +74,17 @@ class Recorder extends SharedObject {
   get uri() {
     this.checkAlive();
     return this.path;
+  }
+
+  get isRecording() {
+    this.checkAlive();
+    return this.state === "recording";
+  }
+
+  /** As iOS does for an alarm or Siri, with no event. It resumes afterwards, also with none. */
+  interruptFor(milliseconds: number) {
+    this.state = "paused";
+    setTimeout(() => this.state === "paused" && (this.state = "recording"), milliseconds);
   }
 
   private nameFile() {

@@ -8,7 +8,7 @@ import { recordingsFeature } from "@/stores/recordings-feature";
 import { signIn } from "@/stores/session-store";
 import { studentFeature } from "@/stores/student-feature";
 import { chooseTheme } from "@/stores/theme-store";
-import { takeAudioPrefix } from "@/utils/take-names";
+import { assignmentTakesPrefix } from "@/utils/take-names";
 import { phoneAudio } from "../doubles/expo-audio";
 import { currentSession, launch } from "../sessions";
 import { server } from "../stand-in-server";
@@ -29,7 +29,7 @@ async function readAloud(assignmentId: string, sentenceId: string) {
   );
   const running = startTake(currentSession(), {
     sentenceId,
-    audioPrefix: takeAudioPrefix(assignmentId, sentenceId, false),
+    audioPrefix: assignmentTakesPrefix(assignmentId),
     onPhase: (phase) => phase === "recording" && setTimeout(() => running.stop(), TAKE_MS),
   });
   const { take, uncounted } = await running.outcome;
@@ -59,7 +59,7 @@ test("a student works online, then offline, and the app is killed", async () => 
   }
   const draft = (activityType, item, kept) =>
     changeRun(runKeyOf({ assignmentId, activityType }), () => ({ items: { [item.id]: kept } }));
-  async function submit({ recognisedText, ...take }) {
+  async function submit({ recognisedText, unclearWords, ...take }) {
     const about = { assignmentId, sentenceId: bus.id, english: bus.english, autoScore: 100 };
     await recordings.submit({ ...take, ...about, createdAt: new Date().toISOString() });
     await recordings.flush();
