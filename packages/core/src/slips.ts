@@ -12,14 +12,15 @@ export interface Slip {
 export type SlipWords = Record<"language" | "title" | "loginId" | "password" | "address", string>;
 
 const STYLE = `
+  @page { margin: 10mm }
   body { font: 12pt system-ui, sans-serif; margin: 0; display: grid; grid-template-columns: 1fr 1fr; color: #000 }
   section { border: 1px dashed #737373; padding: 6mm; break-inside: avoid; overflow-wrap: anywhere }
   h2 { font-size: 15pt; margin: 0 }
   p { margin: 1mm 0 4mm; color: #525252 }
   .code { float: right; width: 24mm; height: 24mm; margin: -3mm -3mm 1mm 2mm }
-  dl { clear: both; display: grid; grid-template-columns: 22mm 1fr; gap: 2mm; margin: 0; align-items: baseline }
-  dd { font: bold 13pt ui-monospace, Consolas, monospace; margin: 0 }
-  dd.address { font: inherit }`;
+  dl { clear: both; display: grid; grid-template-columns: 20mm 1fr; gap: 2mm; margin: 0; align-items: baseline }
+  dd { font: bold 12pt ui-monospace, Consolas, monospace; margin: 0 }
+  dd.address { font: 9.5pt system-ui, sans-serif }`;
 
 /** A page of slips to print and cut apart, a class at a time. */
 export function slipsPage(

@@ -10,6 +10,7 @@ import { UNTIL_FINISHED } from "../assignments/shown-until";
 import { loadWorks } from "../assignments/works";
 import type { Context } from "../context";
 import type { Database } from "../db/database";
+import { lastBackupAt } from "../installation/server-facts";
 import { requireAcademy } from "./academies";
 import type { Admin } from "./admin-log";
 import { NAME_COLUMNS } from "./find-people";
@@ -39,7 +40,9 @@ export async function loadOverview({ db, now }: Context, admin: Admin): Promise<
     classes.push({ ...group, completion, recordingsWaiting: await countWaiting(db, group.id) });
   }
   const idleStudents = await listIdleStudents(db, academyId, to, weekAgo);
-  return { from, to, classes, idleStudents, ...(await milestonesOf(db, academyId)) };
+  const milestones = await milestonesOf(db, academyId);
+  const backedUpAt = (await lastBackupAt({ db })) ?? null;
+  return { from, to, classes, idleStudents, lastBackupAt: backedUpAt, ...milestones };
 }
 
 async function countWaiting(db: Database, classId: string): Promise<number> {

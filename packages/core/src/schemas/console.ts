@@ -78,6 +78,7 @@ export const academyOverviewSchema = z.object({
       lastAnswerAt: instantSchema.nullable(),
     }),
   ),
+  lastBackupAt: instantSchema.nullable(),
   hasTeacher: z.boolean(),
   hasTextbook: z.boolean(),
   hasHomework: z.boolean(),

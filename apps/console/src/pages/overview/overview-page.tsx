@@ -8,6 +8,7 @@ import { Page, Section } from "../../ui/page";
 import { ClassCard, Row, Rows } from "../../ui/rows";
 import { Banner, Bar, Pill } from "../../ui/status";
 import { describeClass } from "../classes/class-fields";
+import { BackupAge } from "./backup-age";
 import { FirstSteps } from "./first-steps";
 
 export function OverviewPage() {
@@ -40,6 +41,7 @@ export function OverviewPage() {
                 <IdleStudents students={overview.idleStudents} />
               </>
             )}
+            <BackupAge at={overview.lastBackupAt} />
           </>
         )}
       </Loaded>
