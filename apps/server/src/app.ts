@@ -100,6 +100,8 @@ export async function buildApp(
   });
   await app.register(compress, {
     threshold: 8 * 1024,
+    // Up to this size, compressing at once costs less than setting up a stream does.
+    syncThreshold: 128 * 1024,
     encodings: ["br", "gzip"],
     brotliOptions: { params: { [constants.BROTLI_PARAM_QUALITY]: 2 } },
     globalDecompression: false,

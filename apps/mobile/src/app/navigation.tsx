@@ -20,6 +20,9 @@ import { FixTextbookScreen } from "@/screens/fix-textbook-screen";
 import { FlaggedScreen } from "@/screens/flagged-screen";
 import { HistoryScreen } from "@/screens/history-screen";
 import { MistakesScreen } from "@/screens/mistakes-screen";
+import { GradebookScreen } from "@/screens/gradebook-screen";
+import { PlannedScreen } from "@/screens/planned-screen";
+import { StudentWorkScreen } from "@/screens/student-work-screen";
 import { PlayerScreen } from "@/screens/player-screen";
 import { RecordingsScreen } from "@/screens/recordings-screen";
 import { ResultScreen } from "@/screens/result-screen";
@@ -113,6 +116,9 @@ export function Navigation({ role }: { role: Role }) {
                 <Stack.Screen name="AcceptedAnswers" component={AcceptedAnswersScreen} />
                 <Stack.Screen name="FixTextbook" component={FixTextbookScreen} />
                 <Stack.Screen name="FixItem" component={FixItemScreen} />
+                <Stack.Screen name="Gradebook" component={GradebookScreen} />
+                <Stack.Screen name="Planned" component={PlannedScreen} />
+                <Stack.Screen name="StudentWork" component={StudentWorkScreen} />
               </>
             )}
           </Stack.Navigator>

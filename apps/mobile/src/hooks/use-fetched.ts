@@ -1,6 +1,7 @@
 import type { CallArguments, ReplyOf, Route } from "@english-homework/core";
 import { useIsFocused } from "@react-navigation/native";
 import { useQuery, type QueryKey } from "@tanstack/react-query";
+import type { Api } from "@/services/api/api";
 import { toApiError, type ApiError } from "@/services/api/api-error";
 import type { QueryOptions } from "@/services/api/query-cache";
 import { useRefresh } from "./use-refresh";
@@ -40,11 +41,16 @@ export function useFetched<T>(
   return useAsFetched(useQuery(options, useSession().queries));
 }
 
+/** A route's place in the cache and how to fill it, for use with TanStack Query's own calls. */
+export function apiQuery<R extends ReadRoute>(api: Api, route: R, ...[input]: CallArguments<R>) {
+  return { queryKey: [route, input], queryFn: () => (api.call as Read<R>)(route, input) };
+}
+
 /** A route's reply, kept current while its screen is in view. */
 export function useApi<R extends ReadRoute>(
   route: R,
-  ...[input]: CallArguments<R, QueryOptions>
+  ...input: CallArguments<R, QueryOptions>
 ): Fetched<ReplyOf<R>> {
-  const read = useSession().api.call as Read<R>;
-  return useFetched([route, input], () => read(route, input), input);
+  const { queryKey, queryFn } = apiQuery(useSession().api, route, ...(input as CallArguments<R>));
+  return useFetched(queryKey, queryFn, input[0]);
 }

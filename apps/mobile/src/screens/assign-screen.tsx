@@ -1,3 +1,4 @@
+import type { Assignment } from "@english-homework/core";
 import { t } from "@lingui/core/macro";
 import { AssignForm } from "@/components/assign/assign-form";
 import { WithClasses } from "@/components/classes/with-classes";
@@ -9,22 +10,28 @@ import { useApi } from "@/hooks/use-fetched";
 import { useClassesStore } from "@/stores/classes-store";
 import { showToast } from "@/stores/toast-store";
 import type { TabProps } from "@/types/navigation";
+import { formatList } from "@/utils/wording";
 
 export function AssignScreen({ route, navigation }: TabProps<"Assign">) {
   const textbooks = useApi("GET /textbooks");
   const hasClasses = useClassesStore((state) => Boolean(state.classes?.length));
 
+  function announce(assignments: Assignment[], classNames: string[]) {
+    const [first] = assignments;
+    if (!first) return;
+    const classes = formatList(classNames);
+    const lessons = new Set(assignments.map(({ unitId }) => unitId)).size;
+    if (lessons > 1) {
+      showToast(t`${lessons} lessons planned for ${classes}`);
+      navigation.navigate("Planned", { classId: first.classId });
+    } else {
+      showToast(t`${{ title: first.title }} assigned to ${classes}`);
+      navigation.navigate("Classes", { screen: "ClassList", pop: true });
+    }
+  }
+
   if (hasClasses && textbooks.data?.length) {
-    return (
-      <AssignForm
-        textbooks={textbooks.data}
-        preset={route.params}
-        onAssigned={({ title }, className) => {
-          showToast(t`${title} assigned to ${className}`);
-          navigation.navigate("Classes", { screen: "ClassList", pop: true });
-        }}
-      />
-    );
+    return <AssignForm textbooks={textbooks.data} preset={route.params} onAssigned={announce} />;
   }
   return (
     <Screen header={<ScreenHeader title={t`Assign homework`} />}>

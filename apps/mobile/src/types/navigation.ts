@@ -25,6 +25,9 @@ export type StackParams = {
   Result: { assignmentId: string; activityType: ActivityType };
   History: undefined;
   Mistakes: undefined;
+  Gradebook: { classId: string };
+  Planned: { classId: string };
+  StudentWork: { assignmentId: string; studentId: string };
   StudentReport: { studentId: string };
   Flagged: undefined;
   AcceptedAnswers: undefined;

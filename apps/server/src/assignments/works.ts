@@ -1,6 +1,7 @@
-import { academyDay, groupBy, type Work } from "@english-homework/core";
+import { academyDay, groupBy, type ActivityType, type Work } from "@english-homework/core";
+import { sql } from "kysely";
 import type { Database } from "../db/database";
-import type { AssignmentsTable } from "../db/tables";
+import type { AssignmentsTable, Flag } from "../db/tables";
 import { activitiesOf, owedOf } from "./rows";
 import { selectHomework } from "./select-homework";
 
@@ -8,6 +9,17 @@ export interface AssignedWork extends Work {
   assignmentId: string;
   studentId: string;
 }
+
+type Marks = Partial<Record<ActivityType, [itemsDone: number, score: number | null, late: Flag]>>;
+
+/** A homework row's `Marks`, without the braces. A row for each activity takes twice as long to read. */
+const MARKS = sql<string | null>`(
+  select string_agg(
+    '"' || "activityType" || '":[' || "itemsDone" || ',' || coalesce(cast(score as text), 'null') || ',' || late || ']',
+    ','
+  ) from progress
+  where progress."assignmentId" = homework."assignmentId" and progress."studentId" = homework."studentId"
+)`;
 
 /**
  * Every student's share of these assignments, or some students', in the assignments' order: what
@@ -21,45 +33,33 @@ export async function loadWorks(
 ): Promise<AssignedWork[]> {
   if (assignments.length === 0) return [];
   const ids = assignments.map(({ id }) => id);
-  const [given, started] = await Promise.all([
-    selectHomework(db)
-      .selectAll("homework")
-      .select("enrolments.leftAt")
-      .where("homework.assignmentId", "in", ids)
-      .$if(studentIds !== undefined, (rows) =>
-        rows.where("homework.studentId", "in", studentIds ?? []),
-      )
-      .execute(),
-    db
-      .selectFrom("progress")
-      .select(["assignmentId", "studentId", "activityType", "itemsDone", "score", "late"])
-      .where("assignmentId", "in", ids)
-      .$if(studentIds !== undefined, (rows) => rows.where("studentId", "in", studentIds ?? []))
-      .execute(),
-  ]);
-  const givenTo = groupBy(given, (row) => row.assignmentId);
-  const progressOn = groupBy(started, (row) => row.assignmentId);
+  let query = selectHomework(db)
+    .select(["homework.assignmentId", "homework.studentId", "homework.dueDate"])
+    .select(["homework.excused", "homework.excusedActivities", "enrolments.leftAt"])
+    .select(MARKS.as("marks"))
+    .where("homework.assignmentId", "in", ids);
+  if (studentIds) query = query.where("homework.studentId", "in", studentIds);
+  const whileEnrolled = (await query.execute()).filter(
+    ({ leftAt, marks, dueDate }) =>
+      leftAt === null || marks !== null || dueDate <= academyDay(leftAt, timeZone),
+  );
+  const givenTo = groupBy(whileEnrolled, (row) => row.assignmentId);
 
   return assignments.flatMap((assignment) => {
     const activities = activitiesOf(assignment);
-    const progressOf = groupBy(progressOn.get(assignment.id) ?? [], (row) => row.studentId);
-    return (givenTo.get(assignment.id) ?? [])
-      .filter(
-        ({ studentId, leftAt, dueDate }) =>
-          leftAt === null || progressOf.has(studentId) || dueDate <= academyDay(leftAt, timeZone),
-      )
-      .map((homework) => ({
+    return (givenTo.get(assignment.id) ?? []).map((homework) => {
+      const marks: Marks = JSON.parse(`{${homework.marks ?? ""}}`);
+      return {
         assignmentId: assignment.id,
         studentId: homework.studentId,
         dueDate: homework.dueDate,
         closed: assignment.closedAt !== null,
         excused: homework.excused === 1,
         activities: owedOf(activities, homework).map(({ activityType, itemsTotal }) => {
-          const own = progressOf.get(homework.studentId);
-          const row = own?.find((each) => each.activityType === activityType);
-          const { itemsDone = 0, score = null } = row ?? {};
-          return { activityType, itemsTotal, itemsDone, score, late: row?.late === 1 };
+          const [itemsDone, score, late] = marks[activityType] ?? [0, null, 0];
+          return { activityType, itemsTotal, itemsDone, score, late: late === 1 };
         }),
-      }));
+      };
+    });
   });
 }

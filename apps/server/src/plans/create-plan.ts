@@ -18,8 +18,8 @@ import { writeTransaction } from "../db/transactions";
 import { recordClassChange } from "../events/changes";
 import { ApiError, badRequest } from "../http/errors";
 
-/** Leaves the longest plan, a weekly one with every skip, room to end within four-digit years. */
-const LATEST_FIRST_DATE = "9900-01-01";
+/** Keeps every date of the longest plan, a weekly one with every skip, within four-digit years. */
+const FIRST_DATES = { from: "1900-01-01", to: "9900-01-01" };
 
 type Teacher = Pick<Profile, "id" | "academyId">;
 export type PlanChoices = ReturnType<typeof choicesOf>;
@@ -50,7 +50,9 @@ export async function createPlan(
     const message = `A plan makes at most ${MAX_PLAN_ASSIGNMENTS} assignments`;
     throw new ApiError(400, "plan_too_large", message);
   }
-  if (choices.firstDate > LATEST_FIRST_DATE) throw badRequest("firstDate: too far ahead");
+  if (choices.firstDate < FIRST_DATES.from || choices.firstDate > FIRST_DATES.to) {
+    throw badRequest("firstDate: too far from today");
+  }
 
   const planned = await writeTransaction(db, async (trx) => {
     // The ids are sorted, so two plans never wait for each other's locks.

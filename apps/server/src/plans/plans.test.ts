@@ -62,6 +62,7 @@ test("a plan that is refused for any part makes nothing", async () => {
     [{ classIds: [...classIds, other.school.class.id] }, "forbidden"],
     [{ unitIds: Array(251).fill(unitIds[0]) }, "plan_too_large"],
     [{ firstDate: "9999-12-30" }, "bad_request"],
+    [{ firstDate: "0000-01-01" }, "bad_request"],
     [{ weekdays: [0] }, "bad_request"],
   ];
   for (const [changes, code] of refusals) {

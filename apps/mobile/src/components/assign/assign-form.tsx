@@ -1,88 +1,85 @@
-import { sumOf, type Assignment, type Textbook } from "@english-homework/core";
-import { plural, t } from "@lingui/core/macro";
+import type { Assignment, Textbook } from "@english-homework/core";
+import { t } from "@lingui/core/macro";
+import { useNavigation } from "@react-navigation/native";
 import { useEffect } from "react";
 import { useFormState } from "react-hook-form";
-import { View } from "react-native";
-import { Banner } from "@/components/ui/banner";
-import { Button } from "@/components/ui/button";
-import { Chip } from "@/components/ui/chip";
+import { IconButton } from "@/components/ui/icon-button";
 import { Screen } from "@/components/ui/screen";
 import { ScreenHeader } from "@/components/ui/screen-header";
-import { Text } from "@/components/ui/text";
 import { useAssignForm } from "@/hooks/use-assign-form";
-import { itemCountOf } from "@/utils/classes/unit-items";
 import { ActivitiesField } from "./activities-field";
+import { AssignFooter } from "./assign-footer";
+import { ClassField } from "./class-field";
 import { DueDateField } from "./due-date-field";
-import { Field } from "./field";
+import { PlanDates } from "./plan-dates";
 import { UnitField } from "./unit-field";
+import { VocabModeField } from "./vocab-mode-field";
+import { WeekdaysField } from "./weekdays-field";
 
 interface AssignFormProps {
   textbooks: Textbook[];
   /** A new object each time that another screen asks for a class. */
   preset: { classId?: string } | undefined;
-  onAssigned: (assignment: Assignment, className: string) => void;
+  onAssigned: (assignments: Assignment[], classNames: string[]) => void;
 }
 
 export function AssignForm({ textbooks, preset, onAssigned }: AssignFormProps) {
-  const { form, classes, choices, submit } = useAssignForm(textbooks, onAssigned);
-  const { forClass, textbook, unit, activityTypes, dueDate } = choices;
+  const navigation = useNavigation();
+  const state = useAssignForm(textbooks, onAssigned);
+  const { form, classes, chosen, choices, choose } = state;
   const { control, setValue } = form;
   const { errors, isSubmitting, isSubmitted } = useFormState({ control });
-  const recheck = { shouldValidate: isSubmitted };
+  const problems = isSubmitted || state.lostClass ? state.problems : {};
 
   useEffect(() => {
-    if (preset?.classId) setValue("classId", preset.classId, { shouldValidate: true });
+    if (preset?.classId) setValue("classIds", [preset.classId]);
   }, [preset, setValue]);
 
-  // The field at fault may be scrolled out of sight.
-  const problem = errors.root ?? errors.classId ?? errors.unitId ?? errors.activityTypes;
-  const footer = (
-    <>
-      {problem?.message ? (
-        <Banner tone="danger" message={problem.message} />
-      ) : (
-        forClass &&
-        unit && (
-          <Text variant="caption" className="text-center">
-            {t`${plural({ items: sumOf(activityTypes, (type) => itemCountOf(unit, type)) }, { one: "# item", other: "# items" })} for ${plural({ students: forClass.size }, { one: "# student", other: "# students" })}`}
-          </Text>
-        )
-      )}
-      <Button label={t`Assign`} busy={isSubmitting} onPress={submit} />
-    </>
+  const classId = (chosen[0] ?? classes[0])?.id;
+  const plannedButton = classId && (
+    <IconButton
+      icon="calendar-outline"
+      label={t`Planned homework`}
+      onPress={() => navigation.navigate("Planned", { classId })}
+    />
   );
+  // The field at fault may be scrolled out of sight.
+  const problem = Object.values(problems).find(Boolean) || errors.root?.message;
 
   return (
-    <Screen header={<ScreenHeader title={t`Assign homework`} />} footer={footer}>
-      <Field role="radiogroup" title={t`Class`} error={errors.classId?.message}>
-        <View className="-my-1 flex-row flex-wrap gap-x-2">
-          {classes.map(({ id, name }) => (
-            <Chip
-              key={id}
-              role="radio"
-              icon="people-outline"
-              label={name}
-              selected={id === forClass?.id}
-              onPress={() => setValue("classId", id, recheck)}
-            />
-          ))}
-        </View>
-      </Field>
-      <UnitField
-        textbooks={textbooks}
-        textbook={textbook}
-        unit={unit}
-        error={errors.unitId?.message}
-        onTextbook={(id) => setValue("textbookId", id)}
-        onUnit={(id) => setValue("unitId", id, recheck)}
+    <Screen
+      header={<ScreenHeader title={t`Assign homework`} actions={plannedButton} />}
+      footer={<AssignFooter {...state} problem={problem} busy={isSubmitting} />}
+    >
+      <ClassField
+        classes={classes}
+        value={chosen.map(({ id }) => id)}
+        error={problems.classIds}
+        onChange={(classIds) => choose({ classIds })}
       />
-      <DueDateField value={dueDate} onChange={(day) => setValue("dueDate", day)} />
+      <UnitField {...state} textbooks={textbooks} error={problems.unitId || problems.lastUnitId} />
+      {choices.isRun && (
+        <WeekdaysField
+          value={choices.timetable.weekdays}
+          error={problems.weekdays}
+          onChange={(weekdays) => choose({ weekdays })}
+        />
+      )}
+      <DueDateField
+        title={choices.isRun ? t`First date` : t`Due date`}
+        value={choices.firstDate}
+        onChange={(firstDate) => choose({ firstDate })}
+      />
       <ActivitiesField
-        unit={unit}
-        value={activityTypes}
-        error={errors.activityTypes?.message}
-        onChange={(types) => setValue("activityTypes", types, recheck)}
+        units={choices.units}
+        value={choices.activityTypes}
+        error={problems.activityTypes}
+        onChange={(activityTypes) => choose({ activityTypes })}
       />
+      {choices.activityTypes.includes("vocab") && (
+        <VocabModeField value={choices.vocabMode} onChange={(vocabMode) => choose({ vocabMode })} />
+      )}
+      {choices.isRun && <PlanDates {...choices} onChange={(skipDates) => choose({ skipDates })} />}
     </Screen>
   );
 }

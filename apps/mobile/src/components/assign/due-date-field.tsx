@@ -9,11 +9,17 @@ import { formatDay, formatRelativeDay } from "@/utils/dates";
 import { DayPicker } from "./day-picker";
 import { Field } from "./field";
 
-export function DueDateField({ value, onChange }: { value: Day; onChange: (day: Day) => void }) {
+interface DueDateFieldProps {
+  title: string;
+  value: Day;
+  onChange: (day: Day) => void;
+}
+
+export function DueDateField({ title, value, onChange }: DueDateFieldProps) {
   const today = useClockStore((clock) => clock.today);
   const [choosing, setChoosing] = useState(false);
   return (
-    <Field title={t`Due date`}>
+    <Field title={title}>
       <RowGroup>
         <Row
           icon="calendar-outline"
@@ -25,7 +31,7 @@ export function DueDateField({ value, onChange }: { value: Day; onChange: (day: 
       {value < today && (
         <Banner message={t`This date has passed, so the homework will show as overdue.`} />
       )}
-      <Sheet visible={choosing} title={t`Due date`} onClose={() => setChoosing(false)}>
+      <Sheet visible={choosing} title={title} onClose={() => setChoosing(false)}>
         <DayPicker
           value={value}
           onChange={(day) => {

@@ -4,7 +4,7 @@ import { Text } from "@/components/ui/text";
 
 interface FieldProps {
   title: string;
-  error?: string;
+  error?: string | false;
   role?: "group" | "radiogroup";
   children: ReactNode;
 }

@@ -1,6 +1,7 @@
 import { t } from "@lingui/core/macro";
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
+import { AssignmentSheet } from "@/components/planned/assignment-sheet";
 import { IconButton } from "@/components/ui/icon-button";
 import { Row, RowGroup } from "@/components/ui/row-group";
 import { Sheet } from "@/components/ui/sheet";
@@ -12,7 +13,8 @@ import { DueDateDialog, WithdrawDialog, type AssignmentDialogProps } from "./ass
 import { ExportRow } from "./export-row";
 
 type Open =
-  { kind: "menu" } | ({ kind: "dueDate" | "withdraw" } & Omit<AssignmentDialogProps, "onClose">);
+  | { kind: "menu" }
+  | ({ kind: "dueDate" | "end" | "withdraw" } & Omit<AssignmentDialogProps, "onClose">);
 
 interface ClassOptionsProps {
   liveClass: LiveClass;
@@ -31,6 +33,11 @@ export function ClassOptions({ figures, onWithdrawn, ...shown }: ClassOptionsPro
   const close = () => setOpen(undefined);
   const assignments = figures?.assignments ?? [];
 
+  function go(screen: "Gradebook" | "Planned") {
+    close();
+    navigation.navigate(screen, { classId: shown.liveClass.id });
+  }
+
   return (
     <>
       <IconButton
@@ -41,6 +48,12 @@ export function ClassOptions({ figures, onWithdrawn, ...shown }: ClassOptionsPro
       {open?.kind === "menu" && (
         <Sheet visible title={t`Class options`} onClose={close}>
           <RowGroup>
+            <Row icon="grid-outline" label={t`Gradebook`} onPress={() => go("Gradebook")} />
+            <Row
+              icon="calendar-outline"
+              label={t`Planned homework`}
+              onPress={() => go("Planned")}
+            />
             {figures && assignments.length > 0 && (
               <ExportRow {...shown} figures={figures} onPress={close} />
             )}
@@ -71,6 +84,11 @@ export function ClassOptions({ figures, onWithdrawn, ...shown }: ClassOptionsPro
                   }}
                 />
                 <Row
+                  icon="lock-closed-outline"
+                  label={assignment.closed ? t`Excuse or reopen` : t`Excuse or close`}
+                  onPress={() => setOpen({ kind: "end", assignment, detail })}
+                />
+                <Row
                   icon="trash-outline"
                   tone="danger"
                   label={t`Withdraw`}
@@ -82,6 +100,7 @@ export function ClassOptions({ figures, onWithdrawn, ...shown }: ClassOptionsPro
         </Sheet>
       )}
       {open?.kind === "dueDate" && <DueDateDialog {...open} onClose={close} />}
+      {open?.kind === "end" && <AssignmentSheet assignment={open.assignment} onClose={close} />}
       {open?.kind === "withdraw" && (
         <WithdrawDialog
           {...open}

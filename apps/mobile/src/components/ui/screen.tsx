@@ -13,6 +13,8 @@ interface ScreenProps {
   footer?: ReactNode;
   /** Uses a tablet's or desktop's width in place of one column. */
   wide?: boolean;
+  /** Does not scroll: for content that fills the screen and scrolls by itself. */
+  fixed?: boolean;
   onRefresh?: () => void;
   refreshing?: boolean;
 }
@@ -23,6 +25,7 @@ export function Screen({
   header,
   footer,
   wide,
+  fixed,
   onRefresh,
   refreshing = false,
 }: ScreenProps) {
@@ -44,21 +47,25 @@ export function Screen({
     >
       {header && <View className={column}>{header}</View>}
 
-      <FormScrollView
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={{ flexGrow: 1 }}
-        refreshControl={
-          onRefresh && (
-            <RefreshControl
-              refreshing={refreshing}
-              onRefresh={onRefresh}
-              tintColor={colors.secondary}
-            />
-          )
-        }
-      >
-        <View className={`grow gap-3 pb-6 pt-1 ${column}`}>{children}</View>
-      </FormScrollView>
+      {fixed ? (
+        <View className={`flex-1 gap-3 pt-1 md:pb-4 ${column}`}>{children}</View>
+      ) : (
+        <FormScrollView
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={{ flexGrow: 1 }}
+          refreshControl={
+            onRefresh && (
+              <RefreshControl
+                refreshing={refreshing}
+                onRefresh={onRefresh}
+                tintColor={colors.secondary}
+              />
+            )
+          }
+        >
+          <View className={`grow gap-3 pb-6 pt-1 ${column}`}>{children}</View>
+        </FormScrollView>
+      )}
       {footer && (
         <KeyboardStickyView offset={{ opened: tabBarHeight ?? bottomInset }}>
           <View className={`gap-2 bg-background py-3 ${column}`}>{footer}</View>

@@ -25,6 +25,7 @@ const SENTENCES: Record<string, MessageDescriptor> = {
   not_later: msg`Choose a day after the class's due date.`,
   plan_too_large: msg`This plan is too large. Choose fewer classes or units.`,
   range_too_large: msg`This period is too long. Choose a shorter one.`,
+  too_few_meanings: msg`This textbook has too few different meanings to choose from.`,
   too_many_accepted: msg`This question has too many accepted answers.`,
   too_many_recordings: msg`This sentence has too many recordings.`,
   too_much_practice: msg`That was too much practice for one day.`,

@@ -6,7 +6,10 @@ export async function exportClass(
   { liveClass: { name, day, students }, figures, scopeTitle, asOf }: ClassExport,
   timeZone: string,
 ): Promise<void> {
-  const { classCsv, csvFileName } = await import("@/utils/classes/class-csv");
+  const [{ classCsv }, { csvFileName }] = await Promise.all([
+    import("@/utils/classes/class-csv"),
+    import("@/utils/csv"),
+  ]);
   const moment =
     asOf === undefined ? undefined : `${academyDay(asOf, timeZone)} ${academyTime(asOf, timeZone)}`;
   await shareCsv(csvFileName(day, name, scopeTitle), classCsv(students, figures, moment));

@@ -1,5 +1,6 @@
 import { sampleSchool } from "@/testing/sample-school";
-import { classCsv, csvFileName } from "./class-csv";
+import { csvFileName } from "@/utils/csv";
+import { classCsv } from "./class-csv";
 import { liveClassOf } from "./figures";
 
 function maple(firstName = "Mina Kim", asOf = undefined) {

@@ -1,7 +1,7 @@
-import { ACTIVITY_TYPES, EXCEL_CSV, totalsOf } from "@english-homework/core";
+import { ACTIVITY_TYPES, totalsOf } from "@english-homework/core";
 import { t } from "@lingui/core/macro";
-import { stringify } from "csv-stringify/browser/esm/sync";
 import type { Figures, RosterStudent } from "@/types/classes";
+import { toCsv } from "@/utils/csv";
 import { activityName, statusName } from "@/utils/wording";
 import { summariseStudents } from "./student-summary";
 import { sortStudents } from "./student-order";
@@ -17,9 +17,10 @@ export function classCsv(students: RosterStudent[], figures: Figures, asOf?: str
   const age = asOf ? [asOf] : [];
   const lines = sortStudents(summariseStudents(students, figures), "name").flatMap(
     ({ student, activities }) =>
-      figures.assignments.flatMap(({ id, title, textbookTitle, dueDate }) => {
+      figures.assignments.flatMap(({ id, title, textbookTitle, adjustments, ...assignment }) => {
         const rows = activities.filter((row) => row.assignmentId === id);
         if (rows.length === 0) return [];
+        const { dueDate } = adjustments?.find((own) => own.studentId === student.id) ?? assignment;
         const { status, itemsDone, itemsTotal, completion, late } = totalsOf(rows);
         const scores = types.map((type) => rows.find((row) => row.activityType === type)?.score);
         const work = [statusName(status), itemsDone, itemsTotal, completion, late ? t`Yes` : t`No`];
@@ -39,17 +40,5 @@ export function classCsv(students: RosterStudent[], figures: Figures, asOf?: str
     ...types.map((type) => t`${{ activity: activityName(type) }} score`),
     ...age.map(() => t`Figures as of`),
   ];
-  return stringify([header, ...lines], {
-    ...EXCEL_CSV,
-    record_delimiter: "windows",
-    quoted_string: true,
-  });
-}
-
-const MOST_NAME_CHARACTERS = 60;
-
-/** Keeps only the characters that every file system and file address takes. */
-export function csvFileName(...parts: string[]): string {
-  const words = parts.join(" ").match(/[\p{L}\p{M}\p{N}]+/gu) ?? [];
-  return `${[...words.join("-")].slice(0, MOST_NAME_CHARACTERS).join("")}.csv`;
+  return toCsv([header, ...lines]);
 }

@@ -1,0 +1,33 @@
+/** Rows and columns drawn beyond each edge, so that scrolling seldom shows a gap. */
+const SPARE = 3;
+const WIDE_SCREEN = 768;
+
+export type GridSizes = ReturnType<typeof gridSizes>;
+
+/** In pixels. Every cell has a fixed size, so that what is in sight is known without measuring. */
+export function gridSizes(screenWidth: number, textScale: number) {
+  const isWide = screenWidth >= WIDE_SCREEN;
+  const scaled = (size: number) => Math.round(size * Math.max(1, textScale));
+  const figure = scaled(isWide ? 76 : 58);
+  return {
+    name: Math.min(scaled(isWide ? 176 : 104), Math.round(screenWidth * 0.4)),
+    figure,
+    /** Completion, on time and average. */
+    figures: 3 * figure,
+    cell: scaled(isWide ? 96 : 88),
+    heading: scaled(64),
+    row: scaled(52),
+  };
+}
+
+export interface Placed<Item> {
+  item: Item;
+  index: number;
+}
+
+/** The items to draw while `count` of them, from the one at `first`, are in sight. */
+export function shownPart<Item>(items: Item[], first: number, count: number): Placed<Item>[] {
+  const start = Math.max(0, first - SPARE);
+  const shown = items.slice(start, Math.max(0, first) + Math.ceil(count) + SPARE);
+  return shown.map((item, index) => ({ item, index: start + index }));
+}
