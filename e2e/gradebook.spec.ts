@@ -3,7 +3,14 @@ import { academyDay, addDays } from "@english-homework/core";
 import { expectAccessible } from "./support/accessibility";
 import { expect, test } from "./support/fixtures";
 import { homeworkCard } from "./support/student-steps";
-import { mapleClass, openClass, press, sendAnswers, untilLive } from "./support/teacher-steps";
+import {
+  mapleClass,
+  openClass,
+  press,
+  sendAnswers,
+  studentRow,
+  untilLive,
+} from "./support/teacher-steps";
 
 test("the gradebook moves with each answer, and work is excused, extended and closed from it", async ({
   server,
@@ -63,4 +70,9 @@ test("the gradebook moves with each answer, and work is excused, extended and cl
   await expect(card).toBeHidden();
   await press(page, "Undo");
   await expect(card).toBeVisible();
+
+  await press(page, heading);
+  await press(page, "See the class's progress");
+  await expect(studentRow(page, "Jun")).toContainText("Excused");
+  await expect(studentRow(page, "Mina")).toContainText("100%");
 });

@@ -4,6 +4,7 @@ import type { Actor } from "../accounts/profiles";
 import { toHomework, withAssignments } from "../assignments/homework";
 import { findProgress, toProgress } from "../assignments/progress-rows";
 import { selectHomework } from "../assignments/select-homework";
+import { selectWrongAnswers } from "../classes/wrong-answers";
 import type { Context } from "../context";
 import { notFound } from "../http/errors";
 import { withQuotedItems } from "../textbooks/items";
@@ -21,29 +22,21 @@ export async function loadStudentWork(
     .where("id", "=", assignmentId)
     .executeTakeFirstOrThrow(notFound);
   await requireTeacherOf(db, classId, teacher.id);
-  const row = await withAssignments(selectHomework(db))
-    .innerJoin("users", "users.id", "homework.studentId")
-    .select(["users.displayName", "users.englishName", "enrolments.leftAt"])
+  const own = selectHomework(db)
     .where("homework.assignmentId", "=", assignmentId)
     .where("homework.studentId", "=", studentId)
-    .where("assignments.withdrawnAt", "is", null)
+    .where("assignments.withdrawnAt", "is", null);
+  const row = await withAssignments(own)
+    .innerJoin("users", "users.id", "homework.studentId")
+    .select(["users.displayName", "users.englishName", "enrolments.leftAt"])
     .executeTakeFirstOrThrow(notFound);
 
   const { rows: started } = await findProgress(db, key);
   const today = academyDay(now(), teacher.timeZone);
   const homework = toHomework(row, studentId, started.map(toProgress), today);
-  const wrong = await db
-    .selectFrom("attempts")
-    .select(["id", "assignmentId", "activityType", "itemId", "answer", "score", "createdAt"])
-    .where(({ and, eb, lit }) =>
-      // Literals, so that the partial index applies.
-      and(key)
-        .and(eb("counted", "=", lit(1)))
-        .and(eb("correct", "=", lit(0))),
-    )
-    .orderBy("seq")
+  const wrong = await selectWrongAnswers(own)
+    .select(["attempts.id", "attempts.score", "attempts.createdAt"])
     .execute();
-  const owed = new Set(homework.activities.map(({ activityType }) => activityType));
   return {
     ...homework,
     classDueDate,
@@ -55,9 +48,7 @@ export async function loadStudentWork(
     },
     wrongItems: await withQuotedItems(
       db,
-      wrong
-        .filter(({ activityType }) => owed.has(activityType))
-        .map((row) => ({ ...row, flagged: isFlaggedWhenWrong(row.activityType) })),
+      wrong.map((row) => ({ ...row, flagged: isFlaggedWhenWrong(row.activityType) })),
     ),
   };
 }

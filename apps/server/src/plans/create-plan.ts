@@ -16,10 +16,7 @@ import type { Context } from "../context";
 import type { Database } from "../db/database";
 import { writeTransaction } from "../db/transactions";
 import { recordClassChange } from "../events/changes";
-import { ApiError, badRequest } from "../http/errors";
-
-/** Keeps every date of the longest plan, a weekly one with every skip, within four-digit years. */
-const FIRST_DATES = { from: "1900-01-01", to: "9900-01-01" };
+import { ApiError } from "../http/errors";
 
 type Teacher = Pick<Profile, "id" | "academyId">;
 export type PlanChoices = ReturnType<typeof choicesOf>;
@@ -49,9 +46,6 @@ export async function createPlan(
   if (choices.classIds.length * choices.unitIds.length > MAX_PLAN_ASSIGNMENTS) {
     const message = `A plan makes at most ${MAX_PLAN_ASSIGNMENTS} assignments`;
     throw new ApiError(400, "plan_too_large", message);
-  }
-  if (choices.firstDate < FIRST_DATES.from || choices.firstDate > FIRST_DATES.to) {
-    throw badRequest("firstDate: too far from today");
   }
 
   const planned = await writeTransaction(db, async (trx) => {

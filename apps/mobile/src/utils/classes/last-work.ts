@@ -15,6 +15,7 @@ function trouble({ stuckOn }: StudentSummary): string | undefined {
 /** What a student last did and when, and what they are stuck on. */
 export function describeLastWork(summary: StudentSummary, now: number, timeZone: string): string {
   const { student, activities, status, stuckOn, lastActivity: last } = summary;
+  if (summary.excused) return t`Excused`;
   if (!last) {
     const lastAnswer =
       student.lastAnswerAt &&

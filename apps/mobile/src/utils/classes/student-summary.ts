@@ -13,6 +13,8 @@ import type { Figures, RosterStudent } from "@/types/classes";
 export interface StudentSummary extends Totals {
   student: RosterStudent;
   activities: Progress[];
+  /** They have no activities because the teacher excused them. */
+  excused: boolean;
   /** The mean of their finished activities. */
   score: number | null;
   /** The latest activity that they need help with, if any. */
@@ -21,6 +23,8 @@ export interface StudentSummary extends Totals {
 }
 
 const NO_ACTIVITIES: Progress[] = [];
+/** Also none, but a list of its own, so that its summary is remembered apart. */
+const EXCUSED: Progress[] = [];
 
 // An unchanged student keeps one StudentSummary, by which their row knows not to redraw.
 const remembered = new WeakMap<RosterStudent, WeakMap<Progress[], StudentSummary>>();
@@ -30,6 +34,7 @@ function summariseStudent(student: RosterStudent, activities: Progress[]): Stude
   const summary = summaries.get(activities) ?? {
     ...totalsOf(activities),
     student,
+    excused: activities === EXCUSED,
     score: meanScoreOf(activities),
     activities,
     stuckOn: lastUpdated(activities.filter(needsHelpWith)),
@@ -40,8 +45,13 @@ function summariseStudent(student: RosterStudent, activities: Progress[]): Stude
 }
 
 export function summariseStudents(students: RosterStudent[], figures: Figures): StudentSummary[] {
+  const adjustments = figures.assignments.flatMap((assignment) => assignment.adjustments ?? []);
+  const isExcused = (id: string) => adjustments.some((own) => own.studentId === id && own.excused);
   return students.map((student) =>
-    summariseStudent(student, figures.activities[student.id] ?? NO_ACTIVITIES),
+    summariseStudent(
+      student,
+      figures.activities[student.id] ?? (isExcused(student.id) ? EXCUSED : NO_ACTIVITIES),
+    ),
   );
 }
 
