@@ -42,6 +42,9 @@ describe("two ways to write the same words", () => {
     Check your email. | Check your e-mail. | Check your e mail.
     J. K. Rowling has a Ph.D. | JK Rowling has a PhD | j.k. rowling has a phd
     I watch TV in the U.S.A. | I watch T.V. in the USA | i watch tv in the U. S. A.
+    I paid by cheque. | I paid by check.
+    I paid by check for a two-story house. | I paid by cheque for a two-storey house.
+    It is 10 in. long. | It is ten inches long.
     It's O.K. | It's okay. | it's ok
     Dr. Lee lives on Main St. | Doctor Lee lives on Main Street. | dr lee lives on main st
     Mrs. Park saw Mt. Halla and St. Paul. | Missus Park saw Mount Halla and Saint Paul.
@@ -150,6 +153,8 @@ describe("contractions", () => {
     Do not run. | Don't run.
     It is called a gimbap. | It's called a gimbap.
     I am 13. | I'm thirteen.
+    The weather is nice today. | The weather's nice today.
+    Isn't Tom here? | Is Tom not here?
     `).flatMap(([a, b]) => [
       [a, b],
       [b, a],
@@ -178,6 +183,10 @@ describe("contractions", () => {
     This is mine. | This's mine.
     Don't you like it? | Do not you like it?
     I am not late. | I amn't late.
+    You are kind, and I am too. | You are kind, and I'm too.
+    I know where it is now. | I know where it's now.
+    Please let us know. | Please let's know.
+    I won't go. | I willn't go.
     He was here. | He's here.
     I do not know. | I dont know.
     `),

@@ -1,4 +1,4 @@
-import { isDeterminer, placeOf, type Phrase, type Place } from "./saying/place";
+import { isCapitalised, isDeterminer, placeOf, type Phrase, type Place } from "./saying/place";
 import { firstOfGroups, wordSet } from "./word-set";
 
 const IRREGULAR_NEGATIVES = new Map(firstOfGroups("can/ca will/wo shall/sha"));
@@ -28,7 +28,8 @@ const AFTER_A_VERB =
   from under with here there been got going`);
 const PREDICATES =
   wordSet(`very really happy sad angry hungry thirsty sick tall short big small nice
-  good great fine kind busy late ready hot cold warm sunny cute beautiful delicious right wrong`);
+  good great fine kind busy late ready hot cold warm sunny cute beautiful delicious right wrong today
+  now outside`);
 
 const isParticiple = (key: string) =>
   PARTICIPLES.has(key) || UNCHANGED.has(key) || (key.endsWith("ed") && !PLAIN_VERBS_IN_ED.has(key));
@@ -36,9 +37,17 @@ const isParticiple = (key: string) =>
 /** The keys after a word, up to the next punctuation. */
 function restOfClause({ words, index }: Place): string[] {
   const keys = [];
-  for (let at = index, next; keys.length < 8 && (next = placeOf(words, at)?.next); at++)
-    keys.push(next);
+  for (const { key, gapBefore } of words.slice(index + 1, index + 9)) {
+    if (!/^(-|\s+["'(]?)$/.test(gapBefore)) break;
+    keys.push(key);
+  }
   return keys;
+}
+
+/** A verb with nothing of its own after it can't be shortened: "Yes, I am", "where it is now". */
+function isStressed({ previous }: Place, rest: string[]): boolean {
+  const asides = /^(wh|how$)/.test(previous) ? /^(too|now|today)$/ : /^too$/;
+  return rest.every((key) => asides.test(key));
 }
 
 function mayBePossessive(place: Place, host: string, rest: string[]): boolean {
@@ -58,8 +67,7 @@ function mayBePossessive(place: Place, host: string, rest: string[]): boolean {
  */
 function verbsFor(place: Place, host: string, ending: string, isModel: boolean): string[] {
   const rest = restOfClause(place);
-  // A verb that ends its clause is stressed, and can't be shortened: "Yes, I am."
-  if (rest.length === 0 && !AUXILIARIES.has(host)) return [];
+  if (isStressed(place, rest) && !AUXILIARIES.has(host)) return [];
   const isQuestion = /^(wh|how)/.test(host);
   const [verb = "", after = ""] = rest.filter(
     (key, at) => !ADVERBS.has(key) && !(isQuestion && at === 0 && SUBJECTS.has(key)),
@@ -73,7 +81,7 @@ function verbsFor(place: Place, host: string, ending: string, isModel: boolean):
     case "ll":
       return /^(i|we)$/.test(host) ? ["will", "shall"] : ["will"];
     case "ve":
-      return isPerfect || AUXILIARIES.has(host) ? ["have"] : [];
+      return isModel || isPerfect || AUXILIARIES.has(host) ? ["have"] : [];
     case "d":
       if (!isPerfect && verb !== "better") return ["would"];
       return UNCHANGED.has(verb) ? ["had", "would"] : ["had"];
@@ -90,11 +98,13 @@ function verbsFor(place: Place, host: string, ending: string, isModel: boolean):
   }
 }
 
-function negative(stem: string, { previous, next }: Place): Phrase[] {
+function negative(stem: string, { words, index, previous, next }: Place): Phrase[] {
   const verb = IRREGULAR_NEGATIVES.get(stem) ?? stem;
-  if (!AUXILIARIES.has(verb)) return [];
+  if (!AUXILIARIES.has(verb) || /^(can|will|shall)$/.test(stem)) return [];
   // "Don't you see?" is "Do you not see?", never "Do not you see?"
-  const isInverted = SUBJECTS.has(next) && /^(why|but|and|so|)$/.test(previous);
+  const isInverted =
+    (SUBJECTS.has(next) || (next !== "" && isCapitalised(words[index + 1]))) &&
+    /^(why|but|and|so|)$/.test(previous);
   if (!isInverted) return [{ length: 1, ways: [`${verb} not`] }];
   return [{ length: 2, ways: [`${next === "i" && verb === "are" ? "am" : verb} ${next} not`] }];
 }
@@ -104,7 +114,9 @@ export function longForms(place: Place, isModel: boolean): Phrase[] {
   const [, host, ending] = /^([a-z]+)'([a-z]+)$/.exec(place.word.key) ?? [];
   if (!host || !ending) return [];
   if (ending === "t") return host.endsWith("n") ? negative(host.slice(0, -1), place) : [];
-  if (place.word.key === "let's") return [{ length: 1, ways: ["let us"] }];
+  // "Please let us know" asks for leave, which "let's" never does.
+  if (host === "let")
+    return ending === "s" && place.previous !== "please" ? [{ length: 1, ways: ["let us"] }] : [];
   const ways = verbsFor(place, host, ending, isModel).map((verb) => `${host} ${verb}`);
   // "she's not" meets "she isn't" only as a whole.
   const negated =

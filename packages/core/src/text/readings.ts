@@ -4,7 +4,7 @@ import { soundOf } from "./homophones";
 import { reorderedDate } from "./saying/dates";
 import { letterByLetter, placeOf, type Phrase, type Place } from "./saying/place";
 import { phraseAt, waysToSay } from "./saying/say-text";
-import { broaderSpelling } from "./spellings";
+import { spellingInSense } from "./spellings";
 import { keyOf, type Word } from "./words";
 
 /** Which differences count depends on the activity. */
@@ -60,7 +60,7 @@ function phrasesAt(place: Place, comparison: Comparison, isModel: boolean) {
   const { key, text } = place.word;
   const otherForms = [
     OPEN_FORMS.get(key),
-    isModel ? broaderSpelling(key) : undefined,
+    isModel ? spellingInSense(key, place.words) : undefined,
     /^[A-Z]{2,5}$/.test(text) ? letterByLetter(text) : undefined,
   ];
   return [

@@ -14,17 +14,27 @@ const UNLISTED = `okay/ok mom/mum moms/mums mommy/mummy math/maths learned/learn
   snowplows/snowploughs mustachioed/moustachioed eon/aeon kimchi/gimchi kimbap/gimbap`;
 
 /**
- * The American spelling is also another word, which the British one is not: `check` is right for
- * `cheque`, but "cheque your answer" is wrong.
+ * These pairs meet in one sense only: `check` is right for `cheque`, but "cheque your answer" is
+ * wrong. The pattern finds that sense in a sentence that has the American spelling.
  */
-const NARROWER_IN_BRITISH = new Map(
-  firstOfGroups(`check/cheque checks/cheques story/storey stories/storeys curb/kerb curbs/kerbs
-    draft/draught drafts/draughts`),
+const ONE_SENSE = [
+  {
+    pairs: "check/cheque checks/cheques",
+    sense: /\b(by|a|\w+'s) check\b(?! mark)|\b(cash|write|wrote) \w* ?checks?\b/,
+  },
+  {
+    pairs: "story/storey stories/storeys",
+    sense: /\bstor(y|ies) (house|building|tower|tall|high)|\b(house|building|tower) has \S+ stor/,
+  },
+  { pairs: "curb/kerb curbs/kerbs", sense: /\b(a|the) curb/ },
+  { pairs: "draft/draught drafts/draughts", sense: /\b(cold|door|window|beer)\b/ },
+].flatMap(({ pairs, sense }) =>
+  firstOfGroups(pairs).map(([british, american]) => ({ british, american, sense })),
 );
 
 const AMERICAN = new Map(
   [...Object.entries(britishSpellings), ...firstOfGroups(UNLISTED)].filter(
-    ([british]) => !MISPAIRED.has(british) && !NARROWER_IN_BRITISH.has(british),
+    ([british]) => !MISPAIRED.has(british) && !ONE_SENSE.some((pair) => pair.british === british),
   ),
 );
 
@@ -34,5 +44,9 @@ export function commonSpelling(word: string): string {
   return (AMERICAN.get(stem) ?? stem) + word.slice(stem.length);
 }
 
-/** A spelling that is right for this word of a model answer, though not the other way round. */
-export const broaderSpelling = (key: string): string | undefined => NARROWER_IN_BRITISH.get(key);
+/** The other spelling of a model answer's word, where it has one in only one of its senses. */
+export function spellingInSense(key: string, sentence: readonly { key: string }[]) {
+  const pair = ONE_SENSE.find(({ british, american }) => key === british || key === american);
+  if (!pair || key === pair.british) return pair?.american;
+  return pair.sense.test(sentence.map((word) => word.key).join(" ")) ? pair.british : undefined;
+}

@@ -30,5 +30,5 @@ export function describeResult(activity: StudentProgress, vocabMode: VocabMode =
 
   const near = results.filter((result) => !result.correct && result.score >= GOOD_SCORE).length;
   const exact = t`${right} of ${total} right the first time`;
-  return { praise, tally: dotted(exact, near > 0 && t`${near} close`) };
+  return { praise, tally: dotted(exact, near > 0 && t`${near} nearly right`) };
 }

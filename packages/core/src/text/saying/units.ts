@@ -87,8 +87,11 @@ export function units(place: Place): string[] {
     return [word.key === "c" ? "Celsius" : "Fahrenheit"];
   }
   if (!UNITS.has(word.key) || !(isNumber(previous) || UNMISTAKABLE.has(word.key))) return [];
-  // These are units only when written on to the number: "put 3 in it", "2 T-shirts", "9 p m".
-  if (/^(in|t|p)$/.test(word.key)) return [];
+  // Standing apart, these are seldom units: "put 3 in it", "2 T-shirts", "9 p m".
+  const isLength = /^(tall|long|wide|high|deep|thick)$/.test(words[index + 1]?.key ?? "");
+  const isInches =
+    word.key === "in" && (words[index - 2]?.key === "ft" || (isLength && word.gapAfter === ". "));
+  if (/^(in|t|p)$/.test(word.key) && !isInches) return [];
   const beforeAmount = placeOf(words, index - 1)?.previous ?? "";
   // "twenty-one km" is plural, though it ends in "one".
   const amount = isNumber(beforeAmount) ? "" : previous;
