@@ -57,6 +57,9 @@ export function TypedFeedback(props: TypedFeedbackProps) {
       note={note}
       onNext={onNext}
     >
+      {outcome === "punctuation" && (
+        <Text variant="label">{t`Your teacher will see your sentence.`}</Text>
+      )}
       <FeedbackLine label={t`Model answer`}>
         <MarkedText
           variant={isLongSentence(english) ? "body" : "section"}
