@@ -161,6 +161,27 @@ describe("accepting an answer", () => {
   });
 });
 
+test("an accepted spelling can finish a word test, and undoing it opens the test again", async () => {
+  const group = await correctedClass(server);
+  const { teacher, student, unit } = group;
+  const [rain, umbrella] = unit.words;
+  const spelling = await group.assign({ activityTypes: ["vocab"], vocabMode: "spell" });
+  const { answer, accept, row } = group.on(spelling, teacher);
+  await answer(student, "vocab", [rain, "rain"], [umbrella, "parasol"]);
+  const was = await row(student, "vocab");
+  const finishes = async () =>
+    (await call(teacher, "GET", `/classes/${group.class.id}/activity`)).body.filter(
+      ({ kind }) => kind === "finished",
+    );
+
+  const { id } = await accept("vocab", umbrella, "parasol");
+  expect(await row(student, "vocab")).toMatchObject({ status: "done", score: 100 });
+  expect(await finishes()).toMatchObject([{ score: 100 }]);
+  await call(teacher, "DELETE", `/accepted-answers/${id}`);
+  expect(await row(student, "vocab")).toEqual({ ...was, revision: was.revision + 2 });
+  expect(await finishes()).toEqual([]);
+});
+
 test("flagged compositions wait, commonest first, until accepted or kept as wrong", async () => {
   const group = await correctedClass(server, { students: 5 });
   const { teacher, students, assignment, tea, walk, answer, accept } = group;
@@ -180,6 +201,8 @@ test("flagged compositions wait, commonest first, until accepted or kept as wron
   });
   expect(await waiting("?limit=1")).toMatchObject({ total: 2, answers: [{ answer: VALID }] });
 
+  await call(teacher, "POST", `/assignments/${assignment.id}/close`);
+  expect(await waiting()).toMatchObject({ total: 2 });
   await accept("composition", tea, VALID);
   const before = await group.stored();
   const { body: kept } = await call(teacher, "POST", `/assignments/${assignment.id}/kept-answers`, {

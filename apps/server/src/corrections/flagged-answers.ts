@@ -12,6 +12,7 @@ import type { Actor } from "../accounts/profiles";
 import { selectCurrentHomework } from "../assignments/homework";
 import { groupAnswers, selectWrongAnswers } from "../classes/wrong-answers";
 import type { Context } from "../context";
+import type { Database } from "../db/database";
 import { withQuotedItems } from "../textbooks/items";
 
 const keyOf = (row: { assignmentId: string; itemId: string; answer: string }) =>
@@ -26,22 +27,25 @@ export async function listFlaggedAnswers(
   const classIds = (await selectTaughtClasses(db, teacher.id).execute()).map(({ id }) => id);
   if (classIds.length === 0) return { total: 0, answers: [] };
   const since = addDays(academyDay(now(), teacher.timeZone), -FLAGGED_DAYS);
-  const recent = selectCurrentHomework(db)
-    .where("homework.classId", "in", classIds)
-    .where("homework.shownUntil", ">=", since);
-
-  const [wrong, kept] = await Promise.all([
-    selectWrongAnswers(recent).where("attempts.activityType", "=", "composition").execute(),
-    db
-      .selectFrom("corrections")
-      .select(["assignmentId", "itemId", "answer"])
-      .where("assignmentId", "in", recent.select("homework.assignmentId"))
-      .where("kind", "=", "kept")
-      .where("activityType", "=", "composition")
-      .execute(),
-  ]);
-  const judged = new Set(kept.map(keyOf));
-  const waiting = wrong.filter((row) => !judged.has(keyOf(row)));
+  const current = selectCurrentHomework(db);
+  const recent = [
+    // Closed homework leaves Today with no last day, so it is found by when it was closed.
+    current.where("assignments.classId", "in", classIds).where("assignments.closedAt", ">=", since),
+    current.where("homework.classId", "in", classIds).where("homework.shownUntil", ">=", since),
+  ];
+  const wrong = [];
+  const kept = [];
+  for (const homework of recent) {
+    const compositions = selectWrongAnswers(homework).where(
+      "attempts.activityType",
+      "=",
+      "composition",
+    );
+    wrong.push(await compositions.execute());
+    kept.push(await listKept(db, homework));
+  }
+  const judged = new Set(kept.flat().map(keyOf));
+  const waiting = wrong.flat().filter((row) => !judged.has(keyOf(row)));
 
   // Of equally common answers, those to the latest homework come first.
   const groups = [...groupBy(waiting, ({ itemId }) => itemId)]
@@ -50,4 +54,14 @@ export async function listFlaggedAnswers(
     .filter(({ answer }) => hasWords(answer))
     .sort((a, b) => b.studentIds.length - a.studentIds.length);
   return { total: groups.length, answers: await withQuotedItems(db, groups.slice(0, limit)) };
+}
+
+function listKept(db: Database, homework: ReturnType<typeof selectCurrentHomework>) {
+  return db
+    .selectFrom("corrections")
+    .select(["assignmentId", "itemId", "answer"])
+    .where("assignmentId", "in", homework.select("homework.assignmentId"))
+    .where("kind", "=", "kept")
+    .where("activityType", "=", "composition")
+    .execute();
 }
