@@ -76,7 +76,7 @@ export function ClassOptions({ figures, onWithdrawn, ...shown }: ClassOptionsPro
                   onPress={() => setOpen({ kind: "dueDate", assignment, detail })}
                 />
                 <Row
-                  icon="pencil-outline"
+                  icon="build-outline"
                   label={t`Fix the textbook`}
                   onPress={() => {
                     close();

@@ -13,7 +13,7 @@ export function FixButton({ item: { id: itemId, english }, assignmentId }: FixBu
   const navigation = useNavigation();
   return (
     <IconButton
-      icon="pencil-outline"
+      icon="build-outline"
       label={t`Fix the textbook: ${english}`}
       onPress={() => navigation.navigate("FixItem", { assignmentId, itemId })}
       className="-my-3 -mr-3.5"
