@@ -40,6 +40,8 @@ export function featuresFor(
     likelihood: likelihoodOf(word),
     prior: priorOf(word),
     soundsMissed: word.soundsMissed,
+    noSoundHeard: Number(word.soundsMissed === 1),
+    noWordHeard: Number(word.heard.length === 0),
     logLetters: Math.log(Math.max(1, lettersOf(word.inWords).length)),
     ...ofTake,
   });

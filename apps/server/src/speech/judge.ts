@@ -35,7 +35,9 @@ export function verdictOn(part: ExaminedPart, { weights, threshold, floor }: Jud
     return wasSaid ? "clear" : "missed";
   }
   if (logProbability < floor || logOddsOf(features, weights) < threshold) return "missed";
-  return logProbability < UNCLEAR_BELOW ? "unclear" : "clear";
+  if (logProbability >= UNCLEAR_BELOW) return "clear";
+  // With no trace in the transcript either, it was left out.
+  return features.noWordHeard && features.noSoundHeard ? "missed" : "unclear";
 }
 
 /** Quotes and brackets are left out, since their other halves may be. */
@@ -48,14 +50,16 @@ const spell = (words: Word[] = []) =>
 
 /** The sentence's own words where they are accepted, and elsewhere what was plainly heard. */
 export function judge({ parts, added }: Examined, judgement: Judgement): Recognition {
-  const judged = parts.map((part) => ({ ...part, verdict: verdictOn(part, judgement) }));
+  const judged = parts.map((part) => ({ part, verdict: verdictOn(part, judgement) }));
   const pieces = judged.map(
-    ({ verdict, heard, written, writtenGap }, at) =>
+    ({ verdict, part: { heard, written, writtenGap } }, at) =>
       spell(added[at]) + (verdict === "missed" ? spell(heard) : followedBy(written, writtenGap)),
   );
   return {
     // The app sends this text back as its answer, which has a limit.
     recognisedText: (pieces.join("") + spell(added.at(-1))).slice(0, MAX_ANSWER_LENGTH).trim(),
-    unclearWords: judged.flatMap((part) => (part.verdict === "unclear" ? part.wordIndexes : [])),
+    unclearWords: judged.flatMap(({ part, verdict }) =>
+      verdict === "unclear" ? part.wordIndexes : [],
+    ),
   };
 }
