@@ -187,3 +187,40 @@ test("check 9: only its owner and the class's teacher can play a recording, sent
     [page, teacherPage].map((viewer) => expectToPlay(viewer, () => button(viewer, "Play").click())),
   );
 });
+
+test("on a small phone a take is submitted and left, and the teacher passes it", async ({
+  server,
+  school,
+  openApp,
+}) => {
+  await school.assign({ activityTypes: ["speaking"] });
+  const page = await openApp(school.student, { ...ALLOWED, viewport: { width: 375, height: 667 } });
+  await openSpeaking(page);
+  await say(page, HALF_RIGHT);
+  await expect(button(page, "Submit to teacher")).toBeInViewport({ ratio: 1 });
+  await expect(page.getByTestId("missed-words").getByRole("button")).toHaveText([
+    /green/,
+    /apples/,
+  ]);
+  const sound = page.waitForResponse(/\/words\/3\/audio/);
+  await page.getByTestId("sentence").getByText("apples").click();
+  expect((await sound).status()).toBe(200);
+  await expectToPlay(page, () => button(page, "My take").click());
+
+  await button(page, "Submit to teacher").click();
+  await expect(page.getByText("Take 1 is with your teacher.")).toBeVisible();
+  await page.goBack();
+  const attempts = () =>
+    server.context.db.selectFrom("attempts").select(["score", "unheard"]).execute();
+  await expect.poll(attempts).toEqual([{ score: 50, unheard: 0 }]);
+
+  const teacherPage = await openApp(school.teacher);
+  await teacherPage.getByRole("tab", { name: "Review, 1 waiting" }).click();
+  await teacherPage.getByRole("button", { name: /^Pass this sentence/ }).click();
+  await expect(teacherPage.getByText("Passed with 100")).toBeVisible();
+  await expect(teacherPage.getByText("Score not checked")).toBeHidden();
+  await expectAccessible(teacherPage);
+  expect(await attempts()).toMatchObject([{ score: 100 }]);
+  await teacherPage.getByRole("button", { name: /^Undo the pass/ }).click();
+  await expect.poll(attempts).toMatchObject([{ score: 50 }]);
+});

@@ -7,6 +7,7 @@ import type { SyncFacts } from "@/utils/homework/sync-status";
 import { useOnline } from "./use-online";
 import { useSession } from "./use-session";
 import { useUnsentRecordings } from "./use-unsent-recordings";
+import { useWaitingTakes } from "./use-waiting-takes";
 
 export function useSyncFacts(): SyncFacts {
   const { now, today, timeZone } = useClockStore();
@@ -20,6 +21,7 @@ export function useSyncFacts(): SyncFacts {
     polling,
     waiting: waiting + recordings.length - refusedRecordings,
     setAside: setAside.length + refusedRecordings,
+    unfinished: useWaitingTakes().count,
     unreadable,
     sentToday: sentAt !== null && academyDay(sentAt, timeZone) === today,
     updated: fetchedAt === null ? null : formatMoment(fetchedAt, now, timeZone),

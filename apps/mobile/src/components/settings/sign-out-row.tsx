@@ -4,6 +4,7 @@ import { ConfirmDialog } from "@/components/ui/confirm-dialog";
 import { Row } from "@/components/ui/row-group";
 import { useSession } from "@/hooks/use-session";
 import { useUnsentRecordings } from "@/hooks/use-unsent-recordings";
+import { useWaitingTakes } from "@/hooks/use-waiting-takes";
 import { useOutboxStore } from "@/stores/homework-store";
 import { countUnsent, sendBeforeSignOut, signOut } from "@/stores/session-store";
 import { showToast } from "@/stores/toast-store";
@@ -29,6 +30,13 @@ const warnOfRejected = (rejected: number) =>
       "Your academy could not accept # items, and waiting will not change that. Signing out deletes them.",
   });
 
+const warnOfTakes = (sentences: number) =>
+  plural(sentences, {
+    one: "Signing out deletes your takes of # sentence. To send their score, open Speaking and tap Next.",
+    other:
+      "Signing out deletes your takes of # sentences. To send their scores, open Speaking and tap Next.",
+  });
+
 export function SignOutRow() {
   const session = useSession();
   const [busy, setBusy] = useState(false);
@@ -40,9 +48,11 @@ export function SignOutRow() {
   const rejected =
     useOutboxStore((outbox) => outbox.setAside.length) +
     queued.filter(({ refusal }) => refusal).length;
-  const sendable = unsent - rejected;
+  const unfinished = useWaitingTakes().count;
+  const sendable = unsent - rejected - unfinished;
   const message = [
     sendable > 0 && WARNINGS[session.user.role](sendable),
+    unfinished > 0 && warnOfTakes(unfinished),
     rejected > 0 && warnOfRejected(rejected),
   ];
 

@@ -9,6 +9,7 @@ import { useUnsentWork } from "@/hooks/use-unsent-work";
 import { explainSetAside } from "@/services/sending/set-aside-wording";
 import type { SyncFacts } from "@/utils/homework/sync-status";
 import { activityName } from "@/utils/wording";
+import { WaitingTakes } from "./waiting-takes";
 
 type UnsentGroup = ReturnType<typeof useUnsentWork>["waiting"];
 
@@ -68,13 +69,14 @@ export function UnsentList({ facts }: { facts: SyncFacts }) {
           <Button variant="secondary" icon="arrow-up" label={t`Try now`} onPress={sendNow} />
         </>
       )}
+      {facts.unfinished > 0 && <WaitingTakes />}
       {facts.setAside > 0 && (
         <>
           <UnsentRows title={t`Could not be sent`} {...setAside} />
           <Button variant="secondary" label={t`Clear this list`} onPress={clearSetAside} />
         </>
       )}
-      {facts.waiting + facts.setAside === 0 && !facts.unreadable && (
+      {facts.waiting + facts.unfinished + facts.setAside === 0 && !facts.unreadable && (
         <EmptyState
           icon="checkmark-done"
           tone="done"

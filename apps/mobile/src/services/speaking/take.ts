@@ -2,6 +2,7 @@ import { TAKE_LIMIT_MS } from "@english-homework/core";
 import { toApiError } from "@/services/api/api-error";
 import { audioFiles } from "@/services/audio/audio-files";
 import { playback } from "@/services/audio/playback";
+import { serverNow } from "@/services/clock";
 import { onLeavingForeground } from "@/services/foreground";
 import { newId } from "@/services/ids";
 import type { UserSession } from "@/services/session/user-session";
@@ -98,7 +99,12 @@ export function startTake(
     const id = newId();
     const audioName = audioPrefix + id + recorded.extension;
     const outcome = await score(
-      { id, audioName, durationMs: recorded.durationMs, recordedAt: new Date().toISOString() },
+      {
+        id,
+        audioName,
+        durationMs: recorded.durationMs,
+        recordedAt: new Date(serverNow()).toISOString(),
+      },
       recorded.uri,
     ).catch((error: unknown): TakeOutcome => ({ uncounted: reasonFor(error) }));
     await Promise.allSettled([

@@ -34,7 +34,15 @@ function describeBatch(row: FeedRow): FeedLine {
   };
 }
 
+/** A speaking score still counts when the server heard no such take, but the teacher is told. */
 export function describeFeedRow(row: FeedRow): FeedLine {
+  const line = describeWork(row);
+  if (!row.some(({ kind, unheard }) => unheard && kind !== "finished")) return line;
+  const what = dotted(line.what, t`speaking score not checked`);
+  return { ...line, what, icon: "ear-outline", tone: "warning" };
+}
+
+function describeWork(row: FeedRow): FeedLine {
   if (row.length > 1) return describeBatch(row);
   const [{ kind, activityType, item, answer, correct, score, practice, accepted }] = row;
   const activity = activityName(activityType);

@@ -10,6 +10,8 @@ export interface SyncFacts {
   waiting: number;
   /** Those that were rejected for good. */
   setAside: number;
+  /** Sentences with takes that wait for the student to come back. */
+  unfinished: number;
   unreadable: boolean;
   /** Whether the server acknowledged an answer today. */
   sentToday: boolean;
@@ -41,6 +43,9 @@ export function syncStatusOf(facts: SyncFacts): SyncStatus {
       ...offline,
       label: updated ? t`Offline · updated ${{ moment: updated }}` : t`Offline`,
     };
+  if (facts.unfinished > 0) {
+    return { label: t`Takes not sent yet`, icon: "mic-outline", tone: "warning" };
+  }
   if (facts.polling && updated) {
     return {
       label: t`Not live · updated ${{ moment: updated }}`,
