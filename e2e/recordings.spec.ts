@@ -67,7 +67,7 @@ test("a typed comment outlasts a new arrival, a failed save and a reload", async
 }) => {
   const { id } = await submit(0);
   const page = await openApp(school.teacher, { viewport: { width: 320, height: 568 } });
-  await page.getByRole("tab", { name: "Review" }).click();
+  await page.getByRole("tab", { name: /^Review\b/ }).click();
   const card = cardOf(page, "It's raining.");
   await card.getByLabel("Comment for").fill(COMMENT);
 
@@ -125,4 +125,39 @@ test("My Recordings: offline with no copy, empty, live, and offline with one", a
   await card.getByRole("button", { name: "Play" }).click();
   await expect(card).toContainText("The sound didn't play");
   await expectAccessible(page);
+});
+
+test("a queue takes one tap for each recording, and a sent comment can be put right", async ({
+  server,
+  school,
+  submit,
+  openApp,
+}) => {
+  const recordings = [await submit(0), await submit(1), await submit(2)];
+  const other = await server.make.class(school.teacher, [], "Zelkova");
+  const page = await openApp(school.teacher);
+  await page.getByRole("tab", { name: /^Review\b/ }).click();
+  const cards = page.getByTestId("recording");
+  await page.getByRole("radio", { name: other.name }).click();
+  await expect(page.getByText("Nothing to review")).toBeVisible();
+  await page.getByRole("radio", { name: school.class.name }).click();
+
+  await cards.first().getByRole("button", { name: "Play" }).click();
+  await cards.first().getByLabel("Comment for").fill("Well read");
+  for (const [index, button] of ["Mark reviewed", "Well read"].entries()) {
+    const nextPlays = page.waitForRequest(`**/recordings/${recordings[index + 1].id}/playback`);
+    await cards.first().getByRole("button", { name: button }).click();
+    await nextPlays;
+    await expect(cards).toHaveCount(2 - index);
+  }
+  await expectAccessible(page);
+
+  await page.getByRole("tab", { name: "Reviewed" }).click();
+  await expect(cards).toHaveText([/Well read/, /Well read/]);
+  await cards.first().getByRole("button", { name: "Change comment" }).click();
+  await cards.first().getByLabel("Comment for").fill("A little slower");
+  await cards.first().getByRole("button", { name: "Save comment" }).click();
+  await expect(cards.first().getByRole("button", { name: "Change comment" })).toBeVisible();
+  const { body } = await server.call(school.student, "GET", `/recordings/${recordings[1].id}`);
+  expect(body.comment).toBe("A little slower");
 });

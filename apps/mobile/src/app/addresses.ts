@@ -34,6 +34,7 @@ const SCREENS: Record<Role, PathConfigMap<StackParams>> = {
         Settings: "app/settings",
       },
     },
+    ParentReports: "app/classes/:classId/parent-reports",
     Gradebook: "app/classes/:classId/gradebook",
     Planned: "app/classes/:classId/planned",
     StudentWork: "app/students/:studentId/assignments/:assignmentId",

@@ -21,6 +21,7 @@ import { FlaggedScreen } from "@/screens/flagged-screen";
 import { HistoryScreen } from "@/screens/history-screen";
 import { MistakesScreen } from "@/screens/mistakes-screen";
 import { GradebookScreen } from "@/screens/gradebook-screen";
+import { ParentReportsScreen } from "@/screens/parent-reports-screen";
 import { PlannedScreen } from "@/screens/planned-screen";
 import { StudentWorkScreen } from "@/screens/student-work-screen";
 import { PlayerScreen } from "@/screens/player-screen";
@@ -116,6 +117,7 @@ export function Navigation({ role }: { role: Role }) {
                 <Stack.Screen name="AcceptedAnswers" component={AcceptedAnswersScreen} />
                 <Stack.Screen name="FixTextbook" component={FixTextbookScreen} />
                 <Stack.Screen name="FixItem" component={FixItemScreen} />
+                <Stack.Screen name="ParentReports" component={ParentReportsScreen} />
                 <Stack.Screen name="Gradebook" component={GradebookScreen} />
                 <Stack.Screen name="Planned" component={PlannedScreen} />
                 <Stack.Screen name="StudentWork" component={StudentWorkScreen} />

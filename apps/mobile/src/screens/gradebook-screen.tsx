@@ -1,5 +1,4 @@
 import { t } from "@lingui/core/macro";
-import { useState } from "react";
 import { LinkPill } from "@/components/classes/link-pill";
 import { GradebookExport } from "@/components/gradebook/gradebook-export";
 import { GradebookGrid } from "@/components/gradebook/gradebook-grid";
@@ -8,17 +7,14 @@ import { RangeField } from "@/components/shared/range-field";
 import { Screen } from "@/components/ui/screen";
 import { ScreenHeader } from "@/components/ui/screen-header";
 import { useClassChoices } from "@/hooks/use-class-choices";
+import { useDayRange } from "@/hooks/use-day-range";
 import { useGradebook } from "@/hooks/use-gradebook";
-import { useClockStore } from "@/stores/clock-store";
 import type { StackProps } from "@/types/navigation";
-import { lastWeeks, type DayRange } from "@/utils/day-ranges";
 
 export function GradebookScreen({ route }: StackProps<"Gradebook">) {
   const { classId } = route.params;
   const className = useClassChoices().find(({ id }) => id === classId)?.name ?? "";
-  const today = useClockStore((clock) => clock.today);
-  const [chosen, setRange] = useState<DayRange>();
-  const range = chosen ?? lastWeeks(4, today);
+  const [range, setRange] = useDayRange();
   const fetched = useGradebook(classId, range);
   const { data, error, refresh, refreshing } = fetched;
   const header = (

@@ -1,23 +1,34 @@
+import type { RecordingStatus } from "@english-homework/core";
 import { plural, t } from "@lingui/core/macro";
-import { useEffect } from "react";
+import { useEffect, useState } from "react";
+import { ClassSwitch } from "@/components/classes/class-switch";
 import { CorrectionRows } from "@/components/corrections/correction-rows";
-import { ReviewCard } from "@/components/recordings/review-card";
+import { ReviewQueue } from "@/components/recordings/review-queue";
+import { SentCard } from "@/components/recordings/sent-card";
 import { EmptyState } from "@/components/shared/empty-state";
 import { FetchedView } from "@/components/shared/fetched-view";
 import { ShowMore } from "@/components/shared/show-more";
 import { Screen } from "@/components/ui/screen";
 import { ScreenHeader } from "@/components/ui/screen-header";
 import { SectionTitle } from "@/components/ui/section-title";
+import { SegmentedControl } from "@/components/ui/segmented-control";
+import { useClassChoices } from "@/hooks/use-class-choices";
 import { useRecordingCounts } from "@/hooks/use-recording-counts";
 import { useRecordingList } from "@/hooks/use-recording-list";
 import { dropCommentDrafts } from "@/stores/comment-draft-store";
 
 export function ReviewScreen() {
-  const list = useRecordingList();
+  const [status, setStatus] = useState<RecordingStatus>("submitted");
+  const [chosenClassId, setClassId] = useState("");
+  const classes = useClassChoices();
+  const classId = classes.find(({ id }) => id === chosenClassId)?.id;
+  const isQueue = status === "submitted";
+  // The queue is oldest first, so that an arrival never moves the comment being typed.
+  const list = useRecordingList({ status, classId, order: isQueue ? "oldest" : "newest" });
   const waiting = useRecordingCounts().submitted;
 
   // A comment typed for a recording that has since left the queue has nowhere to go.
-  const wholeQueue = list.more ? undefined : list.data?.items;
+  const wholeQueue = isQueue && !classId && !list.more ? list.data?.items : undefined;
   useEffect(() => {
     if (wholeQueue) dropCommentDrafts((id) => !wholeQueue.some((entry) => entry.id === id));
   }, [wholeQueue]);
@@ -38,20 +49,24 @@ export function ReviewScreen() {
     >
       <CorrectionRows />
       <SectionTitle title={t`Recordings`} />
+      <SegmentedControl<RecordingStatus>
+        label={t`Recordings`}
+        options={[
+          { value: "submitted", label: t`Waiting` },
+          { value: "reviewed", label: t`Reviewed` },
+        ]}
+        value={status}
+        onChange={setStatus}
+      />
+      {classes.length > 1 && <ClassSwitch withAll value={classId ?? ""} onChange={setClassId} />}
       <FetchedView fetched={list}>
         {({ items: recordings }) => (
           <>
-            {recordings.length === 0 && (
-              <EmptyState
-                icon="checkmark-done"
-                tone="done"
-                title={t`Nothing to review`}
-                message={t`Recordings appear here as soon as your students submit them.`}
-              />
+            {isQueue && <ReviewQueue recordings={recordings} />}
+            {!isQueue && recordings.map((each) => <SentCard key={each.id} recording={each} />)}
+            {!isQueue && recordings.length === 0 && (
+              <EmptyState icon="chatbubble-outline" title={t`Nothing has been reviewed yet`} />
             )}
-            {recordings.map((recording, position) => (
-              <ReviewCard key={recording.id} recording={recording} position={position} />
-            ))}
             <ShowMore label={t`Show more`} more={list.more} />
           </>
         )}

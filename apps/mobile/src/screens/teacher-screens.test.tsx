@@ -1,5 +1,6 @@
 import { academyDay } from "@english-homework/core";
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { File } from "expo-file-system";
 import { shareAsync } from "expo-sharing";
 import { appState } from "@/testing/doubles/app-state";
 import { renderApp } from "@/testing/render-app";
@@ -8,6 +9,19 @@ import { server } from "@/testing/stand-in-server";
 import { teacher } from "@/testing/users";
 
 jest.mock("expo-sharing", () => ({ shareAsync: jest.fn(async () => {}) }));
+
+// As the module does, it leaves the PDF in the cache folder under a name of its own.
+jest.mock("expo-print", () => ({
+  async printToFileAsync({ html }) {
+    const { File, Paths } = require("expo-file-system");
+    const file = new File(Paths.cache, "made-by-print.pdf");
+    file.create();
+    file.write(html);
+    return { uri: file.uri, numberOfPages: 1 };
+  },
+}));
+
+const summary = { assigned: 12, finished: 1, onTime: 1, averageScore: 93, skills: { vocab: 93 } };
 
 async function press(name, role = "button") {
   const control = await screen.findByRole(role, { name });
@@ -47,6 +61,8 @@ test("the class is exported through the share sheet, and a row opens the student
   const { today } = await openSchool();
   server.route("GET /students/:id/report", ({ params }) => ({
     student: { id: params.id, displayName: "Mina Kim" },
+    classId: "maple",
+    summary,
     assignments: [],
     wrongItems: [],
     hardSentences: [
@@ -68,6 +84,19 @@ test("the class is exported through the share sheet, and a row opens the student
   await press(/Mina Kim/);
   await screen.findByText("I like tea.");
   await screen.findByLabelText(/^Chart of 1 score/);
+
+  const student = { id: "mina", displayName: "Mina Kim" };
+  const lists = { trend: [], words: [], sentences: [] };
+  server.route("GET /classes/:id/parent-reports", ({ query: { from, to } }) => ({
+    ...{ from, to, previous: { from, to } },
+    reports: [{ student, className: "Maple", summary, previousSkills: {}, comment: "", ...lists }],
+  }));
+  await press("Report for parents");
+  await press("Share as PDF");
+  await waitFor(() => expect(shareAsync).toHaveBeenCalledTimes(2));
+  const [uri, { mimeType }] = shareAsync.mock.calls[1];
+  expect([uri, mimeType]).toEqual([expect.stringMatching(/Mina-Kim.*\.pdf$/), "application/pdf"]);
+  expect(await new File(uri).text()).toContain("1 / 12");
 });
 
 test("homework is assigned for a day picked on the calendar", async () => {

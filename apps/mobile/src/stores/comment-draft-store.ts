@@ -1,10 +1,17 @@
 import { createUserStore } from "./user-store";
 
-/** What a teacher has typed and not yet saved, by recording. */
-export const useCommentDraftStore = createUserStore<{ comments: Record<string, string> }>({
+interface CommentDrafts {
+  /** By recording. */
+  comments: Record<string, string>;
+  /** By student. */
+  toParents: Record<string, string | undefined>;
+}
+
+/** What a teacher has typed and not yet saved. */
+export const useCommentDraftStore = createUserStore<CommentDrafts>({
   name: "comment-drafts",
   version: 1,
-  initial: { comments: {} },
+  initial: { comments: {}, toParents: {} },
   draft: { whole: [] },
 });
 
@@ -20,5 +27,14 @@ export function dropCommentDrafts(isDropped: (recordingId: string) => boolean): 
   }));
 }
 
-export const countCommentDrafts = (): number =>
-  Object.values(useCommentDraftStore.getState().comments).filter((text) => text.trim()).length;
+export function setParentDraft(studentId: string, text: string | undefined): void {
+  useCommentDraftStore.setState(({ toParents }) => ({
+    toParents: { ...toParents, [studentId]: text },
+  }));
+}
+
+export function countCommentDrafts(): number {
+  const { comments, toParents } = useCommentDraftStore.getState();
+  return [...Object.values(comments), ...Object.values(toParents)].filter((text) => text?.trim())
+    .length;
+}

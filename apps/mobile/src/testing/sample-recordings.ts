@@ -67,6 +67,7 @@ export function serveRecordings(recordings: Recording[] = []) {
     submitted: recordings.filter(({ status }) => status === "submitted").length,
     newCommentIds: [...state.unseen],
   }));
+  server.route("GET /recordings/recent-comments", () => []);
   server.route("POST /recordings/seen", ({ body }) =>
     body.ids.forEach((id: string) => state.unseen.delete(id)),
   );

@@ -25,6 +25,7 @@ export type StackParams = {
   Result: { assignmentId: string; activityType: ActivityType };
   History: undefined;
   Mistakes: undefined;
+  ParentReports: { classId: string; studentId?: string; from?: string; to?: string };
   Gradebook: { classId: string };
   Planned: { classId: string };
   StudentWork: { assignmentId: string; studentId: string };

@@ -33,7 +33,7 @@ export function ClassOptions({ figures, onWithdrawn, ...shown }: ClassOptionsPro
   const close = () => setOpen(undefined);
   const assignments = figures?.assignments ?? [];
 
-  function go(screen: "Gradebook" | "Planned") {
+  function go(screen: "Gradebook" | "ParentReports" | "Planned") {
     close();
     navigation.navigate(screen, { classId: shown.liveClass.id });
   }
@@ -53,6 +53,11 @@ export function ClassOptions({ figures, onWithdrawn, ...shown }: ClassOptionsPro
               icon="calendar-outline"
               label={t`Planned homework`}
               onPress={() => go("Planned")}
+            />
+            <Row
+              icon="document-text-outline"
+              label={t`Parent reports`}
+              onPress={() => go("ParentReports")}
             />
             {figures && assignments.length > 0 && (
               <ExportRow {...shown} figures={figures} onPress={close} />

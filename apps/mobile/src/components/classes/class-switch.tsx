@@ -6,13 +6,17 @@ import { useClassChoices } from "@/hooks/use-class-choices";
 export function ClassSwitch({
   value,
   onChange,
+  withAll,
 }: {
   value: string;
   onChange: (classId: string) => void;
+  /** Adds a first choice for every class, whose value is empty. */
+  withAll?: boolean;
 }) {
+  const choices = [...(withAll ? [{ id: "", name: t`All classes` }] : []), ...useClassChoices()];
   return (
     <View role="radiogroup" aria-label={t`Class`} className="-my-1 flex-row flex-wrap gap-x-2">
-      {useClassChoices().map(({ id, name }) => (
+      {choices.map(({ id, name }) => (
         <Chip
           key={id}
           role="radio"

@@ -1,80 +1,81 @@
-import { fullName, MAX_COMMENT_LENGTH, type Recording } from "@english-homework/core";
+import { MAX_COMMENT_LENGTH, type Recording } from "@english-homework/core";
 import { t } from "@lingui/core/macro";
-import { useState } from "react";
 import { View } from "react-native";
 import { Button } from "@/components/ui/button";
-import { Card } from "@/components/ui/card";
-import { IconTile } from "@/components/ui/icon-tile";
-import { Span, Text } from "@/components/ui/text";
+import { Icon } from "@/components/ui/icon";
+import { Row, RowGroup } from "@/components/ui/row-group";
+import { Text } from "@/components/ui/text";
 import { TextField } from "@/components/ui/text-field";
-import { useClassColor } from "@/hooks/use-class-color";
-import { useSession } from "@/hooks/use-session";
+import { useReview } from "@/hooks/use-review";
 import { useSettled } from "@/hooks/use-settled";
-import { failureMessage } from "@/services/api/api-error";
-import { fetchPlaybackUrl, reviewRecording } from "@/services/recordings/recording-queries";
 import {
   dropCommentDrafts,
   setCommentDraft,
   useCommentDraftStore,
 } from "@/stores/comment-draft-store";
 import { showToast } from "@/stores/toast-store";
-import { PassButton } from "./pass-button";
-import { RecordingSummary } from "./recording-summary";
+import { ownerNameOf } from "@/utils/recording-owner";
+import { TeachersRecordingCard } from "./teachers-recording-card";
+
+interface SendButtonsProps {
+  comment: string;
+  recentComments: string[];
+  onSend: (comment: string) => void;
+  busy: boolean;
+}
 
 /** Waits a moment each time its card moves, or a double tap would review the next recording too. */
-function MarkReviewed(props: { onPress: () => void; busy: boolean }) {
+function SendButtons({ comment, recentComments, onSend, busy }: SendButtonsProps) {
   const settled = useSettled();
   return (
-    <Button
-      compact
-      icon="checkmark"
-      label={t`Mark reviewed`}
-      disabled={!settled}
-      className="web:transition-opacity"
-      {...props}
-    />
+    <>
+      <Button
+        compact
+        icon="checkmark"
+        label={t`Mark reviewed`}
+        onPress={() => onSend(comment)}
+        busy={busy}
+        disabled={!settled}
+        className="web:transition-opacity"
+      />
+      {recentComments.length > 0 && !comment && (
+        <View className="gap-1.5">
+          <Text variant="caption">{t`Or send a recent comment with one tap`}</Text>
+          <RowGroup>
+            {recentComments.map((recent) => (
+              <Row
+                key={recent}
+                label={recent}
+                trailing={<Icon name="send-outline" size={16} tone="secondary" />}
+                onPress={() => onSend(recent)}
+                disabled={!settled || busy}
+              />
+            ))}
+          </RowGroup>
+        </View>
+      )}
+    </>
   );
 }
 
-export function ReviewCard({ recording, position }: { recording: Recording; position: number }) {
-  const { id, className, classId, studentEnglishName: englishName } = recording;
-  const studentName = fullName({ displayName: recording.studentName, englishName });
-  const color = useClassColor(classId);
-  const session = useSession();
+interface ReviewCardProps {
+  recording: Recording;
+  position: number;
+  recentComments: string[];
+  onReviewed: () => void;
+}
+
+export function ReviewCard({ recording, position, recentComments, onReviewed }: ReviewCardProps) {
+  const { id } = recording;
+  const studentName = ownerNameOf(recording);
   const comment = useCommentDraftStore((state) => state.comments[id] ?? "");
-  const [saving, setSaving] = useState(false);
-  const [error, setError] = useState<string>();
-
-  async function markReviewed() {
-    setSaving(true);
-    setError(undefined);
-    try {
-      await reviewRecording(session, id, comment);
-      dropCommentDrafts((draftId) => draftId === id);
-      showToast(t`Reviewed. ${studentName} can see it now.`);
-    } catch (failure) {
-      setError(t`Not saved, and your comment is kept. ${{ reason: failureMessage(failure) }}`);
-    }
-    setSaving(false);
-  }
-
+  const { send, saving, error } = useReview(recording, () => {
+    dropCommentDrafts((draftId) => draftId === id);
+    showToast(t`Reviewed. ${studentName} can see it now.`);
+    onReviewed();
+  });
   return (
-    <Card edge={color} className="gap-3" testID="recording">
-      <View className="flex-row items-center gap-2">
-        <IconTile icon="mic-outline" color={color} />
-        <Text variant="label" weight="semibold" heading={2} className="flex-1">
-          {studentName}
-          <Span weight="regular" tone="secondary">{` · ${className}`}</Span>
-        </Text>
-      </View>
-      <RecordingSummary recording={recording} source={() => fetchPlaybackUrl(session.api, id)}>
-        <PassButton recording={recording} />
-      </RecordingSummary>
-      {recording.unheard && (
-        <Text variant="caption" tone="warning">
-          {t`Score not checked: the server never gave this recording that score. Listen to judge it.`}
-        </Text>
-      )}
+    <TeachersRecordingCard recording={recording}>
       <TextField
         label={t`Comment for ${studentName}`}
         placeholder={t`What went well, and what to practise`}
@@ -85,7 +86,7 @@ export function ReviewCard({ recording, position }: { recording: Recording; posi
         error={error}
         multiline
       />
-      <MarkReviewed key={position} onPress={() => void markReviewed()} busy={saving} />
-    </Card>
+      <SendButtons key={position} {...{ comment, recentComments }} onSend={send} busy={saving} />
+    </TeachersRecordingCard>
   );
 }

@@ -12,7 +12,19 @@ import { activityName, dotted, formatFraction, formatScore } from "@/utils/wordi
 import { ReportSection } from "./report-section";
 
 function AssignmentRow({ assignment }: { assignment: ReportAssignment }) {
-  const { title, className, dueDate, score, late, overdue, activities } = assignment;
+  const {
+    title,
+    className,
+    dueDate,
+    score,
+    late,
+    overdue,
+    closed,
+    itemsDone,
+    itemsTotal,
+    activities,
+  } = assignment;
+  const isFinished = itemsDone === itemsTotal;
   return (
     <View testID="report-assignment" className="gap-1 px-4 py-3">
       <View className="flex-row items-start gap-2">
@@ -21,9 +33,14 @@ function AssignmentRow({ assignment }: { assignment: ReportAssignment }) {
             {title}
           </Text>
           {overdue && <Pill tone="danger" label={t`Overdue`} />}
-          {late && !overdue && <Pill tone="warning" label={t`Late`} />}
+          {closed && !isFinished && <Pill tone="danger" label={t`Unfinished`} />}
+          {late && isFinished && <Pill tone="warning" label={t`Late`} />}
         </View>
-        {score !== null && <Text weight="bold">{formatScore(score, activities)}</Text>}
+        {score !== null && (
+          <Text variant={isFinished ? "cardTitle" : "caption"}>
+            {formatScore(score, activities)}
+          </Text>
+        )}
       </View>
       <Text variant="caption">{dotted(className, t`Due ${{ day: formatDay(dueDate) }}`)}</Text>
       <View className="mt-0.5 flex-row flex-wrap gap-x-4 gap-y-1">
@@ -52,7 +69,7 @@ interface AssignmentScoresProps {
 
 export function AssignmentScores({ assignments, more }: AssignmentScoresProps) {
   return (
-    <ReportSection title={t`Assignments`} empty={t`Nothing has been assigned to this student yet.`}>
+    <ReportSection title={t`Assignments`} empty={t`No homework was due in this period.`}>
       {assignments.map((assignment) => (
         <AssignmentRow key={assignment.id} assignment={assignment} />
       ))}

@@ -5,6 +5,7 @@ import type { More } from "@/hooks/use-api-pages";
 import { useColumns } from "@/hooks/use-columns";
 import { AssignmentScores } from "./assignment-scores";
 import { HardSentences } from "./hard-sentences";
+import { ReportSummary } from "./report-summary";
 import { ScoreTrend } from "./score-trend";
 import { SpeakingNotes } from "./speaking-notes";
 import { WrongItems } from "./wrong-items";
@@ -18,7 +19,12 @@ export function ReportBody({ report, more }: ReportBodyProps) {
   const wide = useColumns(2) > 1;
   const flagged = report.wrongItems.filter((item) => item.flagged);
   const trend = <ScoreTrend points={report.trend} />;
-  const scores = <AssignmentScores assignments={report.assignments} more={more} />;
+  const record = (
+    <>
+      <ReportSummary summary={report.summary} />
+      <AssignmentScores assignments={report.assignments} more={more} />
+    </>
+  );
   const toTeach = (
     <>
       <HardSentences sentences={report.hardSentences} />
@@ -39,17 +45,17 @@ export function ReportBody({ report, more }: ReportBodyProps) {
   if (!wide) {
     return (
       <>
-        {trend}
+        {record}
         {toTeach}
-        {scores}
+        {trend}
       </>
     );
   }
   return (
     <View className="flex-row items-start gap-6">
       <View className="flex-1 gap-3">
+        {record}
         {trend}
-        {scores}
       </View>
       <View className="flex-1 gap-3">{toTeach}</View>
     </View>

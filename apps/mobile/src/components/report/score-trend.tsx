@@ -1,4 +1,4 @@
-import { roundedMean, type TrendPoint } from "@english-homework/core";
+import type { TrendPoint } from "@english-homework/core";
 import { plural, t } from "@lingui/core/macro";
 import { View } from "react-native";
 import { LazyPart } from "@/components/shared/lazy-part";
@@ -20,16 +20,15 @@ function describeChart(scores: number, [from = "", to]: string[]): string {
 export function ScoreTrend({ points }: { points: TrendPoint[] }) {
   const [first] = points;
   const last = points.at(-1);
-  const average = roundedMean(points.map((point) => point.score));
   const days = first && last ? formatDayRange(first.date, last.date) : [];
   return (
     <ReportSection
       title={t`Score trend`}
       empty={t`The trend starts with the first finished activity.`}
     >
-      {last && average !== null && (
+      {last && (
         <View className="gap-3 p-4">
-          <Text variant="label">{t`Latest ${{ latest: last.score }} · average ${average}`}</Text>
+          <Text variant="caption">{t`The mean score of the activities finished each day.`}</Text>
           <LazyPart load={loadChart}>
             {({ TrendChart }) => (
               <View

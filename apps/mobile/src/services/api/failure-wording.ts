@@ -12,6 +12,7 @@ const SENTENCES: Record<string, MessageDescriptor> = {
   audio_too_long: msg`This recording is too long to send.`,
   audio_truncated: unusableSound,
   audio_unreadable: unusableSound,
+  comment_changed: msg`Another comment was sent meanwhile. You can change it under Reviewed.`,
   console_account: msg`This account is for the academy's console, at /admin.`,
   bad_blanks: msg`Put brackets round whole words, as in: I [like] tea.`,
   blank_count_changed: msg`This sentence is in assigned homework, so keep the same number of blanks.`,

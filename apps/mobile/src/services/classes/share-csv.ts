@@ -1,22 +1,13 @@
-import { Directory, File, Paths } from "expo-file-system";
-import { shareAsync } from "expo-sharing";
+import type { File } from "expo-file-system";
+import { shareFile } from "@/services/shared-files";
 
-const folder = () => new Directory(Paths.cache, "exports");
+export { removeSharedFiles } from "@/services/shared-files";
 
-/** Exports name students, so none outlasts the next export or the teacher's sign-out. */
-export function removeSharedFiles(): void {
-  if (folder().exists) folder().delete();
-}
-
-/** Opens the share sheet. The file stays, as Android's receiver reads it after the sheet has closed. */
-export async function shareCsv(fileName: string, csv: string): Promise<void> {
-  removeSharedFiles();
-  const file = new File(folder(), fileName);
-  file.create({ intermediates: true });
-  file.write(csv);
-  await shareAsync(file.uri, {
-    mimeType: "text/csv",
-    UTI: "public.comma-separated-values-text",
-    dialogTitle: fileName,
-  });
+export function shareCsv(fileName: string, csv: string): Promise<void> {
+  function write(file: File) {
+    file.create();
+    file.write(csv);
+  }
+  const kind = { mimeType: "text/csv", UTI: "public.comma-separated-values-text" };
+  return shareFile(fileName, write, kind);
 }

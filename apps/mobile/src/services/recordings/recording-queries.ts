@@ -16,8 +16,12 @@ export function addToList({ queries }: UserSession, sent: Recording): void {
 }
 
 /** Resolves once the recording has left the queue on screen. */
-export async function reviewRecording({ api, queries }: UserSession, id: string, comment: string) {
-  const body = { comment: comment.trim() || null, status: "reviewed" } as const;
+export async function reviewRecording(
+  { api, queries }: UserSession,
+  { id, comment: replaces }: Recording,
+  comment: string,
+) {
+  const body = { comment: comment.trim() || null, replaces, status: "reviewed" } as const;
   await api.call("PATCH /recordings/:id", { params: { id }, body });
   await Promise.all([queries.invalidateQueries(LIST), queries.invalidateQueries(COUNTS)]);
 }
