@@ -8,6 +8,7 @@ class StandInSocket {
   connected = false;
   /** As in the library, false once the server has refused or closed the socket. */
   active = false;
+  readonly io = {};
   private readonly events = new EventEmitter().setMaxListeners(0);
 
   constructor(private readonly auth: Auth) {}

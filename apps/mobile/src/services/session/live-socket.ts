@@ -37,12 +37,18 @@ export function createLiveSocket({ token, closed, patienceMs, onDown }: LiveSock
     auth: (reply) => reply({ token: (offeredToken = token.current()) }),
   });
 
+  // Socket.IO leaves an unanswered handshake open, and Chromium starts no other for four minutes.
+  function hangUp() {
+    socket.disconnect();
+    socket.io.engine?.transport?.close();
+  }
+
   function connect() {
     clearTimeout(timer);
     waitingToRetry = false;
     if (closed.aborted) return;
     timer = setTimeout(() => {
-      socket.disconnect();
+      hangUp();
       retryLater();
     }, patienceMs);
     socket.connect();
@@ -72,7 +78,8 @@ export function createLiveSocket({ token, closed, patienceMs, onDown }: LiveSock
   });
   closed.addEventListener("abort", () => {
     clearTimeout(timer);
-    socket.off().disconnect();
+    socket.off();
+    hangUp();
   });
 
   return {
