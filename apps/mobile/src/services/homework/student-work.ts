@@ -144,7 +144,9 @@ export function createStudentWork({ user, api, storage }: StudentWorkOptions) {
     async answer(answer: UnsentAnswer) {
       await outbox.add(answer);
       const { homework } = state.getState();
-      if (homework) state.setState({ homework: withAnswers(homework, [answer], user.timeZone) });
+      // If its verdict has come already, so has the state that follows from it.
+      if (homework && outbox.unsent().some(({ attempt }) => attempt.id === answer.attempt.id))
+        state.setState({ homework: withAnswers(homework, [answer], user.timeZone) });
     },
     /** Takes a row from the live link. */
     receive(row: StudentProgress) {

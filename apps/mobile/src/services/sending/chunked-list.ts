@@ -28,6 +28,7 @@ export function createChunkedList<Entry>({ storage, name, idOf }: ChunkedListOpt
   const prefix = `${name}/`;
   const chunks = new Map<string, Entry[]>();
   let intact = true;
+  const idsOf = (entries?: Entry[]) => entries?.map(idOf).join();
 
   async function read(key: string): Promise<Entry[]> {
     const chunk = await storage.get<Chunk<Entry>>(key);
@@ -56,7 +57,7 @@ export function createChunkedList<Entry>({ storage, name, idOf }: ChunkedListOpt
     if (known?.length === CHUNK_SIZE) return false;
     const entries = await read(key);
     chunks.set(key, entries);
-    return entries.map(idOf).join() !== known?.map(idOf).join();
+    return idsOf(entries) !== idsOf(known);
   }
 
   async function reload(): Promise<boolean> {
@@ -71,11 +72,16 @@ export function createChunkedList<Entry>({ storage, name, idOf }: ChunkedListOpt
     return gone.length > 0 || reads.some((read) => read.status === "fulfilled" && read.value);
   }
 
-  async function append(entry: Entry) {
-    const lastKey = (await storage.keys(prefix)).at(-1);
+  async function append(entry: Entry): Promise<boolean> {
+    const keys = await storage.keys(prefix);
+    const lastKey = keys.at(-1);
     const last = lastKey ? await read(lastKey).catch(() => undefined) : undefined;
+    const inStep =
+      keys.join() === [...chunks.keys()].sort().join() &&
+      (!lastKey || idsOf(last) === idsOf(chunks.get(lastKey)));
     if (lastKey && last && last.length < CHUNK_SIZE) await write(lastKey, [...last, entry]);
     else await write(keyAfter(lastKey, entry), [entry]);
+    return inStep;
   }
 
   async function remove(ids: ReadonlySet<string>) {
@@ -89,6 +95,7 @@ export function createChunkedList<Entry>({ storage, name, idOf }: ChunkedListOpt
   return {
     /** Catches up with the disk. True if that changed anything. Never rejects. */
     reload: () => locked(reload),
+    /** True if it found the disk as this copy has it, so that a `reload` would add nothing. */
     append: (entry: Entry) => locked(() => append(entry)),
     remove: (ids: ReadonlySet<string>) => locked(() => remove(ids)),
     entries: (): Entry[] => [...chunks.keys()].sort().flatMap((key) => chunks.get(key) ?? []),

@@ -49,6 +49,7 @@ export function createOutbox({ userId, api, storage, onReceipt, onChange }: Outb
   const rejected = createChunkedList<SetAsideAnswer>({ storage, name: "set-aside", idOf });
   const state = createStore<OutboxState>(() => EMPTY_OUTBOX);
   let batchSize = MAX_ATTEMPTS_PER_BATCH;
+  let latestAppend: Promise<boolean> | undefined;
 
   const publish = () =>
     state.setState({
@@ -58,6 +59,8 @@ export function createOutbox({ userId, api, storage, onReceipt, onChange }: Outb
     });
 
   async function setAside(batch: UnsentAnswer[], { results }: AttemptReceipt) {
+    if (results.every(({ status }) => status !== "rejected")) return;
+    await rejected.reload();
     const already = new Set(rejected.entries().map(idOf));
     for (const answer of batch) {
       const outcome = results.find(({ id }) => id === idOf(answer));
@@ -80,10 +83,17 @@ export function createOutbox({ userId, api, storage, onReceipt, onChange }: Outb
     publish();
   }
 
-  async function sendAll() {
+  async function followDisk() {
     const [changed] = await Promise.all([queue.reload(), rejected.reload()]);
     if (changed) await onChange(true);
     publish();
+  }
+
+  async function sendAll() {
+    // The teacher is waiting for a new answer, and its append has only just read the disk.
+    const appended = latestAppend;
+    latestAppend = undefined;
+    if (!(await appended?.catch(() => false))) await followDisk();
     try {
       while (queue.size() > 0) await sendBatch(queue.entries().slice(0, batchSize));
       batchSize = MAX_ATTEMPTS_PER_BATCH;
@@ -112,9 +122,12 @@ export function createOutbox({ userId, api, storage, onReceipt, onChange }: Outb
     },
     /** Resolves once the answer is on disk, and starts sending it. */
     async add(answer: UnsentAnswer) {
-      await queue.append(answer);
-      state.setState({ waiting: queue.size() });
+      latestAppend = queue.append(answer);
       void flusher.flush();
+      await latestAppend;
+      // Lets the request set out before the feedback is drawn.
+      await new Promise((resolve) => setTimeout(resolve));
+      state.setState({ waiting: queue.size() });
     },
     async discardSetAside() {
       await rejected.remove(new Set(rejected.entries().map(idOf)));
