@@ -86,6 +86,7 @@ export function WithdrawDialog({
       title={t`Withdraw ${{ title: assignment.title }}?`}
       message={`${detail}\n\n${effect}`}
       confirmLabel={t`Withdraw`}
+      cancelLabel={t`Keep it`}
       busy={busy}
       error={error}
       onCancel={onClose}

@@ -15,14 +15,14 @@ const unitOne = (id, changes) => ({
 test("assignments of one title each get a line of their own, no longer than it need be", () => {
   const all = [
     unitOne("first"),
-    unitOne("again", { createdAt: "2027-03-10T08:30:00Z" }),
+    unitOne("again", { createdAt: "2027-03-10T08:00:20Z" }),
     unitOne("activities", { activityTypes: ["dictation", "speaking"] }),
     unitOne("day", { dueDate: "2027-03-15" }),
     unitOne("book", { textbookTitle: "Movers" }),
   ];
   expect(all.map((one) => describeAssignment(one, all, CLOCK))).toEqual([
-    "Due Fri 12 Mar · Starters · Vocabulary · Assigned 08:00",
-    "Due Fri 12 Mar · Starters · Vocabulary · Assigned 08:30",
+    "Due Fri 12 Mar · Starters · Vocabulary · Copy 1, assigned 08:00",
+    "Due Fri 12 Mar · Starters · Vocabulary · Copy 2, assigned 08:00",
     "Due Fri 12 Mar · Starters · Dictation, Speaking",
     "Due Mon 15 Mar · Starters",
     "Due Fri 12 Mar · Movers",

@@ -1,4 +1,10 @@
-import { addDays, isNamedScope, type Assignment, type Day } from "@english-homework/core";
+import {
+  addDays,
+  compareText,
+  isNamedScope,
+  type Assignment,
+  type Day,
+} from "@english-homework/core";
 import { plural, t } from "@lingui/core/macro";
 import type { Figures, Scope } from "@/types/classes";
 import { formatDay, formatMoment } from "@/utils/dates";
@@ -39,25 +45,26 @@ export function nameScope(scope: Scope, today: Day, assignments: Figures["assign
   return { title: titles[scope], detail: nameAssignments(assignments) };
 }
 
-/** The line beneath an assignment's title, with as much as it takes to tell it from the others. */
+/** The line beneath an assignment's title, with as much as it takes to tell it from the rest of `all`. */
 export function describeAssignment(
   assignment: Assignment,
-  others: Assignment[],
+  all: Assignment[],
   { now, timeZone }: { now: number; timeZone: string },
 ): string {
   const { id, title, dueDate, textbookTitle, activityTypes, createdAt } = assignment;
-  const twins = others.filter(
+  const twins = all.filter(
     (other) =>
-      other.id !== id &&
-      other.title === title &&
-      other.dueDate === dueDate &&
-      other.textbookTitle === textbookTitle,
+      other.title === title && other.dueDate === dueDate && other.textbookTitle === textbookTitle,
   );
-  const sameActivities = twins.some((twin) => String(twin.activityTypes) === String(activityTypes));
+  const copies = twins
+    .filter((twin) => String(twin.activityTypes) === String(activityTypes))
+    .sort((a, b) => compareText(a.createdAt + a.id, b.createdAt + b.id));
+  const number = copies.findIndex((copy) => copy.id === id) + 1;
   return dotted(
     t`Due ${{ day: formatDay(dueDate) }}`,
     textbookTitle,
-    twins.length > 0 && formatList(activityTypes.map((type) => activityName(type))),
-    sameActivities && t`Assigned ${{ when: formatMoment(createdAt, now, timeZone) }}`,
+    twins.length > copies.length && formatList(activityTypes.map((type) => activityName(type))),
+    copies.length > 1 &&
+      t`Copy ${number}, assigned ${{ when: formatMoment(createdAt, now, timeZone) }}`,
   );
 }

@@ -1,9 +1,9 @@
 import { keepPlaces, sortStudents } from "./student-order";
 
-const summary = (name, completion, latestScore = null) => ({
+const summary = (name, completion, score = null) => ({
   student: { id: name, displayName: name },
   completion,
-  latestScore,
+  score,
 });
 const names = (summaries) => summaries.map((each) => each.student.displayName);
 
