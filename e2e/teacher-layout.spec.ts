@@ -67,15 +67,15 @@ for (const width of [320, 390, 1280]) {
 
     await openClass(page, "Maple");
     await expect(studentRow(page)).toHaveCount(12);
-    for (const [tab, testId] of [
-      ["Most missed", "missed-item"],
-      ["Activity", "feed-item"],
+    for (const [tab, testId, count] of [
+      ["Most missed", "missed-item", 3],
+      ["Activity", "feed-item", 4],
     ]) {
       if (width < 1280) {
         await expectSound(page);
         await openTab(page, tab);
       }
-      await expect(page.getByTestId(testId)).toHaveCount(3);
+      await expect(page.getByTestId(testId)).toHaveCount(count);
     }
     await expectSound(page);
     await scopeSummary(page).getByRole("button").click();
@@ -87,6 +87,11 @@ for (const width of [320, 390, 1280]) {
 
     await page.goto(`/app/students/${stuck.id}`);
     await expect(page.getByRole("img", { name: /^Chart/ })).toBeVisible();
+    await expectSound(page);
+
+    await page.goto(`/app/students/${stuck.id}/assignments/${assignment.id}`);
+    await press(page, "Excuse Speaking");
+    await expect(page.getByRole("button", { name: "Undo" })).toBeVisible();
     await expectSound(page);
 
     await page.goto("/app/assign");

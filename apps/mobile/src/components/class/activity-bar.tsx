@@ -35,7 +35,10 @@ export function ActivityKey({ assignments }: Pick<Figures, "assignments">) {
   const groups = new Set(
     assignments.map((assignment) => String([...assignment.studentIds].sort())),
   );
-  if (groups.size !== 1 || types.length > MOST_KEYED_SEGMENTS) return null;
+  const hasGaps = assignments.some(({ adjustments }) =>
+    adjustments?.some((own) => !own.excused && own.excusedActivities),
+  );
+  if (groups.size !== 1 || hasGaps || types.length > MOST_KEYED_SEGMENTS) return null;
   return (
     <View className="flex-row gap-1 border-b border-border pb-2">
       {types.map((type, index) => (

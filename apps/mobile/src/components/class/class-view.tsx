@@ -43,7 +43,10 @@ export function ClassView({ liveClass, scope, onScope }: ClassViewProps) {
   const { title, detail } = nameScope(scope, today, figures.data?.assignments);
   const everyone = figures.data ? summariseStudents(students, figures.data) : [];
   // The homework at hand lists the whole class, so that every report is in reach.
-  const summaries = scope === "today" || scope === "next" ? everyone : everyone.filter(hasWork);
+  const summaries =
+    scope === "today" || scope === "next"
+      ? everyone
+      : everyone.filter((one) => hasWork(one) || (one.excused && scope !== "overdue"));
   const summary = summariseClass(summaries);
 
   const header = (

@@ -27,11 +27,13 @@ export function ToastHost() {
       style={{ bottom: bottom + LIFT }}
     >
       {toast && (
-        <View className="max-w-full flex-row items-center gap-2 rounded-2xl border border-outline bg-chip px-4 py-3">
-          <Icon name={ICONS[toast.tone]} tone={toast.tone} />
-          <Text variant="label" className="shrink">
-            {toast.message}
-          </Text>
+        <View className="max-w-full flex-row flex-wrap items-center justify-end gap-2 rounded-2xl border border-outline bg-chip px-4 py-3">
+          <View className="max-w-full flex-row items-center gap-2">
+            <Icon name={ICONS[toast.tone]} tone={toast.tone} />
+            <Text variant="label" className="min-w-0 shrink">
+              {toast.message}
+            </Text>
+          </View>
           {toast.onUndo && (
             <Touchable
               onPress={toast.onUndo}

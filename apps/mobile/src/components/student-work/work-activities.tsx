@@ -1,5 +1,6 @@
 import type { ActivityType, StudentWork } from "@english-homework/core";
 import { t } from "@lingui/core/macro";
+import { View } from "react-native";
 import { Button } from "@/components/ui/button";
 import { Row, RowGroup } from "@/components/ui/row-group";
 import { activityIcons } from "@/constants/activity-icons";
@@ -35,7 +36,7 @@ export function WorkActivities({
       <Button
         variant="secondary"
         compact
-        className="-my-1 -mr-2"
+        className="m-2"
         label={owed ? t`Excuse` : t`Bring back`}
         accessibilityLabel={owed ? t`Excuse ${activity}` : t`Bring back ${activity}`}
         disabled={allowances.busy}
@@ -47,13 +48,12 @@ export function WorkActivities({
   return (
     <RowGroup title={t`Activities`}>
       {work.activityTypes.map((type) => (
-        <Row
-          key={type}
-          icon={activityIcons[type]}
-          label={activityName(type)}
-          detail={describe(type)}
-          trailing={button(type)}
-        />
+        <View key={type} className="flex-row flex-wrap items-center justify-end">
+          <View className="grow basis-40">
+            <Row icon={activityIcons[type]} label={activityName(type)} detail={describe(type)} />
+          </View>
+          {button(type)}
+        </View>
       ))}
     </RowGroup>
   );
