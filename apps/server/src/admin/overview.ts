@@ -27,31 +27,47 @@ export async function loadOverview({ db, now }: Context, admin: Admin): Promise<
   const from = mondayOf(to);
   const weekAgo = new Date(now().getTime() - WEEK_MS).toISOString();
 
-  const classes = [];
-  for (const group of await listClasses(db, admin)) {
-    if (group.archived) continue;
-    const assignments = await db
-      .selectFrom("assignments")
-      .selectAll()
-      .where((row) => row.and({ classId: group.id, withdrawnAt: null }))
-      .where((row) => row.between("dueDate", from, to))
-      .execute();
-    const { completion } = recordOf(await loadWorks(db, assignments, { timeZone }), to);
-    classes.push({ ...group, completion, recordingsWaiting: await countWaiting(db, group.id) });
-  }
+  const [managed, assignments, waiting] = await Promise.all([
+    listClasses(db, admin),
+    loadAssignments(db, academyId, from, to),
+    countWaiting(db, academyId),
+  ]);
+  const classIdOf = new Map(assignments.map(({ id, classId }) => [id, classId]));
+  const works = await loadWorks(db, assignments, { timeZone });
+  const worksIn = groupBy(works, ({ assignmentId }) => classIdOf.get(assignmentId));
+  const classes = managed
+    .filter(({ archived }) => !archived)
+    .map((group) => ({
+      ...group,
+      completion: recordOf(worksIn.get(group.id) ?? [], to).completion,
+      recordingsWaiting: waiting.get(group.id) ?? 0,
+    }));
   const idleStudents = await listIdleStudents(db, academyId, to, weekAgo);
   const milestones = await milestonesOf(db, academyId);
   const backedUpAt = (await lastBackupAt({ db })) ?? null;
   return { from, to, classes, idleStudents, lastBackupAt: backedUpAt, ...milestones };
 }
 
-async function countWaiting(db: Database, classId: string): Promise<number> {
-  const { count } = await db
-    .selectFrom("recordings")
-    .select(({ fn }) => fn.countAll<number>().as("count"))
-    .where((row) => row.and({ classId, status: "submitted" }))
-    .executeTakeFirstOrThrow();
-  return count;
+function loadAssignments(db: Database, academyId: string, from: Day, to: Day) {
+  return db
+    .selectFrom("classes")
+    .innerJoin("assignments", "assignments.classId", "classes.id")
+    .selectAll("assignments")
+    .where((row) => row.and({ academyId, withdrawnAt: null }))
+    .where((row) => row.between("dueDate", from, to))
+    .execute();
+}
+
+/** Recordings that no teacher has reviewed, by class. */
+async function countWaiting(db: Database, academyId: string): Promise<Map<string, number>> {
+  const rows = await db
+    .selectFrom("classes")
+    .innerJoin("recordings", "recordings.classId", "classes.id")
+    .select(({ fn }) => ["classId", fn.countAll<number>().as("count")])
+    .where((row) => row.and({ academyId, status: "submitted" }))
+    .groupBy("classId")
+    .execute();
+  return new Map(rows.map(({ classId, count }) => [classId, count]));
 }
 
 /** Those who owe homework and have not answered in any class for a week. Newcomers get that week. */
