@@ -11,7 +11,10 @@ import {
 } from "../../apps/server/test/support/test-server";
 import { signedInState } from "../../scripts/signed-in";
 
-type OpenOptions = BrowserContextOptions & { prepare?: (page: Page) => Promise<unknown> };
+type OpenOptions = BrowserContextOptions & {
+  path?: string;
+  prepare?: (page: Page) => Promise<unknown>;
+};
 
 interface Fixtures {
   serverOptions: TestServerOptions;
@@ -59,7 +62,7 @@ export const test = base.extend<Fixtures>({
       if (host && !ownHosts.has(host)) faults.push(`Contacted another host: ${address}`);
     };
 
-    await use(async (user, { prepare, baseURL = server.url, ...options } = {}) => {
+    await use(async (user, { path = "/", prepare, baseURL = server.url, ...options } = {}) => {
       ownHosts.add(new URL(baseURL).host);
       const storageState = user && (await signedInState(baseURL, user));
       const context = await browser.newContext({ baseURL, storageState, ...options });
@@ -72,7 +75,7 @@ export const test = base.extend<Fixtures>({
       page.on("websocket", (socket) => watchAddress(socket.url()));
       pages.push(page);
       await prepare?.(page);
-      await page.goto("/");
+      await page.goto(path);
       return page;
     });
 
