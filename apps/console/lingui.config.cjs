@@ -1,3 +1,4 @@
+/* global __dirname */
 const { readdirSync } = require("node:fs");
 const { basename, join } = require("node:path");
 const app = require("../mobile/lingui.config.js");
