@@ -2,7 +2,7 @@ import type { Role } from "@english-homework/core";
 import { createBottomTabNavigator, type BottomTabBarProps } from "@react-navigation/bottom-tabs";
 import { DefaultTheme, NavigationContainer } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
-import type { ReactNode } from "react";
+import { useEffect, type ReactNode } from "react";
 import { Platform, View } from "react-native";
 import { Portal } from "react-native-paper";
 import { enableScreens } from "react-native-screens";
@@ -10,28 +10,10 @@ import { FaultBoundary } from "@/components/shared/fault-boundary";
 import { InLanguage } from "@/components/shared/in-language";
 import { PAGE_ID } from "@/constants/page";
 import { useColors, useScheme } from "@/hooks/use-theme";
-import { AcceptedAnswersScreen } from "@/screens/accepted-answers-screen";
-import { AssignScreen } from "@/screens/assign-screen";
-import { AssignmentScreen } from "@/screens/assignment-screen";
-import { ClassScreen } from "@/screens/class-screen";
-import { ClassesScreen } from "@/screens/classes-screen";
-import { FixItemScreen } from "@/screens/fix-item-screen";
-import { FixTextbookScreen } from "@/screens/fix-textbook-screen";
-import { FlaggedScreen } from "@/screens/flagged-screen";
-import { HistoryScreen } from "@/screens/history-screen";
-import { MistakesScreen } from "@/screens/mistakes-screen";
-import { GradebookScreen } from "@/screens/gradebook-screen";
-import { ParentReportsScreen } from "@/screens/parent-reports-screen";
-import { PlannedScreen } from "@/screens/planned-screen";
-import { StudentWorkScreen } from "@/screens/student-work-screen";
-import { PlayerScreen } from "@/screens/player-screen";
-import { RecordingsScreen } from "@/screens/recordings-screen";
-import { ResultScreen } from "@/screens/result-screen";
-import { ReviewScreen } from "@/screens/review-screen";
 import { SettingsScreen } from "@/screens/settings-screen";
-import { StudentReportScreen } from "@/screens/student-report-screen";
 import { TodayScreen } from "@/screens/today-screen";
 import type { ClassesParams, StackParams, TabParams } from "@/types/navigation";
+import { lazyScreens } from "./lazy-screens";
 import { useLinking } from "./linking";
 import { TabBar } from "./tab-bar";
 
@@ -41,6 +23,9 @@ if (Platform.OS === "web") enableScreens();
 const Stack = createNativeStackNavigator<StackParams>();
 const ClassesStack = createNativeStackNavigator<ClassesParams>();
 const Tabs = createBottomTabNavigator<TabParams>();
+
+const student = lazyScreens(() => import("./student-screens"));
+const teacher = lazyScreens(() => import("./teacher-screens"));
 
 const NO_HEADER = { headerShown: false };
 const DOCUMENT_TITLE = { enabled: false };
@@ -59,10 +44,11 @@ const guardStacked = ({ children }: { children: ReactNode }) => (
 );
 
 function StudentTabs() {
+  useEffect(() => student.preload(), []);
   return (
     <Tabs.Navigator screenOptions={NO_HEADER} tabBar={renderTabBar} screenLayout={guardTab}>
       <Tabs.Screen name="Today" component={TodayScreen} />
-      <Tabs.Screen name="Recordings" component={RecordingsScreen} />
+      <Tabs.Screen name="Recordings" component={student.screen("RecordingsScreen")} />
       <Tabs.Screen name="Settings" component={SettingsScreen} />
     </Tabs.Navigator>
   );
@@ -71,8 +57,12 @@ function StudentTabs() {
 function ClassesTab() {
   return (
     <ClassesStack.Navigator screenOptions={NO_HEADER}>
-      <ClassesStack.Screen name="ClassList" component={ClassesScreen} />
-      <ClassesStack.Screen name="Class" component={ClassScreen} layout={guardStacked} />
+      <ClassesStack.Screen name="ClassList" component={teacher.screen("ClassesScreen")} />
+      <ClassesStack.Screen
+        name="Class"
+        component={teacher.screen("ClassScreen")}
+        layout={guardStacked}
+      />
     </ClassesStack.Navigator>
   );
 }
@@ -81,8 +71,8 @@ function TeacherTabs() {
   return (
     <Tabs.Navigator screenOptions={NO_HEADER} tabBar={renderTabBar} screenLayout={guardTab}>
       <Tabs.Screen name="Classes" component={ClassesTab} />
-      <Tabs.Screen name="Review" component={ReviewScreen} />
-      <Tabs.Screen name="Assign" component={AssignScreen} />
+      <Tabs.Screen name="Review" component={teacher.screen("ReviewScreen")} />
+      <Tabs.Screen name="Assign" component={teacher.screen("AssignScreen")} />
       <Tabs.Screen name="Settings" component={SettingsScreen} />
     </Tabs.Navigator>
   );
@@ -103,24 +93,30 @@ export function Navigation({ role }: { role: Role }) {
             {role === "student" ? (
               <>
                 <Stack.Screen name="Tabs" component={StudentTabs} />
-                <Stack.Screen name="Assignment" component={AssignmentScreen} />
-                <Stack.Screen name="Player" component={PlayerScreen} />
-                <Stack.Screen name="Result" component={ResultScreen} />
-                <Stack.Screen name="History" component={HistoryScreen} />
-                <Stack.Screen name="Mistakes" component={MistakesScreen} />
+                <Stack.Screen name="Assignment" component={student.screen("AssignmentScreen")} />
+                <Stack.Screen name="Player" component={student.screen("PlayerScreen")} />
+                <Stack.Screen name="Result" component={student.screen("ResultScreen")} />
+                <Stack.Screen name="History" component={student.screen("HistoryScreen")} />
+                <Stack.Screen name="Mistakes" component={student.screen("MistakesScreen")} />
               </>
             ) : (
               <>
                 <Stack.Screen name="Tabs" component={TeacherTabs} />
                 <Stack.Screen name="StudentReport" component={StudentReportScreen} />
-                <Stack.Screen name="Flagged" component={FlaggedScreen} />
-                <Stack.Screen name="AcceptedAnswers" component={AcceptedAnswersScreen} />
-                <Stack.Screen name="FixTextbook" component={FixTextbookScreen} />
-                <Stack.Screen name="FixItem" component={FixItemScreen} />
-                <Stack.Screen name="ParentReports" component={ParentReportsScreen} />
-                <Stack.Screen name="Gradebook" component={GradebookScreen} />
-                <Stack.Screen name="Planned" component={PlannedScreen} />
-                <Stack.Screen name="StudentWork" component={StudentWorkScreen} />
+                <Stack.Screen name="Flagged" component={teacher.screen("FlaggedScreen")} />
+                <Stack.Screen
+                  name="AcceptedAnswers"
+                  component={teacher.screen("AcceptedAnswersScreen")}
+                />
+                <Stack.Screen name="FixTextbook" component={teacher.screen("FixTextbookScreen")} />
+                <Stack.Screen name="FixItem" component={teacher.screen("FixItemScreen")} />
+                <Stack.Screen
+                  name="ParentReports"
+                  component={teacher.screen("ParentReportsScreen")}
+                />
+                <Stack.Screen name="Gradebook" component={teacher.screen("GradebookScreen")} />
+                <Stack.Screen name="Planned" component={teacher.screen("PlannedScreen")} />
+                <Stack.Screen name="StudentWork" component={teacher.screen("StudentWorkScreen")} />
               </>
             )}
           </Stack.Navigator>

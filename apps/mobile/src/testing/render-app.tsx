@@ -1,6 +1,9 @@
 import type { Profile } from "@english-homework/core";
 import { configure, fireEvent, render, screen } from "@testing-library/react-native";
 import { App } from "@/app/app";
+// Loaded here, so that compiling them takes none of a test's time.
+import "@/app/student-screens";
+import "@/app/teacher-screens";
 import { noteServerAnswered } from "@/services/connectivity";
 import { PASSWORD } from "./users";
 

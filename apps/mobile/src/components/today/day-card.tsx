@@ -66,7 +66,7 @@ export function DayCard({ plan, streak }: { plan: TodayPlan; streak: number }) {
         className={`items-center justify-center rounded-full ${alone ? "size-[72px]" : "size-[40px]"} ${finished ? "bg-done" : "bg-accent-tint"}`}
       >
         <Icon
-          name={finished ? "checkmark" : "sunny-outline"}
+          name={finished ? "checkmark" : overdueCount > 0 ? "hourglass-outline" : "sunny-outline"}
           size={alone ? 40 : 22}
           tone={finished ? "onBright" : "accent"}
         />

@@ -1,0 +1,13 @@
+export { AcceptedAnswersScreen } from "@/screens/accepted-answers-screen";
+export { AssignScreen } from "@/screens/assign-screen";
+export { ClassScreen } from "@/screens/class-screen";
+export { ClassesScreen } from "@/screens/classes-screen";
+export { FixItemScreen } from "@/screens/fix-item-screen";
+export { FixTextbookScreen } from "@/screens/fix-textbook-screen";
+export { FlaggedScreen } from "@/screens/flagged-screen";
+export { GradebookScreen } from "@/screens/gradebook-screen";
+export { ParentReportsScreen } from "@/screens/parent-reports-screen";
+export { PlannedScreen } from "@/screens/planned-screen";
+export { ReviewScreen } from "@/screens/review-screen";
+export { StudentReportScreen } from "@/screens/student-report-screen";
+export { StudentWorkScreen } from "@/screens/student-work-screen";
