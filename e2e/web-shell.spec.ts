@@ -124,3 +124,31 @@ withOwnBuild(
     }).toPass();
   },
 );
+
+test("Today shows before the app has started, but not for the next day or after sign-out", async ({
+  openApp,
+  school,
+}) => {
+  await school.assign();
+  const page = await openApp(school.student, { serviceWorkers: "block" });
+  const card = page.getByTestId("homework-card");
+  async function reopen({ withApp }) {
+    await page.unrouteAll();
+    if (!withApp) await page.route("**/index-*.js", (route) => route.abort());
+    await page.goto("/");
+  }
+  await expect(card).toBeVisible();
+  await reopen({ withApp: false });
+  await expect(card).toContainText("Rainy Days");
+
+  await page.clock.setSystemTime(Date.now() + 13 * 3_600_000);
+  await reopen({ withApp: false });
+  await expect(card).toHaveCount(0);
+
+  await page.clock.setSystemTime(Date.now());
+  await reopen({ withApp: true });
+  await page.getByRole("tab", { name: "Settings" }).click();
+  await page.getByRole("button", { name: "Sign out" }).click();
+  await expect(page.getByRole("heading", { name: "Sign in" })).toBeVisible();
+  expect(await page.evaluate(() => JSON.stringify(localStorage))).not.toContain("Rainy Days");
+});

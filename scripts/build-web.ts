@@ -5,6 +5,7 @@ import { APP_FOLDER, exportApp } from "./expo";
 import { digestOfContents, filesUnder } from "./files";
 import { precompress } from "./web/compress";
 import { trimIconFont } from "./web/icon-font";
+import { addPreviewScript } from "./web/preview-script";
 
 /** For all that a first visit fetches, the service worker's lazy chunks included. */
 const FIRST_LOAD_BYTES = 1_000_000;
@@ -29,6 +30,7 @@ async function writeServiceWorker() {
 await exportApp(outDir, ["-p", "web"]);
 rmSync(join(outDir, "metadata.json"));
 await trimIconFont(outDir);
+await addPreviewScript(outDir);
 await writeServiceWorker();
 
 const sizes = await Promise.all(filesUnder(outDir).map(precompress));

@@ -1,5 +1,5 @@
 import * as SplashScreen from "expo-splash-screen";
-import { useEffect } from "react";
+import { useEffect, useLayoutEffect } from "react";
 import { useColorScheme } from "react-native";
 import { SafeAreaProvider } from "react-native-safe-area-context";
 import { ToastHost } from "@/components/shared/toast-host";
@@ -8,6 +8,7 @@ import { SessionContext } from "@/hooks/use-session";
 import { SignInScreen } from "@/screens/sign-in-screen";
 import { watchConnectivity } from "@/services/connectivity";
 import { keepShellOffline } from "@/services/offline-shell";
+import { hidePreview } from "@/services/preview/preview";
 import { startLanguage, useLanguageStore } from "@/stores/language-store";
 import { startSessions, useSessionStore } from "@/stores/session-store";
 import { useThemeStore } from "@/stores/theme-store";
@@ -31,6 +32,9 @@ export function App() {
   useEffect(() => keepShellOffline(), []);
   useEffect(() => watchConnectivity(), []);
   useEffect(() => startSessions(features), []);
+  useLayoutEffect(() => {
+    if (ready) hidePreview();
+  }, [ready]);
   useEffect(() => {
     if (ready) SplashScreen.hide();
   }, [ready]);

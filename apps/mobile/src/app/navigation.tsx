@@ -102,7 +102,10 @@ export function Navigation({ role }: { role: Role }) {
             ) : (
               <>
                 <Stack.Screen name="Tabs" component={TeacherTabs} />
-                <Stack.Screen name="StudentReport" component={StudentReportScreen} />
+                <Stack.Screen
+                  name="StudentReport"
+                  component={teacher.screen("StudentReportScreen")}
+                />
                 <Stack.Screen name="Flagged" component={teacher.screen("FlaggedScreen")} />
                 <Stack.Screen
                   name="AcceptedAnswers"

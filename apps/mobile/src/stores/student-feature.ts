@@ -1,6 +1,7 @@
 import type { Homework } from "@english-homework/core";
 import { audioFiles } from "@/services/audio/audio-files";
 import { playback } from "@/services/audio/playback";
+import { forgetPreview } from "@/services/preview/preview";
 import type { Feature } from "@/services/session/user-session";
 import { acceptedNews } from "@/utils/homework/accepted-news";
 import { isFinished, isLater } from "@/utils/homework/today-plan";
@@ -57,5 +58,8 @@ export const studentFeature: Feature = {
     return waiting + setAside.length + Number(unreadable);
   },
 
-  wipe: (session) => audioFiles(session.user.id).wipe(),
+  wipe(session) {
+    forgetPreview();
+    return audioFiles(session.user.id).wipe();
+  },
 };

@@ -3,7 +3,9 @@ import { useNavigation } from "@react-navigation/native";
 import { useDeferredValue } from "react";
 import { View } from "react-native";
 import { Row, RowGroup } from "@/components/ui/row-group";
+import { usePreview } from "@/hooks/use-preview";
 import { useOnTimeInARow } from "@/hooks/use-today";
+import { isPreviewShown } from "@/services/preview/preview";
 import type { TodayPlan } from "@/utils/homework/today-plan";
 import { CommentsRow } from "./comments-row";
 import { DayCard } from "./day-card";
@@ -14,8 +16,9 @@ export function TodayList({ plan }: { plan: TodayPlan }) {
   const navigation = useNavigation();
   const streak = useOnTimeInARow();
   const [focus] = plan.toDo;
-  // What lies further down is drawn after the first paint.
-  const below = useDeferredValue<TodayPlan | null>(plan, null);
+  // What lies further down is drawn after the first paint, unless the preview shows it already.
+  const below = useDeferredValue<TodayPlan | null>(plan, isPreviewShown() ? plan : null);
+  usePreview();
   return (
     <>
       {focus?.section !== "today" && <DayCard plan={plan} streak={streak} />}
