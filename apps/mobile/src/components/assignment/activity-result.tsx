@@ -41,7 +41,7 @@ function ScoreCard({ score, praise, tally, finishedAt }: ScoreCardProps) {
     <Card className="items-center gap-1 py-6">
       <View>
         <ProgressRing percent={score} text={String(score)} label={t`Score`} size={RING} />
-        {justFinished && <Confetti radius={RING / 2} />}
+        {justFinished && score > 0 && <Confetti radius={RING / 2} />}
       </View>
       <Text variant="heading" className="mt-3 text-center">
         {praise}

@@ -33,7 +33,7 @@ export function PastHomeworkCard({ homework }: { homework: PastHomework }) {
           <DuePill homework={homework} />
         </View>
       </View>
-      <View className="min-w-12 items-center">
+      <View className="ml-auto min-w-12 items-center">
         <Text variant="small">
           {score !== null && totalsOf(activities).status !== "done" ? t`Score so far` : t`Score`}
         </Text>

@@ -18,7 +18,7 @@ export function DuePill({ homework }: { homework: Omit<PastHomework, "leftClass"
       />
     );
   }
-  if (homework.closed) return <Pill label={t({ message: "Closed", context: "homework" })} />;
+  if (homework.closed) return <Pill label={t`Closed`} />;
   if (dueDate < today)
     return <Pill tone="danger" label={t`Overdue · ${{ day: formatShortDay(dueDate) }}`} />;
   if (dueDate === today) return <Pill tone="accent" label={t`Due today`} />;
