@@ -76,7 +76,7 @@ test("check 7: a denied microphone is explained, and the other activities stay u
 }) => {
   const assignment = await school.assign({ activityTypes: ["composition", "speaking"] });
   const page = await openApp(school.student, { permissions: [] });
-  await page.getByRole("button", { name: /Rainy Days/ }).click();
+  await page.getByTestId("homework-card").click();
   await page.getByTestId("activity-speaking").click();
 
   await expect(page.getByText("Speaking needs the microphone")).toBeVisible();

@@ -70,7 +70,7 @@ test("an address opens its screen, and both kinds of Back work", async ({ openAp
   await page.getByRole("button", { name: "Back" }).click();
   await expect(heading(page, "Today")).toBeVisible();
 
-  await page.getByRole("button", { name: school.unit.title }).click();
+  await page.getByTestId("homework-card").click();
   await expect(page).toHaveURL(`/app/assignments/${id}`);
   await page.goBack();
   await expect(heading(page, "Today")).toBeVisible();
