@@ -40,6 +40,7 @@ test("the desk's jobs, from a joiner to an erasure, each reach the log", async (
       loginId: "0042",
       role: "Student",
     });
+    for (const key of ["Escape", "Escape"]) await page.keyboard.press(key);
     await press(page, "Print");
     const slip = page.frameLocator("#slips").locator("section");
     for (const text of ["<b>Sora</b>", "Maple", "0042", password, "https://maple.example"]) {

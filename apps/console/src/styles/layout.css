@@ -16,6 +16,9 @@
   flex: 1 1 0;
   min-width: 0;
 }
+h2.grow {
+  flex-basis: auto;
+}
 .narrow {
   max-width: 30rem;
 }
@@ -64,19 +67,21 @@ main.entry {
 }
 
 .sidebar {
-  display: grid;
-  grid-template-columns: 1fr auto;
+  display: flex;
+  flex-wrap: wrap;
   align-items: center;
   padding: 8px 8px 4px;
   border-bottom: 1px solid var(--border);
 }
 .identity {
   display: grid;
+  flex: 1 1 9rem;
   padding-inline: 8px;
 }
 .sidebar nav {
   display: grid;
-  grid-area: 2 / 1 / 3 / 3;
+  flex-basis: 100%;
+  order: 1;
   grid-template-columns: repeat(auto-fit, minmax(4.25rem, 1fr));
 }
 .sidebar nav a {
@@ -114,8 +119,7 @@ main.entry {
   .sidebar {
     position: sticky;
     top: 0;
-    display: flex;
-    flex-direction: column;
+    flex-flow: column nowrap;
     align-items: stretch;
     gap: 20px;
     height: 100vh;
@@ -125,12 +129,14 @@ main.entry {
     border-bottom: 0;
   }
   .identity {
+    flex: none;
     padding-inline: 12px;
   }
   .sidebar nav {
     display: flex;
     flex: 1;
     flex-direction: column;
+    order: 0;
     gap: 2px;
   }
   .sidebar nav a,

@@ -1,5 +1,12 @@
 import { t } from "@lingui/core/macro";
-import { useId, useLayoutEffect, useRef, useState, type ReactNode } from "react";
+import {
+  useId,
+  useLayoutEffect,
+  useRef,
+  useState,
+  type ReactNode,
+  type SyntheticEvent,
+} from "react";
 import type { FieldValues } from "react-hook-form";
 import { Button } from "./button";
 import { Form, type FormProps } from "./form";
@@ -8,6 +15,11 @@ interface DialogProps {
   title: string;
   onClose(): void;
   children?: ReactNode;
+}
+
+/** Escape must not lose what was typed, or passwords that are shown only once. */
+function keepOpen(event: SyntheticEvent<HTMLDialogElement>): void {
+  if (event.currentTarget.querySelector("[data-unsaved=true]")) event.preventDefault();
 }
 
 /** Open for as long as it is rendered. */
@@ -26,10 +38,9 @@ export function Dialog({ title, onClose, children }: DialogProps) {
       ref={element}
       aria-labelledby={id}
       onClose={onClose}
-      onCancel={(event) => {
-        // Escape also ends a Korean syllable, and must not lose what was typed.
-        if (event.currentTarget.querySelector("[data-edited=true]")) event.preventDefault();
-      }}
+      onCancel={keepOpen}
+      // A browser lets a second Escape through `cancel`.
+      onKeyDown={(event) => event.key === "Escape" && keepOpen(event)}
     >
       <div className="stack">
         <h2 id={id}>{title}</h2>

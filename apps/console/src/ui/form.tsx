@@ -46,7 +46,7 @@ export function Form<Values extends FieldValues>(props: FormProps<Values>) {
 
   return (
     <FormProvider {...form}>
-      <form className="stack" noValidate data-edited={isDirty} onSubmit={form.handleSubmit(send)}>
+      <form className="stack" noValidate data-unsaved={isDirty} onSubmit={form.handleSubmit(send)}>
         {props.children}
         {errors.root && <Banner tone="danger">{errors.root.message}</Banner>}
         <div className="form-buttons">

@@ -24,7 +24,13 @@ export function SlipsDialog({ slips, onClose, otherButtons }: SlipsDialogProps) 
       onClose={onClose}
     >
       <p className="secondary">{t`Passwords are shown only this once. Print them before you close this.`}</p>
-      <div className="stack scrolling" role="group" aria-label={t`Sign-in slips`} tabIndex={0}>
+      <div
+        className="stack scrolling"
+        role="group"
+        data-unsaved
+        aria-label={t`Sign-in slips`}
+        tabIndex={0}
+      >
         {slips.map(({ name, loginId, password }) => (
           <div key={loginId} className="card slip">
             <h3>{name}</h3>
