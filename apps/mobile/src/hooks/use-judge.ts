@@ -1,4 +1,4 @@
-import type { JudgedAnswer } from "@english-homework/core";
+import type { JudgedAnswer, Route } from "@english-homework/core";
 import { t } from "@lingui/core/macro";
 import { useIsMutating, useMutation } from "@tanstack/react-query";
 import { judgeAnswer, type Judgement } from "@/services/classes/judge-answer";
@@ -7,20 +7,33 @@ import { useSession } from "./use-session";
 import { DOUBLE_TAP_MS } from "./use-settled";
 
 const JUDGING = { mutationKey: ["judge"] };
+const LISTS_OF_WRONG_ANSWERS: Route[] = [
+  "GET /classes/:id/missed",
+  "GET /flagged-answers",
+  "GET /students/:id/report",
+];
 
 /** Accepts an answer or keeps it as wrong, in each assignment where it was given, and offers Undo. */
 export function useJudge(judgement: Judgement, answer: JudgedAnswer, assignmentIds: string[]) {
-  const { api, queries } = useSession();
+  const { api, live, queries } = useSession();
+
+  // Live events bring the rest. These lists can't wait their turn behind a busy class's.
+  function refetchLists() {
+    if (live.state.getState().status !== "live") live.catchUp();
+    return queries.invalidateQueries({
+      predicate: ({ queryKey }) => LISTS_OF_WRONG_ANSWERS.some((route) => route === queryKey[0]),
+    });
+  }
 
   async function judge() {
     const undo = await judgeAnswer(api, judgement, answer, assignmentIds);
     const message = judgement === "accepted" ? t`Accepted. Scores are updated.` : t`Kept as wrong`;
-    showUndoToast(message, () => undo().finally(() => void queries.invalidateQueries()));
+    showUndoToast(message, () => undo().finally(() => void refetchLists()));
   }
 
   // The next answer moves under the finger, where a double tap would judge that one too.
   async function settle() {
-    await queries.invalidateQueries();
+    await refetchLists();
     await new Promise((resolve) => setTimeout(resolve, DOUBLE_TAP_MS));
   }
 
