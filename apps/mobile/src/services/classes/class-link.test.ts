@@ -113,7 +113,7 @@ test("a reply that set out at 3 of 10 does not undo the event for 4 of 10", asyn
   await world.deliver(); // The server reads 3 of 10.
   world.answer();
   await world.deliver(1); // The event overtakes the reply.
-  await jest.advanceTimersByTimeAsync(BATCH_MS);
+  await jest.advanceTimersByTimeAsync(2 * BATCH_MS);
   expect(world.itemsDone()).toBe(4);
 
   await world.deliver();
@@ -186,7 +186,7 @@ test("a burst of events is two draws and no fetch, and leaves other students' ro
   await world.deliver();
   expect(world.itemsDone()).toBe(1);
   await world.drain();
-  await jest.advanceTimersByTimeAsync(BATCH_MS);
+  await jest.advanceTimersByTimeAsync(2 * BATCH_MS);
 
   expect(world.itemsDone()).toBe(10);
   expect(world.counts).toEqual({ fetches: 0, draws: 2 });
@@ -197,7 +197,7 @@ test("a burst of events is two draws and no fetch, and leaves other students' ro
 /** Delivers the newest messages first, so that events overtake replies. */
 async function expectRightIfLive(world) {
   while (world.wire.length > 0) await world.deliver(world.wire.length - 1);
-  await jest.advanceTimersByTimeAsync(BATCH_MS);
+  await jest.advanceTimersByTimeAsync(2 * BATCH_MS);
   if (world.state.status !== "live") return;
   expect(world.state.classes).toEqual(world.fresh().map(liveClassOf));
 }

@@ -1,9 +1,9 @@
 import type { ClassOverview, ProgressEvent } from "@english-homework/core";
-import { throttle } from "throttle-debounce";
 import { serverNow } from "@/services/clock";
 import type { LinkStatus, LiveClass } from "@/types/classes";
 import { backOffMs } from "@/utils/back-off";
 import { classesAfter, liveClassOf } from "@/utils/classes/figures";
+import { paced } from "@/utils/paced";
 
 /** After this long without the link, the figures' age is more use than "Reconnecting". */
 export const RECONNECTING_MS = 20_000;
@@ -45,7 +45,7 @@ export function createClassLink(options: ClassLinkOptions) {
   const eventsDuringFetches = new Set<ProgressEvent[]>();
 
   const classIds = () => classes?.map((each) => each.id) ?? [];
-  const showEvents = throttle(BATCH_MS, () =>
+  const showEvents = paced(BATCH_MS, () =>
     report(status === "live" ? { classes, asOf: serverNow() } : { classes }),
   );
 
