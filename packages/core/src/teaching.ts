@@ -49,3 +49,6 @@ export function itemKindOf(activityType: ActivityType): ItemKind {
 export function isFlaggedWhenWrong(activityType: ActivityType): boolean {
   return activityType === "composition";
 }
+
+/** Slow enough to tell words apart. Any slower, and a phone's time-stretching smears them. */
+export const SLOW_REPLAY_RATE = 0.7;

@@ -128,12 +128,14 @@ test("a clip that fails costs no play, and a kill keeps the item and its plays",
 
   server.failWith("offline");
   await killAndReopen();
-  await press("Play");
+  await press("Slow");
   await screen.findByText("1 play left");
+  expect(phoneAudio.players.at(-1).pace).toEqual({ rate: 0.7, keepsPitch: true });
   // An unplugged headphone pauses the sound. That must not leave Play stuck.
   act(() => [true, false].forEach((playing) => phoneAudio.players.at(-1).emit({ playing })));
   await press("Play");
   await screen.findByText("No plays left");
   act(() => phoneAudio.players.at(-1).finish());
   expect(screen.getByRole("button", { name: "Play" })).toBeDisabled();
+  expect(screen.getByRole("button", { name: "Slow" })).toBeDisabled();
 });

@@ -55,6 +55,19 @@ test("a correction replaces the downloaded items once, with the new clip, and th
   }
 });
 
+test("after a change of voice, the new clips take the old ones' place on the device", async () => {
+  const homework = await start();
+  const before = await audioFiles(student.id).names();
+  const inNewVoice = (item) => ({ ...item, audioPath: `${item.audioPath}?v=natural` });
+  const [words, sentences] = [homework.words.map(inNewVoice), homework.sentences.map(inNewVoice)];
+  Object.assign(homework, { keyVersion: 1, words, sentences });
+  await sync();
+  const after = await audioFiles(student.id).names();
+  expect(before).not.toEqual([]);
+  expect(after.filter((name) => name.includes("natural"))).toHaveLength(before.length);
+  expect(after).toHaveLength(before.length);
+});
+
 test("an answer marked offline by the old key takes the server's verdict, and the student is told", async () => {
   const homework = await start();
   server.failWith("offline");

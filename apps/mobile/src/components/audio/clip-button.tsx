@@ -1,7 +1,10 @@
 import { t } from "@lingui/core/macro";
-import { useClip } from "@/hooks/use-clip";
+import { View } from "react-native";
+import { useClip, useSlowClip } from "@/hooks/use-clip";
 import type { Item } from "@/types/homework";
 import { PlayButton } from "./play-button";
+
+export const SLOW_ICON = "speedometer-outline";
 
 interface ClipButtonProps {
   item: Item;
@@ -9,7 +12,17 @@ interface ClipButtonProps {
   disabled?: boolean;
 }
 
-/** Plays an item's model sound. */
+/** Plays an item's model sound. Where there is room for labels, it offers a slow replay too. */
 export function ClipButton({ item, ...props }: ClipButtonProps) {
-  return <PlayButton {...useClip(item)} label={t`Listen`} {...props} />;
+  const listen = <PlayButton {...useClip(item)} label={t`Listen`} {...props} />;
+  const slow = useSlowClip(item);
+  if (props.iconOnly) return listen;
+  return (
+    <View className="flex-row flex-wrap gap-2">
+      <View className="grow basis-28">{listen}</View>
+      <View className="grow basis-28">
+        <PlayButton {...slow} icon={SLOW_ICON} label={t`Slow`} {...props} />
+      </View>
+    </View>
+  );
 }

@@ -1,6 +1,7 @@
 import { t } from "@lingui/core/macro";
 import { View } from "react-native";
 import { Button } from "@/components/ui/button";
+import type { IconName } from "@/types/icon";
 import { IconButton } from "@/components/ui/icon-button";
 import { Text } from "@/components/ui/text";
 import { usePlayback } from "@/hooks/use-playback";
@@ -10,17 +11,20 @@ interface PlayButtonProps {
   /** Tells this sound from every other. */
   soundKey: string;
   source: SoundSource;
+  rate?: number;
   label: string;
+  icon?: IconName;
   /** The label is then only read out. */
   iconOnly?: boolean;
   disabled?: boolean;
 }
 
-export function PlayButton({ soundKey, source, label, iconOnly, disabled }: PlayButtonProps) {
-  const { status, active, toggle } = usePlayback(soundKey, source);
+export function PlayButton(props: PlayButtonProps) {
+  const { soundKey, source, rate, label, iconOnly, disabled } = props;
+  const { status, active, toggle } = usePlayback(soundKey, source, { rate });
   const failed = status === "failed";
   const shared = { onPress: toggle, busy: status === "loading", disabled };
-  const icon = active ? "stop" : "volume-high-outline";
+  const icon = active ? "stop" : (props.icon ?? "volume-high-outline");
 
   if (iconOnly) {
     return (

@@ -1,12 +1,12 @@
 import { DICTATION_PLAYS, type Sentence } from "@english-homework/core";
 import { plural, t } from "@lingui/core/macro";
 import { View } from "react-native";
-import { ClipButton } from "@/components/audio/clip-button";
+import { ClipButton, SLOW_ICON } from "@/components/audio/clip-button";
 import { PlaybackFailure } from "@/components/audio/play-button";
 import { Button } from "@/components/ui/button";
 import { Card } from "@/components/ui/card";
 import { Text } from "@/components/ui/text";
-import { useClip } from "@/hooks/use-clip";
+import { useClip, useSlowClip } from "@/hooks/use-clip";
 import { usePlayback } from "@/hooks/use-playback";
 import { useTypedAnswer } from "@/hooks/use-typed-answer";
 import type { ItemViewProps } from "@/types/item-view";
@@ -14,31 +14,39 @@ import { SentenceField } from "./sentence-field";
 import { TypedFrame } from "./typed-frame";
 
 function LimitedPlay({ item, draft, saveDraft }: ItemViewProps<Sentence>) {
-  const { soundKey, source } = useClip(item);
+  const [clip, slowClip] = [useClip(item), useSlowClip(item)];
   const used = draft.plays ?? 0;
   const left = DICTATION_PLAYS - used;
-  const countPlay = () => void saveDraft({ plays: used + 1 }).catch(console.warn);
-  const { status, active, toggle } = usePlayback(soundKey, source, countPlay);
+  const onStart = () => void saveDraft({ plays: used + 1 }).catch(console.warn);
+  const normal = usePlayback(clip.soundKey, clip.source, { onStart });
+  const slow = usePlayback(slowClip.soundKey, slowClip.source, { onStart, rate: slowClip.rate });
+  // Neither can stop the sound: a second tap would throw a play away.
+  const disabled = normal.active || slow.active || left <= 0;
   return (
     <>
-      <View className="flex-row flex-wrap items-center justify-between gap-3">
-        {/* It cannot stop the sound: a second tap would throw a play away. */}
+      <View className="flex-row flex-wrap gap-2">
         <Button
           icon="volume-high"
-          label={status === "playing" ? t`Playing` : t`Play`}
-          onPress={toggle}
-          busy={status === "loading"}
-          disabled={active || left <= 0}
-          className="grow"
+          label={normal.status === "playing" ? t`Playing` : t`Play`}
+          onPress={normal.toggle}
+          busy={normal.status === "loading"}
+          disabled={disabled}
+          className="grow basis-28"
         />
-        <Text variant="label" tone="secondary" className="min-w-24 text-right">
-          {plural(
-            { plays: left },
-            { 0: "No plays left", one: "# play left", other: "# plays left" },
-          )}
-        </Text>
+        <Button
+          variant="secondary"
+          icon={SLOW_ICON}
+          label={slow.status === "playing" ? t`Playing` : t`Slow`}
+          onPress={slow.toggle}
+          busy={slow.status === "loading"}
+          disabled={disabled}
+          className="grow basis-28"
+        />
       </View>
-      {status === "failed" && <PlaybackFailure />}
+      <Text variant="label" tone="secondary" className="text-center">
+        {plural({ plays: left }, { 0: "No plays left", one: "# play left", other: "# plays left" })}
+      </Text>
+      {[normal.status, slow.status].includes("failed") && <PlaybackFailure />}
     </>
   );
 }

@@ -26,7 +26,7 @@ function stop(): void {
  * Plays one sound in place of any other. Resolves true once it is heard, and rejects if it cannot
  * be loaded. A sound that is stopped before it is heard never gives true.
  */
-async function play(key: string, source: SoundSource): Promise<boolean> {
+async function play(key: string, source: SoundSource, rate?: number): Promise<boolean> {
   stop();
   const myTurn = turn;
   const isMine = () => turn === myTurn;
@@ -34,7 +34,7 @@ async function play(key: string, source: SoundSource): Promise<boolean> {
   try {
     const uri = await source();
     if (!isMine()) return false;
-    sound = startSound(uri, () => isMine() && stop());
+    sound = startSound(uri, () => isMine() && stop(), rate);
     await sound.started;
     if (isMine()) playbackState.setState({ status: "playing" });
     return isMine();

@@ -2,7 +2,7 @@ import { createAudioPlayer, type AudioPlayer } from "expo-audio";
 import type { Sound } from "@/types/audio";
 import { enterPlaybackMode } from "./audio-mode";
 
-export function startSound(uri: string, onEnd: () => void): Sound {
+export function startSound(uri: string, onEnd: () => void, rate = 1): Sound {
   let player: AudioPlayer | undefined;
   let stopped = false;
   let heard = false;
@@ -12,6 +12,9 @@ export function startSound(uri: string, onEnd: () => void): Sound {
     if (stopped) return;
     // iOS would otherwise end the session just after this sound, and with it a take begun since.
     const opened = (player = createAudioPlayer(uri, { keepAudioSessionActive: true }));
+    opened.shouldCorrectPitch = true;
+    // On iOS, "medium" is the algorithm that is meant for speech.
+    opened.setPlaybackRate(rate, "medium");
     await new Promise<void>((resolve, reject) => {
       opened.addListener("playbackStatusUpdate", (status) => {
         if (status.error) reject(new Error(status.error));

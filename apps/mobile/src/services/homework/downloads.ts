@@ -106,7 +106,7 @@ export function createDownloads({
     const stored = await storedItems(id);
     const items = stored && (await isCurrent(id)) ? stored : await fetchItems(id);
     const isCorrected = stored !== undefined && items !== stored;
-    // A corrected text has a new clip, which is not here yet.
+    // A corrected text or another voice has a new clip, which is not here yet.
     if (isCorrected) await storage.remove([COMPLETE + id]);
     await keepItems(id, items);
     if (isCorrected) onCorrected(id, items);
@@ -122,6 +122,12 @@ export function createDownloads({
     if (failures.length > 0) throw failures.find(isLinkDown) ?? failures[0];
     await storage.set(COMPLETE + id, true);
     await load();
+    if (isCorrected) await keepClipsOf(await idsUnder(ITEMS));
+  }
+
+  async function keepClipsOf(ids: string[]) {
+    const staying = await Promise.all(ids.map(storedItems));
+    await clips.keepOnly(staying.flatMap((items) => (items ? audioPathsOf(items) : [])));
   }
 
   async function prune(kept: string[]) {
@@ -129,8 +135,7 @@ export function createDownloads({
     const stale = stored.filter((id) => !kept.includes(id));
     if (stale.length === 0) return;
     await storage.remove(stale.map((id) => COMPLETE + id));
-    const staying = await Promise.all(kept.map(storedItems));
-    await clips.keepOnly(staying.flatMap((items) => (items ? audioPathsOf(items) : [])));
+    await keepClipsOf(kept);
     for (const name of await files.names()) {
       if (stale.some((id) => name.startsWith(assignmentTakesPrefix(id)))) await files.remove(name);
     }

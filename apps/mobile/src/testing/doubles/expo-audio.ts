@@ -142,9 +142,17 @@ class Recorder extends SharedObject {
 
 class Player extends SharedObject {
   playing = false;
+  shouldCorrectPitch = false;
+  /** What is heard. iOS settles the pitch when the rate is set. */
+  pace = { rate: 1, keepsPitch: true };
 
   constructor(readonly uri: string) {
     super();
+  }
+
+  setPlaybackRate(rate: number) {
+    this.checkAlive();
+    this.pace = { rate, keepsPitch: this.shouldCorrectPitch };
   }
 
   play() {
