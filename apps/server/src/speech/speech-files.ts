@@ -6,6 +6,6 @@ export const speechFiles = {
   decoder: packagePath("dist/speech/moonshine-decoder.onnx"),
   detector: packagePath("dist/speech/silero-vad.onnx"),
   synthesiser: packagePath("dist/speech/flite.wasm"),
-  voiceStyle: packagePath("dist/speech/kokoro-af-heart.bin"),
+  voiceStyle: packagePath("dist/speech/kokoro-af-bella.bin"),
   dictionary: packagePath("dist/speech/pronunciations.txt"),
 };

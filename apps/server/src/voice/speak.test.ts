@@ -10,7 +10,7 @@ import { pronounce } from "./pronounce/pronounce";
 import { breathsOf, speak } from "./speak";
 
 /** A folder that `fetch-voice` has filled. Without it, only the packaged voice is tried. */
-const { TEST_VOICE_DIR } = process.env;
+const TEST_VOICE_DIR = process.env.TEST_VOICE_DIR;
 const voices = [["packaged", speakWithFlite]];
 if (TEST_VOICE_DIR) voices.push(["natural", await loadKokoro(TEST_VOICE_DIR)]);
 const transcribe = await loadTranscriber();

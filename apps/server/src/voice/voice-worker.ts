@@ -4,9 +4,6 @@ import type { Voice } from "../voice-choice";
 import { serveTasks } from "../workers/serve-tasks";
 import { speak, type Synthesiser } from "./speak";
 
-/** Well behind recognition, which a child is waiting for. */
-const NICENESS = 10;
-
 let natural: Synthesiser | undefined;
 
 const tasks = {
@@ -19,4 +16,4 @@ const tasks = {
 };
 export type VoiceTasks = typeof tasks;
 
-serveTasks(tasks, NICENESS);
+serveTasks(tasks);

@@ -5,11 +5,8 @@ import workerpool from "workerpool";
 const NICENESS = 4;
 
 /** The worker's half of `createWorkerPool`. */
-export function serveTasks(
-  tasks: Parameters<typeof workerpool.worker>[0],
-  niceness = NICENESS,
-): void {
-  setPriority(Math.max(getPriority(), niceness));
+export function serveTasks(tasks: Parameters<typeof workerpool.worker>[0]): void {
+  setPriority(Math.max(getPriority(), NICENESS));
   // Ctrl+C reaches the whole process group, but the server ends its workers once it has drained.
   process.on("SIGINT", () => {});
   workerpool.worker(tasks);

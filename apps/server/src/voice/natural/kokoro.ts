@@ -11,10 +11,12 @@ import { kokoroPhonemes } from "./kokoro-phonemes";
 const SAMPLE_RATE = 24_000;
 const STYLE_LENGTH = 256;
 const EDGE = 0;
-/** Of Kokoro's own pace, for beginners. */
-const SPEED = 0.85;
-/** Slowed, the silence at the start becomes a vowel. */
-const EDGE_SPEED = 1;
+/**
+ * Shares of Kokoro's own pace. Only the middle is slowed for beginners: its sound runs ahead of its
+ * tokens, so slowing an end adds a vowel there, and hurrying it cuts a consonant. The last token is
+ * pure silence, which costs as much as speech.
+ */
+const SPEEDS = { first: [1.05, 1], middle: 0.9, last: [1.15, 3] };
 
 const tokeniserSchema = z.object({ model: z.object({ vocab: z.record(z.string(), z.number()) }) });
 
@@ -28,7 +30,9 @@ export async function loadKokoro(folder: string) {
   return async (words: SpokenWord[]): Promise<Sound> => {
     const phonemes = [...kokoroPhonemes(words)].flatMap((symbol) => vocab[symbol] ?? []);
     const tokens = [EDGE, ...phonemes, EDGE];
-    const speeds = Float32Array.from(tokens, (token) => (token === EDGE ? EDGE_SPEED : SPEED));
+    const speeds = new Float32Array(tokens.length).fill(SPEEDS.middle);
+    speeds.set(SPEEDS.first);
+    speeds.set(SPEEDS.last, tokens.length - SPEEDS.last.length);
     const style = styles.slice(
       (phonemes.length - 1) * STYLE_LENGTH,
       phonemes.length * STYLE_LENGTH,

@@ -26,6 +26,9 @@ const PART_OF_SPEECH =
 const WEAK = wordSet(`a am an and are as at but by can for from had has have he her him his i in is
   it its me my of on or our she than the their them to us was we were will with you your`);
 
+/** With no stress at all, these are swallowed or heard as another word. */
+const LIGHT = wordSet("i on our us");
+
 function pauseIn(gap: string): SpokenWord["pause"] {
   const ending = (["?", "!", "."] as const).find((mark) => gap.includes(mark));
   return ending ?? (/[,;:()—–]|\s-|-\s/.test(gap) ? "," : "");
@@ -111,7 +114,10 @@ function inConnectedSpeech(word: SpokenWord, next: SpokenWord | undefined): Spok
   const beforeVowel = isVowel(next.phones[0]);
   if (text === "the" && beforeVowel) return { ...word, phones: ["DH", "IY0"] };
   if (text === "to" && !beforeVowel) return { ...word, phones: ["T", "AH0"] };
-  return { ...word, phones: word.phones.map((phone) => phone.replace("1", "0")) };
+  return {
+    ...word,
+    phones: word.phones.map((phone) => phone.replace("1", LIGHT.has(text) ? "2" : "0")),
+  };
 }
 
 /** The sounds of an utterance. Every voice says these, so all say the same words. */
