@@ -3,6 +3,7 @@ export type RefusalCode =
   | "no_such_academy"
   | "no_such_person"
   | "no_such_class"
+  | "no_such_unit"
   | "bad_academy_id"
   | "academy_exists"
   | "bad_time_zone"
@@ -23,6 +24,9 @@ export type RefusalCode =
   | "setup_lapsed"
   | "unreadable_file"
   | "bad_rows"
+  | "unreadable_track"
+  | "track_too_long"
+  | "wrong_track"
   | "changed_meanwhile";
 
 /** What the admin log records. The console words each of these. */
@@ -51,6 +55,7 @@ export const LOG_ACTIONS = [
   "co_teacher_removed",
   "roster_imported",
   "textbook_imported",
+  "track_imported",
 ] as const;
 export type LogAction = (typeof LOG_ACTIONS)[number];
 

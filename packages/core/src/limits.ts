@@ -17,3 +17,7 @@ export const DEFAULT_PAGE_SIZE = 50;
 export const MAX_PAGE_SIZE = 200;
 export const MAX_PLAN_ASSIGNMENTS = 500;
 export const MAX_SKIP_DATES = 500;
+
+/** A publisher's recording of one unit. */
+export const MAX_TRACK_SECONDS = 20 * 60;
+export const MAX_TRACK_BYTES = 100 * 1024 * 1024;

@@ -8,6 +8,7 @@ const OPERATIONS: Record<RefusalCode, Wording> = {
   no_such_academy: () => t`This academy no longer exists.`,
   no_such_person: () => t`There is no such person. They may have been erased.`,
   no_such_class: () => t`There is no such class.`,
+  no_such_unit: () => t`There is no such unit.`,
   bad_academy_id: () => t`Choose another name for the academy.`,
   academy_exists: () => t`This academy already exists.`,
   bad_time_zone: () => t`Choose a time zone from the list.`,
@@ -29,6 +30,11 @@ const OPERATIONS: Record<RefusalCode, Wording> = {
     t`This link has lapsed or has been used. If the academy isn't set up yet, restart the server for a new link.`,
   unreadable_file: () => t`This file can't be read.`,
   bad_rows: () => t`Some rows have problems. Nothing was imported.`,
+  unreadable_track: () => t`This isn't an MP3, M4A or WAV recording, or it is damaged.`,
+  track_too_long: ({ minutes = "", megabytes = "" }) =>
+    t`A track may have up to ${minutes} minutes and ${megabytes} MB. Split this one.`,
+  wrong_track: ({ found = "", total = "" }) =>
+    t`This isn't this unit's track. Items found: ${found} of ${total}. Nothing was changed.`,
   changed_meanwhile: () => t`Someone else made a change meanwhile. Try again.`,
 };
 

@@ -4,6 +4,7 @@ import { accountCommands } from "./commands/account-commands";
 import { classCommands } from "./commands/class-commands";
 import { dataCommands } from "./commands/data-commands";
 import { importCommands } from "./commands/import-commands";
+import { trackCommand } from "./commands/track-command";
 import { upkeepCommands } from "./commands/upkeep-commands";
 
 export function adminCommand(): Command {
@@ -18,7 +19,7 @@ export function adminCommand(): Command {
     );
   const groups = {
     "Academies:": academyCommands(),
-    "Imports:": importCommands(),
+    "Imports:": [...importCommands(), trackCommand()],
     "Accounts:": accountCommands(),
     "Classes:": classCommands(),
     "Data:": dataCommands(),

@@ -27,6 +27,8 @@ interface PoolOptions {
   size: number;
   /** The pool is full once its unfinished tasks cost this much. A task costs 1 unless told. */
   capacity: number;
+  /** How long a task may run. A minute unless told. */
+  timeoutMs?: number;
 }
 
 /**
@@ -55,7 +57,7 @@ export function createWorkerPool<T extends Tasks>(options: PoolOptions): WorkerP
         // A worker that died while idle is noticed only when given a task, and all may have died.
         for (let retries = options.size; ; retries--) {
           try {
-            return await pool.exec(name, args).timeout(TASK_TIMEOUT_MS);
+            return await pool.exec(name, args).timeout(options.timeoutMs ?? TASK_TIMEOUT_MS);
           } catch (error) {
             if (closed) throw new PoolBusy();
             if (!(error instanceof workerpool.TerminateError) || retries === 0) throw error;

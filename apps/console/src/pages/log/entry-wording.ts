@@ -32,6 +32,7 @@ const SENTENCES: Record<LogAction, (values: Values) => string> = {
     t`Imported a roster. New accounts: ${newAccounts}, classes: ${newClasses}, enrolments: ${newEnrolments}`,
   textbook_imported: ({ newUnits = "", words = "", sentences = "" }) =>
     t`Imported a textbook. New units: ${newUnits}, words: ${words}, sentences: ${sentences}`,
+  track_imported: ({ unit = "", clips = "" }) => t`Imported the track of ${unit}. Clips: ${clips}`,
 };
 
 export function describeEntry({ action, person, particulars }: LogEntry): string {

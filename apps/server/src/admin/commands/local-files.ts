@@ -9,14 +9,16 @@ import type { TableFile } from "../spreadsheets/read-table";
 import type { ReadClip } from "../textbook/stage-clips";
 
 /** Reads one byte past the limit at most, which is enough for the import to refuse the file. */
-export async function localTable(path: string): Promise<TableFile> {
-  const bytes = await buffer(createReadStream(path, { end: MAX_FILE_BYTES })).catch(
+export async function localFile(path: string, maxBytes: number): Promise<TableFile> {
+  const bytes = await buffer(createReadStream(path, { end: maxBytes })).catch(
     (error: NodeJS.ErrnoException) => {
       throw new AdminError(`${path}: ${error.code === "ENOENT" ? "no such file" : error.message}.`);
     },
   );
   return { name: path, bytes };
 }
+
+export const localTable = (path: string) => localFile(path, MAX_FILE_BYTES);
 
 /** Finds a file as Windows and macOS would, whatever its letter case and Unicode form. */
 export function localClips(folder: string): ReadClip {

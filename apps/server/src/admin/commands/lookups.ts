@@ -58,3 +58,16 @@ export async function classNamed(db: Database, admin: Admin, className: string) 
       `It has: ${open.join(", ") || "none"}.`,
   );
 }
+
+export async function unitNamed(db: Database, admin: Admin, textbook: string, title: string) {
+  const named = <Row extends { title: string }>(rows: Row[], wanted: string, owner: string) => {
+    const found = rows.find((row) => nameKey(row.title) === nameKey(wanted));
+    if (found) return found;
+    const titles = rows.map((row) => row.title).join(", ");
+    throw new AdminError(`${owner} "${wanted}". It has: ${titles || "none"}.`);
+  };
+  const books = db.selectFrom("textbooks").selectAll().where("academyId", "=", admin.academyId);
+  const book = named(await books.execute(), textbook, "The academy has no textbook");
+  const units = db.selectFrom("units").selectAll().where("textbookId", "=", book.id);
+  return named(await units.orderBy("position").execute(), title, `${book.title} has no unit`);
+}
