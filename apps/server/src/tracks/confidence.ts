@@ -12,9 +12,16 @@ const SURE_OF_TRANSCRIPT = -0.5;
 
 /** The share of a name's sounds that may be missing from what was heard. */
 const NAME_TOLERANCE = 0.35;
-const MAX_LETTERS_HEARD = { share: 1.4, more: 3 };
+/** Of the item's own. */
+const LETTERS_HEARD = { least: 0.6, most: 1.5 };
+const SPARE_LETTERS = 2;
+/** What the model writes for music, of which the detector is never quite this sure. */
+const INVENTED = /^(you|thankyou|bye)$/;
+const SURELY_SPEECH = 0.98;
 
 export interface Evidence {
+  /** The detector's highest probability of speech. */
+  certainty: number;
   /** For each part of the item. */
   logProbabilities: number[];
   /** What the model makes of the audio with no hint, and the log-probability of all of that. */
@@ -22,12 +29,11 @@ export interface Evidence {
   ofHeard: number;
 }
 
-/** An item's number or a neighbour, with no pause to cut at. */
-function runsIntoOtherSpeech(text: string, heard: string): boolean {
+/** The end of a run at which more was heard than the item, such as its number or a neighbour. */
+export function edgeWithMore(text: string, heard: string): "first" | "last" | undefined {
   const { reference, answer } = alignWords(text, heard, "speaking");
   const hasMoreAt = (end: number) => reference.at(end)?.matched && !answer.at(end)?.matched;
-  const limit = MAX_LETTERS_HEARD.share * lettersOf(text).length + MAX_LETTERS_HEARD.more;
-  return Boolean(hasMoreAt(0) || hasMoreAt(-1)) || lettersOf(heard).length > limit;
+  return hasMoreAt(0) ? "first" : hasMoreAt(-1) ? "last" : undefined;
 }
 
 /** The model can't be expected to spell a name, or to tell "pear" from "pair". */
@@ -39,8 +45,13 @@ function isHeardAnyway({ text }: SentencePart, at: number, heard: string): boole
 /** Whether audio says all of an item and nothing else. A wrong clip is far worse than none. */
 export function isConvincing(text: string, parts: SentencePart[], evidence: Evidence): boolean {
   const { logProbabilities, heard, ofHeard } = evidence;
-  if (runsIntoOtherSpeech(text, heard)) return false;
-  if (lettersOf(heard) === lettersOf(text)) return true;
+  const [wanted, given] = [lettersOf(text), lettersOf(heard)];
+  if (INVENTED.test(given) && evidence.certainty < SURELY_SPEECH) return false;
+  if (given === wanted) return true;
+  const isOfItsLength =
+    given.length >= LETTERS_HEARD.least * wanted.length &&
+    given.length <= LETTERS_HEARD.most * wanted.length + SPARE_LETTERS;
+  if (!isOfItsLength || edgeWithMore(text, heard)) return false;
   const least = ofHeard > SURE_OF_TRANSCRIPT ? LEAST_IN_CLEAR_SPEECH : LEAST_FOR_A_WORD;
   const values = parts.map((part, at) => {
     const value = logProbabilities[at] ?? -Infinity;

@@ -2,8 +2,8 @@ import { sumOf } from "@english-homework/core";
 import { distance } from "fastest-levenshtein";
 import type { Hearing, Moonshine } from "../speech/moonshine";
 import { partsOf, type SentencePart } from "../speech/sentence-parts";
-import { isConvincing } from "./confidence";
-import { isSurelySpeech, samplesIn, type Interval, type Piece } from "./pieces";
+import { edgeWithMore, isConvincing, type Evidence } from "./confidence";
+import { samplesIn, type Interval, type Piece } from "./pieces";
 import {
   couldBeOneItem,
   lettersIn,
@@ -111,10 +111,19 @@ export async function findItems(
     return best;
   }
 
-  async function evidenceAt({ first, last, hearing, logProbabilities }: Place) {
+  /** Hears a place with no hint, and sheds pieces that then turn out to be something else. */
+  async function examine(item: Item, place: Place): Promise<{ place: Place; evidence: Evidence }> {
+    const { first, last, hearing, logProbabilities } = place;
     const heard = (first === last && pieces[first]?.text) || (await hearing.transcribe());
+    const edge = first < last && edgeWithMore(item.text, heard);
+    if (edge) {
+      const shorter = edge === "first" ? { first: first + 1, last } : { first, last: last - 1 };
+      return examine(item, await weigh(item, shorter));
+    }
     const own = await hearing.follow(partsOf(heard).map(({ text }) => text));
-    return { logProbabilities, heard, ofHeard: sumOf(own, (word) => word.logProbability) };
+    const ofHeard = sumOf(own, (word) => word.logProbability);
+    const certainty = Math.max(...pieces.slice(first, last + 1).map((piece) => piece.certainty));
+    return { place, evidence: { logProbabilities, heard, ofHeard, certainty } };
   }
 
   const items = texts.map((text) => ({ text, letters: lettersOf(text), parts: partsOf(text) }));
@@ -136,9 +145,7 @@ export async function findItems(
     const isFree = (run: Run) =>
       taken.every((other) => other.letters === item.letters || !overlaps(other, run));
     for (const run of shortlist(pieces, item.letters, isFree, PLACES_TRIED)) {
-      const place = await settle(item, run);
-      if (!isSurelySpeech(pieces.slice(place.first, place.last + 1))) continue;
-      const evidence = await evidenceAt(place);
+      const { place, evidence } = await examine(item, await settle(item, run));
       const { heard } = evidence;
       if (!isFree(place) || !isConvincing(item.text, item.parts, evidence)) continue;
       if (await fitsAnotherBetter(item, place, heard)) continue;

@@ -25,11 +25,6 @@ const LEVEL_SECONDS = 0.02;
 /** Within this factor of a pause's quietest moment, nothing else is sounding. */
 const AS_QUIET = 2.5;
 const INAUDIBLE = 0.0003;
-/** Music can come close to this, and the recogniser then writes "You" or "Thank you". */
-const SURELY_SPEECH = 0.98;
-
-export const isSurelySpeech = (pieces: Piece[]) =>
-  pieces.some(({ certainty }) => certainty >= SURELY_SPEECH);
 
 /** The runs of speech between pauses. An item is one piece, or a few in a row. */
 export function piecesOf(probabilities: number[]): Piece[] {
