@@ -21,11 +21,14 @@ const ground = (radius: number) =>
   `<rect x="-50" y="-50" width="100" height="100" rx="${radius}" fill="${background}"/>`;
 
 const IMAGES = [
-  { file: "icon.png", pixels: 1024, scale: 0.72, behind: ground(0) },
+  { file: "assets/icon.png", pixels: 1024, scale: 0.72, behind: ground(0) },
   // Android masks all but the middle 61%.
-  { file: "adaptive-icon.png", pixels: 1024, scale: 0.5, behind: "" },
-  { file: "splash.png", pixels: 512, scale: 1, behind: "" },
-  { file: "favicon.png", pixels: 96, scale: 0.86, behind: ground(22) },
+  { file: "assets/adaptive-icon.png", pixels: 1024, scale: 0.5, behind: "" },
+  { file: "assets/splash.png", pixels: 512, scale: 1, behind: "" },
+  { file: "assets/favicon.png", pixels: 96, scale: 0.86, behind: ground(22) },
+  // For a home screen, which may mask them to a circle.
+  { file: "public/icon-192.png", pixels: 192, scale: 0.72, behind: ground(0) },
+  { file: "public/icon-512.png", pixels: 512, scale: 0.72, behind: ground(0) },
 ];
 
 const browser = await chromium.launch(chromiumOptions());
@@ -34,6 +37,6 @@ for (const { file, pixels, scale, behind } of IMAGES) {
   await page.setContent(
     `<svg viewBox="-50 -50 100 100" style="position:fixed;inset:0">${behind}<g transform="scale(${scale})">${MARK}</g></svg>`,
   );
-  await page.screenshot({ path: join(APP_FOLDER, "assets", file), omitBackground: true });
+  await page.screenshot({ path: join(APP_FOLDER, file), omitBackground: true });
 }
 await browser.close();

@@ -30,6 +30,8 @@ const expo = startExpo(
   ["start", "--go", ...(host === "127.0.0.1" ? ["--localhost"] : []), ...process.argv.slice(2)],
   {
     EXPO_PUBLIC_SERVER_URL: `http://${host}:${port}`,
+    // Expo Go on an iPhone opens only the project of an account that it is signed in to.
+    EXPO_OFFLINE: process.env.EXPO_OFFLINE || "1",
     REACT_NATIVE_PACKAGER_HOSTNAME: host,
   },
 );

@@ -30,6 +30,8 @@ const config: ExpoConfig = {
   plugins: [
     "./plugins/with-languages",
     ["expo-audio", { enableBackgroundPlayback: false, enableBackgroundRecording: false }],
+    // A binary built with Xcode 27 fails at launch without the scene life cycle.
+    ["expo-build-properties", { ios: { enableSceneSupport: true } }],
     ["expo-secure-store", { faceIDPermission: false }],
     [
       "expo-splash-screen",

@@ -1,5 +1,6 @@
 import type { Role } from "@english-homework/core";
 import { savedQueriesFeature } from "@/services/api/saved-queries";
+import { askToKeepStorage } from "@/services/home-screen";
 import type { Feature } from "@/services/session/user-session";
 import { clockFeature } from "@/stores/clock-store";
 import { recordingsFeature } from "@/stores/recordings-feature";
@@ -16,6 +17,7 @@ export const features: Record<Role, Feature[]> = {
     clockFeature,
     toastFeature,
     savedQueriesFeature,
+    { start: askToKeepStorage },
     studentFeature,
     recordingsFeature,
     reminderFeature,

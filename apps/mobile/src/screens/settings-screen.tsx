@@ -6,10 +6,13 @@ import { ReminderRow } from "@/components/settings/reminder-row";
 import { PasswordRow } from "@/components/settings/password-row";
 import { SignOutRow } from "@/components/settings/sign-out-row";
 import { ThemeRows } from "@/components/settings/theme-rows";
+import { HomeScreenRow } from "@/components/shared/home-screen-row";
+import { ServerRow } from "@/components/shared/server-row";
 import { Row, RowGroup } from "@/components/ui/row-group";
 import { Screen } from "@/components/ui/screen";
 import { ScreenHeader } from "@/components/ui/screen-header";
 import { useProfile } from "@/hooks/use-session";
+import { canAddToHomeScreen } from "@/services/home-screen";
 import { canRemind } from "@/services/notifications";
 import { dotted } from "@/utils/wording";
 
@@ -27,10 +30,12 @@ export function SettingsScreen() {
       <RowGroup title={t`Account`}>
         <Row icon="person-outline" label={t`Account ID`} value={loginId} />
         <Row icon="school-outline" label={t`Academy`} value={academyName} />
+        <ServerRow />
         {role === "teacher" && <PasswordRow />}
       </RowGroup>
       <RowGroup title={t`This device`}>
         <MicrophoneRow />
+        {canAddToHomeScreen && <HomeScreenRow />}
         {canRemind && role === "student" && <ReminderRow />}
       </RowGroup>
       <LanguageRows />

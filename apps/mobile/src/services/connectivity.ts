@@ -7,14 +7,13 @@ import { stopAll } from "@/utils/stop-all";
 import { onForeground } from "./foreground";
 import { serverUrl } from "./server-address";
 
-const HEALTH_URL = `${serverUrl}/health`;
 const PROBE_TIMEOUT_MS = 8000;
 const FIRST_PROBE_MS = 2000;
 const SLOWEST_PROBE_MS = 15_000;
 
 // Left alone, NetInfo pings Google.
 NetInfo.configure({
-  reachabilityUrl: HEALTH_URL,
+  reachabilityUrl: `${serverUrl()}/health`,
   reachabilityShouldRun: () => false,
   useNativeReachability: false,
 });
@@ -46,10 +45,16 @@ export function noteServerUnreachable(): void {
 export const isPage = (reply: AxiosResponse): boolean =>
   reply.status !== 413 && String(reply.headers["content-type"]).startsWith("text/html");
 
+const askHealth = (url: string) =>
+  axios.get<{ status?: string }>(`${url}/health`, { timeout: PROBE_TIMEOUT_MS }).catch(() => null);
+
+export const isOurServer = async (url: string): Promise<boolean> =>
+  (await askHealth(url))?.data?.status === "ok";
+
 /** Asks the server whether it is there. Its answer to another request in the meantime counts too. */
 export async function probeServer(): Promise<boolean> {
   const answersBefore = answers;
-  const reply = await axios.get(HEALTH_URL, { timeout: PROBE_TIMEOUT_MS }).catch(() => null);
+  const reply = serverUrl() && (await askHealth(serverUrl()));
   if (reply && !isPage(reply)) noteServerAnswered();
   else if (answers === answersBefore) noteServerUnreachable();
   return answers > answersBefore;

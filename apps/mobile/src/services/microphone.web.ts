@@ -6,8 +6,8 @@ let lastAnswer: MicrophoneStatus = "undetermined";
 /** Never prompts, which expo-audio's own reader does on the web. */
 export async function readMicrophoneStatus(): Promise<MicrophoneStatus> {
   if (!window.isSecureContext) return "unavailable";
-  // Older Firefox does not know this permission's name.
-  const permission = await navigator.permissions.query({ name: "microphone" }).catch(() => null);
+  // Safari before 16 has no permissions API, and older Firefox doesn't know this name.
+  const permission = await navigator.permissions?.query({ name: "microphone" }).catch(() => null);
   if (!permission || permission.state === "prompt") return lastAnswer;
   return permission.state;
 }

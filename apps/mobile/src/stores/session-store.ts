@@ -8,6 +8,7 @@ import {
 import { create } from "zustand";
 import { callPublic } from "@/services/api/http";
 import { restoreClock } from "@/services/clock";
+import { restoreServerAddress } from "@/services/server-address";
 import type { EndReason } from "@/services/session/access-token";
 import {
   forgetSignIn,
@@ -99,7 +100,7 @@ async function followSavedSignIn() {
 /** Opens the saved sign-in without the network, and follows what other tabs do to it. */
 export function startSessions(featuresByRole: Record<Role, Feature[]>): Unsubscribe {
   features = featuresByRole;
-  void restoreClock().then(followSavedSignIn);
+  void Promise.all([restoreClock(), restoreServerAddress()]).then(followSavedSignIn);
   const stop = tokenStorage.onChangeElsewhere(() => void followSavedSignIn());
   return () => {
     stop();

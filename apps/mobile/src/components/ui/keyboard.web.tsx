@@ -1,14 +1,16 @@
 import type { ReactNode } from "react";
 import { ScrollView, type ScrollViewProps } from "react-native";
+import { useVisibleViewport } from "@/hooks/use-visible-viewport.web";
 
-// A browser moves the page clear of its keyboard by itself.
+export function KeyboardProvider({ children }: { children: ReactNode }) {
+  useVisibleViewport();
+  return children;
+}
+
+// The whole app is kept clear of the keyboard.
 const Unchanged = ({ children }: { children: ReactNode }) => children;
 
-export {
-  Unchanged as AboveKeyboard,
-  Unchanged as KeyboardProvider,
-  Unchanged as KeyboardStickyView,
-};
+export { Unchanged as AboveKeyboard, Unchanged as KeyboardStickyView };
 
 /** Takes focus, so that the arrow keys can scroll a screen that holds no control. */
 export function FormScrollView(props: ScrollViewProps) {

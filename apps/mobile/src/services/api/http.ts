@@ -23,7 +23,6 @@ import { ApiError } from "./api-error";
 const RETRY_STEP_MS = 150;
 
 const http = axios.create({
-  baseURL: serverUrl,
   timeout: REQUEST_TIMEOUT_MS,
   transitional: { clarifyTimeoutError: true },
 });
@@ -52,7 +51,7 @@ export async function send<T>(config: AxiosRequestConfig): Promise<AxiosResponse
   const askedAt = serverNow();
   const deadline = Date.now() + (config.timeout ?? REQUEST_TIMEOUT_MS);
   const reply = await http
-    .request<T>({ ...config, validateStatus: null })
+    .request<T>({ ...config, baseURL: serverUrl(), validateStatus: null })
     .catch((error: unknown) => {
       if (!isAxiosError(error)) throw error;
       if (error.code === "ERR_CANCELED") throw new ApiError("dropped");

@@ -1,4 +1,5 @@
 import { Directory, File, Paths } from "expo-file-system";
+import { deviceNameOf } from "@/services/server-address";
 import type { AudioFiles } from "@/types/audio";
 import { mediaTypeOf } from "@/utils/audio-formats";
 
@@ -7,7 +8,7 @@ const PARTIAL = "partial_";
 
 export function audioFiles(userId: string): AudioFiles {
   // Not the cache folder: the system may empty that while the phone is offline.
-  const folder = new Directory(Paths.document, "audio", userId);
+  const folder = new Directory(Paths.document, "audio", deviceNameOf(userId));
 
   async function place(name: string, write: (file: File) => void | Promise<void>) {
     folder.create({ intermediates: true, idempotent: true });

@@ -1,6 +1,6 @@
 import { createStore } from "zustand/vanilla";
 import type { Sound } from "@/types/audio";
-import { startSound } from "./sound";
+import { startSound, unlockSound } from "./sound";
 
 type PlaybackStatus = "idle" | "loading" | "playing" | "failed";
 export type SoundSource = () => Promise<string>;
@@ -28,6 +28,7 @@ function stop(): void {
  */
 async function play(key: string, source: SoundSource, rate?: number): Promise<boolean> {
   stop();
+  unlockSound();
   const myTurn = turn;
   const isMine = () => turn === myTurn;
   playbackState.setState({ key, status: "loading" });

@@ -2,6 +2,9 @@ import { createAudioPlayer, type AudioPlayer } from "expo-audio";
 import type { Sound } from "@/types/audio";
 import { enterPlaybackMode } from "./audio-mode";
 
+/** A phone's own player needs no tap. */
+export function unlockSound(): void {}
+
 export function startSound(uri: string, onEnd: () => void, rate = 1): Sound {
   let player: AudioPlayer | undefined;
   let stopped = false;

@@ -29,7 +29,7 @@ export function createLiveSocket({ token, closed, patienceMs, onDown }: LiveSock
   let waitingToRetry = false;
   let timer: ReturnType<typeof setTimeout> | undefined;
 
-  const socket: Socket<ServerEvents, ClientEvents> = io(serverUrl, {
+  const socket: Socket<ServerEvents, ClientEvents> = io(serverUrl(), {
     transports: ["websocket"],
     autoConnect: false,
     reconnection: false,

@@ -1,8 +1,21 @@
 import type { Profile, Session } from "@english-homework/core";
 import { withLock } from "@/services/locks";
+import { serverAddress } from "@/services/server-address";
 import { tokenStorage } from "./token-storage";
 
 const VERSION = 1;
+
+interface SavedSignIn {
+  version: number;
+  session: Session;
+  /** Where the address was typed: the tokens go to no other. */
+  server?: string;
+}
+
+function typedServer(): string | undefined {
+  const { url, isTyped } = serverAddress.getState();
+  return isTyped ? url : undefined;
+}
 
 /** One tab at a time may change the saved sign-in. */
 export const withSignInLock = <T>(task: () => Promise<T>): Promise<T> => withLock("sign-in", task);
@@ -10,12 +23,12 @@ export const withSignInLock = <T>(task: () => Promise<T>): Promise<T> => withLoc
 /** The tokens and profile, which let the app open offline. */
 export async function readSignIn(): Promise<Session | null> {
   const text = await tokenStorage.read();
-  const saved: { version: number; session: Session } | null = text ? JSON.parse(text) : null;
-  return saved?.version === VERSION ? saved.session : null;
+  const saved: SavedSignIn | null = text ? JSON.parse(text) : null;
+  return saved?.version === VERSION && saved.server === typedServer() ? saved.session : null;
 }
 
 export const writeSignIn = (session: Session): Promise<void> =>
-  tokenStorage.write(JSON.stringify({ version: VERSION, session }));
+  tokenStorage.write(JSON.stringify({ version: VERSION, session, server: typedServer() }));
 
 export const saveProfile = (user: Profile): Promise<void> =>
   withSignInLock(async () => {

@@ -1,3 +1,4 @@
+import { deviceNameOf } from "@/services/server-address";
 import { deviceStorage, type KeyValueStorage } from "./device-storage";
 
 export interface UserStorage extends KeyValueStorage {
@@ -7,7 +8,7 @@ export interface UserStorage extends KeyValueStorage {
 
 /** One user's part of the device's storage. Siblings on one phone each have their own. */
 export function openUserStorage(userId: string): UserStorage {
-  const root = `user/${userId}/`;
+  const root = `user/${deviceNameOf(userId)}/`;
   let wiped = false;
   return {
     get: (key) => deviceStorage.get(root + key),

@@ -1,0 +1,1 @@
+export const builtInServer = window.location.origin;

@@ -1,1 +1,0 @@
-export const serverUrl = window.location.origin;

@@ -1,0 +1,86 @@
+import { expect, test } from "./support/fixtures";
+
+const PHONE = { viewport: { width: 375, height: 667 }, isMobile: true, hasTouch: true };
+const ABOVE_KEYS = 380;
+
+/** As Safari does: the page keeps its size, and only the visual viewport shrinks. */
+function addOverlaidKeyboard() {
+  const viewport = Object.assign(new EventTarget(), {
+    width: 375,
+    height: 667,
+    scale: 1,
+    pageTop: 0,
+  });
+  Object.defineProperty(window, "visualViewport", { value: viewport });
+  window.setVisibleHeight = (height) => {
+    viewport.height = height;
+    viewport.dispatchEvent(new Event("resize"));
+  };
+}
+
+/** As Safari does: an element may play only if a tap has once started or loaded it. */
+function requireTapForSound() {
+  const unlocked = new WeakSet();
+  const isInTap = () => ["click", "touchend", "pointerup", "keydown"].includes(window.event?.type);
+  const { play, load } = HTMLMediaElement.prototype;
+  HTMLMediaElement.prototype.load = function () {
+    if (isInTap()) unlocked.add(this);
+    load.call(this);
+  };
+  HTMLMediaElement.prototype.play = function () {
+    if (isInTap()) unlocked.add(this);
+    if (!unlocked.has(this)) return Promise.reject(new DOMException("", "NotAllowedError"));
+    return play.call(this);
+  };
+}
+
+test("with Safari's keyboard and sound rules, a dictation is heard and checked", async ({
+  school,
+  openApp,
+}) => {
+  const { id } = await school.assign({ activityTypes: ["dictation"] });
+  const page = await openApp(school.student, {
+    ...PHONE,
+    prepare: async (opening) => {
+      await opening.addInitScript(addOverlaidKeyboard);
+      await opening.addInitScript(requireTapForSound);
+    },
+  });
+  await page.goto(`/app/assignments/${id}/dictation`);
+  await page.getByRole("button", { name: /^Play/ }).first().tap();
+  await expect(page.getByText("2 plays left")).toBeVisible();
+
+  const field = page.getByRole("textbox");
+  await field.fill("it is raining");
+  await page.evaluate((height) => window.setVisibleHeight(height), ABOVE_KEYS);
+  const bottomOf = async (part) => ((box) => box.y + box.height)(await part.boundingBox());
+  const check = page.getByRole("button", { name: "Check" });
+  for (const part of [field, check]) expect(await bottomOf(part)).toBeLessThanOrEqual(ABOVE_KEYS);
+  await check.tap();
+  const next = page.getByRole("button", { name: "Next" });
+  expect(await bottomOf(next)).toBeLessThanOrEqual(ABOVE_KEYS);
+  await page.evaluate(() => window.setVisibleHeight(667));
+  expect(await bottomOf(next)).toBeGreaterThan(600);
+});
+
+test("the app can be installed, and needs no permissions API", async ({ school, openApp }) => {
+  const page = await openApp(school.student, {
+    ...PHONE,
+    prepare: (opening) =>
+      opening.addInitScript(() => {
+        delete Navigator.prototype.permissions;
+        navigator.storage.persist = async () => (window.askedToPersist = true);
+      }),
+  });
+  await page.getByRole("tab", { name: "Settings" }).tap();
+  await expect(page.getByText("Not asked yet")).toBeVisible();
+  await page.getByRole("button", { name: "Add to the home screen" }).tap();
+  await expect(page.getByText(/tap Share/)).toBeVisible();
+  expect(await page.evaluate(() => window.askedToPersist)).toBe(true);
+
+  const devTools = await page.context().newCDPSession(page);
+  const { errors, data } = await devTools.send("Page.getAppManifest");
+  const { display, icons } = JSON.parse(data);
+  expect([errors, display]).toEqual([[], "standalone"]);
+  for (const { src } of icons) expect((await page.request.get(src)).status()).toBe(200);
+});
