@@ -4,7 +4,8 @@ import { cellValue, oneLine } from "./spreadsheets/cell-text";
 
 /** Typed text, cleaned as an imported cell is. */
 export function cleanText(typed: string): string {
-  return oneLine(cellValue(typed));
+  // Half an emoji would be stored as another character, and escape the checks for duplicates.
+  return oneLine(cellValue(typed.replace(/\p{Surrogate}/gu, "")));
 }
 
 export function checkedName(typed: string, field = "A name"): string {

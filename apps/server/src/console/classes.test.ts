@@ -131,6 +131,13 @@ test("archiving takes a class from everyone, and restoring brings back those who
   expect(idsOf(await seenBy(student, "/assignments"))).toEqual([assignment.id]);
 });
 
+test("a class's name is taken however it is typed", async () => {
+  await api("POST", "/classes", { name: "Pine 🌲" });
+  for (const name of [" pine  🌲", "Ｐｉｎｅ 🌲", "Pine 🌲\ud83c"]) {
+    expect((await api("POST", "/classes", { name })).body.code).toBe("class_exists");
+  }
+});
+
 test("people of another academy can't be put in a class", async () => {
   const other = await make.school();
   const path = `/classes/${school.class.id}`;
