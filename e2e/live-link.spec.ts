@@ -254,5 +254,8 @@ test("a hung link stops saying Live, and with no WebSockets both roles keep up o
 
   await press(page, "Class options");
   await expect(page.getByRole("button", { name: "Export as CSV" })).toContainText("As of");
+  network.become("working");
+  await page.keyboard.press("Escape");
+  await patiently(linkPill(page)).toHaveText(/Live/);
   network.close();
 });

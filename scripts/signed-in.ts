@@ -6,10 +6,10 @@ export function signIn(serverUrl: string, { loginId, password }: Credentials): P
 }
 
 /** A browser context's `storageState` in which the user has just signed in. */
-export async function signedInState(serverUrl: string, user: Credentials) {
+export async function signedInState(serverUrl: string, user: Credentials, origin = serverUrl) {
   const value = JSON.stringify({ version: 1, session: await signIn(serverUrl, user) });
   return {
     cookies: [],
-    origins: [{ origin: serverUrl, localStorage: [{ name: "sign-in", value }] }],
+    origins: [{ origin, localStorage: [{ name: "sign-in", value }] }],
   };
 }

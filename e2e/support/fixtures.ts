@@ -64,7 +64,7 @@ export const test = base.extend<Fixtures>({
 
     await use(async (user, { path = "/", prepare, baseURL = server.url, ...options } = {}) => {
       ownHosts.add(new URL(baseURL).host);
-      const storageState = user && (await signedInState(baseURL, user));
+      const storageState = user && (await signedInState(server.url, user, baseURL));
       const context = await browser.newContext({ baseURL, storageState, ...options });
       context.on("request", (request) => watchAddress(request.url()));
       context.on("weberror", (fault) => faults.push(`Uncaught: ${fault.error().message}`));
