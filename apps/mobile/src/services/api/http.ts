@@ -24,6 +24,8 @@ const RETRY_STEP_MS = 150;
 
 const http = axios.create({
   timeout: REQUEST_TIMEOUT_MS,
+  // We use no cookies. Left on, each request first waits for the browser to look one up.
+  withXSRFToken: false,
   transitional: { clarifyTimeoutError: true },
 });
 
