@@ -33,5 +33,5 @@ export const speechRoutes: MediaRoutes = async (app, { context, workers }) => {
     },
     AUDIO_UPLOAD,
   );
-  serve("POST /speech/prepare", async () => void workers.prepareScoring());
+  serve("POST /speech/prepare", async () => workers.prepareScoring());
 };

@@ -36,12 +36,22 @@ export function createTakeScoring(workerCount: number, decoders: Decoders) {
   let takesInFlight = 0;
   let preparing: Promise<unknown> | undefined;
 
+  /** Starts every worker that isn't running, since a class tends to begin together. */
+  function prepare(): void {
+    // A failure is left for the next take to report.
+    preparing ??= Promise.allSettled([
+      decoders.wake(),
+      ...Array.from({ length: workerCount }, () => pool.run("wake", [])),
+    ]).finally(() => (preparing = undefined));
+  }
+
   return {
     isScoring: () => takesInFlight > 0,
 
     async recognise({ audio, sentence, ...sender }: SentTake): Promise<Recognition> {
       const turn = { ...sender, deadline: performance.now() + ANSWER_WITHIN_MS };
-      takesInFlight++;
+      // After a quiet spell, the model then loads while the take is being decoded.
+      if (takesInFlight++ === 0) prepare();
       try {
         const samples = await decoding({ ...turn, cost: 1 }, () => decoders.decode(audio));
         const cost = OVERHEAD_SECONDS + samples.length / SAMPLE_RATE;
@@ -53,16 +63,7 @@ export function createTakeScoring(workerCount: number, decoders: Decoders) {
       }
     },
 
-    /** Starts every worker that isn't running, since a class tends to begin together. */
-    prepare(): Promise<unknown> {
-      // A failure is left for the next take to report.
-      preparing ??= Promise.allSettled([
-        decoders.wake(),
-        ...Array.from({ length: workerCount }, () => pool.run("wake", [])),
-      ]).finally(() => (preparing = undefined));
-      return preparing;
-    },
-
+    prepare,
     close: pool.close,
   };
 }
