@@ -38,11 +38,11 @@ export function createTakeScoring(workerCount: number, decoders: Decoders) {
 
   /** Starts every worker that isn't running, since a class tends to begin together. */
   function prepare(): void {
-    // A failure is left for the next take to report.
-    preparing ??= Promise.allSettled([
-      decoders.wake(),
-      ...Array.from({ length: workerCount }, () => pool.run("wake", [])),
-    ]).finally(() => (preparing = undefined));
+    const wake = () => pool.run("wake", []);
+    // One goes first, so that it is ready soon on a busy machine too. A take reports any failure.
+    preparing ??= Promise.allSettled([decoders.wake(), wake()])
+      .then(() => Promise.allSettled(Array.from({ length: workerCount }, wake)))
+      .finally(() => (preparing = undefined));
   }
 
   return {

@@ -18,8 +18,6 @@ export const floats = (data: Float32Array, shape: number[]): Tensor =>
 export const integers = (values: number[], shape: number[]): Tensor =>
   new ort.Tensor("int64", BigInt64Array.from(values, BigInt), shape);
 
-export const flag = (value: boolean): Tensor => new ort.Tensor("bool", [value]);
-
 export function outputOf(outputs: InferenceSession.ReturnType, name: string): Tensor {
   const tensor = outputs[name];
   if (!tensor) throw new Error(`The model has no output named ${name}`);

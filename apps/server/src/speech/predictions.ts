@@ -15,16 +15,24 @@ export interface WordEvidence {
   entropy: number;
 }
 
+/** A negative step counts from the end. */
+export const rowOf = (rows: Float32Array, step: number) =>
+  rows.subarray(step * VOCABULARY_SIZE).subarray(0, VOCABULARY_SIZE);
+
 export function likeliestIn(logits: Float32Array): number {
   let best = 0;
-  for (let token = 1; token < logits.length; token++) {
-    if ((logits[token] ?? 0) > (logits[best] ?? 0)) best = token;
+  let highest = -Infinity;
+  for (let token = 0; token < logits.length; token++) {
+    const logit = logits[token] ?? -Infinity;
+    if (logit <= highest) continue;
+    best = token;
+    highest = logit;
   }
   return best;
 }
 
 function predictionAt(step: number, rows: Float32Array) {
-  const logits = rows.subarray(step * VOCABULARY_SIZE, (step + 1) * VOCABULARY_SIZE);
+  const logits = rowOf(rows, step);
   const highest = logits[likeliestIn(logits)] ?? 0;
   let total = 0;
   let weighted = 0;
