@@ -14,12 +14,10 @@ import { requestMicrophoneOnce } from "@/stores/microphone-store";
 import { showFailure } from "@/stores/toast-store";
 import type { ItemViewProps } from "@/types/item-view";
 import type { Take } from "@/types/speaking";
+import { recordedAtOf } from "@/utils/recorded-at";
 import { assignmentTakesPrefix } from "@/utils/take-names";
 import { useSession } from "./use-session";
 import { useTakeRecorder } from "./use-take-recorder";
-
-/** For a take from a release that did not note the time. */
-const LONG_AGO = new Date(0).toISOString();
 
 const textsOf = (takes: Take[]) => takes.map((take) => take.recognisedText);
 
@@ -39,7 +37,7 @@ export function useSpeakingTurn(view: ItemViewProps<Sentence>) {
   function saveAttempt(all: Take[]) {
     const answer = speakingAnswer(item.english, textsOf(all));
     const best = all.find((take) => take.recognisedText === answer.answer);
-    return save({ ...answer, recordedAt: best?.recordedAt ?? LONG_AGO });
+    return save({ ...answer, recordedAt: recordedAtOf(best) });
   }
 
   const onLeaving = useEffectEvent(() => {

@@ -27,7 +27,12 @@ export async function startTestServer({
 }: TestServerOptions = {}) {
   const data = shared ?? (await freshData());
   // Tokens last a day, so that a test can move the clock a little without signing in again.
-  const defaults = { PORT: "0", LOG_LEVEL: "error", ACCESS_TOKEN_SECONDS: "86400" };
+  const defaults = {
+    PORT: "0",
+    LOG_LEVEL: "error",
+    ACCESS_TOKEN_SECONDS: "86400",
+    SPEECH_WORKERS: "1",
+  };
   const server = await startServer(
     readSettings({ ...defaults, ...IDLE_VOICE, ...data.env, ...env }),
     {

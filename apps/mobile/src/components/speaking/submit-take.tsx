@@ -13,6 +13,7 @@ import { recordingQueueOf } from "@/stores/recording-queue-store";
 import { showToast } from "@/stores/toast-store";
 import type { Delivery } from "@/types/recordings";
 import type { Take } from "@/types/speaking";
+import { recordedAtOf } from "@/utils/recorded-at";
 
 interface SubmitTakeProps {
   assignmentId: string;
@@ -42,14 +43,14 @@ export function SubmitTake({ assignmentId, sentence, take, number, onSubmitted }
   const [saving, setSaving] = useState(false);
 
   async function submit() {
-    const { id, audioName, durationMs, recognisedText, recordedAt } = take;
+    const { id, audioName, durationMs, recognisedText } = take;
     setSaving(true);
     await recordingQueueOf(session)
       .submit({
         id,
         audioName,
         durationMs,
-        recordedAt,
+        recordedAt: recordedAtOf(take),
         assignmentId,
         sentenceId: sentence.id,
         english: sentence.english,

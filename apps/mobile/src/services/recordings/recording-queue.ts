@@ -74,7 +74,8 @@ export function openRecordingQueue({ user, api, storage }: UserSession) {
       return write({ ...queued, refusal: "audio_gone" });
     }
     try {
-      const { id, sentenceId, assignmentId, durationMs, autoScore, recordedAt } = queued;
+      const { id, sentenceId, assignmentId, durationMs, autoScore } = queued;
+      const recordedAt = queued.recordedAt ?? queued.createdAt;
       const audio = await files.uploadPart(queued.audioName);
       const form = { id, sentenceId, assignmentId, durationMs, autoScore, recordedAt, audio };
       onSent(await api.call("POST /recordings", { form, timeout: UPLOAD_TIMEOUT_MS }));
