@@ -27,8 +27,8 @@ export async function prepareEncoder(source: string, target: string): Promise<vo
   const model = await readModel(source);
   const { node: nodes = [], initializer } = model.graph ?? {};
   const rowAxis = { name: "row", dataType: TensorProto.DataType.INT64, dims: [1], int64Data: [2] };
-  const node = nodes?.flatMap((layer) => {
-    if (layer.opType !== "Conv") return layer;
+  const node = nodes?.flatMap((layer): proto.onnx.INodeProto[] => {
+    if (layer.opType !== "Conv") return [layer];
     const [[signal, weights, ...bias], [result]] = [layer.input ?? [], layer.output ?? []];
     if (!signal || !weights || !result) throw unexpected();
     const asRow = (name: string) => `${name}/row`;

@@ -34,7 +34,8 @@ const cacheFrom = (outputs: InferenceSession.ReturnType): Cache =>
 export async function loadMoonshine(): Promise<Moonshine> {
   const encoder = await loadModel(speechFiles.encoder);
   const attention = await loadModel(speechFiles.attention);
-  const decoder = await loadModel(speechFiles.decoder);
+  // Its tensors are small, so a pool of memory for them would mostly stand empty.
+  const decoder = await loadModel(speechFiles.decoder, { enableCpuMemArena: false });
   const nothingWritten: Cache = Object.fromEntries(
     decoder.inputNames
       .filter((name) => name.includes(".decoder."))

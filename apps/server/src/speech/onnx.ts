@@ -4,11 +4,15 @@ import ort, { type InferenceSession, type Tensor } from "onnxruntime-node";
 const ERRORS_ONLY = 3;
 
 /** One thread each: the pool, not the model, spreads work over cores. */
-export function loadModel(path: string): Promise<InferenceSession> {
+export function loadModel(
+  path: string,
+  options?: InferenceSession.SessionOptions,
+): Promise<InferenceSession> {
   return ort.InferenceSession.create(path, {
     intraOpNumThreads: 1,
     interOpNumThreads: 1,
     logSeverityLevel: ERRORS_ONLY,
+    ...options,
   });
 }
 
