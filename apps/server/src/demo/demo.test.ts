@@ -36,11 +36,11 @@ async function expectAFullDay(demo, today) {
   ]);
   expect(new Set(classes.flatMap(({ students }) => students.map(({ id }) => id))).size).toBe(20);
 
-  const [{ id, students, today }] = classes;
-  const find = (id) => today.progress.find((row) => row.id === id);
+  const [{ id, students, today: dueToday }] = classes;
+  const find = (id) => dueToday.progress.find((row) => row.id === id);
   const who = (matches) =>
     students
-      .filter(({ id }) => matches(studentActivities(today.assignments, id, find)))
+      .filter(({ id }) => matches(studentActivities(dueToday.assignments, id, find)))
       .map(({ displayName }) => displayName);
   expect(who((activities) => activities.some(needsHelpWith))).toEqual(["Sora Han"]);
   expect(who(onlySpeakingLeft)).toEqual(["Yuna Seo"]);
