@@ -34,8 +34,12 @@ export function GradebookGrid({ gradebook: { students, assignments } }: { gradeb
     if (x !== undefined) setColumn(Math.floor((x - sizes.figures) / sizes.cell));
     if (y !== undefined) setRow(Math.floor(y / sizes.row));
   }
-  const columns = shownPart([...assignments].reverse(), column, screen.width / sizes.cell);
-  const rows = shownPart(students, row, screen.height / sizes.row);
+  const columns = shownPart(
+    [...assignments].reverse(),
+    column,
+    (screen.width - sizes.name) / sizes.cell,
+  );
+  const rows = shownPart(students, row, (screen.height - sizes.heading) / sizes.row);
   const width = sizes.figures + assignments.length * sizes.cell;
   const height = students.length * sizes.row;
   const open = assignments.find(({ id }) => id === openId);
@@ -62,8 +66,8 @@ export function GradebookGrid({ gradebook: { students, assignments } }: { gradeb
         }
         body={
           <View style={{ width, height }}>
-            {rows.map(({ item, index }) => (
-              <GridRow key={item.id} student={item} {...{ index, columns, sizes }} />
+            {rows.map(({ item, index, slot }) => (
+              <GridRow key={slot} student={item} {...{ index, columns, sizes }} />
             ))}
           </View>
         }

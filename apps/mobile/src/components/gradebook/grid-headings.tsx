@@ -59,9 +59,9 @@ export function GridHeadings({ columns, sizes, width, onOpen }: GridHeadingsProp
           </Text>
         ))}
       </View>
-      {columns.map(({ item, index }) => (
+      {columns.map(({ item, index, slot }) => (
         <Heading
-          key={item.id}
+          key={slot}
           assignment={item}
           left={sizes.figures + index * sizes.cell}
           width={sizes.cell}

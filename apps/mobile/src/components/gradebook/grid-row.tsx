@@ -87,12 +87,12 @@ export const GridRow = memo(function GridRow({ student, index, columns, sizes }:
       style={{ top: index * sizes.row, height: sizes.row }}
     >
       <Figures student={student} width={sizes.figures} />
-      {columns.map(({ item, index: column }) => {
+      {columns.map(({ item, index: column, slot }) => {
         const cell = cells.get(item.id);
         return (
           cell && (
             <GridCell
-              key={item.id}
+              key={slot}
               cell={cell}
               assignment={item}
               studentId={student.id}

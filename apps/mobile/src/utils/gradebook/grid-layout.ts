@@ -23,11 +23,15 @@ export function gridSizes(screenWidth: number, textScale: number) {
 export interface Placed<Item> {
   item: Item;
   index: number;
+  /** A key that passes from the item leaving to the one arriving: redrawing costs less than making. */
+  slot: number;
 }
 
 /** The items to draw while `count` of them, from the one at `first`, are in sight. */
 export function shownPart<Item>(items: Item[], first: number, count: number): Placed<Item>[] {
   const start = Math.max(0, first - SPARE);
-  const shown = items.slice(start, Math.max(0, first) + Math.ceil(count) + SPARE);
-  return shown.map((item, index) => ({ item, index: start + index }));
+  const slots = Math.ceil(count) + 2 * SPARE;
+  return items
+    .slice(start, start + slots)
+    .map((item, offset) => ({ item, index: start + offset, slot: (start + offset) % slots }));
 }
