@@ -51,4 +51,14 @@ test("a class's parent reports print one page for each child, in the chosen lang
   await page.reload();
   await expect(field).toHaveValue(comment);
   await expect(page.getByRole("button", { name: "Save comment" })).toBeHidden();
+
+  await field.fill("Typed, but not saved");
+  for (const [shown, chosen, text] of [
+    ["Last 4 weeks", "Last 3 months", ""],
+    ["Last 3 months", "Last 4 weeks", "Typed, but not saved"],
+  ]) {
+    await press(page, shown);
+    await page.getByRole("radio", { name: chosen }).click();
+    await expect(field).toHaveValue(text);
+  }
 });

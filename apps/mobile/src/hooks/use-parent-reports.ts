@@ -1,7 +1,9 @@
-import type { ParentReport, ParentReportsQuery } from "@english-homework/core";
+import type { ParentReportsQuery } from "@english-homework/core";
 import { useEffect } from "react";
+import { toApiError } from "@/services/api/api-error";
 import { translatorFor } from "@/services/language/languages";
 import { printPages, removePrintedPages } from "@/services/printing/print-pages";
+import type { UserSession } from "@/services/session/user-session";
 import { setParentDraft, useCommentDraftStore } from "@/stores/comment-draft-store";
 import type { DayRange } from "@/utils/day-ranges";
 import { parentPages } from "@/utils/parent-report/parent-pages";
@@ -10,40 +12,47 @@ import { useSession } from "./use-session";
 
 const ROUTE = "GET /classes/:id/parent-reports";
 
+/** Saves each typed comment under the class and dates for which it was typed. */
+async function saveComments({ api, queries }: UserSession): Promise<void> {
+  const drafts = Object.entries(useCommentDraftStore.getState().toParents).flatMap(
+    ([key, comment]) => (comment === undefined ? [] : { key, comment }),
+  );
+  if (drafts.length === 0) return;
+  for (const { key, comment } of drafts) {
+    const [id = "", studentId = "", from = "", to = ""] = key.split("/");
+    const saving = { params: { id, studentId }, body: { from, to, comment } };
+    await api.call("PUT /classes/:id/parent-reports/:studentId", saving).catch((error: unknown) => {
+      // A comment for a child who has left the class has nowhere to go.
+      if (toApiError(error).kind !== "noAccess") throw error;
+    });
+  }
+  // The drafts go only once the screen has the saved comments to show in their place.
+  await queries.invalidateQueries({ queryKey: [ROUTE] });
+  for (const { key, comment } of drafts) {
+    if (useCommentDraftStore.getState().toParents[key] === comment) setParentDraft(key, undefined);
+  }
+}
+
 export function useParentReports(classId: string, query: ParentReportsQuery & DayRange) {
-  const { api, queries, user } = useSession();
+  const session = useSession();
+  const { from, to } = query;
   const params = { id: classId };
   const fetched = useApi(ROUTE, { params, query });
   useEffect(() => removePrintedPages, []);
-
-  async function saveDraftOf({ student: { id: studentId } }: ParentReport): Promise<void> {
-    const comment = useCommentDraftStore.getState().toParents[studentId];
-    if (comment === undefined) return;
-    await api.call("PUT /classes/:id/parent-reports/:studentId", {
-      params: { ...params, studentId },
-      body: { from: query.from, to: query.to, comment },
-    });
-  }
-
-  /** The drafts go only once the screen has the saved comments to show in their place. */
-  async function saveComments(reports: ParentReport[]): Promise<void> {
-    const sent = useCommentDraftStore.getState().toParents;
-    await Promise.all(reports.map(saveDraftOf));
-    await queries.invalidateQueries({ queryKey: [ROUTE] }, { throwOnError: true });
-    for (const { student } of reports) {
-      const isUnchanged =
-        useCommentDraftStore.getState().toParents[student.id] === sent[student.id];
-      if (isUnchanged) setParentDraft(student.id, undefined);
-    }
-  }
+  // What was typed for other dates is out of sight here. If this fails, it stays on the device.
+  useEffect(() => void saveComments(session).catch(() => {}), [session, classId, from, to]);
 
   /** Fetches the figures again, so that no page holds old ones. */
-  async function print(reports: ParentReport[], language: string): Promise<void> {
-    await saveComments(reports);
-    const studentId = reports.length === 1 ? reports[0]?.student.id : undefined;
-    const latest = await api.call(ROUTE, { params, query: { ...query, studentId } });
-    await printPages(parentPages(latest, user.academyName, await translatorFor(language)));
+  async function print(studentId: string | undefined, language: string): Promise<void> {
+    await saveComments(session);
+    const latest = await session.api.call(ROUTE, { params, query: { from, to, studentId } });
+    await printPages(parentPages(latest, session.user.academyName, await translatorFor(language)));
   }
 
-  return { fetched, saveComments, print };
+  return {
+    fetched,
+    print,
+    save: () => saveComments(session),
+    draftKeyOf: (studentId: string) => [classId, studentId, from, to].join("/"),
+  };
 }

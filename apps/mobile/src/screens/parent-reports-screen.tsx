@@ -23,9 +23,9 @@ export function ParentReportsScreen({ route }: StackProps<"ParentReports">) {
   const { classId, studentId, from, to } = route.params;
   const [range, setRange] = useDayRange(from && to ? { from, to } : undefined);
   const [language, setLanguage] = useState(i18n.locale);
-  const { fetched, saveComments, print } = useParentReports(classId, { ...range, studentId });
+  const { fetched, print, save, draftKeyOf } = useParentReports(classId, { ...range, studentId });
   const reports = fetched.data?.reports ?? [];
-  const printing = useRefresh(() => print(reports, language).catch(showFailure));
+  const printing = useRefresh(() => print(studentId, language).catch(showFailure));
   const pages = reports.length;
   const printLabel =
     Platform.OS === "web"
@@ -63,8 +63,9 @@ export function ParentReportsScreen({ route }: StackProps<"ParentReports">) {
               <ParentReportCard
                 key={report.student.id}
                 report={report}
-                onSave={() => saveComments([report])}
-                onPrint={pages > 1 ? () => print([report], language) : undefined}
+                draftKey={draftKeyOf(report.student.id)}
+                onSave={save}
+                onPrint={pages > 1 ? () => print(report.student.id, language) : undefined}
               />
             ))
           )

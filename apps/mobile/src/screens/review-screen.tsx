@@ -27,8 +27,10 @@ export function ReviewScreen() {
   const list = useRecordingList({ status, classId, order: isQueue ? "oldest" : "newest" });
   const waiting = useRecordingCounts().submitted;
 
-  // A comment typed for a recording that has since left the queue has nowhere to go.
-  const wholeQueue = isQueue && !classId && !list.more ? list.data?.items : undefined;
+  // A comment typed for a recording that has since left the queue has nowhere to go. A cached
+  // list may lack a new arrival, so only one that agrees with the live count is believed.
+  const items = list.data?.items;
+  const wholeQueue = isQueue && !classId && items?.length === waiting ? items : undefined;
   useEffect(() => {
     if (wholeQueue) dropCommentDrafts((id) => !wholeQueue.some((entry) => entry.id === id));
   }, [wholeQueue]);

@@ -3,7 +3,7 @@ import { createUserStore } from "./user-store";
 interface CommentDrafts {
   /** By recording. */
   comments: Record<string, string>;
-  /** By student. */
+  /** By `classId/studentId/from/to`. */
   toParents: Record<string, string | undefined>;
 }
 
@@ -27,9 +27,9 @@ export function dropCommentDrafts(isDropped: (recordingId: string) => boolean): 
   }));
 }
 
-export function setParentDraft(studentId: string, text: string | undefined): void {
+export function setParentDraft(key: string, text: string | undefined): void {
   useCommentDraftStore.setState(({ toParents }) => ({
-    toParents: { ...toParents, [studentId]: text },
+    toParents: { ...toParents, [key]: text },
   }));
 }
 

@@ -13,7 +13,10 @@ export async function checkPasswordChange(
   { currentPassword: password, newPassword }: PasswordChange,
   visitor: Visitor,
 ) {
-  const account = await checkPassword(context, { loginId, password }, visitor).catch((error) => {
+  // The caller is signed in, so no failure by a stranger at the same address counts against them.
+  const device = { ...visitor.device, id: `of ${loginId}`, hasSignedIn: () => true };
+  const known = { ...visitor, device };
+  const account = await checkPassword(context, { loginId, password }, known).catch((error) => {
     if (!(error instanceof ApiError && error.code === "wrong_credentials")) throw error;
     // A 401 would tell the caller that its session is over.
     throw new ApiError(403, "wrong_password", "The current password is incorrect");

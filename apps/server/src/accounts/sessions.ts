@@ -12,6 +12,8 @@ import { isActive, selectAccounts, toProfile } from "./profiles";
 
 /** A session ends after this long without a refresh. */
 const IDLE_SESSION_MS = 60 * 86_400_000;
+/** So that a screen left open overnight writes nothing. */
+const RENEW_AFTER_MS = 86_400_000;
 /** For one account. Past it, the one that has been idle longest ends. */
 const MAX_SESSIONS = 200;
 
@@ -113,11 +115,13 @@ export async function refreshSession(context: Context, refreshToken: string): Pr
   if (session?.erasedAt) throw accountErased();
   if (!session || session.expiresAt <= now.toISOString()) throw unauthorised();
   if (!isActive(session)) throw accountInactive();
-  await context.db
-    .updateTable("sessions")
-    .set({ expiresAt: expiryFrom(now) })
-    .where("id", "=", session.sessionId)
-    .execute();
+  if (Date.parse(expiryFrom(now)) - Date.parse(session.expiresAt) > RENEW_AFTER_MS) {
+    await context.db
+      .updateTable("sessions")
+      .set({ expiresAt: expiryFrom(now) })
+      .where("id", "=", session.sessionId)
+      .execute();
+  }
   const accessToken = await signAccessToken(context, session.sessionId);
   return { accessToken, refreshToken, user: toProfile(session) };
 }

@@ -41,11 +41,13 @@ export async function refuseMovedData({ dataDir, databaseUrl }: Settings): Promi
 }
 
 /** Removes what a move left in the data folder, where no erasure would reach it. */
-export async function removeMovedData({ dataDir, s3 }: Settings): Promise<void> {
+export async function removeMovedData({ dataDir, s3 }: Settings, { keepBackups = false } = {}) {
   if (await holdsSealedDatabase(dataDir)) await writeFile(notePath(dataDir), `${MOVED}\n`);
   if (!existsSync(notePath(dataDir))) return;
-  const leftovers = ["homework.db-wal", "homework.db-shm", "homework.db", "backups"];
-  for (const name of s3 ? [...leftovers, "files"] : leftovers) {
+  const leftovers = ["homework.db-wal", "homework.db-shm", "homework.db"];
+  if (s3) leftovers.push("files");
+  if (!keepBackups) leftovers.push("backups");
+  for (const name of leftovers) {
     await rm(join(dataDir, name), { recursive: true, force: true });
   }
 }

@@ -13,16 +13,17 @@ import { dotted } from "@/utils/wording";
 
 interface ParentReportCardProps {
   report: ParentReport;
+  draftKey: string;
   onSave: () => Promise<void>;
   /** Left out where this is the screen's only child. */
   onPrint?: () => Promise<void>;
 }
 
-export function ParentReportCard({ report, onSave, onPrint }: ParentReportCardProps) {
+export function ParentReportCard({ report, draftKey, onSave, onPrint }: ParentReportCardProps) {
   const { student, summary } = report;
   const { assigned, finished, onTime, averageScore } = summary;
   const name = fullName(student);
-  const draft = useCommentDraftStore(({ toParents }) => toParents[student.id]);
+  const draft = useCommentDraftStore(({ toParents }) => toParents[draftKey]);
   const saving = useRefresh(() => onSave().then(() => showToast(t`Comment saved.`), showFailure));
   const printing = useRefresh(async () => onPrint?.().catch(showFailure));
   return (
@@ -54,7 +55,7 @@ export function ParentReportCard({ report, onSave, onPrint }: ParentReportCardPr
         aria-label={t`Comment for parents: ${name}`}
         value={draft ?? report.comment}
         onChangeText={(text) =>
-          setParentDraft(student.id, text === report.comment ? undefined : text)
+          setParentDraft(draftKey, text === report.comment ? undefined : text)
         }
         maxLength={MAX_PARENT_COMMENT_LENGTH}
         multiline

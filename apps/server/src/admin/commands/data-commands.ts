@@ -88,7 +88,8 @@ export function dataCommands() {
     withData(async (context) => {
       const moved = await moveToPostgres(context);
       noteMissing(moved);
-      console.log(`Moved ${amountOf(moved)}, and removed the SQLite database and its backups.`);
+      console.log(`Moved ${amountOf(moved)}, and removed the SQLite database.`);
+      if (moved.missingFiles.length > 0) process.exitCode = 1;
       console.log("Now restart the server with these settings, and take a backup.");
     }, WITH_ANY_FILES),
   );

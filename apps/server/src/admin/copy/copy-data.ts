@@ -51,10 +51,14 @@ export function copyRows(source: Database, target: Database): Promise<number> {
     if (isPostgres(trx)) await sql`lock table academies in exclusive mode`.execute(trx);
     else await sql`pragma cache_size = ${sql.lit(-INDEX_CACHE_KB)}`.execute(trx);
     await refuseExistingData(trx);
-    await trx.deleteFrom("secrets").execute();
+    const tables = await copiedTables(isPostgres(trx) ? source : trx);
+    // A server that has run with no academy has still stored its secret, its voice and the like.
+    for (const { table } of tables.toReversed()) {
+      await sql`delete from ${sql.table(table)}`.execute(trx);
+    }
 
     let total = 0;
-    for (const { table, key, numbered } of await copiedTables(isPostgres(trx) ? source : trx)) {
+    for (const { table, key, numbered } of tables) {
       for await (const rows of pagesOf(source, table, key)) {
         await insertRows(trx, table, rows);
         total += rows.length;

@@ -63,6 +63,8 @@ describe.each(KINDS)("a backup of a running server on %s", (from) => {
     const folder = join(await scratchFolder(), "backup");
     await runAdmin(academy.server.data.env, "backup", folder);
     const target = await emptyData(to);
+    // As after a reinstall, where the service has already started once.
+    await (await startTestServer({ data: target })).close();
     await runAdmin(target.env, "restore", folder);
 
     const before = await everythingOn(academy.server, academy);

@@ -23,7 +23,8 @@ export async function moveToPostgres(context: Context) {
   await refuseMovedData({ ...settings, databaseUrl: undefined });
   return withUpkeepLock(settings.dataDir, async () => {
     const moved = await copyAndSeal(context);
-    await removeMovedData(settings);
+    // A daily backup may hold the only copy of a missing file.
+    await removeMovedData(settings, { keepBackups: moved.missingFiles.length > 0 });
     return moved;
   });
 }
@@ -43,9 +44,10 @@ async function copyAndSeal(context: Context) {
       const keys = await fileKeysOf(locked);
       const latest = keys.filter((key) => !early.has(key));
       missingFiles.push(...(await copyFiles(disk, files, latest)));
-      const rows = await copyRows(locked, db);
+      // Sealed first, so that nothing but the seal's commit follows PostgreSQL's.
       const tables = (await copiedTables(locked)).map(({ table }) => table);
       await sealAsMoved(locked, tables);
+      const rows = await copyRows(locked, db);
       return { rows, files: keys.length - missingFiles.length, missingFiles };
     });
   });

@@ -35,14 +35,20 @@ export async function dailyBackups(dataDir: string) {
 
 export async function isDailyBackupDue({ settings, now }: Context): Promise<boolean> {
   if (settings.databaseUrl || settings.dailyBackups === 0) return false;
-  const [newest] = await dailyBackups(settings.dataDir);
-  return !newest || Math.abs(now().getTime() - Date.parse(newest.createdAt)) >= DAY_MS;
+  return (await dailyBackups(settings.dataDir)).every((backup) => ageOf(backup, now()) >= DAY_MS);
 }
+
+/** One from a time when the clock ran ahead counts as old. */
+const ageOf = ({ createdAt }: { createdAt: string }, now: Date) =>
+  Math.abs(now.getTime() - Date.parse(createdAt));
+
+class NoRoom extends AdminError {}
 
 /** Takes a backup, and only then removes all but the newest `keep`. Needs the upkeep lock. */
 export async function takeDailyBackup(context: Context, keep: number) {
   const { dataDir } = context.settings;
-  const earlier = await dailyBackups(dataDir);
+  const now = context.now();
+  const earlier = (await dailyBackups(dataDir)).sort((a, b) => ageOf(a, now) - ageOf(b, now));
   await keepOnly(dataDir, earlier);
 
   const newest = earlier[0] && (await withChecksums(earlier[0].folder));
@@ -50,13 +56,13 @@ export async function takeDailyBackup(context: Context, keep: number) {
   while ((await freeBytes(dataDir)) < neededBytes) {
     if (earlier.length <= 1) {
       const megabytes = Math.ceil(neededBytes / 1e6);
-      throw new AdminError(`A daily backup needs ${megabytes} MB free on the disk of ${dataDir}.`);
+      throw new NoRoom(`A daily backup needs ${megabytes} MB free on the disk of ${dataDir}.`);
     }
     earlier.pop();
     await keepOnly(dataDir, earlier);
   }
 
-  const folder = join(homeOf(dataDir), context.now().toISOString().replaceAll(":", "-"));
+  const folder = join(homeOf(dataDir), now.toISOString().replaceAll(":", "-"));
   await prepareBackupFolder(folder);
   const saved = await backUp(context, folder, newest).catch(async (error: unknown) => {
     await remove(folder);
@@ -69,9 +75,12 @@ export async function takeDailyBackup(context: Context, keep: number) {
 /** After an erasure: one fresh backup in place of those that hold the person. */
 export async function replaceDailyBackups(context: Context): Promise<void> {
   const { dataDir, databaseUrl } = context.settings;
-  if (!databaseUrl && (await allDailyBackups(dataDir)).length > 0) {
-    await takeDailyBackup(context, 1);
-  }
+  if (databaseUrl || (await allDailyBackups(dataDir)).length === 0) return;
+  await takeDailyBackup(context, 1).catch((error: unknown) => {
+    if (!(error instanceof NoRoom)) throw error;
+    // The erasure comes first. The server then takes its next backup in the room that this frees.
+    return keepOnly(dataDir, []);
+  });
 }
 
 async function keepOnly(dataDir: string, kept: { folder: string }[]): Promise<void> {

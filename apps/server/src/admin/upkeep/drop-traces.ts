@@ -24,7 +24,15 @@ export async function dropTraces(db: Database): Promise<void> {
     await sql`vacuum ${sql.join(names)}`.execute(db);
     return;
   }
+  await sql`pragma wal_autocheckpoint = 0`.execute(db);
   await sql`vacuum`.execute(db);
+  // Ended now, it would leave a log as large as the database for the server's event loop to copy.
+  const carryOn = () => {};
+  process.on("SIGTERM", carryOn);
+  await emptyLog(db).finally(() => process.off("SIGTERM", carryOn));
+}
+
+async function emptyLog(db: Database): Promise<void> {
   for (let tries = 0; tries < CHECKPOINT_TRIES; tries++) {
     // The first does the copying without the write lock, which the second then needs only briefly.
     await sql`pragma wal_checkpoint(passive)`.execute(db);

@@ -1,6 +1,6 @@
 import { execFile, type ChildProcess } from "node:child_process";
 import { existsSync } from "node:fs";
-import { setPriority } from "node:os";
+import { getPriority, setPriority } from "node:os";
 import type { FastifyInstance } from "fastify";
 import { hasAnyAcademy } from "../../accounts/empty-server";
 import type { Context } from "../../context";
@@ -38,12 +38,12 @@ export function scheduleUpkeep(
   let hasLeftovers = existsSync(scratchFolderOf(context.settings.dataDir));
   let isStopped = false;
 
-  app.server.on("request", ({ method, url }) => {
-    // Open screens refresh their tokens and poll all night.
-    if (method === "GET" || method === "HEAD" || url?.startsWith("/socket.io/")) return;
-    if (url !== "/auth/refresh") lastChangeAt = Date.now();
+  app.server.on("request", ({ method, url, headers }) => {
+    // Open screens refresh their tokens and poll all night, and strangers knock.
+    if (method === "GET" || !(headers.authorization || url?.endsWith("/login"))) return;
+    lastChangeAt = Date.now();
     // The rewrite holds the write lock, so it gives way. SQLite drops what it had done.
-    if (running?.job === "rewrite") running.child.kill("SIGKILL");
+    if (running?.job === "rewrite") running.child.kill();
   });
 
   async function dueJobs(): Promise<Job[]> {
@@ -67,7 +67,7 @@ export function scheduleUpkeep(
     });
     running = { job, child };
     if (job === "finish") hasLeftovers = false;
-    if (child.pid) setPriority(child.pid, NICENESS);
+    if (child.pid) setPriority(child.pid, Math.max(getPriority(), NICENESS));
   }
 
   const timer = setInterval(async () => {
@@ -79,6 +79,6 @@ export function scheduleUpkeep(
   return () => {
     isStopped = true;
     clearInterval(timer);
-    running?.child.kill("SIGKILL");
+    running?.child.kill();
   };
 }

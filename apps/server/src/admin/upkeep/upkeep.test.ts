@@ -71,6 +71,17 @@ describe("daily backups", () => {
     expect((await stat(join(kept[0].folder, "files", key))).nlink).toBe(3);
   });
 
+  test("one from a clock that ran ahead is the first to go", async () => {
+    const { server, dataDir } = await academyWithHistory();
+    for (const day of ["2031-01-01", "2027-03-10", "2027-03-11"]) {
+      server.setTime(`${day}T03:00:00Z`);
+      await takeDailyBackup(server.context, 2);
+      expect(await isDailyBackupDue(server.context)).toBe(false);
+    }
+    const days = (await dailyBackups(dataDir)).map(({ createdAt }) => createdAt.slice(0, 10));
+    expect(days).toEqual(["2027-03-11", "2027-03-10"]);
+  });
+
   test("an erasure leaves one, without the person", async () => {
     const { server, school, dataDir, traces } = await academyWithHistory();
     for (let count = 0; count < 2; count++) await takeDailyBackup(server.context, 3);
