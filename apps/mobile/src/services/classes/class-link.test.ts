@@ -1,4 +1,5 @@
 import fc from "fast-check";
+import { serverNow } from "@/services/clock";
 import { sampleSchool } from "@/testing/sample-school";
 import { liveClassOf } from "@/utils/classes/figures";
 import { summariseStudents } from "@/utils/classes/student-summary";
@@ -136,7 +137,7 @@ test("it is live only once the rooms are joined and then fetched", async () => {
 
 test("a dropped link keeps the figures, says so, and later gives their age", async () => {
   const world = await liveSchool();
-  const lastRight = Date.now();
+  const lastRight = serverNow();
   world.disconnect();
   expect(world.state.status).toBe("reconnecting");
   await jest.advanceTimersByTimeAsync(RECONNECTING_MS);

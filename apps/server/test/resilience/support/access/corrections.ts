@@ -29,6 +29,14 @@ const judged =
     return { params: await addCorrection(server.context, by, { ...answer, kind, assignmentId }) };
   };
 
+const assignedWord: Example = async ({ server, people, unit, word, class: group }) => {
+  await server.make.assignment(people.teacher, group, unit, {
+    id: `words-${unit.id}`,
+    activityTypes: ["vocab"],
+  });
+  return { params: { id: word.id }, body: { translation: "비, 빗물" } };
+};
+
 // prettier-ignore
 export const rows: AccessRows = {
   //                                          anon owner mate teach other for.S for.T off
@@ -40,5 +48,5 @@ export const rows: AccessRows = {
   "DELETE /kept-answers/:id":                [[401, 403, 403, 200, 403, 403, 403, 401], judged("kept")],
   "GET /assignments/:id/items":              [[401, 403, 403, 200, 403, 403, 403, 401], about("assignment")],
   "PATCH /sentences/:id":                    [[401, 403, 403, 200, 200, 403, 403, 401], about("sentence", { translation: "비가 내려요." })],
-  "PATCH /words/:id":                        [[401, 403, 403, 200, 403, 403, 403, 401], about("word", { translation: "비, 빗물" })],
+  "PATCH /words/:id":                        [[401, 403, 403, 200, 403, 403, 403, 401], assignedWord],
 };
