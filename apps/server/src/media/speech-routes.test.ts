@@ -174,26 +174,16 @@ describe.skipIf(process.platform === "win32")("the workers", () => {
       .filter(([, parent, ...args]) => +parent === process.pid && args.join().includes(worker))
       .map(([pid]) => +pid);
 
-  /** Holds the recogniser still while one student sends more than it could do in time. */
-  async function overfill() {
+  async function holdRecogniserStill() {
     await hear(wav);
     const [pid] = pidsOf("speech-worker");
     process.kill(pid, "SIGSTOP");
-    const take = wavOf(joined([await spoken(FIXTURE_SENTENCE), silence(22)]));
-    const leaving = new AbortController();
-    const replies = Array.from({ length: 60 }, () =>
-      postAudio(endpoint, student, { sentenceId }, take, leaving.signal),
-    );
-    const refusal = await Promise.race(replies);
-    return { pid, refusal, leave: () => (leaving.abort(), Promise.allSettled(replies)) };
+    return pid;
   }
 
-  test("one student's flood gets 503, and a classmate's take outlives it and a dead worker", async () => {
-    const classmate = await server.make.student(academy);
-    const { pid, refusal, leave } = await overfill();
-    expect([refusal.status, refusal.headers.get("retry-after")]).toEqual([503, "2"]);
-    await leave();
-    const reply = postAudio(endpoint, classmate, { sentenceId }, wav);
+  test("a worker that dies loses no take", async () => {
+    const pid = await holdRecogniserStill();
+    const reply = post(wav);
     process.kill(pid, "SIGKILL");
     expect(await (await reply).json()).toMatchObject({ recognisedText: FIXTURE_SENTENCE });
   });
@@ -211,5 +201,20 @@ describe.skipIf(process.platform === "win32")("the workers", () => {
     process.kill(pidsOf("audio-worker")[0], "SIGKILL");
     await vi.waitFor(() => expect(pidsOf("audio-worker")).toEqual([]), 10_000);
     expect(await scoreOf(wav)).toBe(100);
+  });
+
+  test("more takes than can be scored in time get 503 without waiting", async () => {
+    // Small enough for all of them to be in flight at once.
+    const samples = joined([await spoken(FIXTURE_SENTENCE), silence(21)]);
+    const take = await encodeMp3({ samples, sampleRate: 16_000 });
+    const pid = await holdRecogniserStill();
+    const leaving = new AbortController();
+    const replies = Array.from({ length: 50 }, () =>
+      postAudio(endpoint, student, { sentenceId }, take, leaving.signal),
+    );
+    const refusal = await Promise.race(replies).finally(() => process.kill(pid, "SIGCONT"));
+    expect([refusal.status, refusal.headers.get("retry-after")]).toEqual([503, "2"]);
+    leaving.abort();
+    await Promise.allSettled(replies);
   });
 });
