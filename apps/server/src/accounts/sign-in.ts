@@ -6,7 +6,6 @@ import pLimit from "p-limit";
 import type { Context } from "../context";
 import { ApiError, busy } from "../http/errors";
 import { deviceOf, type Device } from "./device-cookie";
-import { requireAnyAcademy } from "./empty-server";
 import { loginKeyOf } from "./login-key";
 import { isCorrectPassword } from "./passwords";
 import { isActive, selectAccounts, toProfile } from "./profiles";
@@ -58,7 +57,6 @@ export async function checkPassword(
     .select("users.passwordHash")
     .where("users.loginKey", "=", loginKey)
     .executeTakeFirst();
-  if (!account) await requireAnyAcademy(context.db);
 
   const passwordHash = account?.passwordHash ?? "";
   const isKnownDevice = account !== undefined && device.hasSignedIn(account.id);

@@ -27,8 +27,8 @@ function AssignmentRow({ assignment }: { assignment: ReportAssignment }) {
   const isFinished = itemsDone === itemsTotal;
   return (
     <View testID="report-assignment" className="gap-1 px-4 py-3">
-      <View className="flex-row items-start gap-2">
-        <View className="flex-1 flex-row flex-wrap items-center gap-x-1.5 gap-y-1">
+      <View className="flex-row flex-wrap items-start gap-x-2">
+        <View className="shrink grow basis-32 flex-row flex-wrap items-center gap-x-1.5 gap-y-1">
           <Text variant="cardTitle" className="max-w-full">
             {title}
           </Text>

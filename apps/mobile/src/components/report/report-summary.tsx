@@ -40,17 +40,21 @@ export function ReportSummary({ summary }: { summary: Summary }) {
         </Text>
       )}
       {ACTIVITY_TYPES.filter((type) => type in skills).map((type) => (
-        <View key={type} className="flex-row items-center gap-2">
-          <Icon name={activityIcons[type]} size={16} tone="secondary" />
-          <Text variant="label" className="flex-1">
-            {activityName(type)}
-          </Text>
-          <View className="w-2/5">
-            <ProgressBar value={skills[type] ?? 0} max={100} tone="info" />
+        <View key={type} className="flex-row flex-wrap items-center gap-x-2">
+          <View className="shrink grow basis-32 flex-row items-center gap-2">
+            <Icon name={activityIcons[type]} size={16} tone="secondary" />
+            <Text variant="label" className="shrink">
+              {activityName(type)}
+            </Text>
           </View>
-          <Text variant="label" weight="bold" tabular className="min-w-8 text-right">
-            {skills[type]}
-          </Text>
+          <View className="grow basis-24 flex-row items-center gap-2">
+            <View className="flex-1">
+              <ProgressBar value={skills[type] ?? 0} max={100} tone="info" />
+            </View>
+            <Text variant="label" weight="bold" tabular className="min-w-8 text-right">
+              {skills[type]}
+            </Text>
+          </View>
         </View>
       ))}
     </Card>
