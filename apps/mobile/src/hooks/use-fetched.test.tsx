@@ -90,7 +90,7 @@ test("saved replies open offline after a restart, for their own user alone", asy
 
 test("a refetch keeps every page on show, and the list ends where the server's does", async () => {
   const { recordings } = serveRecordings(many(100));
-  const { result } = await mountAs(teacher, useRecordingList);
+  const { result } = await mountAs(teacher, () => useRecordingList({ order: "oldest" }));
   const expectShown = (count, hasMore) =>
     until(() => {
       expect(result.current.data?.items).toEqual(recordings.slice(0, count));

@@ -193,6 +193,10 @@ test("a burst of events is two draws and no fetch, and leaves other students' ro
   expect(world.counts).toEqual({ fetches: 0, draws: 2 });
   expect(rowsNow()[0]).not.toBe(mina);
   expect(rowsNow()[1]).toBe(jun);
+
+  void world.link.catchUp();
+  await world.drain();
+  expect(rowsNow()[1]).toBe(jun);
 });
 
 /** Delivers the newest messages first, so that events overtake replies. */

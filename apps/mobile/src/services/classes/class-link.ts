@@ -1,4 +1,5 @@
 import type { ClassOverview, ProgressEvent } from "@english-homework/core";
+import { replaceEqualDeep } from "@tanstack/react-query";
 import { serverNow } from "@/services/clock";
 import type { LinkStatus, LiveClass } from "@/types/classes";
 import { backOffMs } from "@/utils/back-off";
@@ -75,7 +76,8 @@ export function createClassLink(options: ClassLinkOptions) {
       const reply = await fetchClasses();
       if (run < shownRun) return;
       shownRun = run;
-      classes = events.reduce(classesAfter, reply.map(liveClassOf));
+      // What is unchanged keeps its identity, so that a poll redraws only the rows that moved.
+      classes = replaceEqualDeep(classes, events.reduce(classesAfter, reply.map(liveClassOf)));
       report({ classes, asOf: serverNow(), failure: undefined, fetched: true });
     } finally {
       eventsDuringFetches.delete(events);
