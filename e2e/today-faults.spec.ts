@@ -44,6 +44,7 @@ test("Today and the answers keep the server's time, however the phone's clock is
   await page.clock.fastForward("01:00");
   await expect(dueToday).toHaveText([/Due now/]);
   await page.reload();
+  await expect(page.locator("#preview")).toHaveCount(0);
   await expect(dueToday).toHaveText([/Due now/]);
 
   await page.clock.setSystemTime(Date.now() - 48 * HOUR);

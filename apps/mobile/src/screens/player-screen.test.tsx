@@ -1,15 +1,12 @@
-import { academyDay } from "@english-homework/core";
 import { act, fireEvent, screen, waitFor, within } from "@testing-library/react-native";
 import { audioFiles } from "@/services/audio/audio-files";
-import { useClockStore } from "@/stores/clock-store";
+import { useHomeworkStore } from "@/stores/homework-store";
 import { asyncStorage } from "@/testing/doubles/async-storage";
 import { phoneAudio } from "@/testing/doubles/expo-audio";
 import { renderApp } from "@/testing/render-app";
 import { sampleHomework, sentences, serveHomework } from "@/testing/sample-homework";
 import { server } from "@/testing/stand-in-server";
 import { student } from "@/testing/users";
-
-const DAY_MS = 86_400_000;
 
 const press = async (name: string | RegExp) =>
   fireEvent.press(await screen.findByRole("button", { name, disabled: false }));
@@ -88,14 +85,14 @@ test("homework withdrawn while it is open says No access, one tap from Today", a
   expect(await screen.findByText("No homework today")).toBeTruthy();
 });
 
-test("finished homework that leaves the list at midnight is not called No access", async () => {
-  const academy = await begin("composition");
+test("finished homework that leaves the list at midnight stays open", async () => {
+  await begin("composition");
   for (const step of sentences.flatMap(() => ["I don't know", "Next"])) await press(step);
   await screen.findByText("Sent to teacher");
-  academy.list.pop();
-  const clock = jest.spyOn(Date, "now").mockImplementation(() => +new Date() + DAY_MS);
-  act(() => useClockStore.setState({ today: academyDay(Date.now(), student.timeZone) }));
-  await screen.findByText("This homework is finished").finally(() => clock.mockRestore());
+  server.route("GET /assignments", () => []);
+  act(() => server.emit("homework:changed"));
+  await waitFor(() => expect(useHomeworkStore.getState().homework).toEqual([]));
+  await screen.findByText("Result");
   expect(screen.queryByText("No access")).toBeNull();
 });
 

@@ -10,14 +10,14 @@ export function GridFrame({ corner, top, side, body, onScroll }: GridFrameProps)
   return (
     <div
       data-testid="grid-frame"
-      className="grid min-h-0 flex-1 grid-cols-[max-content_max-content] content-start overflow-auto"
+      className="min-h-0 flex-1 content-start web:grid web:grid-cols-[max-content_max-content] web:overflow-auto"
       onScroll={({ currentTarget }) =>
         onScroll({ x: currentTarget.scrollLeft, y: currentTarget.scrollTop })
       }
     >
-      <div className="sticky left-0 top-0 z-20">{corner}</div>
-      <div className="sticky top-0 z-10">{top}</div>
-      <div className="sticky left-0 z-10">{side}</div>
+      <div className="left-0 top-0 z-20 web:sticky">{corner}</div>
+      <div className="top-0 z-10 web:sticky">{top}</div>
+      <div className="left-0 z-10 web:sticky">{side}</div>
       <div>{body}</div>
     </div>
   );

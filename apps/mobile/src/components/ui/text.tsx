@@ -76,7 +76,7 @@ export function Text({
       {...(heading && { role: "heading", "aria-level": heading })}
       {...(tabular && { style: TABULAR_DIGITS })}
       {...inLanguage(language)}
-      // With `break-keep`, this breaks Korean between its words and not at any syllable.
+      // Korean breaks between its words, not at any syllable: by this on iOS, by a class on the web.
       lineBreakStrategyIOS="hangul-word"
       className={`web:break-keep web:font-sans ${look.size} ${WEIGHTS[weight ?? look.weight]} ${INKS[tone ?? look.tone]} ${className}`}
       {...props}
