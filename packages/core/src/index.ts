@@ -6,6 +6,7 @@ export * from "./collections";
 export * from "./corrected-marks";
 export * from "./days";
 export * from "./html";
+export * from "./imports";
 export * from "./lessons";
 export * from "./feedback";
 export * from "./limits";

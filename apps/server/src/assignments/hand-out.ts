@@ -6,9 +6,9 @@ import { UNTIL_FINISHED } from "./shown-until";
 type Recipients =
   | { assignmentId: string }
   | { planId: string }
-  | { classId: string; studentId: string; dueFrom: Day };
+  | { classId: string; studentIds: string[]; dueFrom: Day };
 
-/** Gives assignments to their classes, or a class's assignments to a joiner. Lock the class first. */
+/** Gives assignments to their classes, or a class's assignments to its joiners. Lock the class first. */
 export async function handOut(trx: Database, to: Recipients): Promise<void> {
   const pairs = trx
     .selectFrom("assignments")
@@ -23,7 +23,7 @@ export async function handOut(trx: Database, to: Recipients): Promise<void> {
       if ("planId" in to) return eb("assignments.planId", "=", to.planId);
       return and([
         eb("assignments.classId", "=", to.classId),
-        eb("enrolments.studentId", "=", to.studentId),
+        eb("enrolments.studentId", "in", to.studentIds),
         eb("assignments.dueDate", ">=", to.dueFrom),
       ]);
     });

@@ -6,6 +6,7 @@ export * from "./common";
 export * from "./console";
 export * from "./corrections";
 export * from "./gradebook";
+export * from "./imports";
 export type * from "./live";
 export * from "./own-record";
 export * from "./plans";

@@ -1,6 +1,7 @@
 import { open, rm } from "node:fs/promises";
 import { dirname, resolve } from "node:path";
 import { slipsPage } from "@english-homework/core/slips";
+import { InvalidArgumentError, Option } from "commander";
 import type { Context } from "../../context";
 import { packagePath } from "../../package-path";
 import { requireAcademy } from "../academies";
@@ -9,11 +10,16 @@ import { plural } from "../plural";
 import { publicAddressOf } from "../public-address";
 import type { ImportOptions } from "../spreadsheets/read-table";
 import { writeCsv } from "../spreadsheets/write-csv";
+import { conclusion } from "./import-report";
 import { localClips, localTable } from "./local-files";
 import { adminOf } from "./lookups";
 import { printCsv, subcommand, withData } from "./support";
 
 type Options = ImportOptions & { academy: string };
+type RosterOptions = Options &
+  Partial<Record<"sheet" | "role" | "class", string>> &
+  Partial<Record<"confirm" | "keepClasses" | "matchClasses", boolean>>;
+type TextbookOptions = Options & Partial<Record<"audio" | "textbook" | "unit" | "type", string>>;
 
 const SLIP_WORDS = {
   language: "en",
@@ -30,20 +36,21 @@ function importCommand(kind: string, description: string, example: string, colum
     .option("--dry-run", "check the file and say what would change")
     .option("--encoding <name>", "of a text file that is not Unicode; euc-kr for Korean Excel")
     .option("--worksheet <name>", "which sheet of a workbook, where several have the columns")
+    .option("--columns <names>", "the columns in order, with commas between; - skips one")
+    .option("--from-line <n>", "with --columns: the first line to import", lineNumber)
     .addHelpText("after", `\nColumns: ${columns}\nTemplate: ${templatePath(kind)}`);
+}
+
+function lineNumber(text: string): number {
+  if (/^[1-9]\d*$/.test(text)) return Number(text);
+  throw new InvalidArgumentError("Give a line number, from 1.");
 }
 
 function templatePath(kind: string): string {
   return packagePath("templates", `${kind}.csv`);
 }
 
-function conclusion(amounts: string[], notes: string[], dryRun = false) {
-  for (const note of notes) console.error(`Note: ${note}`);
-  const summary = amounts.join(", ");
-  return dryRun ? `Dry run, nothing written. It would give ${summary}.` : `Imported: ${summary}.`;
-}
-
-async function runRoster(context: Context, file: string, options: Options & { sheet?: string }) {
+async function runRoster(context: Context, file: string, options: RosterOptions) {
   const { importRoster } = await import("../roster/import-roster");
   const admin = await adminOf(context.db, options.academy);
   const academy = await requireAcademy(context.db, admin);
@@ -53,17 +60,20 @@ async function runRoster(context: Context, file: string, options: Options & { sh
   let written = false;
   try {
     const table = await localTable(file);
-    const { issued, counts, notes } = await importRoster(context, admin, table, {
+    const report = await importRoster(context, admin, table, {
       ...options,
+      given: { role: options.role, class: options.class },
+      classPolicy: options.matchClasses ? "match" : options.keepClasses ? "keep" : "ask",
       handOver: (slips) => printCsv(writeCsv(["loginId", "name", "class", "password"], slips)),
     });
+    const { issued, counts } = report;
     const amounts = [
       plural(counts.newAccounts, "new account"),
       plural(counts.existingAccounts, "existing account"),
       plural(counts.newClasses, "new class", "new classes"),
       plural(counts.newEnrolments, "new enrolment"),
     ];
-    const message = conclusion(amounts, notes, options.dryRun);
+    const message = conclusion(file, amounts, report, options.dryRun);
     if (issued.length === 0) return console.log(message);
 
     console.error(`${message}\nThe new passwords are shown only this once.`);
@@ -77,14 +87,16 @@ async function runRoster(context: Context, file: string, options: Options & { sh
   }
 }
 
-async function runTextbook(context: Context, file: string, options: Options & { audio?: string }) {
+async function runTextbook(context: Context, file: string, options: TextbookOptions) {
   const { importTextbook } = await import("../textbook/import-textbook");
   const admin = await adminOf(context.db, options.academy);
-  const { counts, notes } = await importTextbook(context, admin, await localTable(file), {
+  const report = await importTextbook(context, admin, await localTable(file), {
     ...options,
+    given: { textbook: options.textbook, unit: options.unit, type: options.type },
     readClip: localClips(resolve(options.audio ?? dirname(file))),
     replacesClips: Boolean(options.audio),
   });
+  const { counts } = report;
   const amounts = [
     plural(counts.newTextbooks, "new textbook"),
     plural(counts.newUnits, "new unit"),
@@ -93,7 +105,7 @@ async function runTextbook(context: Context, file: string, options: Options & { 
     `${plural(counts.kept, "item")} kept`,
     `${counts.retired} retired`,
   ];
-  console.log(conclusion(amounts, notes, options.dryRun));
+  console.log(conclusion(file, amounts, report, options.dryRun));
 }
 
 function createPrivateFile(path: string) {
@@ -108,18 +120,30 @@ export function importCommands() {
     "roster",
     "Add people and classes from a file, and print the new passwords once",
     "roster.xlsx --academy sunrise --sheet passwords.html",
-    "loginId, name, role (student or teacher), class, password (optional)",
+    "loginId, name, role (student or teacher), class; optional: englishName, password, status",
   )
     .option("--sheet <file.html>", "also write the new passwords as slips to print and cut")
+    .option("--role <role>", "student or teacher, for rows that don't say")
+    .option("--class <name>", "for rows that name no class")
+    .option("--confirm", "also make the changes that would be held back")
+    .option("--keep-classes", "add students to the file's classes, and take them out of none")
+    .addOption(
+      new Option("--match-classes", "make every class match the file, for a new term").conflicts(
+        "keepClasses",
+      ),
+    )
     .action(withData(runRoster));
 
   const textbook = importCommand(
     "textbook",
     "Add or update textbook units from a file",
     "book.csv --academy sunrise --audio clips",
-    "textbook, unit, type (word or sentence), english, translation, alternatives, sayAs and audio (optional)",
+    "textbook, unit, type (word or sentence), english, translation; optional: example, exampleTranslation, alternatives, sayAs, audio",
   )
     .option("--audio <folder>", "where the audio column's files are (default: beside the file)")
+    .option("--textbook <title>", "for rows that name no textbook")
+    .option("--unit <title>", "for rows that name no unit")
+    .option("--type <type>", "word or sentence, for rows that don't say")
     .action(withData(runTextbook));
 
   return [roster, textbook];

@@ -115,12 +115,13 @@ test("42 is pointed out where only 0042 exists", async () => {
   ]);
 });
 
-test("a later roster renames, enrols and hands over, and removes nobody", async () => {
+test("a later roster, once confirmed, renames, enrols and hands over, and removes nobody", async () => {
   await importRows(ROSTER);
-  const { stderr } = await importRows([
-    "jun,Jun Park,student,Reading Club,",
-    "tom,Tom,teacher,Maple,",
-  ]);
+  const { stderr } = await importRows(
+    ["jun,Jun Park,student,Reading Club,", "tom,Tom,teacher,Maple,"],
+    "--confirm",
+    "--keep-classes",
+  );
   expect(stderr).toContain("jun is renamed from =Jun <b> to Jun Park");
   expect(stderr).toContain("Maple's teacher is now Tom");
   expect(rowsOf(await list("classes"))).toEqual([

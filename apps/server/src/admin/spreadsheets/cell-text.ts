@@ -21,3 +21,10 @@ export function oneLine(text: string): string {
 export function nameKey(name: string): string {
   return oneLine(name).normalize("NFKC").toLowerCase();
 }
+
+export function countOf(part: string, text: string): number {
+  return text.split(part).length - 1;
+}
+
+/** Runs of letters that English doesn't use, such as Hangul. */
+export const OTHER_SCRIPT = /[^\P{L}\p{Script=Latin}\p{Script=Common}]+/u;

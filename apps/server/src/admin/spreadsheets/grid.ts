@@ -1,15 +1,25 @@
-import { MAX_ROWS_ABOVE_HEADER } from "./limits";
+import type { Particulars, ProblemCode } from "@english-homework/core";
 
-/** A cell that a spreadsheet has changed, so that what was typed can't be told. */
-export interface Unreadable {
-  cause: string;
+export interface Fault {
+  code: ProblemCode;
+  values?: Particulars;
 }
 
 export interface GridRow {
   line: number;
-  cells: (string | Unreadable)[];
+  /** A cell has a fault if a spreadsheet has changed it, so that what was typed can't be told. */
+  cells: (string | Fault)[];
+  /** The row as a text file has it. */
+  raw?: string | undefined;
   /** Set when the row as a whole can't be trusted. */
-  fault?: string;
+  fault?: Fault;
+}
+
+export interface Sheet {
+  /** A text file has a separator, and a workbook's sheet has a name. */
+  separator?: string;
+  name?: string;
+  rows: GridRow[];
 }
 
 /** What a keyword or heading is compared by: `Login ID`, `login_id` and `loginId` are one. */
@@ -20,18 +30,19 @@ export function keyword(text: string): string {
     .replace(/[^\p{L}\p{N}]/gu, "");
 }
 
-export function headingsOf(row: GridRow): string[] {
-  return row.cells.map((cell) => (typeof cell === "string" ? keyword(cell) : ""));
-}
-
-/** Of the first rows, the one that names most of the columns. */
-export function findHeader(rows: GridRow[], columns: readonly string[]) {
-  const candidates = rows.slice(0, MAX_ROWS_ABOVE_HEADER + 1).map((row) => {
-    const headings = headingsOf(row);
-    return { row, missing: columns.filter((column) => !headings.includes(keyword(column))) };
-  });
-  const none = { row: undefined, missing: [...columns] };
-  return [none, ...candidates].reduce((best, next) =>
-    next.missing.length < best.missing.length ? next : best,
+/** Finds which of some names a text stands for. Each name lists its other words, with spaces between. */
+export function synonyms<Name extends string>(others: Record<Name, string>) {
+  const names = Object.keys(others) as Name[];
+  const byWord = new Map(
+    names.flatMap((name) =>
+      [name, ...others[name].trim().split(/\s+/)].map((word) => [keyword(word), name] as const),
+    ),
   );
+  byWord.delete("");
+  return { names, find: (text: string) => byWord.get(keyword(text)) };
+}
+export type Synonyms<Name extends string = string> = ReturnType<typeof synonyms<Name>>;
+
+export function textsOf({ cells }: GridRow): string[] {
+  return cells.map((cell) => (typeof cell === "string" ? cell : ""));
 }

@@ -1,55 +1,46 @@
 import { legacyHookDecode, normalizeEncoding } from "@exodus/bytes/encoding.js";
 import { CsvError, parse } from "csv-parse/sync";
-import { findHeader, headingsOf, keyword, type GridRow } from "./grid";
+import { countOf } from "./cell-text";
+import { findHeader } from "./columns";
+import type { GridRow, Sheet, Synonyms } from "./grid";
 import { MAX_ROWS, MAX_ROWS_ABOVE_HEADER } from "./limits";
-import { unreadable } from "./problems";
+import type { Problems } from "./problems";
 
-const SEPARATORS = [",", ";", "\t", "|"];
-const UNCLOSED_QUOTE =
-  'a cell starts with a quotation mark (") that is not closed. ' +
-  "Close it, or save the file from a spreadsheet program";
+/** Where they do equally well, the one that is rarer in sentences comes first. */
+const SEPARATORS = ["\t", ";", ",", "|"];
+/** Lines by which Excel, Anki or a chat says what follows. */
+const PREAMBLE = /^(?:sep=.|```\w*|#(?:separator|html|tags|columns|notetype|deck|guid)[\w ]*:.*)$/;
 
 export function readDelimited(
-  file: string,
   bytes: Uint8Array,
-  columns: readonly string[],
+  known: Synonyms,
+  problems: Problems,
   encoding = "utf-8",
-): GridRow[] {
-  const text = decode(file, bytes, encoding.replace(/^cp-?949$/i, "euc-kr"));
+): Sheet {
+  const text = decode(bytes, encoding.replace(/^cp-?949$/i, "euc-kr"), problems);
   // The separator is the one that makes a header, so commas in sentences can't mislead.
-  const { separator, header } = SEPARATORS.map((separator) => ({
-    separator,
-    header: findHeader(split(text, separator, MAX_ROWS_ABOVE_HEADER + 1), columns),
-  })).reduce((best, next) =>
-    next.header.missing.length < best.header.missing.length ? next : best,
-  );
-  const headings = header.row ? headingsOf(header.row) : [];
-  const required = columns.map((column) => headings.indexOf(keyword(column)));
-  return split(text, separator, MAX_ROWS_ABOVE_HEADER + MAX_ROWS + 2).map((row) => ({
-    ...row,
-    fault: row.fault ?? shapeFault(row, headings, required, separator),
-  }));
+  // With no header, it is the one that splits most rows.
+  const { separator } = SEPARATORS.map((separator) => {
+    const rows = split(text, separator, MAX_ROWS_ABOVE_HEADER + 1);
+    const splitRows = rows.filter(({ cells }) => cells.length > 1).length;
+    return { separator, merit: findHeader(rows, known).count + splitRows / 100 };
+  }).reduce((best, next) => (next.merit > best.merit ? next : best));
+  return { separator, rows: split(text, separator, MAX_ROWS_ABOVE_HEADER + MAX_ROWS + 2) };
 }
 
-function decode(file: string, bytes: Uint8Array, encoding: string): string {
-  if (!normalizeEncoding(encoding)) {
-    throw unreadable(
-      `"${encoding}" is not an encoding name. Some are euc-kr (Korean), shift_jis (Japanese), ` +
-        "gbk and big5 (Chinese) and windows-1252 (Western).",
-    );
-  }
+function decode(bytes: Uint8Array, encoding: string, problems: Problems): string {
+  if (!normalizeEncoding(encoding)) throw problems.unreadable("unknown_encoding", { encoding });
   const text = legacyHookDecode(bytes, encoding).replace(/\r\n?/g, "\n");
   const damaged = text.indexOf("\uFFFD");
   if (damaged === -1) return text;
-  throw unreadable(
-    `${file}, line ${countOf("\n", text.slice(0, damaged)) + 1}: this is not ${encoding} text. ` +
-      "Name the file's encoding, such as --encoding euc-kr for Korean Excel, or save it as .xlsx.",
-  );
+  const line = countOf("\n", text.slice(0, damaged)) + 1;
+  throw problems.unreadable("wrong_encoding", { encoding }, { line });
 }
 
 function split(text: string, separator: string, maxRows: number): GridRow[] {
   const rows: GridRow[] = [];
   let lastLine = 0;
+  const lines = text.split("\n", 2 * maxRows);
   try {
     parse(text, {
       delimiter: separator,
@@ -59,9 +50,13 @@ function split(text: string, separator: string, maxRows: number): GridRow[] {
       relax_column_count: true,
       skip_records_with_empty_values: true,
       to: maxRows,
-      on_record(cells, { lines }) {
-        rows.push({ line: lines - countOf("\n", cells.join("")), cells: cells.map(unquoted) });
-        lastLine = lines;
+      on_record(cells, { lines: endLine }) {
+        const line = endLine - countOf("\n", cells.join(""));
+        const raw = lines[line - 1];
+        if (rows.length > 0 || !PREAMBLE.test(raw?.trimEnd() ?? "")) {
+          rows.push({ line, raw, cells: cells.map(unquoted) });
+        }
+        lastLine = endLine;
         return cells;
       },
     });
@@ -71,7 +66,7 @@ function split(text: string, separator: string, maxRows: number): GridRow[] {
       .split("\n")
       .slice(lastLine)
       .findIndex((line) => line.includes('"'));
-    rows.push({ line: lastLine + skipped + 1, cells: [], fault: UNCLOSED_QUOTE });
+    rows.push({ line: lastLine + skipped + 1, cells: [], fault: { code: "unclosed_quote" } });
   }
   return rows;
 }
@@ -79,27 +74,4 @@ function split(text: string, separator: string, maxRows: number): GridRow[] {
 /** A space between the closing quote and the separator makes the parser keep the quotes. */
 function unquoted(cell: string): string {
   return cell.replace(/^"([^"]*)" +$/, "$1");
-}
-
-function shapeFault({ cells }: GridRow, headings: string[], required: number[], separator: string) {
-  const width = headings.findLastIndex(Boolean) + 1;
-  const texts = cells.filter((cell) => typeof cell === "string");
-  // An open quote runs on to the next one, and takes the rows between into one cell. Outside the
-  // required columns such a cell may be a long note, so there a stray quote has to show it.
-  const holdsRows = (cell: string, index: number) =>
-    cell.includes("\n") &&
-    countOf(separator, cell) >= required.length - 1 &&
-    (required.includes(index) || cell.startsWith('"'));
-  if (texts.some(holdsRows)) return UNCLOSED_QUOTE;
-  if (texts.length > headings.length && texts.slice(width).some((cell) => cell.trim())) {
-    return (
-      `the row has more cells than the header's ${width}. ` +
-      `Put quotation marks around a cell that contains ${JSON.stringify(separator)}`
-    );
-  }
-  return undefined;
-}
-
-function countOf(character: string, text: string): number {
-  return text.split(character).length - 1;
 }

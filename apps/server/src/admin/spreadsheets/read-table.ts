@@ -1,135 +1,137 @@
 import { extname } from "node:path";
-import type { z } from "zod";
-import { plural } from "../plural";
+import { sumOf, type Remark, type TableLayout } from "@english-homework/core";
 import { cellValue } from "./cell-text";
-import { findHeader, headingsOf, keyword, type GridRow } from "./grid";
+import { Cells, quoted } from "./cells";
+import { chooseSheets, type UnderstoodSheet } from "./choose-sheets";
+import { keyword, textsOf, type Fault, type GridRow, type Sheet } from "./grid";
 import { MAX_FILE_BYTES, MAX_ROWS, MEGABYTE } from "./limits";
-import { Problems, unreadable } from "./problems";
+import { Problems } from "./problems";
 import { readDelimited } from "./read-delimited";
 import { readWorkbook } from "./read-workbook";
+import { shapeChecker } from "./row-shape";
+import type { TableFile, TableFormat, TableOptions } from "./table-format";
 
-export interface TableFile {
-  /** Names the file in messages. Its extension says how to read it. */
-  name: string;
-  bytes: Buffer;
+export type { TableFile };
+
+export interface ImportOptions extends TableOptions {
+  dryRun?: boolean | undefined;
+  /** Told how the file was understood, even if it is then refused. */
+  onLayout?: (layout: TableLayout) => void;
+  /** Told how much of the slow part is done, from 0 to 1. */
+  onProgress?: (share: number) => void;
 }
 
-export interface ImportOptions extends FileOptions {
-  dryRun?: boolean;
-}
-
-interface FileOptions {
-  encoding?: string;
-  worksheet?: string;
-}
-
-interface TableFormat<Row> {
-  required: readonly string[];
-  optional: readonly string[];
-  /** Takes a cell for each column; those of a missing column are empty. */
-  row: z.ZodType<Row>;
+export interface Placed {
+  line: number;
+  sheet?: string | undefined;
+  /** Its place among all that the file gives, since a line may give several. */
+  order: number;
 }
 
 export interface Table<Row> {
   /** The good rows. What is wrong with the others is in `problems`. */
   rows: Row[];
   problems: Problems;
-  notes: string[];
+  notes: Remark[];
 }
+
+export const isWorkbook = (name: string) => /\.xls[xm]$/i.test(name);
 
 export async function readTable<Row>(
-  { name: file, bytes }: TableFile,
+  file: TableFile,
   format: TableFormat<Row>,
-  options: FileOptions,
-): Promise<Table<Row & { line: number }>> {
-  const grid = await readGrid(file, bytes, format.required, options);
-  const header = requireHeader(file, grid, format.required);
-  const headings = headingsOf(header);
-  const body = grid.filter(
-    (row) => row.line > header.line && (row.fault || !isBlankOrHeader(row, headings)),
+  options: ImportOptions,
+): Promise<Table<Row & Placed>> {
+  const problems = new Problems(file.name);
+  const { sheets, notes } = chooseSheets(
+    await readSheets(file, format, options, problems),
+    { file: file.name, format, options, problems },
+    (layout) => options.onLayout?.(layout),
   );
-  if (body.length === 0) throw unreadable(`${file}: there are no rows under the header.`);
-  if (body.length > MAX_ROWS) {
-    throw unreadable(`${file}: more than ${plural(MAX_ROWS, "row")}. Split the file.`);
-  }
+  const bodies = sheets.map((sheet) => ({
+    sheet,
+    name: sheets.length > 1 ? sheet.name : undefined,
+    body: bodyOf(sheet),
+  }));
+  const count = sumOf(bodies, ({ body }) => body.length);
+  if (count === 0) throw problems.unreadable("no_rows");
+  if (count > MAX_ROWS) throw problems.unreadable("too_many_rows", { limit: MAX_ROWS });
 
-  const problems = new Problems(file);
-  const places = [...format.required, ...format.optional].map((column) => {
-    const index = headings.indexOf(keyword(column));
-    if (index !== headings.lastIndexOf(keyword(column))) {
-      problems.add(header.line, `there are two ${column} columns`);
+  for (const { sheet, name } of bodies) {
+    const twice = sheet.names.filter((column, at) => column && sheet.names.indexOf(column) < at);
+    for (const column of new Set(twice)) {
+      problems.add({ line: sheet.header?.line, sheet: name }, "two_columns", { column });
     }
-    return { column, index };
-  });
+  }
   problems.refuseIfAny();
 
-  const ignored = header.cells.filter(
-    (_, index) => headings[index] && !places.some((place) => place.index === index),
-  );
-  return {
-    rows: body.flatMap((row) => parseRow(row, places, format.row, problems)),
-    problems,
-    notes: ignored.length ? [`Columns not used: ${ignored.join(", ")}.`] : [],
-  };
+  const rows: (Row & Placed)[] = [];
+  for (const { sheet, name, body } of bodies) {
+    const read = rowReader(sheet, format);
+    for (const row of body) {
+      const place = { line: row.line, sheet: name };
+      const { found, faults } = read(row);
+      for (const { code, values } of faults) problems.add(place, code, values);
+      for (const each of found) rows.push({ ...each, ...place, order: rows.length });
+    }
+  }
+  return { rows, problems, notes: [...notes, ...unusedColumns(sheets)] };
 }
 
-async function readGrid(
-  file: string,
-  bytes: Buffer,
-  columns: readonly string[],
-  options: FileOptions,
-) {
-  const extension = extname(file).toLowerCase();
-  if ([".xls", ".ods", ".numbers"].includes(extension)) {
-    throw unreadable(`${file}: ${extension} files can't be read. Save it as .xlsx or CSV.`);
+async function readSheets(
+  { name, bytes }: TableFile,
+  { headings }: TableFormat<unknown>,
+  { encoding }: TableOptions,
+  problems: Problems,
+): Promise<Sheet[]> {
+  const extension = extname(name).toLowerCase();
+  if ([".xls", ".ods", ".numbers", ".cell"].includes(extension)) {
+    throw problems.unreadable("old_format", { extension });
   }
   if (bytes.length > MAX_FILE_BYTES) {
-    throw unreadable(`${file}: larger than ${MAX_FILE_BYTES / MEGABYTE} MB. Split the file.`);
+    throw problems.unreadable("file_too_large", { megabytes: MAX_FILE_BYTES / MEGABYTE });
   }
-  return [".xlsx", ".xlsm"].includes(extension)
-    ? readWorkbook(file, bytes, columns, options.worksheet)
-    : readDelimited(file, bytes, columns, options.encoding);
-}
-
-function requireHeader(file: string, grid: GridRow[], columns: readonly string[]): GridRow {
-  if (grid.length === 0) throw unreadable(`${file}: the file is empty.`);
-  const { row, missing } = findHeader(grid, columns);
-  const needed = `The first row should name the columns ${columns.join(", ")}.`;
-  const broken = row ? undefined : grid.find(({ cells }) => cells.length === 0);
-  if (broken) throw unreadable(`${file}, line ${broken.line}: ${broken.fault}.`);
-  if (!row) throw unreadable(`${file}, line 1: there is no header. ${needed}`);
-  if (missing.length === 0) return row;
-  throw unreadable(
-    `${file}, line ${row.line}: the header has no column ${missing.join(" or ")}. ${needed}`,
-  );
+  if (!isWorkbook(name)) return [readDelimited(bytes, headings, problems, encoding)];
+  return readWorkbook(bytes).catch((error: Error) => {
+    throw problems.unreadable("bad_workbook", { cause: error.message });
+  });
 }
 
 /** Pasting leaves a second header between two lists, or a code fence under one. */
-function isBlankOrHeader({ cells }: GridRow, headings: string[]): boolean {
-  return (
-    cells.every((cell) => typeof cell === "string" && ["", "```"].includes(cellValue(cell))) ||
-    headings.every((heading, index) => keyword(String(cells[index] ?? "")) === heading)
+function bodyOf({ rows, header, fromLine }: UnderstoodSheet): GridRow[] {
+  const headings = header && textsOf(header).map(keyword);
+  const isBlank = ({ cells }: GridRow) =>
+    cells.every((cell) => typeof cell === "string" && ["", "```"].includes(cellValue(cell)));
+  const isHeader = ({ cells }: GridRow) =>
+    headings?.every((heading, index) => keyword(String(cells[index] ?? "")) === heading);
+  return rows.filter(
+    (row) => row.line >= fromLine && (row.fault || !(isBlank(row) || isHeader(row))),
   );
 }
 
-function parseRow<Row>(
-  { line, cells, fault }: GridRow,
-  places: { column: string; index: number }[],
-  schema: z.ZodType<Row>,
-  problems: Problems,
-) {
-  const causes = fault ? [fault] : [];
-  const record: Record<string, string> = {};
-  for (const { column, index } of places) {
-    const cell = cells[index] ?? "";
-    if (typeof cell === "string") record[column] = cellValue(cell);
-    else causes.push(`${column} ${cell.cause}`);
-  }
-  if (causes.length === 0) {
-    const { success, data, error } = schema.safeParse(record);
-    if (success) return [{ ...data, line }];
-    causes.push(...error.issues.map(({ path, message }) => [...path, message].join(" ")));
-  }
-  for (const cause of causes) problems.add(line, cause);
-  return [];
+function rowReader<Row>(sheet: UnderstoodSheet, format: TableFormat<Row>) {
+  const checkShape = sheet.separator ? shapeChecker(sheet, format, sheet.separator) : undefined;
+  const used = [...sheet.names.entries()].filter(([, column]) => column);
+  return (row: GridRow): { found: Row[]; faults: Fault[] } => {
+    const shapeFault = row.fault ?? checkShape?.(row);
+    const faults = shapeFault ? [shapeFault] : [];
+    const values = { ...sheet.given };
+    for (const [index, column] of used) {
+      const cell = row.cells[index] ?? "";
+      if (typeof cell === "string") values[column] = cellValue(cell) || (values[column] ?? "");
+      else faults.push({ code: cell.code, values: { ...cell.values, column } });
+    }
+    if (faults.length > 0) return { found: [], faults };
+    const cells = new Cells(values);
+    const found = format.read(cells);
+    return { found: cells.faults.length > 0 ? [] : found, faults: cells.faults };
+  };
+}
+
+function unusedColumns(sheets: UnderstoodSheet[]): Remark[] {
+  const unused = sheets.flatMap(({ header, headings, names }) =>
+    header ? headings.filter((heading, index) => keyword(heading) && !names[index]) : [],
+  );
+  const names = [...new Set(unused.map(quoted))].join(", ");
+  return names ? [{ code: "unused_columns", values: { names } }] : [];
 }

@@ -3,6 +3,8 @@ import { afterAll, beforeAll, beforeEach, expect, test } from "vitest";
 import { synthesise } from "../../../test/support/audio/synthesise";
 import { packagePath } from "../../package-path";
 import { startTestServer } from "../../../test/support/test-server";
+import { commandLineAdmin } from "../admin-log";
+import { importTextbook } from "./import-textbook";
 import { WORKERS_FROM } from "../slow-tasks";
 import {
   rowsOf,
@@ -150,7 +152,33 @@ test("many clips are checked in worker processes, with the same refusals", async
   );
 });
 
-test("the template imports", async () => {
+test("a long book is seen whole or not at all, also after an import that failed", async () => {
+  const rows = Array.from({ length: 1200 }, (_, n) => `Long,Unit ${n % 3},word,word ${n},뜻`);
+  const file = {
+    name: "b.csv",
+    bytes: Buffer.from(["textbook,unit,type,english,translation", ...rows].join("\n")),
+  };
+  const onProgress = (share) => {
+    if (share > 0.5) throw new Error("Power cut");
+  };
+  const desk = commandLineAdmin(academy.id);
+  await expect(importTextbook(server.context, desk, file, { onProgress })).rejects.toThrow(
+    "Power cut",
+  );
+  expect((await server.call(teacher, "GET", "/textbooks")).body).toEqual([]);
+
+  expect((await importRows(rows)).stdout).toContain("1 new textbook, 3 new units, 1,200 new words");
+  expect(rowsOf(await list("units")).map((row) => row.words)).toEqual(["400", "400", "400"]);
+});
+
+test("a dry run shows each sentence with its blanks", async () => {
+  const { stdout } = await importRows(["B,U,sentence,I have to [must] go.,뜻"], "--dry-run");
+  expect(stdout).toContain("New sentence in U: I have to [must] go. / 뜻");
+});
+
+test("the templates import", async () => {
   const { stdout } = await admin("import-textbook", packagePath("templates/textbook.csv"));
   expect(stdout).toContain("2 new units, 3 new words, 3 new sentences");
+  const words = await admin("import-textbook", packagePath("templates/word-book.csv"));
+  expect(words.stdout).toContain("2 new units, 3 new words, 2 new sentences");
 });

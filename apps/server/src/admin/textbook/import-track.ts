@@ -2,7 +2,6 @@ import { MAX_TRACK_BYTES, MAX_TRACK_SECONDS, groupBy, sumOf } from "@english-hom
 import { checkClip } from "../../audio/academy-clip";
 import { UnusableAudio } from "../../audio/unusable-audio";
 import type { Context } from "../../context";
-import type { Database } from "../../db/database";
 import type { ItemsTable } from "../../db/tables";
 import { lockUnit, raiseKeyVersion } from "../../textbooks/key-version";
 import type { Cut } from "../../tracks/cut-track";
@@ -11,6 +10,7 @@ import { createWorkerPool } from "../../workers/worker-pool";
 import { Refusal } from "../admin-error";
 import { loggedTransaction, type Admin } from "../admin-log";
 import { MEGABYTE } from "../spreadsheets/limits";
+import { loadUnit, requireUnit } from "./units";
 
 /** Another unit's track can share a greeting or a word with this one, but not this much. */
 const OWN_TRACK = { items: 2, shareOfItems: 1 / 3, shareOfSpeech: 0.4 };
@@ -19,16 +19,6 @@ const TIMEOUT_MS = 60 * 60_000;
 
 type Item = Pick<ItemsTable, "id" | "kind" | "english">;
 export type ItemCut = Item & Omit<Cut, "text">;
-
-async function requireUnit(db: Database, { academyId }: Admin, unitId: string) {
-  return db
-    .selectFrom("units")
-    .innerJoin("textbooks", "textbooks.id", "units.textbookId")
-    .select("units.title")
-    .where("units.id", "=", unitId)
-    .where("textbooks.academyId", "=", academyId)
-    .executeTakeFirstOrThrow(() => new Refusal("no_such_unit", "There is no such unit."));
-}
 
 function refuseAudio(error: unknown): never {
   if (!UnusableAudio.is(error)) throw error;
@@ -55,14 +45,8 @@ function isOwnTrack(items: Item[], cuts: ItemCut[], speechSeconds: number): bool
 
 /** Finds a unit's items in a recording, in a process of its own. It changes nothing. */
 export async function findCuts({ db }: Context, admin: Admin, unitId: string, file: Uint8Array) {
-  const { title } = await requireUnit(db, admin, unitId);
+  const { title, items } = await loadUnit(db, admin, unitId);
   if (file.length > MAX_TRACK_BYTES) throw tooLong();
-  const items = await db
-    .selectFrom("items")
-    .select(["id", "kind", "english"])
-    .where((item) => item.and({ unitId, retired: 0 }))
-    .orderBy("position")
-    .execute();
 
   const pool = createWorkerPool<TrackTasks>({
     worker: ["tracks", "track-worker"],

@@ -1,19 +1,26 @@
 import { randomUUID } from "node:crypto";
-import type { ItemKind } from "@english-homework/core";
+import { writeBlankMarks, type ChangeCode, type ItemKind } from "@english-homework/core";
 import type { ItemsTable } from "../../db/tables";
 import { followEdits } from "../../textbooks/follow-edits";
-import { columnsOf, originOf, textOf, type ItemEdit } from "../../textbooks/item-text";
+import {
+  columnsOf,
+  originOf,
+  textOf,
+  type ItemEdit,
+  type ItemText,
+} from "../../textbooks/item-text";
+import { remarkAt, type Place } from "../spreadsheets/problems";
 import type { ClipOf, TextbookPlan } from "./plan-textbooks";
 import type { TextbookRow } from "./textbook-format";
 
 export interface StoredUnit {
   id: string;
+  title: string;
   items: ItemsTable[];
   edits: ItemEdit[];
 }
 
-const identityOf = (kind: ItemKind, text: Parameters<typeof columnsOf>[0]) =>
-  JSON.stringify([kind, columnsOf(text)]);
+const identityOf = (kind: ItemKind, text: ItemText) => JSON.stringify([kind, columnsOf(text)]);
 
 /** Assignments point at items, so an import never changes an item: another row takes its place. */
 export function planItems(
@@ -27,15 +34,20 @@ export function planItems(
   const stored = new Map(byUse.map((item) => [identityOf(item.kind, textOf(item)), item]));
   const dropped = new Set(unit.items.filter((item) => !item.retired));
   const byEnglish = new Map([...dropped].map((item) => [`${item.kind} ${item.english}`, item]));
-  const englishInFile = new Map(inFile.map(({ line, english }) => [line, english]));
+  const englishInFile = new Map(inFile.map(({ order, english }) => [order, english]));
   const added: ItemsTable[] = [];
   const seen = new Set<string>();
+  function tell(code: ChangeCode, text: ItemText, place: Place = {}) {
+    const { translation } = text;
+    const shown = { english: writeBlankMarks(text), alternatives: text.alternatives.join(" | ") };
+    plan.changes.push(remarkAt(place, code, { ...shown, translation, unit: unit.title }));
+  }
 
   for (const row of withCorrections(plan, unit, inFile)) {
     const { type: kind } = row;
     const identity = identityOf(kind, row);
     if (seen.has(identity)) {
-      plan.repeats.push(row);
+      plan.notes.push(remarkAt(row, "repeated_row"));
       continue;
     }
     const position = seen.add(identity).size;
@@ -44,11 +56,15 @@ export function planItems(
     // A row whose translation or blanks changed still says the same words.
     const present = existing ?? byEnglish.get(`${kind} ${row.english}`);
     const audioKey = clip === undefined ? (present?.audioKey ?? null) : clip;
-    const sayAs = (englishInFile.get(row.line) === row.english && row.sayAs) || null;
+    // A way to say the file's English would hide a correction from listeners.
+    const said = englishInFile.get(row.order) === row.english ? row.sayAs : undefined;
+    const sayAs = (said ?? present?.sayAs) || null;
     const soundsTheSame = existing?.audioKey === audioKey && existing.sayAs === sayAs;
     if (existing && !soundsTheSame) plan.unitsWithNewSound.add(unit.id);
     const inUse = existing !== undefined && dropped.delete(existing);
     plan.counts[inUse ? "kept" : (`${kind}s` as const)]++;
+    if (!inUse) tell(`${kind}_added`, row, row);
+    else if (!soundsTheSame) tell("sound_changed", row, row);
     if (inUse && existing.position === position && soundsTheSame) continue;
     const item: ItemsTable = {
       ...(existing ?? {
@@ -64,11 +80,14 @@ export function planItems(
       retired: 0,
     };
     if (!existing) added.push(item);
-    plan.items.push(item);
+    (existing ? plan.changedItems : plan.newItems).push(item);
   }
 
   traceOrigins(added, dropped);
-  for (const item of dropped) plan.items.push({ ...item, retired: 1 });
+  for (const item of dropped) {
+    plan.changedItems.push({ ...item, retired: 1 });
+    tell("item_retired", textOf(item));
+  }
   plan.counts.retired += dropped.size;
 }
 
@@ -82,9 +101,14 @@ function withCorrections(plan: TextbookPlan, { items, edits }: StoredUnit, inFil
       stored.map((item) => ({ ...textOf(item), id: item.id, origin: originOf(item) })),
     );
   });
-  const written = new Map(inFile.map((row) => [row.line, identityOf(row.type, row)]));
-  plan.corrected.push(...rows.filter((row) => written.get(row.line) !== identityOf(row.type, row)));
-  return rows.sort((a, b) => a.line - b.line);
+  const written = new Map(inFile.map((row) => [row.order, identityOf(row.type, row)]));
+  rows.sort((a, b) => a.order - b.order);
+  for (const row of rows) {
+    if (written.get(row.order) === identityOf(row.type, row)) continue;
+    const { english, translation } = row;
+    plan.notes.push(remarkAt(row, "stays_corrected", { english, translation }));
+  }
+  return rows;
 }
 
 /** A new row with the English, or else the translation, of one that goes is that item, changed. */

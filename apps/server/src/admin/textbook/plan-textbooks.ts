@@ -1,5 +1,5 @@
 import { randomUUID } from "node:crypto";
-import { groupBy, type Group } from "@english-homework/core";
+import { groupBy, type Group, type ImportChange, type Remark } from "@english-homework/core";
 import type { Database } from "../../db/database";
 import type { ItemsTable, TextbooksTable, UnitsTable } from "../../db/tables";
 import { loadEdits } from "../../textbooks/item-text";
@@ -11,17 +11,36 @@ import type { TextbookRow } from "./textbook-format";
 export type ClipOf = (row: TextbookRow) => string | null | undefined;
 
 export interface TextbookPlan {
-  /** Rows to insert or update. */
-  textbooks: TextbooksTable[];
-  units: UnitsTable[];
-  items: ItemsTable[];
+  newTextbooks: TextbooksTable[];
+  newUnits: UnitsTable[];
+  movedUnits: UnitsTable[];
+  newItems: ItemsTable[];
+  changedItems: ItemsTable[];
   /** Units of which phones may hold a clip that is replaced. */
   unitsWithNewSound: Set<string>;
-  counts: Record<"newUnits" | "words" | "sentences" | "kept" | "retired", number>;
-  /** Rows that only say again what an earlier row of their unit said. */
-  repeats: TextbookRow[];
-  /** Rows whose text has been corrected since the file was written, as they now read. */
-  corrected: TextbookRow[];
+  counts: Record<"newTextbooks" | "newUnits" | "words" | "sentences" | "kept" | "retired", number>;
+  changes: ImportChange[];
+  notes: Remark[];
+}
+
+/** A unit with nothing in use is what an interrupted import left, and nobody sees it. */
+type StoredUnit = UnitsTable & { isInUse: boolean };
+
+async function loadUnits(db: Database, textbookId: string): Promise<StoredUnit[]> {
+  const units = await db
+    .selectFrom("units")
+    .selectAll()
+    .select(({ exists, selectFrom }) =>
+      exists(
+        selectFrom("items")
+          .select("items.id")
+          .whereRef("unitId", "=", "units.id")
+          .where("retired", "=", 0),
+      ).as("isInUse"),
+    )
+    .where("textbookId", "=", textbookId)
+    .execute();
+  return units.map((unit) => ({ ...unit, isInUse: Boolean(unit.isInUse) }));
 }
 
 export async function planTextbooks(
@@ -31,13 +50,15 @@ export async function planTextbooks(
   clipOf: ClipOf,
 ): Promise<TextbookPlan> {
   const plan: TextbookPlan = {
-    textbooks: [],
-    units: [],
-    items: [],
+    newTextbooks: [],
+    newUnits: [],
+    movedUnits: [],
+    newItems: [],
+    changedItems: [],
     unitsWithNewSound: new Set(),
-    counts: { newUnits: 0, words: 0, sentences: 0, kept: 0, retired: 0 },
-    repeats: [],
-    corrected: [],
+    counts: { newTextbooks: 0, newUnits: 0, words: 0, sentences: 0, kept: 0, retired: 0 },
+    changes: [],
+    notes: [],
   };
   const stored = groupBy(
     await db.selectFrom("textbooks").selectAll().where("academyId", "=", academyId).execute(),
@@ -46,18 +67,21 @@ export async function planTextbooks(
   for (const [key, bookRows] of groupBy(rows, (row) => nameKey(row.textbook))) {
     const existing = stored.get(key)?.[0];
     const textbook = existing ?? { id: randomUUID(), academyId, title: bookRows[0].textbook };
-    if (!existing) plan.textbooks.push(textbook);
+    if (!existing) plan.newTextbooks.push(textbook);
+    const units = existing ? await loadUnits(db, textbook.id) : [];
+    if (!units.some(({ isInUse }) => isInUse)) plan.counts.newTextbooks++;
 
-    const units = db.selectFrom("units").where("textbookId", "=", textbook.id);
-    const items = groupBy(
-      await units.innerJoin("items", "items.unitId", "units.id").selectAll("items").execute(),
-      (item) => item.unitId,
-    );
-    const storedUnits = await units.selectAll().execute();
-    for (const [unitId, unitRows] of planUnits(plan, textbook.id, storedUnits, bookRows)) {
-      const isCorrected = storedUnits.some(({ id, keyVersion }) => id === unitId && keyVersion > 0);
-      const edits = isCorrected ? await loadEdits(db, unitId) : [];
-      planItems(plan, { id: unitId, items: items.get(unitId) ?? [], edits }, unitRows, clipOf);
+    for (const { unit, before, unitRows } of planUnits(plan, textbook.id, units, bookRows)) {
+      if (!before?.isInUse) {
+        plan.counts.newUnits++;
+        const values = { textbook: textbook.title, unit: unit.title };
+        plan.changes.push({ code: "unit_added", values });
+      }
+      const items = before
+        ? await db.selectFrom("items").selectAll().where("unitId", "=", unit.id).execute()
+        : [];
+      const edits = unit.keyVersion > 0 ? await loadEdits(db, unit.id) : [];
+      planItems(plan, { ...unit, items, edits }, unitRows, clipOf);
     }
   }
   return plan;
@@ -67,25 +91,21 @@ export async function planTextbooks(
 function planUnits(
   plan: TextbookPlan,
   textbookId: string,
-  storedUnits: UnitsTable[],
+  units: StoredUnit[],
   rows: TextbookRow[],
-): [unitId: string, rows: Group<TextbookRow>][] {
-  const stored = groupBy(storedUnits, ({ title }) => nameKey(title));
+) {
+  const stored = groupBy(units, ({ title }) => nameKey(title));
   const inFile = groupBy(rows, (row) => nameKey(row.unit));
-  const isWholeBook = [...stored.keys()].every((key) => inFile.has(key));
-  let lastPosition = storedUnits.reduce((last, unit) => Math.max(last, unit.position), 0);
+  const isWholeBook = units.every(({ title, isInUse }) => !isInUse || inFile.has(nameKey(title)));
+  let lastPosition = units.reduce((last, unit) => Math.max(last, unit.position), 0);
 
-  return [...inFile].map(([key, unitRows], index) => {
-    const existing = stored.get(key)?.[0];
-    const position = isWholeBook ? index + 1 : (existing?.position ?? ++lastPosition);
-    const unit = existing ?? {
-      id: randomUUID(),
-      textbookId,
-      title: unitRows[0].unit,
-      keyVersion: 0,
-    };
-    if (existing?.position !== position) plan.units.push({ ...unit, position });
-    if (!existing) plan.counts.newUnits++;
-    return [unit.id, unitRows];
+  return [...inFile].map(([key, unitRows]: [string, Group<TextbookRow>], index) => {
+    const before = stored.get(key)?.[0];
+    const position = isWholeBook ? index + 1 : (before?.position ?? ++lastPosition);
+    const fresh = { id: randomUUID(), textbookId, title: unitRows[0].unit, keyVersion: 0 };
+    const unit = { ...(before ?? fresh), position };
+    if (!before) plan.newUnits.push(unit);
+    else if (before.position !== position) plan.movedUnits.push(unit);
+    return { unit, before, unitRows };
   });
 }

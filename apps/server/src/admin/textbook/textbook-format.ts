@@ -1,60 +1,60 @@
-import {
-  MAX_ALTERNATIVES,
-  MAX_ITEM_LENGTH,
-  MAX_NAME_LENGTH,
-  readBlankMarks,
-} from "@english-homework/core";
-import { z } from "zod";
-import { IN_SLASHES, ipaPhones } from "../../voice/pronounce/ipa";
-import { oneOf, optionalText, requiredText } from "../spreadsheets/cell-schemas";
+import type { TextbookColumn } from "@english-homework/core";
+import { synonyms } from "../spreadsheets/grid";
+import type { Placed } from "../spreadsheets/read-table";
+import type { TableFormat } from "../spreadsheets/table-format";
+import { KINDS, readTextbookRow, type ItemRow } from "./textbook-row";
 
-const alternatives = optionalText(MAX_ALTERNATIVES * MAX_ITEM_LENGTH)
-  // Brackets come along when a sentence is copied from the cell beside it.
-  .transform((cell) => cell.replace(/[[\]［］]/g, "").split(/[|｜]/))
-  .transform((parts) => [...new Set(parts.map((part) => part.trim()).filter(Boolean))])
-  .refine((list) => list.length <= MAX_ALTERNATIVES, `lists more than ${MAX_ALTERNATIVES}`)
-  .refine(
-    (list) => list.every((text) => text.length <= MAX_ITEM_LENGTH),
-    `has one longer than ${MAX_ITEM_LENGTH} characters. Separate them with |`,
-  )
-  .refine((list) => list.every((text) => /[a-z\d]/i.test(text)), "has one with no English in it");
+const HEADINGS = synonyms<TextbookColumn>({
+  textbook: "book 교재 교재명 교재이름 교과서 책 책이름 단어장",
+  unit: "lesson chapter day 단원 단원명 과 유닛 레슨 챕터 일차",
+  type: "kind 유형 종류 구분 타입",
+  english: "word words term vocabulary front 영어 영문 단어 어휘 영단어 영어단어 철자 표제어",
+  translation:
+    "meaning definition korean back 뜻 의미 단어뜻 우리말뜻 한글뜻 해석 번역 한국어 한글 우리말",
+  example: "sentence exampleSentence 예문 문장 영어문장 영어예문",
+  exampleTranslation: `exampleMeaning sentenceTranslation sentenceMeaning
+    예문해석 예문뜻 예문번역 문장해석 문장뜻`,
+  alternatives: "다른정답 추가정답 복수정답 대체답안",
+  sayAs: "읽는법",
+  audio: "음원 음성 오디오 음원파일 음성파일",
+});
 
-const sayAs = optionalText(MAX_ITEM_LENGTH)
-  .refine(
-    (cell) => [...cell.matchAll(IN_SLASHES)].every(([, ipa = ""]) => ipaPhones(ipa)),
-    "has phonetics that can't be read. Write one word between each pair of slashes, as in /riːd/",
-  )
-  .refine(
-    (cell) => !/(?![a-z])\p{L}/iu.test(cell.replace(IN_SLASHES, "").normalize("NFD")),
-    "must be in English letters, with any phonetics between slashes, as in /riːd/",
-  );
-
-const row = z
-  .object({
-    textbook: requiredText(MAX_NAME_LENGTH),
-    unit: requiredText(MAX_NAME_LENGTH),
-    type: oneOf(["word", "sentence"]),
-    english: requiredText(MAX_ITEM_LENGTH).regex(
-      /[a-z\d]/i,
-      "has no English in it. Are english and translation swapped?",
-    ),
-    translation: requiredText(MAX_ITEM_LENGTH),
-    alternatives,
-    sayAs,
-    audio: z.string(),
-  })
-  .transform((cells, context) => {
-    if (cells.type === "word") return { ...cells, blankWordIndexes: [], signedBlanks: [] };
-    const sentence = readBlankMarks(cells.english);
-    if ("english" in sentence) return { ...cells, ...sentence };
-    context.addIssue(`english ${sentence.cause}`);
-    return z.NEVER;
-  });
-
-export const textbookFormat = {
-  required: ["textbook", "unit", "type", "english", "translation"],
-  optional: ["alternatives", "sayAs", "audio"],
-  row,
+const OF_A_WORD = /meaning|definition|뜻|의미/i;
+const WITHOUT_WORDS: Record<string, string> = {
+  example: "english",
+  exampleTranslation: "translation",
 };
 
-export type TextbookRow = z.output<typeof row> & { line: number };
+/** 해석 is the example's translation beside 뜻, and the only one without it. */
+function arrange(columns: string[], headings: string[]): string[] {
+  if (!columns.includes("english")) return columns.map((name) => WITHOUT_WORDS[name] ?? name);
+  const exampleAt = columns.indexOf("example");
+  if (exampleAt !== -1 && columns.includes("exampleTranslation")) return columns;
+
+  const translations = [...columns.keys()].filter((at) => columns[at] === "translation");
+  const notOfWord = translations.filter((at) => !OF_A_WORD.test(headings[at] ?? ""));
+  const ofExample =
+    notOfWord.length === 1 ? notOfWord[0] : translations.find((at) => at > exampleAt);
+  if (exampleAt !== -1 && translations.length === 2 && ofExample !== undefined) {
+    return columns.with(ofExample, "exampleTranslation");
+  }
+  // An example can't be practised without its translation.
+  return columns.map((name) => (name in WITHOUT_WORDS ? "" : name));
+}
+
+export const textbookFormat: TableFormat<ItemRow> = {
+  headings: HEADINGS,
+  required: ["textbook", "unit", "type", "english", "translation"],
+  prose: ["english", "translation", "example", "exampleTranslation"],
+  arrange,
+  // Where the headings don't give the type, each row's text may.
+  evident: (headingsOf, columns) => ({
+    type: columns.includes("example")
+      ? "word"
+      : (headingsOf("english").map(KINDS.find).find(Boolean) ?? ""),
+  }),
+  parts: { sheet: "unit", file: "textbook" },
+  read: readTextbookRow,
+};
+
+export type TextbookRow = ItemRow & Placed;
