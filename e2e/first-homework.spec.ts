@@ -1,11 +1,9 @@
 import { spawn } from "node:child_process";
 import { once } from "node:events";
-import { writeFile } from "node:fs/promises";
 import { createInterface } from "node:readline";
 import { packagePath } from "../apps/server/src/package-path";
 import { freshData } from "../apps/server/test/support/fresh-data";
 import { middayZone } from "../apps/server/test/support/midday-zone";
-import { runCommand } from "../apps/server/test/support/processes";
 import { expectAccessible } from "./support/accessibility";
 import { addPerson, confirm, field, goTo, openLink, press } from "./support/console-steps";
 import { expect, signIn, test as base } from "./support/fixtures";
@@ -13,8 +11,8 @@ import { finishActivity, openActivity } from "./support/student-steps";
 import { classCard, openTab } from "./support/teacher-steps";
 
 /** `english-homework serve` on an empty folder, and the link that it prints. */
-const test = base.extend<{ empty: { link: URL; env: Record<string, string> } }>({
-  async empty({}, use) {
+const test = base.extend<{ link: URL }>({
+  async link({}, use) {
     const { env, remove } = await freshData();
     const child = spawn(process.execPath, [packagePath("dist/cli.js"), "serve"], {
       env: { ...process.env, ...env, PORT: "0", LOG_LEVEL: "error" },
@@ -23,7 +21,7 @@ const test = base.extend<{ empty: { link: URL; env: Record<string, string> } }>(
     const exited = once(child, "exit");
     for await (const line of createInterface(child.stdout)) {
       if (!line.includes("/admin/setup")) continue;
-      await use({ link: new URL(line.trim()), env });
+      await use(new URL(line.trim()));
       break;
     }
     child.kill();
@@ -33,10 +31,10 @@ const test = base.extend<{ empty: { link: URL; env: Record<string, string> } }>(
 });
 
 test("from an empty server's link to a child's first finished homework", async ({
-  empty,
+  link,
   openApp,
 }) => {
-  const { href, origin: baseURL } = empty.link;
+  const { href, origin: baseURL } = link;
   const desk = await openApp(undefined, {
     baseURL,
     path: href,
@@ -64,9 +62,15 @@ test("from an empty server's link to a child's first finished homework", async (
   const student = await addPerson(desk, { name: "김민아", loginId: "0042", role: "Student" });
   await confirm(desk, "Close");
 
-  const book = test.info().outputPath("book.csv");
-  await writeFile(book, "textbook,unit,type,english,translation\nStart,Rain,word,umbrella,우산");
-  await runCommand(["admin", "import-textbook", book, "--academy", "sunrise"], empty.env);
+  await goTo(desk, "Textbooks");
+  await openLink(desk, "Add a unit");
+  await field(desk, "Textbook").fill("Start");
+  await field(desk, "Unit").fill("Rain");
+  await field(desk, "Rows from a spreadsheet").fill("umbrella\t우산\n");
+  await expect(desk.getByText("New word: umbrella · 우산")).toBeVisible();
+  await expectAccessible(desk);
+  await press(desk, "Import");
+  await expect(desk.getByRole("link", { name: /Rain/ })).toContainText("1 word");
 
   const app = await openApp(undefined, { baseURL });
   await signIn(app, teacher);

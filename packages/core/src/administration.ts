@@ -27,6 +27,8 @@ export type RefusalCode =
   | "unreadable_track"
   | "track_too_long"
   | "wrong_track"
+  | "unusable_clip"
+  | "bad_say_as"
   | "changed_meanwhile";
 
 /** What the admin log records. The console words each of these. */
@@ -56,6 +58,7 @@ export const LOG_ACTIONS = [
   "roster_imported",
   "textbook_imported",
   "track_imported",
+  "item_edited",
 ] as const;
 export type LogAction = (typeof LOG_ACTIONS)[number];
 

@@ -35,11 +35,19 @@ const OPERATIONS: Record<RefusalCode, Wording> = {
     t`A track may have up to ${minutes} minutes and ${megabytes} MB. Split this one.`,
   wrong_track: ({ found = "", total = "" }) =>
     t`This isn't this unit's track. Items found: ${found} of ${total}. Nothing was changed.`,
+  unusable_clip: ({ name = "" }) =>
+    t`${name} can't be used. A clip is an MP3, M4A, WAV or Opus file of up to 60 seconds and 20 MB.`,
+  bad_say_as: () => t`Use English letters, with any phonetics between slashes, as in /riːd/.`,
   changed_meanwhile: () => t`Someone else made a change meanwhile. Try again.`,
 };
 
 const WORDINGS: Partial<Record<string, Wording>> = {
   ...OPERATIONS,
+  not_english: () => t`Write this in English.`,
+  bad_blanks: () => t`Put brackets around whole words, as in: I [like] tea.`,
+  blank_count_changed: () =>
+    t`Mark the blanks with brackets. If the sentence is in assigned homework, keep as many as it had.`,
+  upload_too_large: () => t`These files are too large to send at once. Send fewer at a time.`,
   wrong_credentials: () => t`ID or password is incorrect`,
   wrong_password: () => t`This isn't your current password.`,
   account_inactive: () => t`This account is disabled.`,

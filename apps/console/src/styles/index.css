@@ -4,3 +4,4 @@
 @import "./layout.css";
 @import "./controls.css";
 @import "./content.css";
+@import "./imports.css";

@@ -62,7 +62,7 @@ main.entry {
 .page-header > a {
   margin-left: -12px;
 }
-.page-header .secondary {
+.page-header h1 + .secondary {
   margin-top: 4px;
 }
 

@@ -4,14 +4,18 @@ import type { Routes } from "../http/routes";
 import { BUILT_FILE_ROUTE, serveBuiltFiles } from "../http/web-app";
 import { academyRoutes } from "./academy-routes";
 import { classRoutes } from "./class-routes";
+import { importRoutes } from "./import-routes";
 import { peopleRoutes } from "./people-routes";
+import { statusOf } from "./refusals";
+import { textbookRoutes } from "./textbook-routes";
 
-const API_ROUTES: Routes[] = [academyRoutes, peopleRoutes, classRoutes];
-
-function statusOf({ code }: Refusal): number {
-  if (code.startsWith("no_such_")) return 404;
-  return code === "setup_lapsed" ? 403 : 422;
-}
+const API_ROUTES: Routes[] = [
+  academyRoutes,
+  peopleRoutes,
+  classRoutes,
+  importRoutes,
+  textbookRoutes,
+];
 
 /** The console's page and files at /admin, and its routes at /admin/api. */
 export const consoleRoutes: Routes = async (app, { context }) => {

@@ -48,6 +48,19 @@ export const clipRoutes: MediaRoutes = async (app, { context, workers }) => {
         return sendAudio(reply, context.files, key);
       },
     );
+
+    app.get(
+      `/admin/api/${kind}s/:id/audio`,
+      {
+        config: { access: "admin" },
+        schema: { summary: `A ${kind}'s clip, for the console`, params: idParamsSchema },
+      },
+      async ({ params, admin }, reply) => {
+        const item = await requireAcademyItem(context.db, { id: params.id, kind }, admin.academyId);
+        const key = item.audioKey ?? (await synthesised(utteranceOf(item)));
+        return sendAudio(reply, context.files, key);
+      },
+    );
   }
 
   app.get(

@@ -29,6 +29,8 @@ interface PoolOptions {
   capacity: number;
   /** How long a task may run. A minute unless told. */
   timeoutMs?: number;
+  /** Takes what a running task passes to `workerpool.workerEmit`. */
+  onEvent?: (event: unknown) => void;
 }
 
 /**
@@ -57,7 +59,9 @@ export function createWorkerPool<T extends Tasks>(options: PoolOptions): WorkerP
         // A worker that died while idle is noticed only when given a task, and all may have died.
         for (let retries = options.size; ; retries--) {
           try {
-            return await pool.exec(name, args).timeout(options.timeoutMs ?? TASK_TIMEOUT_MS);
+            return await pool
+              .exec(name, args, { on: options.onEvent })
+              .timeout(options.timeoutMs ?? TASK_TIMEOUT_MS);
           } catch (error) {
             if (closed) throw new PoolBusy();
             if (!(error instanceof workerpool.TerminateError) || retries === 0) throw error;

@@ -7,6 +7,7 @@ export * from "./corrections";
 export * from "./ending-work";
 export * from "./endpoint";
 export * from "./gradebook";
+export * from "./imports";
 export * from "./own-record";
 export * from "./plans";
 export * from "./progress";

@@ -33,6 +33,7 @@ const SENTENCES: Record<LogAction, (values: Values) => string> = {
   textbook_imported: ({ newUnits = "", words = "", sentences = "" }) =>
     t`Imported a textbook. New units: ${newUnits}, words: ${words}, sentences: ${sentences}`,
   track_imported: ({ unit = "", clips = "" }) => t`Imported the track of ${unit}. Clips: ${clips}`,
+  item_edited: ({ unit = "", english = "" }) => t`Edited "${english}" in ${unit}`,
 };
 
 export function describeEntry({ action, person, particulars }: LogEntry): string {

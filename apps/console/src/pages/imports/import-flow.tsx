@@ -1,0 +1,109 @@
+import type { ImportReport } from "@english-homework/core";
+import { plural, t } from "@lingui/core/macro";
+import { useMemo, useState } from "react";
+import { describeFailure } from "../../services/failure-wording";
+import type { FormFields } from "../../services/upload";
+import { dotted } from "../../services/wording";
+import { Button } from "../../ui/button";
+import { Loaded } from "../../ui/loaded";
+import { Section } from "../../ui/page";
+import { useSlowWork } from "../../ui/slow-work";
+import { Banner } from "../../ui/status";
+import { ReadingOptions } from "./reading-options";
+import { HeldChanges, RemarkList } from "./remark-lists";
+import { sendImport, useCheck, type ImportKind } from "./use-check";
+
+interface ImportFlowProps {
+  kind: ImportKind;
+  /** The file, and whatever else the page has asked for. The same object while it says the same. */
+  preset: FormFields;
+  onDone(report: ImportReport): void;
+}
+
+export function summaryOf(kind: ImportKind, { counts }: ImportReport): string {
+  const { newAccounts = 0, newClasses = 0, newEnrolments = 0 } = counts;
+  const { newUnits = 0, words = 0, sentences = 0, retired = 0 } = counts;
+  return kind === "roster"
+    ? t`New accounts: ${newAccounts}, classes: ${newClasses}, enrolments: ${newEnrolments}`
+    : dotted(
+        t`New units: ${newUnits}, words: ${words}, sentences: ${sentences}`,
+        retired > 0 && t`Removed: ${retired}`,
+      );
+}
+
+/** From a file to its import: how it is read, what it would change, and the button that does it. */
+export function ImportFlow({ kind, preset, onDone }: ImportFlowProps) {
+  const [chosen, setChosen] = useState<FormFields>({});
+  // A tick is for one change, so it lapses when the file or the way it is read does.
+  const [ticks, setTicks] = useState({ preset, chosen, keys: [] as string[] });
+  const confirm = ticks.preset === preset && ticks.chosen === chosen ? ticks.keys.join("\n") : "";
+  const form = useMemo(() => ({ ...chosen, ...preset, confirm }), [chosen, preset, confirm]);
+  const { query, isCurrent } = useCheck(kind, form);
+  const apply = useSlowWork({
+    title: t`Importing`,
+    run: (_: void, watcher) => sendImport(kind, form, watcher),
+    onDone,
+  });
+
+  return (
+    <Loaded query={query}>
+      {(check) => {
+        const { problems, report } = check;
+        const asking = report?.changes.filter(({ key }) => key !== undefined) ?? [];
+        const changes = report?.changes.filter(({ key }) => key === undefined) ?? [];
+        const count = problems.length;
+        const held = asking.filter((change) => change.held).length;
+        return (
+          <>
+            <Section title={t`How it is read`}>
+              <ReadingOptions
+                {...{ kind, form, preset, check }}
+                change={(fields) => setChosen({ ...chosen, ...fields })}
+              />
+            </Section>
+            {count > 0 && (
+              <Section title={plural(count, { one: "# problem", other: "# problems" })}>
+                <Banner tone="danger">{t`Nothing can be imported until these are mended.`}</Banner>
+                <RemarkList remarks={problems} />
+              </Section>
+            )}
+            {asking.length > 0 && (
+              <HeldChanges
+                changes={asking}
+                confirmed={confirm.split("\n")}
+                onChange={(keys) => setTicks({ preset, chosen, keys })}
+              />
+            )}
+            {report && report.notes.length > 0 && (
+              <Section title={t`Notes`}>
+                <RemarkList remarks={report.notes} />
+              </Section>
+            )}
+            {report && (changes.length > 0 || asking.length === 0) && (
+              <Section title={t`Changes`}>
+                {changes.length === 0 && (
+                  <p className="secondary">{t`Nothing is added or removed.`}</p>
+                )}
+                <RemarkList remarks={changes} />
+              </Section>
+            )}
+            {report && (
+              <div className="apply-bar">
+                {apply.error && <Banner tone="danger">{describeFailure(apply.error)}</Banner>}
+                <div className="row">
+                  <p className="grow" role="status">
+                    {dotted(summaryOf(kind, report), held > 0 && t`Held back: ${held}`)}
+                  </p>
+                  <Button variant="primary" busy={!isCurrent} onClick={() => apply.start()}>
+                    {t`Import`}
+                  </Button>
+                </div>
+              </div>
+            )}
+            {apply.dialog}
+          </>
+        );
+      }}
+    </Loaded>
+  );
+}
