@@ -16,7 +16,7 @@ const NAME_TOLERANCE = 0.35;
 const LETTERS_HEARD = { least: 0.6, most: 1.5 };
 const SPARE_LETTERS = 2;
 /** What the model writes for music, of which the detector is never quite this sure. */
-const INVENTED = /^(you|thankyou|bye)$/;
+const INVENTED = /^(you|thankyou)$/;
 const SURELY_SPEECH = 0.98;
 
 export interface Evidence {
@@ -52,6 +52,8 @@ export function isConvincing(text: string, parts: SentencePart[], evidence: Evid
     given.length >= LETTERS_HEARD.least * wanted.length &&
     given.length <= LETTERS_HEARD.most * wanted.length + SPARE_LETTERS;
   if (!isOfItsLength || edgeWithMore(text, heard)) return false;
+  // A lone word has no other words to vouch for it, and "truck" can pass for "track".
+  if (parts.length === 1) return parts.every((part) => isHeardAnyway(part, 0, heard));
   const least = ofHeard > SURE_OF_TRANSCRIPT ? LEAST_IN_CLEAR_SPEECH : LEAST_FOR_A_WORD;
   const values = parts.map((part, at) => {
     const value = logProbabilities[at] ?? -Infinity;

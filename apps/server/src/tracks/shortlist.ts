@@ -18,6 +18,7 @@ export interface HeardPiece extends Piece {
 export const MAX_RUN_SECONDS = 25;
 /** Between two pieces' margins. Two speakers' turns may be this far apart. */
 const MAX_GAP_SECONDS = 2;
+const PHRASE_GAP_SECONDS = 0.15;
 const MAX_PIECES = 16;
 const MIN_LIKENESS = 0.35;
 
@@ -35,37 +36,60 @@ export const lettersIn = (pieces: HeardPiece[], { first, last }: Run) =>
     .map(({ letters }) => letters)
     .join("");
 
+export const gapsIn = (pieces: HeardPiece[], { first, last }: Run) =>
+  pieces
+    .slice(first + 1, last + 1)
+    .map((piece, at) => piece.start - (pieces[first + at]?.end ?? 0));
+
 export function couldBeOneItem(pieces: HeardPiece[], { first, last }: Run): boolean {
   const [start, end] = [pieces[first]?.start, pieces[last]?.end];
   if (start === undefined || end === undefined || last < first) return false;
-  const isUnbroken = pieces
-    .slice(first + 1, last + 1)
-    .every((piece, at) => piece.start - (pieces[first + at]?.end ?? 0) <= MAX_GAP_SECONDS);
+  const isUnbroken = gapsIn(pieces, { first, last }).every((gap) => gap <= MAX_GAP_SECONDS);
   return isUnbroken && end - start <= MAX_RUN_SECONDS && last - first < MAX_PIECES;
 }
 
-export const likenessOf = (a: string, b: string) =>
-  1 - distance(a, b) / Math.max(a.length, b.length, 1);
+interface HeardRun extends Run {
+  letters: string;
+}
 
-/** The few separate places of a track that are most like an item, the best first. */
-export function shortlist(
-  pieces: HeardPiece[],
-  letters: string,
-  isFree: (run: Run) => boolean,
-  count: number,
-): Run[] {
-  const runs: (Run & { likeness: number })[] = [];
+/** Every run that could be an item of so many letters. */
+export function runsOfLength(pieces: HeardPiece[], length: number): HeardRun[] {
+  const runs: HeardRun[] = [];
   for (let first = 0; first < pieces.length; first++) {
     for (let last = first; couldBeOneItem(pieces, { first, last }); last++) {
-      if (!pieces[first]?.letters || !pieces[last]?.letters) continue;
-      const heard = lettersIn(pieces, { first, last });
-      if (last > first && heard.length > 2 * letters.length) break;
-      const likeness = likenessOf(heard, letters);
-      if (likeness >= MIN_LIKENESS && isFree({ first, last })) runs.push({ first, last, likeness });
+      const letters = lettersIn(pieces, { first, last });
+      if (last > first && letters.length > 2 * length) break;
+      if (pieces[first]?.letters && pieces[last]?.letters) runs.push({ first, last, letters });
     }
   }
+  return runs;
+}
+
+/** The runs of two or more free pieces that have only short pauses between them. */
+export function phrasesOf(pieces: HeardPiece[], isFree: (run: Run) => boolean): Run[] {
+  const isPhrase = (run: Run) =>
+    couldBeOneItem(pieces, run) &&
+    isFree(run) &&
+    gapsIn(pieces, run).every((gap) => gap <= PHRASE_GAP_SECONDS);
+  const phrases: Run[] = [];
+  for (let first = 0, last = 0; first < pieces.length; first = ++last) {
+    while (isPhrase({ first, last: last + 1 })) last++;
+    if (last > first) phrases.push({ first, last });
+  }
+  return phrases;
+}
+
+/** The few separate runs that are most like an item, the best first. */
+export function mostAlike(runs: HeardRun[], letters: string, count: number): Run[] {
+  const alike = runs
+    .map((run) => {
+      const longest = Math.max(run.letters.length, letters.length);
+      return { run, likeness: 1 - distance(run.letters, letters) / longest };
+    })
+    .filter(({ likeness }) => likeness >= MIN_LIKENESS)
+    .sort((a, b) => b.likeness - a.likeness);
   const best: Run[] = [];
-  for (const run of runs.sort((a, b) => b.likeness - a.likeness)) {
+  for (const { run } of alike) {
     if (best.length < count && !best.some((other) => overlaps(other, run))) best.push(run);
   }
   return best;

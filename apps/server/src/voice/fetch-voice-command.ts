@@ -3,7 +3,7 @@ import { readSettings } from "../settings";
 import { chooseVoice } from "../voice-choice";
 
 /** Set-up must go on within 15 s. Someone who asked for the voice would rather wait. */
-const PATIENCE_MS = { optional: 10_000, asked: 120_000 };
+const PATIENCE_MS = { optional: 8_000, asked: 120_000 };
 const MEGABYTE = 1_000_000;
 /** Where the output is a log and not a terminal. */
 const LOG_PROGRESS_MS = 10_000;
@@ -46,6 +46,8 @@ export function fetchVoiceCommand(): Command {
       const settings = readSettings();
       const isSettled = settings.voice === "packaged" || chooseVoice(settings).name === "natural";
       if (optional && isSettled) return;
+      // Unlike an academy's data the voice is public, and the server may run as another user.
+      process.umask(0o022);
       const patienceMs = PATIENCE_MS[optional ? "optional" : "asked"];
       try {
         await fetchWithProgress(settings.voiceDir, settings.modelHub, patienceMs);

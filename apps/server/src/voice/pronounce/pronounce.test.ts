@@ -54,6 +54,8 @@ describe("a word with two pronunciations", () => {
     ["That is no *excuse.", "IH0 K S K Y UW1 S"],
     ["The shops *close at nine.", "K L OW1 Z"],
     ["My house is *close to the park.", "K L OW1 S"],
+    ["Come *close.", "K L OW1 S"],
+    ["Actors *bow at the end.", "B AW1"],
     ["Where do you *live?", "L IH1 V"],
     ["It is a *live show.", "L AY1 V"],
     ["Mina *lives in Busan.", "L IH1 V Z"],

@@ -29,6 +29,7 @@ const BEFORE_A_VERB = wordSet(`to please let's can can't cannot could couldn't w
 const BEFORE_A_NOUN = wordSet("a an the my your his our their its no every some any of");
 const OBJECTS = wordSet("me us him them it my your his her our their the a an");
 const BE = wordSet("am is are was were be been being isn't aren't wasn't weren't get gets got");
+const KEEPS_NEAR = wordSet("come comes came stay stays stayed sit sits sat stand keep so very too");
 const HAVE = /^(have|has|had|having)(n't)?$|'ve$|^(he|she|it|who)'s$/;
 const PAST_TIME =
   /\b(yesterday|ago|last (night|week|weekend|month|year|time|\w+day|summer|winter|spring|fall))\b/;
@@ -79,7 +80,9 @@ export function senseInSentence(sentence: Tagged[], index: number, usually: Sens
   if (BEFORE_A_NOUN.has(previous) || BE.has(previous) || isCounted) return "other";
   if (SUBJECTS.has(previous) || (!previous && OBJECTS.has(next))) return "verb";
   if (BEFORE_A_VERB.has(previous) && (usually === "verb" || OBJECTS.has(next))) return "verb";
-  if (next === "of" || (word === "close" && /^(to|by)$/.test(next))) return "other";
+  const meansNear = /^(to|by)$/.test(next) || (KEEPS_NEAR.has(previous) && !OBJECTS.has(next));
+  if (next === "of" || (word === "close" && meansNear)) return "other";
+  if (earlier.at(-1)?.tags.has("Plural") && !word.endsWith("s")) return "verb";
   if (tags?.has("Verb")) return usually === "verb" || OBJECTS.has(next) || !next ? "verb" : usually;
   return tags?.has("Noun") || tags?.has("Adjective") ? "other" : usually;
 }
