@@ -10,7 +10,7 @@ export const VOICE_FILES = {
 };
 
 /** Raise a number when that voice's sound changes, so that its clips are made afresh. */
-const VOICE_IDS = { natural: "kokoro-2", packaged: "flite-3" };
+const VOICE_IDS = { natural: "kokoro-2", packaged: "flite-4" };
 
 export interface Voice {
   name: keyof typeof VOICE_IDS;

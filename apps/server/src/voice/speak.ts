@@ -1,9 +1,7 @@
 import { joinSamples, type Sound } from "../audio/decode-audio";
 import { finishClip, trimSilence } from "../audio/finish-clip";
 import type { Utterance } from "../textbooks/utterance";
-import { atBeginnersPace } from "./pace";
 import { speakWithFlite } from "./packaged/flite";
-import { isVowel } from "./pronounce/phones";
 import { pronounce, type SpokenWord } from "./pronounce/pronounce";
 
 export type Synthesiser = (words: SpokenWord[]) => Promise<Sound>;
@@ -38,10 +36,7 @@ export async function speak(utterance: Utterance, synthesise: Synthesiser = spea
     const closed = breath.map((word, at): SpokenWord =>
       at < breath.length - 1 || word.pause ? word : { ...word, pause: isLast ? "." : "," },
     );
-    const syllables = breath.flatMap(({ phones }) => phones).filter(isVowel).length;
-    const said = trimSilence(await synthesise(closed));
-    // A word on its own is slow already.
-    const sound = breath.length > 1 ? atBeginnersPace(said, syllables) : said;
+    const sound = trimSilence(await synthesise(closed));
     sampleRate = sound.sampleRate;
     const pause = isLast ? 0 : PAUSE_SECONDS[endsSentence(breath.at(-1)) ? "sentence" : "phrase"];
     parts.push(sound.samples, new Float32Array(Math.round(pause * sampleRate)));

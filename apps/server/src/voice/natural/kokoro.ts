@@ -2,11 +2,14 @@ import { readFile } from "node:fs/promises";
 import { join } from "node:path";
 import { z } from "zod";
 import type { Sound } from "../../audio/decode-audio";
+import { trimSilence } from "../../audio/finish-clip";
 import { floats, floatsOf, integers, loadModel, outputOf } from "../../speech/onnx";
 import { speechFiles } from "../../speech/speech-files";
 import { VOICE_FILES } from "../../voice-choice";
+import { isVowel } from "../pronounce/phones";
 import type { SpokenWord } from "../pronounce/pronounce";
 import { kokoroPhonemes } from "./kokoro-phonemes";
+import { atBeginnersPace } from "./pace";
 
 const SAMPLE_RATE = 24_000;
 const STYLE_LENGTH = 256;
@@ -42,6 +45,9 @@ export async function loadKokoro(folder: string) {
       style: floats(style, [1, STYLE_LENGTH]),
       speed: floats(speeds, [tokens.length]),
     });
-    return { samples: floatsOf(outputOf(outputs, "waveform")), sampleRate: SAMPLE_RATE };
+    const said = { samples: floatsOf(outputOf(outputs, "waveform")), sampleRate: SAMPLE_RATE };
+    const syllables = words.flatMap(({ phones }) => phones).filter(isVowel).length;
+    // A word on its own is slow already.
+    return words.length > 1 ? atBeginnersPace(trimSilence(said), syllables) : said;
   };
 }

@@ -1,6 +1,6 @@
 import wsola from "@audio/stretch-wsola";
-import { joinSamples, secondsOf, type Sound } from "../audio/decode-audio";
-import { trimSilence } from "../audio/finish-clip";
+import { joinSamples, secondsOf, type Sound } from "../../audio/decode-audio";
+import { trimSilence } from "../../audio/finish-clip";
 
 /** The natural voice has nearly five. */
 const SYLLABLES_PER_SECOND = 3.4;
