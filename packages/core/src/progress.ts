@@ -8,6 +8,8 @@ export interface ScoredAnswer extends Verdict, Pick<ItemResult, "accepted"> {
   itemId: string;
   /** When the student answered, as a UTC ISO time. */
   createdAt: string;
+  /** A word that was right when answered is not asked again, so it stays done if that is undone. */
+  toldRight?: boolean;
 }
 
 interface Deadline {
@@ -47,8 +49,8 @@ export function isCounted(progress: StudentProgress, itemId: string): boolean {
 }
 
 function resultsAfter(progress: StudentProgress, answer: ScoredAnswer): ItemResult[] {
-  const { itemId, score, correct, accepted } = answer;
-  const done = correct || progress.activityType !== "vocab";
+  const { itemId, score, correct, accepted, toldRight } = answer;
+  const done = correct || toldRight || progress.activityType !== "vocab";
   const earlier = progress.results.find((result) => result.itemId === itemId);
   if (!earlier)
     return [...progress.results, { itemId, score, correct, done, ...(accepted && { accepted }) }];

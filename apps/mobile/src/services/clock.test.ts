@@ -111,3 +111,14 @@ test("a slow reply does not move a clock that is right", () => {
   noteServerTime(stamped, askedAt);
   expect(hoursWrong()).toBe(0);
 });
+
+test("a date that was set back between runs is put right, though the phone slept since", async () => {
+  await restart(() => {
+    pass(48);
+    setPhoneBy(-30);
+  });
+  const given = answer();
+  inBackground(() => ([trueTime, phoneTime] = [trueTime + HOUR, phoneTime + HOUR]));
+  connect();
+  expect(storedErrors(given)).toEqual([0]);
+});

@@ -29,6 +29,8 @@ const phoneEpoch = () => Date.now() - performance.now();
 let clock = UNSET;
 let epoch = phoneEpoch();
 let stretch = { id: "", confirmed: false };
+/** This run's earlier stretches that the server never saw. */
+let unchecked: string[] = [];
 let mayHaveSlept = false;
 const listeners = new Set<(change: "corrected" | "unsure") => void>();
 
@@ -41,6 +43,7 @@ function followJump(jump: number) {
   // `performance.now` may stand still during sleep, which then looks like a clock set forward.
   const slept = jump > 0 && mayHaveSlept;
   if (!slept) clock = { ...clock, offset: clock.offset - jump };
+  if (jump > 0 && !stretch.confirmed) unchecked.push(stretch.id);
   if (jump > 0) stretch = { id: newId(), confirmed: false };
   save();
   if (jump > 0) queueMicrotask(() => listeners.forEach((listener) => listener("unsure")));
@@ -69,9 +72,12 @@ export function noteServerTime(time: number, askedAt: number): void {
   const agrees = time >= askedAt - TOLERANCE_MS && time <= now + TOLERANCE_MS;
   if (agrees && stretch.confirmed) return;
   if (!agrees) {
-    const errors: SavedClock["errors"] = [...clock.errors, [stretch.id, time - now]];
+    // A jump that was believed can only put the app ahead, so one that is behind was so before it.
+    const ids = time > now ? [...unchecked, stretch.id] : [stretch.id];
+    const errors = [...clock.errors, ...ids.map((id): [string, number] => [id, time - now])];
     clock = { ...clock, offset: clock.offset + time - now, errors: errors.slice(-ERRORS_KEPT) };
   }
+  unchecked = [];
   stretch = { id: agrees ? stretch.id : newId(), confirmed: true };
   saveClock();
   if (!agrees) listeners.forEach((listener) => listener("corrected"));
@@ -103,5 +109,6 @@ export async function restoreClock(): Promise<void> {
   const { offset, latest, errors } = saved?.version === VERSION ? saved : UNSET;
   clock = { offset: Math.max(offset, latest - Date.now()), latest, errors };
   epoch = phoneEpoch();
+  unchecked = [];
   stretch = { id: newId(), confirmed: false };
 }

@@ -13,6 +13,8 @@ import type { GivenItemAnswer } from "@/types/item-view";
 import { markableOf } from "@/utils/homework/item-queue";
 import { planToday, wantedOffline } from "@/utils/homework/today-plan";
 import { useClockStore } from "./clock-store";
+import { useDraftStore } from "./draft-store";
+import { assignmentsWithTakes } from "./waiting-takes";
 
 // Each mirrors a service of the signed-in student.
 export const useHomeworkStore = create(() => NO_WORK);
@@ -34,9 +36,13 @@ export const homeworkServices = perSession((session) => {
     plan() {
       const { homework } = work.state.getState();
       if (!homework) return null;
-      const { today, timeZone } = useClockStore.getState();
+      const { now, today, timeZone } = useClockStore.getState();
       const wanted = wantedOffline(planToday(homework, today, timeZone));
-      return { wanted: wanted.map(({ id }) => id), kept: homework.map(({ id }) => id) };
+      const held = assignmentsWithTakes(useDraftStore.getState().runs, now);
+      return {
+        wanted: wanted.map(({ id }) => id),
+        kept: [...homework.map(({ id }) => id), ...held],
+      };
     },
     keyVersionOf: (id) =>
       work.state.getState().homework?.find((homework) => homework.id === id)?.keyVersion ?? 0,

@@ -1,6 +1,7 @@
 import type { Homework } from "@english-homework/core";
 import { audioFiles } from "@/services/audio/audio-files";
 import { playback } from "@/services/audio/playback";
+import { serverNow } from "@/services/clock";
 import { forgetPreview } from "@/services/preview/preview";
 import type { Feature } from "@/services/session/user-session";
 import { acceptedNews } from "@/utils/homework/accepted-news";
@@ -9,6 +10,7 @@ import { onNewDay, useClockStore } from "./clock-store";
 import { assignmentOfRun, dropRuns, useDraftStore } from "./draft-store";
 import { homeworkServices } from "./homework-store";
 import { showToast } from "./toast-store";
+import { assignmentsWithTakes } from "./waiting-takes";
 
 /** Its drafts would be dropped if the next refresh left it out. */
 function hasBegunLaterWork(list: Homework[] | null): boolean {
@@ -34,8 +36,12 @@ export const studentFeature: Feature = {
       work.state.subscribe(({ homework, fetchedAt }, before) => {
         if (fetchedAt === before.fetchedAt) return;
         // Past homework is off the list, and may be open for practice.
-        const openId = useDraftStore.getState().resume?.place.assignmentId;
-        const kept = [openId, ...(homework ?? []).map(({ id }) => id)];
+        const { resume, runs } = useDraftStore.getState();
+        const kept = [
+          resume?.place.assignmentId,
+          ...assignmentsWithTakes(runs, serverNow()),
+          ...(homework ?? []).map(({ id }) => id),
+        ];
         dropRuns((key) => !kept.includes(assignmentOfRun(key)));
         void downloads.flush();
       }),

@@ -1,5 +1,5 @@
 import type { Homework } from "@english-homework/core";
-import { runKeyOf, type useDraftStore } from "./draft-store";
+import { assignmentOfRun, runKeyOf, type useDraftStore } from "./draft-store";
 
 type Runs = ReturnType<typeof useDraftStore.getState>["runs"];
 
@@ -13,5 +13,19 @@ export function waitingTakesIn(runs: Runs, homework: Homework[] | null) {
         takes.length > 0 && speaking?.results.every((result) => result.itemId !== itemId),
     ).length;
     return sentences > 0 ? { assignmentId: id, title, sentences } : [];
+  });
+}
+
+/** A teacher can undo closing, excusing or withdrawing, so takes outlast their homework this long. */
+const HELD_TAKES_MS = 14 * 86_400_000;
+
+/** The homework with recent takes, whose drafts and audio stay even when it has left Today. */
+export function assignmentsWithTakes(runs: Runs, now: number): string[] {
+  return Object.entries(runs).flatMap(([key, { items, practice }]) => {
+    const takes = Object.values(items).flatMap((item) => item.takes ?? []);
+    const isHeld = takes.some(
+      ({ recordedAt = "" }) => now - Date.parse(recordedAt) < HELD_TAKES_MS,
+    );
+    return isHeld && !practice ? assignmentOfRun(key) : [];
   });
 }

@@ -37,6 +37,7 @@ async function changeInClass(
         .selectFrom("assignments")
         .selectAll()
         .where((row) => row.and({ id, classId }))
+        .forNoKeyUpdate()
         .executeTakeFirstOrThrow(notFound);
       const values = await change(trx, before);
       const after = { ...before, ...values };

@@ -85,6 +85,32 @@ test("a teacher can accept a spelling", async () => {
   expect((await detail()).activities).toMatchObject([{ status: "done", score: 100 }]);
 });
 
+const accept = async ({ teacher, unit, made }, index, answer) => {
+  const accepted = { activityType: "vocab", itemId: unit.words[index].id, answer };
+  return (await call(teacher, "POST", `/assignments/${made.body.id}/accepted-answers`, accepted))
+    .body;
+};
+
+test("a word that was right when typed stays done when its acceptance is removed", async () => {
+  const work = await testOn("spell", WORDS.slice(0, 1));
+  const { id } = await accept(work, 0, "large");
+  await work.answer([0, "large"]);
+  await call(work.teacher, "DELETE", `/accepted-answers/${id}`);
+  expect((await work.detail()).activities).toMatchObject([{ status: "done", score: 0 }]);
+});
+
+test("a retry made while the homework was closed stays practice through a correction", async () => {
+  const work = await testOn("spell", WORDS.slice(2, 4));
+  const closing = `/assignments/${work.made.body.id}/close`;
+  await work.answer([0, "hue"], [1, "snow"]);
+  await call(work.teacher, "POST", closing);
+  server.setTime("2027-03-10T03:01:00Z");
+  await work.answer([1, "rain"]);
+  await call(work.teacher, "DELETE", closing);
+  await accept(work, 0, "hue");
+  expect((await work.detail()).activities).toMatchObject([{ itemsDone: 1 }]);
+});
+
 test("nobody loses by a meaning that is corrected after they downloaded it", async () => {
   const { teacher, unit, answer, detail } = await testOn("choose");
   await call(teacher, "PATCH", `/words/${unit.words[3].id}`, { translation: "빗물" });

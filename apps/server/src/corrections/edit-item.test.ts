@@ -116,3 +116,21 @@ test("only a teacher whose class was given the item may fix it", async () => {
   expect((await fix(colleague, tea, { translation: "차" })).status).toBe(403);
   expect((await fix(teacher, unassigned.sentences[0], { translation: "비" })).status).toBe(403);
 });
+
+test("an accepted blank is not carried over to another blank by a fix", async () => {
+  const school = await make.school({ unit: { sentences: [["I [like] tea.", "차"]] } });
+  const { teacher, student, unit } = school;
+  const [sentence] = unit.sentences;
+  const assign = () => school.assign({ activityTypes: ["fillBlank"] });
+  async function scoreIn(assignment) {
+    const attempts = [make.attempt(assignment, "fillBlank", sentence, "love")];
+    return (await call(student, "POST", "/attempts", { attempts })).body.progress[0].score;
+  }
+  const first = await assign();
+  const accepted = { activityType: "fillBlank", itemId: sentence.id, answer: "love" };
+  await call(teacher, "POST", `/assignments/${first.id}/accepted-answers`, accepted);
+  aMinuteLater();
+  await fix(teacher, sentence, { english: "I like [tea]." });
+  aMinuteLater();
+  expect([await scoreIn(first), await scoreIn(await assign())]).toEqual([100, 0]);
+});

@@ -117,6 +117,8 @@ export class LockedHomework {
       ...row,
       classId: key.classId,
       assignmentId: key.id,
+      toldRight: row.correct,
+      whileClosed: flag(!isOpen),
       finishing: finishes(before, after),
     });
     if (after !== before) this.replace(after);
@@ -131,9 +133,13 @@ export class LockedHomework {
     for (const attempt of attempts) {
       if (attempt.activityType !== activityType) continue;
       // A word that was not known is done by a later attempt, which is not counted.
-      const isRetry = !isCounted(row, attempt.itemId) && this.wasOpenAt(attempt.createdAt);
+      const isRetry = !isCounted(row, attempt.itemId) && !attempt.whileClosed;
       if (!attempt.counted && !isRetry) continue;
-      const after = applyAnswer(row, toScoredAnswer(attempt), this.deadline);
+      const after = applyAnswer(
+        row,
+        { ...toScoredAnswer(attempt), toldRight: attempt.toldRight === 1 },
+        this.deadline,
+      );
       const finishing = finishes(row, after);
       if (finishing !== attempt.finishing) await saveFinishing(this.trx, attempt.seq, finishing);
       row = after;

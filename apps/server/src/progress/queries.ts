@@ -93,6 +93,8 @@ export const insertAttempt = prepared<NewAttempt>()((db, slot) =>
     score: slot("score"),
     uncorrectedCorrect: slot("uncorrectedCorrect"),
     uncorrectedScore: slot("uncorrectedScore"),
+    toldRight: slot("toldRight"),
+    whileClosed: slot("whileClosed"),
     counted: slot("counted"),
     failedTakes: slot("failedTakes"),
     unheard: slot("unheard"),

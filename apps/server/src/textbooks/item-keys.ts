@@ -1,7 +1,7 @@
 import { groupBy, type AcceptedAnswerKey, type FormerText } from "@english-homework/core";
 import type { Database } from "../db/database";
 import type { ItemsTable } from "../db/tables";
-import { loadEdits, originOf } from "./item-text";
+import { loadEdits, originOf, type ItemEdit } from "./item-text";
 import { loadItems } from "./items";
 
 /** An item with what teachers' corrections add to its text. */
@@ -16,9 +16,16 @@ export async function loadKeyedItems(
   { unitId, itemIds, assignedAt }: { unitId: string; itemIds: string[]; assignedAt: string },
 ): Promise<Map<string, KeyedItem>> {
   const items = await loadItems(db, itemIds);
-  const edits = (await loadEdits(db, unitId)).filter(({ editedAt }) => editedAt >= assignedAt);
-  const editsOf = groupBy(edits, ({ itemId }) => itemId);
-  const acceptedFor = groupBy(await loadAccepted(db, unitId), originOf);
+  const edits = await loadEdits(db, unitId);
+  const editsOf = groupBy(
+    edits.filter(({ editedAt }) => editedAt >= assignedAt),
+    ({ itemId }) => itemId,
+  );
+  const earlierEdits = edits.filter(({ editedAt }) => editedAt < assignedAt);
+  const acceptedFor = groupBy(
+    (await loadAccepted(db, unitId)).map((accepted) => asAsked(accepted, earlierEdits)),
+    originOf,
+  );
 
   const withKey = (item: ItemsTable): KeyedItem => ({
     ...item,
@@ -35,6 +42,7 @@ function loadAccepted(db: Database, unitId: string) {
     .selectFrom("corrections")
     .innerJoin("items", "items.id", "corrections.itemId")
     .select(["corrections.activityType", "corrections.answer", "corrections.assignmentId"])
+    .select("corrections.createdAt")
     .select(["items.id", "items.originId", "items.english", "items.blankWordIndexes"])
     .where("corrections.unitId", "=", unitId)
     .where("corrections.kind", "=", "accepted")
@@ -42,8 +50,20 @@ function loadAccepted(db: Database, unitId: string) {
     .execute();
 }
 
-/** After an import changed the item, an answer holds only if it answers the same question. */
-function stillHolds(accepted: Awaited<ReturnType<typeof loadAccepted>>[number], item: ItemsTable) {
+type Accepted = Awaited<ReturnType<typeof loadAccepted>>[number];
+
+/** With the question as it was when the answer was accepted, since a fix changes the row itself. */
+function asAsked(accepted: Accepted, edits: ItemEdit[]): Accepted {
+  const asked = edits.find(
+    ({ itemId, editedAt }) => itemId === accepted.id && editedAt > accepted.createdAt,
+  )?.before;
+  if (!asked) return accepted;
+  const blankWordIndexes = JSON.stringify(asked.blankWordIndexes);
+  return { ...accepted, english: asked.english, blankWordIndexes };
+}
+
+/** After an import or a fix changed the item, an answer holds only if it answers the same question. */
+function stillHolds(accepted: Accepted, item: ItemsTable) {
   if (accepted.activityType === "composition") return true;
   const hasSameBlanks = accepted.blankWordIndexes === item.blankWordIndexes;
   return (

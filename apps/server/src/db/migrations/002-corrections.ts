@@ -13,6 +13,8 @@ export const up = (db: Kysely<unknown>) =>
 
     alter table attempts add column "uncorrectedScore" integer;
     alter table attempts add column "uncorrectedCorrect" integer;
+    alter table attempts add column "toldRight" integer not null default 0;
+    alter table attempts add column "whileClosed" integer not null default 0;
     alter table attempts add column finishing integer not null default 0;
     update attempts set finishing = 1 where "finishedScore" is not null;
     alter table attempts drop column "finishedScore";
