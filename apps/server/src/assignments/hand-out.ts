@@ -35,18 +35,27 @@ export async function handOut(trx: Database, to: Recipients): Promise<void> {
     .execute();
 }
 
-/** Takes back from a returning student what was planned for their time away and never started. */
+/** Takes back from returning students what was planned for their time away and never started. */
 export async function takeBackMissed(
   trx: Database,
-  { classId, studentId }: { classId: string; studentId: string },
+  { classId, studentIds }: { classId: string; studentIds: string[] },
   away: { leftOn: Day; backOn: Day },
 ): Promise<void> {
-  const started = trx.selectFrom("progress").where("studentId", "=", studentId);
   await trx
     .deleteFrom("homework")
-    .where((row) => row.and({ classId, studentId }))
+    .where("classId", "=", classId)
+    .where("studentId", "in", studentIds)
     .where("dueDate", ">", away.leftOn)
     .where("dueDate", "<", away.backOn)
-    .where("assignmentId", "not in", started.select("assignmentId"))
+    .where(({ not, exists, selectFrom }) =>
+      not(
+        exists(
+          selectFrom("progress")
+            .select("progress.studentId")
+            .whereRef("progress.studentId", "=", "homework.studentId")
+            .whereRef("progress.assignmentId", "=", "homework.assignmentId"),
+        ),
+      ),
+    )
     .execute();
 }

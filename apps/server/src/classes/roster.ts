@@ -1,85 +1,94 @@
-import { academyDay, addDays } from "@english-homework/core";
+import { academyDay, addDays, groupBy } from "@english-homework/core";
+import { lockClass } from "../accounts/class-access";
 import { handOut, takeBackMissed } from "../assignments/hand-out";
 import type { Database } from "../db/database";
 import { writeTransaction } from "../db/transactions";
 import { recordChange, teacherIdsOf } from "../events/changes";
-import { lockClass } from "../accounts/class-access";
 
 interface Enrolment {
   classId: string;
   studentId: string;
 }
 
-/** Also gives the homework that is due from today or tomorrow on. Returns how many weren't in yet. */
-export function enrolAll(
+export interface Seats {
+  classId: string;
+  studentIds: string[];
+}
+
+// `seat` and `unseat` leave locking the class and telling people to their callers, so that an
+// import can do those once for all its classes. They return how many students they changed.
+
+/** Also gives the homework that is due from today or tomorrow on. */
+export async function seat(
+  trx: Database,
+  { classId, studentIds }: Seats,
+  { now, timeZone, skipToday }: { now: Date; timeZone: string; skipToday?: boolean | undefined },
+) {
+  const earlier = await trx
+    .selectFrom("enrolments")
+    .select(["studentId", "leftAt"])
+    .where("classId", "=", classId)
+    .where("studentId", "in", studentIds)
+    .execute();
+  const present = new Set(earlier.flatMap(({ studentId, leftAt }) => (leftAt ? [] : studentId)));
+  const joinerIds = studentIds.filter((id) => !present.has(id));
+  if (joinerIds.length === 0) return 0;
+  await trx
+    .insertInto("enrolments")
+    .values(joinerIds.map((studentId) => ({ classId, studentId, leftAt: null })))
+    .onConflict((conflict) =>
+      conflict.columns(["classId", "studentId"]).doUpdateSet({ leftAt: null }),
+    )
+    .execute();
+
+  const dueFrom = addDays(academyDay(now, timeZone), skipToday ? 1 : 0);
+  for (const [leftAt, rows] of groupBy(earlier, (row) => row.leftAt)) {
+    if (!leftAt) continue;
+    const returning = { classId, studentIds: rows.map(({ studentId }) => studentId) };
+    await takeBackMissed(trx, returning, { leftOn: academyDay(leftAt, timeZone), backOn: dueFrom });
+  }
+  await handOut(trx, { classId, studentIds: joinerIds, dueFrom });
+  return joinerIds.length;
+}
+
+/** Their history stays, and is back in view if they rejoin. */
+export async function unseat(trx: Database, { classId, studentIds }: Seats, now: Date) {
+  const { numUpdatedRows } = await trx
+    .updateTable("enrolments")
+    .set({ leftAt: now.toISOString() })
+    .where("classId", "=", classId)
+    .where("studentId", "in", studentIds)
+    .where("leftAt", "is", null)
+    .executeTakeFirstOrThrow();
+  return Number(numUpdatedRows);
+}
+
+function changeOne(
   db: Database,
-  classId: string,
-  studentIds: string[],
-  now: Date,
-  skipToday = false,
+  { classId, studentId }: Enrolment,
+  change: (trx: Database, seats: Seats, timeZone: string) => Promise<number>,
 ) {
   return writeTransaction(db, async (trx) => {
     const { timeZone } = await lockClass(trx, classId);
-    const earlier = await trx
-      .selectFrom("enrolments")
-      .select(["studentId", "leftAt"])
-      .where("classId", "=", classId)
-      .where("studentId", "in", studentIds)
-      .execute();
-    const joined = await trx
-      .insertInto("enrolments")
-      .values(studentIds.map((studentId) => ({ classId, studentId, leftAt: null })))
-      .onConflict((conflict) =>
-        conflict
-          .columns(["classId", "studentId"])
-          .doUpdateSet({ leftAt: null })
-          .where("enrolments.leftAt", "is not", null),
-      )
-      .returning("studentId")
-      .execute();
-    if (joined.length === 0) return 0;
-    const dueFrom = addDays(academyDay(now, timeZone), skipToday ? 1 : 0);
-    for (const { studentId, leftAt } of earlier) {
-      if (!leftAt) continue;
-      const away = { leftOn: academyDay(leftAt, timeZone), backOn: dueFrom };
-      await takeBackMissed(trx, { classId, studentId }, away);
-    }
-    const joinedIds = joined.map(({ studentId }) => studentId);
-    await handOut(trx, { classId, studentIds: joinedIds, dueFrom });
-    await recordChange(trx, [...joinedIds, ...(await teacherIdsOf(trx, [classId]))]);
-    return joined.length;
-  });
-}
-
-/** Their history stays, and is back in view if they rejoin. Returns how many were in. */
-export function unenrolAll(db: Database, classId: string, studentIds: string[], now: Date) {
-  return writeTransaction(db, async (trx) => {
-    await lockClass(trx, classId);
-    const left = await trx
-      .updateTable("enrolments")
-      .set({ leftAt: now.toISOString() })
-      .where("classId", "=", classId)
-      .where("studentId", "in", studentIds)
-      .where("leftAt", "is", null)
-      .returning("studentId")
-      .execute();
-    if (left.length === 0) return 0;
-    const leftIds = left.map(({ studentId }) => studentId);
-    await recordChange(trx, [...leftIds, ...(await teacherIdsOf(trx, [classId]))]);
-    return left.length;
+    if ((await change(trx, { classId, studentIds: [studentId] }, timeZone)) === 0) return false;
+    await recordChange(trx, [studentId, ...(await teacherIdsOf(trx, [classId]))]);
+    return true;
   });
 }
 
 /** False when the student is already in. */
-export async function enrol(
+export function enrol(
   db: Database,
-  { classId, studentId, skipToday }: Enrolment & { skipToday?: boolean | undefined },
+  joiner: Enrolment & { skipToday?: boolean | undefined },
   now: Date,
 ) {
-  return (await enrolAll(db, classId, [studentId], now, skipToday)) > 0;
+  const { skipToday } = joiner;
+  return changeOne(db, joiner, (trx, seats, timeZone) =>
+    seat(trx, seats, { now, timeZone, skipToday }),
+  );
 }
 
 /** False when the student wasn't in. */
-export async function unenrol(db: Database, { classId, studentId }: Enrolment, now: Date) {
-  return (await unenrolAll(db, classId, [studentId], now)) > 0;
+export function unenrol(db: Database, leaver: Enrolment, now: Date) {
+  return changeOne(db, leaver, (trx, seats) => unseat(trx, seats, now));
 }

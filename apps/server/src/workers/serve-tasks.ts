@@ -9,5 +9,6 @@ export function serveTasks(tasks: Parameters<typeof workerpool.worker>[0]): void
   setPriority(Math.max(getPriority(), NICENESS));
   // Ctrl+C reaches the whole process group, but the server ends its workers once it has drained.
   process.on("SIGINT", () => {});
-  workerpool.worker(tasks);
+  // Its parent may have been ended while it was starting.
+  if (process.connected) workerpool.worker(tasks);
 }

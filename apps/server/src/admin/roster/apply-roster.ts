@@ -1,6 +1,7 @@
 import { fullName } from "@english-homework/core";
+import { lockClass } from "../../accounts/class-access";
 import { revokeSessions } from "../../accounts/sessions";
-import { enrolAll, unenrolAll } from "../../classes/roster";
+import { seat, unseat } from "../../classes/roster";
 import { setTeacher } from "../../classes/teachers";
 import { chunksOf } from "../../db/chunks";
 import type { Database } from "../../db/database";
@@ -34,12 +35,24 @@ export async function applyRoster(
   for (const chunk of chunksOf(users)) await trx.insertInto("users").values(chunk).execute();
   await changeAccounts(trx, log, plan);
   await addClasses(trx, plan);
-  for (const { id, isNew, newTeacherId, leaverIds, joinerIds } of plan.classes) {
-    if (isNew) continue;
-    if (newTeacherId) await setTeacher(trx, id, newTeacherId);
-    for (const ids of chunksOf(leaverIds)) await unenrolAll(trx, id, ids, now);
-    for (const ids of chunksOf(joinerIds)) await enrolAll(trx, id, ids, now);
+  await changeClasses(trx, plan, now);
+}
+
+async function changeClasses(trx: Database, { classes }: RosterPlan, now: Date): Promise<void> {
+  const changed = classes.filter(
+    (plan) => !plan.isNew && (plan.newTeacherId || plan.joinerIds.length || plan.leaverIds.length),
+  );
+  for (const { id: classId, newTeacherId, leaverIds, joinerIds } of changed) {
+    const { timeZone } = await lockClass(trx, classId);
+    if (newTeacherId) await setTeacher(trx, classId, newTeacherId);
+    for (const studentIds of chunksOf(leaverIds)) await unseat(trx, { classId, studentIds }, now);
+    for (const studentIds of chunksOf(joinerIds)) {
+      await seat(trx, { classId, studentIds }, { now, timeZone });
+    }
   }
+  const classIds = changed.map(({ id }) => id);
+  const studentIds = new Set(changed.flatMap((plan) => [...plan.leaverIds, ...plan.joinerIds]));
+  await recordChange(trx, [...studentIds, ...(await teacherIdsOf(trx, classIds))]);
 }
 
 async function changeAccounts(trx: Database, log: Log, { accounts, classes }: RosterPlan) {

@@ -1,5 +1,6 @@
 import type { Slip } from "@english-homework/core/slips";
 import type { Context } from "../../context";
+import type { Database } from "../../db/database";
 import { requireAcademy } from "../academies";
 import { Refusal } from "../admin-error";
 import { loggedTransaction, type Admin } from "../admin-log";
@@ -38,10 +39,16 @@ export async function importRoster(
     );
   };
 
+  // Hashing takes long enough for someone else to change the accounts, so the plan is made again:
+  // before the transaction, which answers wait for, and inside it only after yet another change.
+  const plannedAt = await logVersion(context.db);
+  const latest = await planRoster(context, admin.academyId, table, options);
   return loggedTransaction(context, admin, async (trx, log) => {
-    // Planned again, because hashing takes long enough for someone else to change the accounts.
     await requireAcademy(trx, admin);
-    const plan = await planRoster({ ...context, db: trx }, admin.academyId, table, options);
+    const plan =
+      (await logVersion(trx)) === plannedAt
+        ? latest
+        : await planRoster({ ...context, db: trx }, admin.academyId, table, options);
     await applyRoster(trx, log, plan, (person) => secretOf(person).hash, context.now());
     const issued = plan.newcomers
       .filter((person) => !person.password)
@@ -54,6 +61,13 @@ export async function importRoster(
     if (issued.length > 0) await options.handOver?.(issued);
     return { ...plan.report, issued };
   });
+}
+
+/** Every change to people and classes is logged. */
+async function logVersion(db: Database): Promise<string> {
+  const entries = db.selectFrom("adminLog");
+  const summary = entries.select(({ fn }) => [fn.countAll().as("count"), fn.max("seq").as("last")]);
+  return JSON.stringify(await summary.execute());
 }
 
 function makeSecrets(people: Person[], onProgress: RosterOptions["onProgress"]) {

@@ -2,20 +2,20 @@ import { unzipSync } from "fflate";
 import { MAX_UNPACKED_BYTES, MAX_WORKBOOK_CELLS, MEGABYTE } from "./limits";
 
 const STYLES = "xl/styles.xml";
-const WORKSHEET = /^xl\/worksheets\/[^/]+\.xml$/;
-const FILLED_CELL = /<(?:\w+:)?c [^<>]*?\br="([A-Z]{1,3})(\d+)"[^<>/]*>/g;
+const ADDRESSED = /<(?:\w+:)?(c|row)\s(?:[^<>]{0,500}?\s)?r\s*=\s*["']([^<>"']*)([^<>]*)/g;
+const ADDRESS = /^([A-Z]{0,3})(\d{1,7})$/;
 const ZERO_PADDING = /(?<=formatCode=")0{2,}(?=["_;])/g;
 
 /**
  * What the workbook reader leaves out. It has no limits, and fills in every empty cell up to the
- * farthest one. And it gives 42 for a number that a format such as `0000` shows as 0042.
+ * farthest one, whatever a damaged address says. And it gives 42 for a number that a format such as `0000` shows as 0042.
  */
 export function inspectWorkbook(bytes: Uint8Array): { paddedTo: number } {
   let unpacked = 0;
   const { [STYLES]: styles, ...worksheets } = unzipSync(bytes, {
     filter({ name, originalSize }) {
       unpacked += originalSize;
-      if (unpacked <= MAX_UNPACKED_BYTES) return name === STYLES || WORKSHEET.test(name);
+      if (unpacked <= MAX_UNPACKED_BYTES) return name.endsWith(".xml");
       throw new Error(`it unpacks to more than ${MAX_UNPACKED_BYTES / MEGABYTE} MB`);
     },
   });
@@ -37,10 +37,19 @@ export function inspectWorkbook(bytes: Uint8Array): { paddedTo: number } {
 
 function extentOf(xml: string) {
   const extent = { letters: "", columns: 0, rows: 0 };
-  for (const [, letters = "", row] of xml.matchAll(FILLED_CELL)) {
+  let currentRow = 0;
+  for (const [, tag, address = "", rest = ""] of xml.matchAll(ADDRESSED)) {
+    const [, letters = "", row] = ADDRESS.exec(address) ?? [];
+    if (!row) {
+      // Only a sheet's addresses are followed. Other parts have their own kinds.
+      if (xml.includes("sheetData")) throw new Error("a cell's address is damaged");
+      break;
+    }
+    if (tag === "row") currentRow = Number(row);
+    if (tag === "row" || rest.endsWith("/")) continue;
     const columns = [...letters].reduce((sum, letter) => sum * 26 + letter.charCodeAt(0) - 64, 0);
     if (columns > extent.columns) Object.assign(extent, { letters, columns });
-    extent.rows = Math.max(extent.rows, Number(row));
+    extent.rows = Math.max(extent.rows, currentRow, Number(row));
   }
   return extent;
 }

@@ -142,6 +142,15 @@ describe("what can't be read is refused with file, line and cause", () => {
     expect(await read(file, { ...xlsx, worksheet: "New" })).toMatchObject([PEOPLE[0]]);
   });
 
+  test.each([
+    '<row r="4200000000"/>',
+    "<row r='1e9'/>",
+    '<row r="1"><c r="A사과😀1"><v>1</v></c></row>',
+  ])("a damaged address, which would exhaust the memory: %s", async (xml) => {
+    const damaged = zipSync({ "xl/sheet.xml": Buffer.from(`<sheetData>${xml}</sheetData>`) });
+    await expect(read(damaged, xlsx)).rejects.toThrow("address is damaged");
+  });
+
   test("files past the limits", async () => {
     const large = await scratchFile("large.csv", "");
     await truncate(large, MAX_FILE_BYTES + 1);

@@ -95,7 +95,12 @@ async function putInUse(trx: Database, plan: TextbookPlan): Promise<void> {
   for (const ids of chunksOf(others))
     await items.set({ retired: 0 }).where("id", "in", ids).execute();
 
-  const alike = groupBy(plan.changedItems, ({ position, sayAs, audioKey, retired }) =>
+  const gone = plan.changedItems.flatMap(({ id, retired }) => (retired ? id : []));
+  for (const ids of chunksOf(gone))
+    await items.set({ retired: 1 }).where("id", "in", ids).execute();
+
+  const staying = plan.changedItems.filter(({ retired }) => !retired);
+  const alike = groupBy(staying, ({ position, sayAs, audioKey, retired }) =>
     JSON.stringify([position, sayAs, audioKey, retired]),
   );
   for (const group of alike.values()) {

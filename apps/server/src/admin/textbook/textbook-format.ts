@@ -1,5 +1,5 @@
 import type { TextbookColumn } from "@english-homework/core";
-import { synonyms } from "../spreadsheets/grid";
+import { keyword, synonyms } from "../spreadsheets/grid";
 import type { Placed } from "../spreadsheets/read-table";
 import type { TableFormat } from "../spreadsheets/table-format";
 import { KINDS, readTextbookRow, type ItemRow } from "./textbook-row";
@@ -37,6 +37,16 @@ function arrange(columns: string[], headings: string[]): string[] {
     notOfWord.length === 1 ? notOfWord[0] : translations.find((at) => at > exampleAt);
   if (exampleAt !== -1 && translations.length === 2 && ofExample !== undefined) {
     return columns.with(ofExample, "exampleTranslation");
+  }
+  // In 단어, 예문, 해석 the word's meaning is missing, and 해석 must not pass for it.
+  const [only = -1] = notOfWord;
+  const followsExample = columns.indexOf("english") < exampleAt && exampleAt < only;
+  if (
+    translations.length === 1 &&
+    followsExample &&
+    keyword(headings[only] ?? "") !== "translation"
+  ) {
+    return columns.with(only, "exampleTranslation");
   }
   // An example can't be practised without its translation.
   return columns.map((name) => (name in WITHOUT_WORDS ? "" : name));

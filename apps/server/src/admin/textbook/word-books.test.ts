@@ -148,6 +148,9 @@ describe("word books", () => {
 
   test("what can't be told is asked", async () => {
     await expect(read("단어,뜻\ncat,고양이", {})).rejects.toThrow(/--textbook\n.*--unit/);
+    await expect(read("단어,예문,해석\ncat,A cat.,고양이다.")).rejects.toThrow(
+      "no column translation",
+    );
     const mixed = "english,translation\nNew York,뉴욕\ni like tea,뜻\nice cream,뜻\nHello!,안녕";
     expect((await read(mixed)).faults).toEqual(["2 unclear_type", "3 unclear_type"]);
     expect((await read(mixed, { given: { ...given, type: "word" } })).items).toHaveLength(4);
