@@ -19,7 +19,9 @@ const readContents = await contentsReader(cast.server.context);
 /** The route's example, from someone who may send it, so that only the spoilt part is at fault. */
 async function soundRequest(route) {
   const row = ROUTE_ACCESS[route];
-  const caller = ["owner", "teacher", "admin"].find((name) => statusFor(row, name) < 400);
+  // A track's example is refused for its sound, since cutting a real one takes long.
+  const isLetIn = (name) => statusFor(row, name) < 400 || statusFor(row, name) === 422;
+  const caller = ["owner", "teacher", "admin"].find(isLetIn);
   const sound = await row[1](cast, cast.people[caller]);
   return { user: sound.as ?? cast.people[caller], sound };
 }
@@ -137,7 +139,8 @@ test.each(writes)("%s refuses an oversized body before any of it is sent", async
   const { user, sound } = await soundRequest(route);
   const { method, url } = addressOf(cast, route, sound);
   const type = takesForm(cast, route) ? "multipart/form-data; boundary=x" : "application/json";
-  const headers = { ...headersFor(user), "content-type": type, "content-length": 7 * 2 ** 20 };
+  const length = Math.max(7 * 2 ** 20, (cast.routes.get(route).bodyLimit ?? 0) + 1);
+  const headers = { ...headersFor(user), "content-type": type, "content-length": length };
   const call = startRequest(url, { method, headers, agent: false });
   call.flushHeaders();
   const [reply] = await once(call, "response");

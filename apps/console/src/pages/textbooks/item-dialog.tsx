@@ -29,9 +29,12 @@ export function ItemDialog({ item, onClose }: { item: ManagedItem; onClose(): vo
     removeClip: false,
   };
   async function submit(values: typeof initial) {
-    // English that is sent again could change which signs an older item's blanks ask for.
-    const changed = values.english === english ? undefined : values.english;
-    const body = { ...values, english: changed, alternatives: listIn(values.alternatives) };
+    // Sent again, the English could change an older item's blanks, and its old pronunciation
+    // would hide a correction from listeners.
+    const changed = (name: "english" | "sayAs") =>
+      values[name] === initial[name] ? undefined : values[name];
+    const texts = { english: changed("english"), sayAs: changed("sayAs") };
+    const body = { ...values, ...texts, alternatives: listIn(values.alternatives) };
     await call("PATCH /admin/api/items/:id", { params: { id }, body });
     return t`Saved, in assigned homework too.`;
   }
