@@ -80,7 +80,7 @@ async function checkInstall(folder: string, source: string): Promise<void> {
   const url = `http://127.0.0.1:${PORT}`;
   const demo = spawn(join(folder, "node_modules/.bin", manifest.name), ["demo"], {
     cwd: folder,
-    env: { ...env, PORT },
+    env: { ...env, PORT, VOICE: "packaged", CLIPS_AHEAD: "off" },
     stdio: ["ignore", "ignore", "inherit"],
   });
   const exited = once(demo, "exit");
@@ -100,7 +100,7 @@ for (const way of asked.length > 0 ? asked : Object.keys(SOURCES)) {
   const folder = mkdtempSync(join(tmpdir(), "homework-install-"));
   try {
     await checkInstall(folder, sourceIn(folder));
-    console.log(`Installed from ${way}: the web app, sample academy and speech all work`);
+    console.log(`Installed from ${way}: the web app, console, sample academy and speech all work`);
   } finally {
     rmSync(folder, { recursive: true, force: true });
   }

@@ -7,7 +7,7 @@ import { pronounce, type SpokenWord } from "./pronounce/pronounce";
 export type Synthesiser = (words: SpokenWord[]) => Promise<Sound>;
 
 /** About six seconds. A neural voice's memory grows with what it says in one go. */
-const MAX_PHONES_IN_A_BREATH = 60;
+const MAX_PHONES_IN_A_BREATH = 54;
 const PAUSE_SECONDS = { sentence: 0.45, phrase: 0.15 };
 const NOTHING: Sound = { samples: new Float32Array(), sampleRate: 16_000 };
 
