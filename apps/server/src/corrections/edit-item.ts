@@ -1,6 +1,5 @@
 import {
   ACTIVITY_TYPES,
-  compareText,
   type ActivityType,
   type ItemChange,
   type Profile,
@@ -15,7 +14,7 @@ import { writeTransaction } from "../db/transactions";
 import { recordClassChange } from "../events/changes";
 import { ApiError, forbidden, notFound } from "../http/errors";
 import { announceProgress } from "../progress/announce";
-import { rebuildProgress } from "../progress/rebuild-progress";
+import { lockAnswered, rebuildProgress } from "../progress/rebuild-progress";
 import { changedText } from "../textbooks/change-text";
 import { withEdit } from "../textbooks/follow-edits";
 import {
@@ -66,17 +65,21 @@ export async function editItem(
       await saveEdits(trx, edits, { ...stamp, keyVersion: await raiseKeyVersion(trx, unitId) });
     }
 
+    const holders = edits.flatMap(({ item }) => holding(assignments, item));
+    const retexted = new Map(edits.map((edit) => [edit.item.id, activitiesMarkedBy(edit)]));
+    // Most of a planned term has no answers yet, and so nothing to mark again.
+    const answered = await lockAnswered(
+      trx,
+      holders.map(({ id }) => id),
+      [...retexted.keys()],
+    );
     const updates = [];
-    const classIds = new Set<string>();
-    for (const assignment of assignments) {
-      for (const edit of edits.filter(({ item }) => holding([assignment], item).length > 0)) {
-        classIds.add(assignment.classId);
-        const retextedIn = activitiesMarkedBy(edit);
-        if (retextedIn.length === 0) continue;
-        const rebuild = { assignmentId: assignment.id, itemId: edit.item.id, retextedIn };
-        updates.push(...(await rebuildProgress(trx, rebuild)));
-      }
+    for (const place of answered) {
+      const retextedIn = retexted.get(place.itemId) ?? [];
+      if (retextedIn.length === 0) continue;
+      updates.push(...(await rebuildProgress(trx, { ...place, retextedIn })));
     }
+    const classIds = new Set(holders.map(({ classId }) => classId));
     for (const classId of classIds) await recordClassChange(trx, classId);
     return { edited: await readItem(trx, name), updates };
   });
@@ -93,14 +96,8 @@ function readItem(db: Database, name: ItemName) {
     .executeTakeFirstOrThrow(notFound);
 }
 
-/** In the order in which a batch of answers locks them, so that neither waits on the other. */
-async function assignmentsOf(db: Database, unitId: string) {
-  const rows = await db
-    .selectFrom("assignments")
-    .selectAll()
-    .where("unitId", "=", unitId)
-    .execute();
-  return rows.sort((a, b) => compareText(a.id, b.id));
+function assignmentsOf(db: Database, unitId: string) {
+  return db.selectFrom("assignments").selectAll().where("unitId", "=", unitId).execute();
 }
 
 function holding(assignments: AssignmentsTable[], { id, kind }: ItemName) {

@@ -23,7 +23,7 @@ interface Rebuild {
  */
 export async function rebuildProgress(trx: Database, rebuild: Rebuild): Promise<ProgressUpdate[]> {
   const { assignmentId, itemId, studentId, retextedIn = [] } = rebuild;
-  const timeZone = await lockAllHomework(trx, assignmentId);
+  const timeZone = await lockAllHomework(trx, [assignmentId]);
   const key = await readAnswerKey(trx, assignmentId);
   const item = key?.items.get(itemId);
   if (!key || !item) throw notFound();
@@ -60,21 +60,36 @@ export async function rebuildProgress(trx: Database, rebuild: Rebuild): Promise<
   return updates;
 }
 
+/** Locks these assignments' homework, and gives which of the items have been answered in each. */
+export async function lockAnswered(trx: Database, assignmentIds: string[], itemIds: string[]) {
+  if (assignmentIds.length === 0) return [];
+  await lockAllHomework(trx, assignmentIds);
+  return trx
+    .selectFrom("attempts")
+    .select(["assignmentId", "itemId"])
+    .distinct()
+    .where("assignmentId", "in", assignmentIds)
+    .where("itemId", "in", itemIds)
+    .execute();
+}
+
 /** Waits for answers under way and holds back new ones. Returns the academy's time zone. */
-async function lockAllHomework(trx: Database, assignmentId: string): Promise<string> {
-  // The assignment first, as for every other change to all of its homework.
+async function lockAllHomework(trx: Database, assignmentIds: string[]): Promise<string> {
+  // The assignments first, as for every other change to all of their homework.
   const { timeZone } = await trx
     .selectFrom("assignments")
     .innerJoin("classes", "classes.id", "assignments.classId")
     .innerJoin("academies", "academies.id", "classes.academyId")
     .select("academies.timeZone")
-    .where("assignments.id", "=", assignmentId)
+    .where("assignments.id", "in", assignmentIds)
+    .orderBy("assignments.id")
     .forNoKeyUpdate("assignments")
     .executeTakeFirstOrThrow(notFound);
   await trx
     .selectFrom("homework")
     .select("studentId")
-    .where("assignmentId", "=", assignmentId)
+    .where("assignmentId", "in", assignmentIds)
+    .orderBy("assignmentId")
     .orderBy("studentId")
     .forNoKeyUpdate()
     .execute();
