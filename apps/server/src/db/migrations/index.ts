@@ -9,9 +9,9 @@ export async function loadMigrations(postgres: boolean): Promise<Record<string, 
     "003-speaking": await import("./003-speaking"),
     "004-voice": await import("./004-voice"),
     "005-vocabulary-tests": await import("./005-vocabulary-tests"),
-    "008-console": await import("./008-console"),
-    "009-term": await import("./009-term"),
-    "010-safety": await import("./010-safety"),
-    "011-reports": await import("./011-reports"),
+    "006-console": await import("./006-console"),
+    "007-term": await import("./007-term"),
+    "008-safety": await import("./008-safety"),
+    "009-reports": await import("./009-reports"),
   };
 }
