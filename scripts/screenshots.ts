@@ -14,14 +14,20 @@ import { chromiumOptions } from "./chromium";
 import { signedInState } from "./signed-in";
 
 const PHONE = { viewport: { width: 390, height: 844 }, deviceScaleFactor: 2 };
+const A4 = { width: 794, height: 1123 };
+const SAMPLE_COMMENT = "Mina works steadily. Please read the sentences above aloud with her.";
 
 const dataDir = mkdtempSync(join(tmpdir(), "homework-screenshots-"));
 const demo = await spawnServer({}, ["demo", "--data-dir", dataDir, "--time-zone", middayZone()]);
 const browser = await chromium.launch(chromiumOptions());
 
-async function open(loginId: string, colorScheme: BrowserContextOptions["colorScheme"]) {
+async function open(
+  loginId: string,
+  colorScheme: BrowserContextOptions["colorScheme"],
+  locale = "en-GB",
+) {
   const storageState = await signedInState(demo.url, { loginId, password: SAMPLE_PASSWORD });
-  const page = await browser.newPage({ ...PHONE, colorScheme, storageState });
+  const page = await browser.newPage({ ...PHONE, colorScheme, locale, storageState });
   await page.goto(demo.url);
   return page;
 }
@@ -33,16 +39,25 @@ async function photograph(page: Page, name: string, onceShown: RegExp) {
   await page.screenshot({ path: `docs/screenshots/${name}.png`, animations: "disabled" });
 }
 
+async function photographParentReport(teacher: Page) {
+  await teacher.evaluate(() => void (window.print = () => {}));
+  await teacher.getByRole("button", { name: "Class options" }).click();
+  await teacher.getByRole("button", { name: "Parent reports" }).click();
+  await teacher.getByLabel(/^Comment for parents: Mina/).fill(SAMPLE_COMMENT);
+  await teacher.getByRole("button", { name: /^Report for Mina/ }).click();
+  await teacher.locator("#printed-pages .page").waitFor({ state: "attached" });
+  await teacher.setViewportSize(A4);
+  await teacher.emulateMedia({ media: "print", colorScheme: "light" });
+  await teacher.screenshot({ path: "docs/screenshots/parent-report.png", scale: "css" });
+}
+
 try {
   await photograph(await open(SHOWCASE_STUDENT, "light"), "today", /^Continue/);
-  const teacher = await open(SAMPLE_TEACHER, "dark");
-  await photograph(teacher, "classes", /^Live$/);
-  await teacher.emulateMedia({ colorScheme: "light" });
+  await photograph(await open(SHOWCASE_STUDENT, "dark", "ko-KR"), "today-korean", /^이어/);
+  const teacher = await open(SAMPLE_TEACHER, "light");
   await teacher.getByText("Maple", { exact: true }).click();
   await photograph(teacher, "class", /Only speaking left/);
-  await teacher.emulateMedia({ colorScheme: "dark" });
-  await teacher.getByText("Most missed").click();
-  await photograph(teacher, "most-missed", /of \d+ wrong/);
+  await photographParentReport(teacher);
 } finally {
   await browser.close();
   await demo.stop();

@@ -142,7 +142,7 @@ test("a teacher passes a recording's sentence for that student alone, and can un
   const marks = async () =>
     (await Promise.all(students.map(resultsOf))).map(([{ score }]) => score);
 
-  for (const _ of ["once", "again"]) {
+  for (let time = 0; time < 2; time++) {
     const { body } = await server.call(teacher, "PUT", `/recordings/${id}/pass`);
     expect(body).toMatchObject({ passed: true, autoScore: 33 });
   }
@@ -150,7 +150,7 @@ test("a teacher passes a recording's sentence for that student alone, and can un
   expect(await get("/recordings")).toMatchObject([{ passed: true }]);
   expect(await get("/accepted-answers")).toEqual([]);
 
-  for (const _ of ["once", "again"]) {
+  for (let time = 0; time < 2; time++) {
     const { body } = await server.call(teacher, "DELETE", `/recordings/${id}/pass`);
     expect(body).toMatchObject({ passed: false });
   }
