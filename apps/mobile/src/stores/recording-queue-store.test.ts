@@ -60,6 +60,7 @@ test("a failed upload survives a restart, goes out whole, and leaves nothing beh
       sentenceId: "sentence",
       durationMs: "2000",
       autoScore: "80",
+      recordedAt: "2027-01-01T00:01:00.000Z",
       audio: { name: "recording_recording-1.m4a", type: "audio/mp4", sound: "sound 1" },
     },
   ]);

@@ -72,7 +72,7 @@ const takeAudio = async () => (await files.names()).filter((name) => name.starts
 
 async function openSpeaking() {
   await renderApp(student);
-  await screen.findByText("Tea time");
+  await screen.findAllByText("Tea time");
   expect(phoneAudio.prompts).toBe(0);
   await press(/^(Continue|Start)/);
   await screen.findByText("I like green tea.");
