@@ -117,7 +117,7 @@ export class LockedHomework {
       ...row,
       classId: key.classId,
       assignmentId: key.id,
-      toldRight: row.correct,
+      toldRight: activityType === "vocab" ? row.correct : 0,
       whileClosed: flag(!isOpen),
       finishing: finishes(before, after),
     });

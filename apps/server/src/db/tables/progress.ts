@@ -35,7 +35,7 @@ export interface AttemptsTable {
   /** The mark to go back to, while a correction in this assignment raises it. */
   uncorrectedCorrect: Flag | null;
   uncorrectedScore: number | null;
-  /** The verdict on arrival, which no correction changes. */
+  /** A word's verdict on arrival, which no correction changes. */
   toldRight: Flag;
   /** It stays practice even if the homework is reopened. */
   whileClosed: Flag;
