@@ -18,7 +18,7 @@ export async function withSlowTasks<Result>(
 ) {
   if (count < WORKERS_FROM) return work(slowTasks);
   const pool = createWorkerPool<SlowTasks>({
-    worker: ["admin", "import-worker"],
+    worker: "import-worker",
     size: availableParallelism(),
     capacity: count,
   });

@@ -34,7 +34,7 @@ export function jobRunner(context: Context) {
   async function inWorker(admin: Admin, job: Job, { onProgress, signal }: Required<Watcher>) {
     signal.throwIfAborted();
     const pool = createWorkerPool<JobTasks>({
-      worker: ["console", "job-worker"],
+      worker: "job-worker",
       size: 1,
       capacity: 1,
       timeoutMs: TIMEOUT_MS,

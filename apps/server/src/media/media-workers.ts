@@ -23,7 +23,7 @@ const defaultSpeechWorkers = () => Math.min(4, Math.max(1, availableParallelism(
 export function createMediaWorkers(speechWorkers = defaultSpeechWorkers()) {
   const decoderCount = Math.ceil(speechWorkers / 4);
   const audio = createWorkerPool<AudioTasks>({
-    worker: ["media", "audio-worker"],
+    worker: "audio-worker",
     size: decoderCount,
     capacity: MAX_AUDIO_TASKS,
   });

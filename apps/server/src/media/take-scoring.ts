@@ -26,7 +26,7 @@ interface Decoders {
 /** Decodes takes and recognises them. At both stages, students take turns. */
 export function createTakeScoring(workerCount: number, decoders: Decoders) {
   const pool = createWorkerPool<SpeechTasks>({
-    worker: ["speech", "speech-worker"],
+    worker: "speech-worker",
     size: workerCount,
     // The queue gives it one take for each worker, and `prepare` as many again.
     capacity: 2 * workerCount,

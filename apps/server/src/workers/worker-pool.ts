@@ -1,7 +1,5 @@
-import { pathToFileURL } from "node:url";
-import { createRequire } from "node:module";
 import workerpool from "workerpool";
-import { isBundled, packagePath } from "../package-path";
+import { packagePath } from "../package-path";
 
 const TASK_TIMEOUT_MS = 60_000;
 const IDLE_MS = 30 * 60_000;
@@ -22,8 +20,8 @@ interface WorkerPool<T extends Tasks> {
 }
 
 interface PoolOptions {
-  /** The worker's source, under the server's `src`. */
-  worker: [folder: string, name: `${string}-worker`];
+  /** The name of its source file, which the build bundles by itself. */
+  worker: `${string}-worker`;
   size: number;
   /** The pool is full once its unfinished tasks cost this much. A task costs 1 unless told. */
   capacity: number;
@@ -38,11 +36,10 @@ interface PoolOptions {
  * They start on first use and end after a long idle spell, which gives their memory back.
  */
 export function createWorkerPool<T extends Tasks>(options: PoolOptions): WorkerPool<T> {
-  const { script, loader } = locate(options.worker);
-  const pool = workerpool.pool(script, {
+  const pool = workerpool.pool(packagePath("dist", `${options.worker}.js`), {
     workerType: "process",
     maxWorkers: options.size,
-    forkOpts: { execArgv: ["--no-warnings", ...loader], serialization: "advanced" },
+    forkOpts: { execArgv: ["--no-warnings"], serialization: "advanced" },
   });
   let unfinished = 0;
   const isFull = () => unfinished >= options.capacity;
@@ -78,14 +75,5 @@ export function createWorkerPool<T extends Tasks>(options: PoolOptions): WorkerP
       clearTimeout(idleTimer);
       await pool.terminate(true);
     },
-  };
-}
-
-function locate([folder, name]: PoolOptions["worker"]) {
-  if (isBundled) return { script: packagePath("dist", `${name}.js`), loader: [] };
-  const tsx = pathToFileURL(createRequire(import.meta.url).resolve("tsx")).href;
-  return {
-    script: packagePath("apps/server/src", folder, `${name}.ts`),
-    loader: ["--import", tsx],
   };
 }

@@ -49,7 +49,7 @@ export async function findCuts({ db }: Context, admin: Admin, unitId: string, fi
   if (file.length > MAX_TRACK_BYTES) throw tooLong();
 
   const pool = createWorkerPool<TrackTasks>({
-    worker: ["tracks", "track-worker"],
+    worker: "track-worker",
     size: 1,
     capacity: 1,
     timeoutMs: TIMEOUT_MS,
