@@ -1,5 +1,6 @@
 import type { LogAction, Particulars } from "@english-homework/core";
 import type { Context } from "../context";
+import { chunksOf } from "../db/chunks";
 import type { Database } from "../db/database";
 import { writeTransaction } from "../db/transactions";
 
@@ -18,7 +19,9 @@ export function commandLineAdmin(academyId: string): Admin {
 }
 
 /** `personId` says whom the change concerns. Nothing else in an entry may name another person. */
-export type Log = (action: LogAction, about?: Particulars & { personId?: string }) => Promise<void>;
+type About = Particulars & { personId?: string };
+/** A list makes an entry for each. */
+export type Log = (action: LogAction, about?: About | About[]) => Promise<void>;
 
 /** Makes a change and its entries in the admin log, all or nothing. */
 export function loggedTransaction<Result>(
@@ -28,11 +31,15 @@ export function loggedTransaction<Result>(
 ): Promise<Result> {
   const entry = { academyId, adminId, systemUser, at: now().toISOString() };
   return writeTransaction(db, (trx) =>
-    work(trx, async (action, { personId, ...particulars } = {}) => {
-      await trx
-        .insertInto("adminLog")
-        .values({ ...entry, action, personId, particulars: JSON.stringify(particulars) })
-        .execute();
+    work(trx, async (action, about = {}) => {
+      const entries = [about].flat().map(({ personId, ...particulars }) => ({
+        ...entry,
+        action,
+        personId,
+        particulars: JSON.stringify(particulars),
+      }));
+      for (const chunk of chunksOf(entries))
+        await trx.insertInto("adminLog").values(chunk).execute();
     }),
   );
 }

@@ -123,6 +123,27 @@ describe("the desk's decisions", () => {
     expect(heldIn(await importRows(TERM))).toEqual([]);
   });
 
+  test("a leaver does not return under the old name of a renamed class", async () => {
+    await admin("unenrol", "jun", "--class", "Maple");
+    await server.context.db
+      .updateTable("classes")
+      .set({ name: "Oak" })
+      .where("name", "=", "Maple")
+      .execute();
+    await importRows(TERM);
+    expect((await people()).filter((row) => /jun|Maple/.test(row))).toEqual(["jun"]);
+  });
+
+  test("a file's changes to a class are logged for each person", async () => {
+    await importRows(["jun,Jun,student,Pine", "tom,Tom,teacher,Maple"], "--confirm");
+    const entries = await server.context.db.selectFrom("adminLog").selectAll().execute();
+    const aboutMaple = entries.filter(({ particulars }) => particulars.includes("Maple"));
+    expect(aboutMaple.map(({ action }) => action).sort()).toEqual([
+      "lead_teacher_set",
+      "student_removed",
+    ]);
+  });
+
   test("a leaver whom the desk let back in is not disabled again unasked", async () => {
     const left = ["jun,Jun,student,Maple,퇴원"];
     await importRows(left);

@@ -35,16 +35,28 @@ export async function applyRoster(
   for (const chunk of chunksOf(users)) await trx.insertInto("users").values(chunk).execute();
   await changeAccounts(trx, log, plan);
   await addClasses(trx, plan);
-  await changeClasses(trx, plan, now);
+  await changeClasses(trx, log, plan, now);
 }
 
-async function changeClasses(trx: Database, { classes }: RosterPlan, now: Date): Promise<void> {
+async function changeClasses(
+  trx: Database,
+  log: Log,
+  { classes }: RosterPlan,
+  now: Date,
+): Promise<void> {
   const changed = classes.filter(
     (plan) => !plan.isNew && (plan.newTeacherId || plan.joinerIds.length || plan.leaverIds.length),
   );
-  for (const { id: classId, newTeacherId, leaverIds, joinerIds } of changed) {
+  for (const { id: classId, name: className, newTeacherId, leaverIds, joinerIds } of changed) {
     const { timeZone } = await lockClass(trx, classId);
-    if (newTeacherId) await setTeacher(trx, classId, newTeacherId);
+    if (newTeacherId) {
+      await setTeacher(trx, classId, newTeacherId);
+      await log("lead_teacher_set", { personId: newTeacherId, className });
+    }
+    await log(
+      "student_removed",
+      leaverIds.map((personId) => ({ personId, className })),
+    );
     for (const studentIds of chunksOf(leaverIds)) await unseat(trx, { classId, studentIds }, now);
     for (const studentIds of chunksOf(joinerIds)) {
       await seat(trx, { classId, studentIds }, { now, timeZone });

@@ -75,10 +75,13 @@ export async function planRoster(
       for (const plan of joined) plan.joinerIds.push(person.id);
       return;
     }
+    const former = classesOf(person.id, "former");
     for (const plan of joined) {
-      const isBack = classesOf(person.id, "former").includes(plan);
+      const isBack = former.includes(plan);
+      // A class that is new by its name may be the one that they left, renamed since.
+      const mayBeBack = isBack || (plan.isNew && current.length === 0 && former.length > 0);
       const values = { classes: plan.name };
-      if (decisions.propose(person, isBack ? "rejoins" : "joins", values, isBack && asks)) {
+      if (decisions.propose(person, isBack ? "rejoins" : "joins", values, mayBeBack && asks)) {
         plan.joinerIds.push(person.id);
       }
     }

@@ -69,7 +69,16 @@ export function columnsOf(
     const headings = header ? textsOf(header) : [];
     return { header, headings, names: understand(headings, format) };
   }
-  const headings = listed(given, format.headings, problems);
+  const named = listed(given, format.headings, problems);
+  // A column that is only assumed, and is empty, must not decide what the others hold.
+  const isFilled = (index: number) => rows.some((row) => textsOf(row)[index]?.trim());
+  const headings =
+    options.columns === undefined
+      ? named.slice(
+          0,
+          Math.max(LEAST_HEADINGS, named.findLastIndex((_, index) => isFilled(index)) + 1),
+        )
+      : named;
   // A row such as "Book, 1, word" has known words too, and must not be dropped for them.
   const above = header ? textsOf(header).filter((_, index) => headings[index]) : [];
   const isHeader =

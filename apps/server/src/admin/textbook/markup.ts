@@ -4,8 +4,13 @@ import { cellValue } from "../spreadsheets/cell-text";
 // Only these, so that `x < y` and `<name>` stay as they were typed.
 const tagsNamed = (names: string) =>
   new RegExp(String.raw`</?(?:${names})(?:\s+[\w-]+=[^<>]*)?\s*/?>`, "gi");
-const BREAKS = tagsNamed("br|div|p|hr|li|ul|ol|tr|td|table|h[1-6]");
-const STYLES = tagsNamed("a|b|i|u|s|em|strong|span|font|sub|sup|mark|small|big|img|code|del|ins");
+const BREAKS = tagsNamed(
+  "br|div|p|o:p|hr|li|ul|ol|t[rdh]|table|thead|tbody|center|blockquote|h[1-6]",
+);
+const STYLES = tagsNamed(
+  "a|b|i|u|s|em|strong|span|font|sub|sup|mark|small|big|img|code|del|ins|strike|audio|source",
+);
+const COMMENT = /<!--[^<>]*-->/g;
 const CLOZE = /\{\{c\d+::([^{}]*?)(?:::[^{}]*)?\}\}/g;
 const SOUND = /\[sound:([^[\]]+)\]/g;
 
@@ -15,6 +20,7 @@ export function withoutMarkup(cell: string, clozes: "blanks" | "plain") {
   const [[, sound] = []] = cell.matchAll(SOUND);
   const text = cell
     .replace(SOUND, " ")
+    .replace(COMMENT, "")
     .replace(BREAKS, " ")
     .replace(STYLES, "")
     .replace(CLOZE, clozes === "blanks" ? "[$1]" : "$1");

@@ -58,7 +58,11 @@ function isEnglish(cells: Row, column: TextbookColumn, english: string, translat
 
 function checkedAlternatives(cells: Row, english: string, written: string[]): string[] {
   // Brackets come along when a sentence is copied from the cell beside it.
-  const texts = written.map((text) => text.replace(/[[\]［］]/g, "").trim());
+  const texts = written.map((text) =>
+    withoutMarkup(text, "plain")
+      .text.replace(/[[\]［］]/g, "")
+      .trim(),
+  );
   const list = [...new Set(texts)].filter((text) => text && text !== english);
   if (list.length > MAX_ALTERNATIVES) {
     cells.refuse("too_many_alternatives", { limit: MAX_ALTERNATIVES });
@@ -80,6 +84,9 @@ function readSentence(cells: Row, column: TextbookColumn, written: string, other
   return { ...sentence, alternatives };
 }
 
+/** Blanks make it a sentence even in a column of words, where a child would have to type them. */
+const isMarkedSentence = (text: string) => /\[.+\]/.test(text) && evidentKind(text) === "sentence";
+
 function readItem(cells: Row) {
   const stated = cells.oneOf("type", KINDS);
   const english = plainText(cells, "english", stated === "word" ? "plain" : "blanks");
@@ -91,7 +98,7 @@ function readItem(cells: Row) {
   if (!english.text || !isEnglish(cells, "english", english.text, translation.text)) return;
 
   if (!stated && cells.raw("type")) return;
-  const type = stated ?? evidentKind(english.text);
+  const type = isMarkedSentence(english.text) ? "sentence" : (stated ?? evidentKind(english.text));
   if (!type) return cells.refuse("unclear_type", { text: quoted(english.text) });
   const text =
     type === "sentence"

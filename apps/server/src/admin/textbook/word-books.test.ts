@@ -162,3 +162,31 @@ describe("word books", () => {
     expect(rows).toMatchObject([{ unit: "U", english: "cat", translation: "고양이" }]);
   });
 });
+
+describe("rows pasted without a header", () => {
+  const assumedColumns = "english,translation,example,exampleTranslation";
+  const paste = (text) =>
+    read({ name: "pasted.tsv", bytes: Buffer.from(text) }, { given, assumedColumns });
+
+  test("are sentences where they read as sentences", async () => {
+    const { rows } = await paste("I like tea.\t차를 좋아해.\napple\t사과");
+    expect(rows.map(({ type }) => type)).toEqual(["sentence", "word"]);
+  });
+
+  test("are sentences where they have blanks, beside words with examples", async () => {
+    const { items } = await paste(
+      "I [like] tea.\t차를 좋아해.\ncat\t고양이\tI see a cat.\t고양이다.",
+    );
+    expect(items).toEqual([
+      "sentence | I [like] tea. | 차를 좋아해.",
+      "word | cat | 고양이",
+      "sentence | I see a [cat]. | 고양이다.",
+    ]);
+  });
+});
+
+test("a word processor's markup is dropped, from alternatives too", async () => {
+  const row = "word,<!--StartFragment--><center>cat<o:p></o:p></center>,고양이,<b>kitty</b>";
+  const { items } = await read(`type,english,translation,alternatives\n${row}`);
+  expect(items).toEqual(["word | cat | 고양이 | kitty"]);
+});
