@@ -12,6 +12,7 @@ test.each([
   ["I sat down.", "I motherfucking down", "I … down"],
   ["I have a fork.", "I have a f***", "I have a …"],
   ["I have a fork.", "I have a f**k", "I have a …"],
+  ["Sit down.", "Idiot: sit down", "…: sit down"],
   ["It is white.", "It is white trash", "It is white …"],
   ["The cat is fat.", "The fat cat sucked", "The fat cat …"],
 ])("reading %s, %s is shown as %s, for the same score", (sentence, heard, shown) => {

@@ -27,6 +27,9 @@ const patterns = new RegExpMatcher({
 const STARRED = /(?<!\p{L})\p{L}+\*[\p{L}*]*/gu;
 const ENDINGS = ["", "s", "es", "'s", "d", "ed", "ing", "ish"];
 
+/** A word before a colon is shown too, though marking takes it for a speaker's label. */
+const everyWordOf = (text: string) => splitWords(text, []);
+
 function isListed(phrase: string): boolean {
   return ENDINGS.some(
     (ending) => phrase.endsWith(ending) && listed.has(phrase.slice(0, -ending.length || undefined)),
@@ -38,11 +41,11 @@ function isListed(phrase: string): boolean {
  * the sentence has it. No score changes, since only the sentence's words earn any.
  */
 export function hideUnsuitable(heard: string, sentence: string): string {
-  const own = new Set(splitWords(sentence).map(({ key }) => key));
+  const own = new Set(everyWordOf(sentence).map(({ key }) => key));
   const transcript = heard.replace(STARRED, (word) =>
-    splitWords(word).some(({ key }) => own.has(key)) ? word : HIDDEN_WORD,
+    everyWordOf(word).some(({ key }) => own.has(key)) ? word : HIDDEN_WORD,
   );
-  const words = splitWords(transcript);
+  const words = everyWordOf(transcript);
   const hasPattern = patterns.hasMatch(transcript);
   const unsuitable = new Set<number>();
   for (const [at, { start, end }] of words.entries()) {
