@@ -24,6 +24,8 @@ export async function expectNothingClipped(page: Page) {
     page.evaluate(() =>
       [...document.querySelectorAll("[dir=auto], [role=button], input")]
         .filter((element) => element.checkVisibility() && !element.closest("[aria-hidden=true]"))
+        // The gradebook scrolls sideways.
+        .filter((element) => !element.closest("[data-testid=grid-frame]"))
         .filter((element) => {
           const { left, right } = element.getBoundingClientRect();
           return left < -1 || right > innerWidth + 1;

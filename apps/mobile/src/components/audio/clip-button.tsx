@@ -18,7 +18,7 @@ export function ClipButton({ item, ...props }: ClipButtonProps) {
   const slow = useSlowClip(item);
   if (props.iconOnly) return listen;
   return (
-    <View className="flex-row flex-wrap gap-2">
+    <View className="max-w-full flex-row flex-wrap gap-2">
       <View className="grow basis-28">{listen}</View>
       <View className="grow basis-28">
         <PlayButton {...slow} icon={SLOW_ICON} label={t`Slow`} {...props} />
