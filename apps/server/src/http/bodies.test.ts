@@ -20,6 +20,8 @@ const batchOf = (bytes) => '{"attempts":[]}'.padEnd(bytes);
 
 /** States a large body, and never sends it. */
 async function startSlowUpload(student) {
+  // An earlier upload that is still held would have this one refused.
+  await vi.waitFor(async () => expect(await post(student, batchOf(LARGE))).toBe(200), 20_000);
   const upload = request(`${server.url}/attempts`, {
     method: "POST",
     headers: {

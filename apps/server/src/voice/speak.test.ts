@@ -43,5 +43,5 @@ test("long text is said in parts that end at its own pauses, with no word lost",
   const words = await pronounce({ text });
   const breaths = breathsOf(words);
   expect(breaths.flat()).toEqual(words);
-  expect(breaths.map((breath) => breath.at(-1).text)).toEqual(["heavily", "dinner"]);
+  expect(breaths.map((breath) => breath.at(-1).text)).toEqual(["mountain", "heavily", "dinner"]);
 });

@@ -2,7 +2,7 @@ import { once } from "node:events";
 import { request as startRequest } from "node:http";
 import { attemptSchema } from "@english-homework/core/schemas";
 import fc from "fast-check";
-import { afterAll, expect, test } from "vitest";
+import { afterAll, expect, onTestFinished, test } from "vitest";
 import { z } from "zod";
 import { asText, headersFor, readReply } from "../support/http";
 import { statusFor } from "./support/access-rows";
@@ -17,13 +17,13 @@ afterAll(cast.close);
 const readContents = await contentsReader(cast.server.context);
 
 /** The route's example, from someone who may send it, so that only the spoilt part is at fault. */
-async function soundRequest(route) {
+async function soundRequest(route, from = cast) {
   const row = ROUTE_ACCESS[route];
   // A track's example is refused for its sound, since cutting a real one takes long.
   const isLetIn = (name) => statusFor(row, name) < 400 || statusFor(row, name) === 422;
   const caller = ["owner", "teacher", "admin"].find(isLetIn);
-  const sound = await row[1](cast, cast.people[caller]);
-  return { user: sound.as ?? cast.people[caller], sound };
+  const sound = await row[1](from, from.people[caller]);
+  return { user: sound.as ?? from.people[caller], sound };
 }
 
 function schemasOf(route) {
@@ -63,13 +63,17 @@ const writes = routes.filter((route) => !route.startsWith("GET"));
 test.each(routes.filter((route) => schemasOf(route).length > 0))(
   "%s refuses what its schema does, never fails, and changes nothing when it refuses",
   async (route) => {
-    const { user, sound } = await soundRequest(route);
-    let contents = await readContents();
+    // The values that it accepts change the data, which no other route's example should meet.
+    const own = await assembleCast();
+    onTestFinished(own.close);
+    const readOwn = await contentsReader(own.server.context);
+    const { user, sound } = await soundRequest(route, own);
+    let contents = await readOwn();
     const refused = [];
     // Reading the data takes longer than a request, so it is compared after each run of refusals.
     async function expectUnchanged() {
       if (refused.length === 0) return;
-      expect(await readContents(), refused.splice(0).join("\n")).toEqual(contents);
+      expect(await readOwn(), refused.splice(0).join("\n")).toEqual(contents);
     }
 
     for (const [part, schema] of schemasOf(route)) {
@@ -82,10 +86,10 @@ test.each(routes.filter((route) => schemasOf(route).length > 0))(
         const label = `${part}.${path.join(".")} = ${JSON.stringify(value)?.slice(0, 60)}`;
         const mayWrite = writes.includes(route) && isAllowed(route, part, schema, whole);
         if (mayWrite) await expectUnchanged();
-        const reply = await callRoute(cast, route, user, { ...sound, [part]: whole });
+        const reply = await callRoute(own, route, user, { ...sound, [part]: whole });
         expectClearReply(reply, label);
         if (!isAllowed(route, part, schema, whole)) expect(isRefusal(reply), label).toBe(true);
-        if (mayWrite && !isRefusal(reply)) contents = await readContents();
+        if (mayWrite && !isRefusal(reply)) contents = await readOwn();
         else refused.push(label);
       }
     }

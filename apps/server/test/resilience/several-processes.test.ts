@@ -52,7 +52,7 @@ describe.runIf(process.env.TEST_DATABASE_URL)("processes on one PostgreSQL datab
       expect(await statusesOf(me)).toEqual([401, 401, 401]);
     }
 
-    for (let count = 0; count < FAILURE_CAPS.accountAtAddress; count++) {
+    for (let count = 0; count < FAILURE_CAPS.accountAtSource; count++) {
       expect((await signIn(urls[count % urls.length], "wrong")).status).toBe(401);
     }
     expect(await statusesOf((url) => signIn(url, password))).toEqual([429, 429, 429]);
