@@ -34,6 +34,7 @@ async function open(
 
 async function photograph(page: Page, name: string, onceShown: RegExp) {
   await page.getByText(onceShown).filter({ visible: true }).first().waitFor();
+  await page.waitForLoadState("networkidle");
   await page.getByText("Downloading").first().waitFor({ state: "detached" });
   await page.mouse.move(0, 0);
   await page.screenshot({ path: `docs/screenshots/${name}.png`, animations: "disabled" });
