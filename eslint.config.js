@@ -66,6 +66,8 @@ export default defineConfig(
   {
     settings: {
       react: { version: "19.2" },
+      // Looking for cycles would otherwise parse every dependency.
+      "import/ignore": ["node_modules"],
       "import/resolver": {
         typescript: {
           project: ["tsconfig.json", "apps/*/tsconfig.json"],

@@ -24,4 +24,8 @@ const project = (platform) => ({
   setupFilesAfterEnv: ["<rootDir>/src/testing/set-up.ts"],
 });
 
-module.exports = { projects: [project("ios"), project("android")], testTimeout: 60_000 };
+module.exports = {
+  projects: [project("ios"), project("android")],
+  maxWorkers: "100%",
+  testTimeout: 60_000,
+};

@@ -2,7 +2,7 @@ import { once } from "node:events";
 import { request as startRequest } from "node:http";
 import { attemptSchema } from "@english-homework/core/schemas";
 import fc from "fast-check";
-import { afterAll, expect, onTestFinished, test } from "vitest";
+import { afterAll, expect, test } from "vitest";
 import { z } from "zod";
 import { asText, headersFor, readReply } from "../support/http";
 import { statusFor } from "./support/access-rows";
@@ -60,9 +60,10 @@ const isRefusal = ({ status, body }) =>
 const routes = [...cast.routes.keys()];
 const writes = routes.filter((route) => !route.startsWith("GET"));
 
-test.each(routes.filter((route) => schemasOf(route).length > 0))(
+test.concurrent.for(routes.filter((route) => schemasOf(route).length > 0))(
   "%s refuses what its schema does, never fails, and changes nothing when it refuses",
-  async (route) => {
+  { timeout: 180_000 },
+  async (route, { onTestFinished }) => {
     // The values that it accepts change the data, which no other route's example should meet.
     const own = await assembleCast();
     onTestFinished(own.close);
@@ -95,17 +96,18 @@ test.each(routes.filter((route) => schemasOf(route).length > 0))(
     }
     await expectUnchanged();
   },
-  180_000,
 );
 
 const hasBody = (route) => Boolean(cast.routes.get(route).schema?.body);
 
-/** Prepares a call with a body exactly as given. */
-async function rawCall(route, type, body) {
+/** Prepares a route's example, to be sent with a body exactly as given. */
+async function rawCaller(route) {
   const { user, sound } = await soundRequest(route);
   const { method, url } = addressOf(cast, route, sound);
-  const headers = { ...headersFor(user), "content-type": type };
-  return async () => readReply(await fetch(url, { method, headers, body }));
+  return async (type, body) => {
+    const headers = { ...headersFor(user), "content-type": type };
+    return readReply(await fetch(url, { method, headers, body }));
+  };
 }
 
 test.each(writes.filter(hasBody))("%s refuses a body that cannot be read", async (route) => {
@@ -115,16 +117,14 @@ test.each(writes.filter(hasBody))("%s refuses a body that cannot be read", async
     ...fc.sample(fc.uint8Array({ maxLength: 200 }), { seed: SEED, numRuns: 3 }),
   ];
   const types = ["application/json", "multipart/form-data; boundary=x", "multipart/form-data"];
-  const calls = [];
-  for (const type of [...types, "text/plain", "nonsense"]) {
-    for (const body of bodies)
-      calls.push([`${type} ${body.slice(0, 40)}`, await rawCall(route, type, body)]);
-  }
+  const call = await rawCaller(route);
   const contents = await readContents();
-  for (const [label, call] of calls) {
-    const reply = await call();
-    expectClearReply(reply, label);
-    expect(reply.status, label).toBeGreaterThanOrEqual(400);
+  for (const type of [...types, "text/plain", "nonsense"]) {
+    for (const body of bodies) {
+      const [reply, label] = [await call(type, body), `${type} ${body.slice(0, 40)}`];
+      expectClearReply(reply, label);
+      expect(reply.status, label).toBeGreaterThanOrEqual(400);
+    }
   }
   expect(await readContents()).toEqual(contents);
 });
@@ -133,8 +133,8 @@ test.each(writes.filter((route) => !hasBody(route)))(
   "%s needs no body, even from a client that names a content type on every write",
   async (route) => {
     for (const type of ["application/json", "application/x-www-form-urlencoded"]) {
-      const call = await rawCall(route, type);
-      expect((await call()).status, type).toBeLessThan(300);
+      const call = await rawCaller(route);
+      expect((await call(type)).status, type).toBeLessThan(300);
     }
   },
 );
