@@ -19,9 +19,7 @@ async function post(student, body) {
 const batchOf = (bytes) => '{"attempts":[]}'.padEnd(bytes);
 
 /** States a large body, and never sends it. */
-async function startSlowUpload(student) {
-  // An earlier upload that is still held would have this one refused.
-  await vi.waitFor(async () => expect(await post(student, batchOf(LARGE))).toBe(200), 20_000);
+function startSlowUpload(student) {
   const upload = request(`${server.url}/attempts`, {
     method: "POST",
     headers: {
@@ -31,10 +29,20 @@ async function startSlowUpload(student) {
     },
   });
   upload.on("error", () => {}).write("{");
-  onTestFinished(() => void upload.destroy());
-  await once(server.app.server, "request");
-  await vi.waitFor(async () => expect(await post(student, batchOf(LARGE))).toBe(429), 20_000);
   return upload;
+}
+
+/** The probe can overtake an upload and have it refused, so each try starts another. */
+async function holdLargeBody(student) {
+  const uploads = [];
+  const release = () => uploads.forEach((upload) => upload.destroy());
+  onTestFinished(release);
+  await vi.waitFor(async () => {
+    uploads.push(startSlowUpload(student));
+    await once(server.app.server, "request");
+    expect(await post(student, batchOf(LARGE))).toBe(429);
+  }, 20_000);
+  return release;
 }
 
 test.each([
@@ -50,16 +58,16 @@ test("brackets, commas and quotes inside text are only text", async () => {
 });
 
 test("a student's large bodies take turns, and hold up nobody's answers", async () => {
-  const upload = await startSlowUpload(students[0]);
+  const release = await holdLargeBody(students[0]);
   expect(await post(students[0], batchOf(100))).toBe(200);
   expect(await post(students[1], batchOf(LARGE))).toBe(200);
-  upload.destroy();
+  release();
   await vi.waitFor(async () => expect(await post(students[0], batchOf(LARGE))).toBe(200), 20_000);
 });
 
 test("past the bound for everyone, only large bodies are turned away", async () => {
   const fitting = Math.floor(BYTES_IN_FLIGHT.all / LARGE);
-  for (const student of students.slice(0, fitting)) await startSlowUpload(student);
+  for (const student of students.slice(0, fitting)) await holdLargeBody(student);
   expect(await post(students[fitting], batchOf(LARGE))).toBe(503);
   expect(await post(students[fitting], batchOf(100))).toBe(200);
 });
