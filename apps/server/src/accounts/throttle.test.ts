@@ -126,15 +126,21 @@ test("a class of 40 at one address all get in, though each mistypes first", asyn
   expect(statuses).toEqual(students.map(() => [401, 200]));
 });
 
+const FORWARDED = { "x-forwarded-for": "203.0.113.7" };
+const TRUSTING = { TRUST_PROXY: "127.0.0.1" };
+
 test.each([
-  [{}, 1],
-  [{ TRUST_PROXY: "127.0.0.1" }, 0],
-])("with %o, a proxy is reported %i times", async (env, times) => {
+  [{}, FORWARDED, 1],
+  [TRUSTING, FORWARDED, 0],
+  [{}, { host: "homework.example.org" }, 1],
+  [TRUSTING, { "x-forwarded-proto": "https" }, 1],
+  [{}, { host: "localhost:4000" }, 0],
+  [{}, {}, 0],
+])("with %o and %o, a proxy is reported %i times", async (env, headers, times) => {
   const lines = [];
   const logStream = { write: (line) => lines.push(line) };
   const behind = await startTestServer({ data: server.data, env, logStream });
-  const headers = { "x-forwarded-for": "203.0.113.7" };
-  for (let n = 0; n < 2; n++) await fetch(`${behind.url}/health`, { headers });
+  for (let n = 0; n < 2; n++) await behind.app.inject({ url: `${behind.url}/health`, headers });
   await behind.close();
   expect(lines.filter((line) => line.includes("TRUST_PROXY=127.0.0.1"))).toHaveLength(times);
 });
