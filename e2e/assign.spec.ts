@@ -98,6 +98,7 @@ test("a month for three classes takes few taps, is remembered, and its rest can 
     expect(await dueDatesOf(server, teacher, each)).toEqual(planned);
 
   const mapleDates = () => dueDatesOf(server, teacher, maple);
+  await press(page, "Choose a class");
   await control("radio", "Maple").click();
   await press(page, "Unit 11.");
   await expectAccessible(page);

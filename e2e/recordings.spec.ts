@@ -138,8 +138,11 @@ test("a queue takes one tap for each recording, and a sent comment can be put ri
   const page = await openApp(school.teacher);
   await page.getByRole("tab", { name: /^Review\b/ }).click();
   const cards = page.getByTestId("recording");
+  const chooseClass = page.getByRole("button", { name: "Choose a class" });
+  await chooseClass.click();
   await page.getByRole("radio", { name: other.name }).click();
   await expect(page.getByText("Nothing to review")).toBeVisible();
+  await chooseClass.click();
   await page.getByRole("radio", { name: school.class.name }).click();
 
   await cards.first().getByRole("button", { name: "Play" }).click();

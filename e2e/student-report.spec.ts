@@ -87,3 +87,35 @@ test("a long history is charted whole and listed a page at a time", async ({ ser
   await page.goto(`/app/students/${stranger.id}`);
   await expect(page.getByText("No access")).toBeVisible();
 });
+
+test("an absence is excused from the report in one step, and work not yet due is not counted as late", async ({
+  server,
+  openApp,
+}) => {
+  const { teacher, students, unit, assign } = await mapleClass(server, ["Mina Kim"]);
+  const [mina] = students;
+  server.setTime("2027-03-10T03:00:00Z");
+  const today = academyDay(server.context.now(), teacher.timeZone);
+  const lessons = [];
+  for (const days of [-6, -4, -2, 0, 2, 4])
+    lessons.push(await assign({ dueDate: addDays(today, days) }));
+  await sendAnswers(server, mina, lessons[2], unit.sentences);
+  const page = await openApp(teacher, { path: `/app/students/${mina.id}` });
+  const summary = page.getByTestId("report-summary");
+  await expect(summary).toContainText("1 / 4On time0 / 3");
+
+  await page.getByTestId("report-assignment").nth(2).click();
+  await press(page, "Excuse an absence");
+  await page.getByRole("radio", { name: ` ${Number(lessons[4].dueDate.slice(8))} Mar` }).click();
+  await expect(page.getByText("Mina Kim is excused from 3 assignments")).toBeVisible();
+  const excused = async () => {
+    const rows = server.context.db.selectFrom("homework").select("excused").orderBy("dueDate");
+    return (await rows.execute()).map((row) => row.excused);
+  };
+  expect(await excused()).toEqual([0, 1, 0, 1, 1, 0]);
+  await press(page, /^Back$/);
+  await expect(summary).toContainText("1 / 2On time0 / 2");
+  await press(page, "Undo");
+  await expect(summary).toContainText("1 / 4On time0 / 3");
+  expect(await excused()).toEqual([0, 0, 0, 0, 0, 0]);
+});

@@ -28,7 +28,7 @@ test("unfinished work is missed once it is overdue or closed", () => {
 
 test("excused work counts in no figure, and work that is still open not against being on time", () => {
   expect(recordOf(TERM, TODAY)).toEqual({
-    ...{ assigned: 5, finished: 2, onTime: 1 },
+    ...{ assigned: 5, finished: 2, onTime: 1, stillOpen: 1 },
     ...{ completion: 71, onTimeShare: 25, averageScore: 80 },
   });
   expect(skillScoresOf(TERM)).toEqual({ vocab: 90, dictation: 66 });
@@ -36,7 +36,7 @@ test("excused work counts in no figure, and work that is still open not against 
 
 test("with nothing to do there are no percentages", () => {
   expect(recordOf(TERM.slice(-1), TODAY)).toEqual({
-    ...{ assigned: 0, finished: 0, onTime: 0 },
+    ...{ assigned: 0, finished: 0, onTime: 0, stillOpen: 0 },
     ...{ completion: null, onTimeShare: null, averageScore: null },
   });
 });

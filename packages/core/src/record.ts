@@ -52,6 +52,7 @@ export function recordOf(works: readonly Work[], today: Day) {
     assigned: works.length - count("excused"),
     finished: count("onTime", "late"),
     onTime: count("onTime"),
+    stillOpen: count("open"),
     completion: completionOf(activities),
     onTimeShare: completionPercent(count("onTime"), count("onTime", "late", "missed")),
     averageScore: meanScoreOf(activities),

@@ -1,7 +1,8 @@
 import { fullName, type ActivityType, type Day, type StudentWork } from "@english-homework/core";
-import { t } from "@lingui/core/macro";
+import { plural, t } from "@lingui/core/macro";
 import { useEffect } from "react";
 import type { Api } from "@/services/api/api";
+import { excuseAbsence } from "@/services/classes/excuse-absence";
 import { showToast } from "@/stores/toast-store";
 import { formatDay } from "@/utils/dates";
 import { activityName, dotted } from "@/utils/wording";
@@ -10,7 +11,7 @@ import { useUndoableChange } from "./use-undoable-change";
 export type Allowances = ReturnType<typeof useAllowances>;
 
 /** What a teacher can allow one student on one assignment. */
-export function useAllowances({ id, student, dueDate, classDueDate }: StudentWork) {
+export function useAllowances({ id, classId, student, dueDate, classDueDate }: StudentWork) {
   const { send, busy, error } = useUndoableChange();
   const params = { id };
   const studentId = student.id;
@@ -40,6 +41,17 @@ export function useAllowances({ id, student, dueDate, classDueDate }: StudentWor
           excused ? t`${name} is excused` : t`${name} is no longer excused`,
           activityType && activityName(activityType),
         ),
+      }),
+    excuseUntil: (day: Day) =>
+      send({
+        change: (api) => excuseAbsence(api, classId, studentId, { from: classDueDate, to: day }),
+        undo: (_, { undo }) => undo(),
+        confirmation: ({ assignments }) =>
+          plural(assignments, {
+            0: `${name} has no unfinished homework on those days`,
+            one: `${name} is excused from # assignment`,
+            other: `${name} is excused from # assignments`,
+          }),
       }),
     setLaterDate: (day: Day) =>
       send({

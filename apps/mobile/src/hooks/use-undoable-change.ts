@@ -3,10 +3,10 @@ import { showUndoToast } from "@/stores/toast-store";
 import { useChange } from "./use-change";
 import { useSession } from "./use-session";
 
-export interface UndoableChange {
-  change: (api: Api) => Promise<unknown>;
-  undo: (api: Api) => Promise<unknown>;
-  confirmation: string;
+export interface UndoableChange<Reply> {
+  change: (api: Api) => Promise<Reply>;
+  undo: (api: Api, reply: Reply) => Promise<unknown>;
+  confirmation: string | ((reply: Reply) => string);
 }
 
 /** `useChange` for a change whose toast offers to take it back. */
@@ -15,10 +15,11 @@ export function useUndoableChange(onDone?: () => void) {
   const { send, ...state } = useChange();
   return {
     ...state,
-    send: ({ change, undo, confirmation }: UndoableChange) =>
-      send(change, () => {
+    send: <Reply>({ change, undo, confirmation }: UndoableChange<Reply>) =>
+      send(change, (reply) => {
         onDone?.();
-        showUndoToast(confirmation, () => undo(api).then(() => live.catchUp()));
+        const message = typeof confirmation === "string" ? confirmation : confirmation(reply);
+        showUndoToast(message, () => undo(api, reply).then(() => live.catchUp()));
       }),
   };
 }

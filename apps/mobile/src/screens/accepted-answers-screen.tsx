@@ -1,3 +1,4 @@
+import { answerIdentity, groupBy, type AcceptedAnswer } from "@english-homework/core";
 import { t } from "@lingui/core/macro";
 import { AcceptedCard } from "@/components/corrections/accepted-card";
 import { EmptyState } from "@/components/shared/empty-state";
@@ -7,6 +8,9 @@ import { Screen } from "@/components/ui/screen";
 import { ScreenHeader } from "@/components/ui/screen-header";
 import { Text } from "@/components/ui/text";
 import { useApiPages } from "@/hooks/use-api-pages";
+
+const identityOf = ({ item, activityType, answer }: AcceptedAnswer) =>
+  `${item.id} ${activityType} ${answerIdentity(activityType, answer)}`;
 
 export function AcceptedAnswersScreen() {
   const list = useApiPages("GET /accepted-answers", {});
@@ -24,8 +28,8 @@ export function AcceptedAnswersScreen() {
           ) : (
             <>
               <Text variant="caption">{t`These count as right in every class of your academy.`}</Text>
-              {items.map((accepted) => (
-                <AcceptedCard key={accepted.id} accepted={accepted} />
+              {[...groupBy(items, identityOf)].map(([identity, copies]) => (
+                <AcceptedCard key={identity} copies={copies} />
               ))}
               <ShowMore label={t`Show more`} more={list.more} />
             </>

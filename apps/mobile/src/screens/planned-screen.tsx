@@ -1,4 +1,5 @@
 import { t } from "@lingui/core/macro";
+import { View } from "react-native";
 import { ClassSwitch } from "@/components/classes/class-switch";
 import { PlannedList } from "@/components/planned/planned-list";
 import { FetchedView } from "@/components/shared/fetched-view";
@@ -13,7 +14,9 @@ export function PlannedScreen({ route, navigation }: StackProps<"Planned">) {
   const refresh = { onRefresh: fetched.refresh, refreshing: fetched.refreshing };
   return (
     <Screen header={<ScreenHeader back title={t`Planned homework`} {...refresh} />} {...refresh}>
-      <ClassSwitch value={classId} onChange={(id) => navigation.setParams({ classId: id })} />
+      <View className="-my-2">
+        <ClassSwitch value={classId} onChange={(id) => navigation.setParams({ classId: id })} />
+      </View>
       <FetchedView fetched={fetched}>
         {(plans) => <PlannedList classId={classId} plans={plans} />}
       </FetchedView>

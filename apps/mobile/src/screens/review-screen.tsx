@@ -1,6 +1,7 @@
 import type { RecordingStatus } from "@english-homework/core";
 import { plural, t } from "@lingui/core/macro";
 import { useEffect, useState } from "react";
+import { View } from "react-native";
 import { ClassSwitch } from "@/components/classes/class-switch";
 import { CorrectionRows } from "@/components/corrections/correction-rows";
 import { ReviewQueue } from "@/components/recordings/review-queue";
@@ -8,9 +9,9 @@ import { SentCard } from "@/components/recordings/sent-card";
 import { EmptyState } from "@/components/shared/empty-state";
 import { FetchedView } from "@/components/shared/fetched-view";
 import { ShowMore } from "@/components/shared/show-more";
+import { Chip } from "@/components/ui/chip";
 import { Screen } from "@/components/ui/screen";
 import { ScreenHeader } from "@/components/ui/screen-header";
-import { SectionTitle } from "@/components/ui/section-title";
 import { SegmentedControl } from "@/components/ui/segmented-control";
 import { useClassChoices } from "@/hooks/use-class-choices";
 import { useRecordingCounts } from "@/hooks/use-recording-counts";
@@ -20,6 +21,7 @@ import { dropCommentDrafts } from "@/stores/comment-draft-store";
 export function ReviewScreen() {
   const [status, setStatus] = useState<RecordingStatus>("submitted");
   const [chosenClassId, setClassId] = useState("");
+  const [playsNext, setPlaysNext] = useState(true);
   const classes = useClassChoices();
   const classId = classes.find(({ id }) => id === chosenClassId)?.id;
   const isQueue = status === "submitted";
@@ -50,7 +52,6 @@ export function ReviewScreen() {
       {...refresh}
     >
       <CorrectionRows />
-      <SectionTitle title={t`Recordings`} />
       <SegmentedControl<RecordingStatus>
         label={t`Recordings`}
         options={[
@@ -60,11 +61,21 @@ export function ReviewScreen() {
         value={status}
         onChange={setStatus}
       />
-      {classes.length > 1 && <ClassSwitch withAll value={classId ?? ""} onChange={setClassId} />}
+      <View className="-my-2 flex-row flex-wrap items-center justify-between gap-x-3">
+        <ClassSwitch withAll value={classId ?? ""} onChange={setClassId} />
+        {isQueue && (
+          <Chip
+            icon="play-skip-forward-outline"
+            label={t`Autoplay next`}
+            selected={playsNext}
+            onPress={() => setPlaysNext(!playsNext)}
+          />
+        )}
+      </View>
       <FetchedView fetched={list}>
         {({ items: recordings }) => (
           <>
-            {isQueue && <ReviewQueue recordings={recordings} />}
+            {isQueue && <ReviewQueue recordings={recordings} playsNext={playsNext} />}
             {!isQueue && recordings.map((each) => <SentCard key={each.id} recording={each} />)}
             {!isQueue && recordings.length === 0 && (
               <EmptyState icon="chatbubble-outline" title={t`Nothing has been reviewed yet`} />

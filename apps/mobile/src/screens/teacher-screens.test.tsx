@@ -21,7 +21,14 @@ jest.mock("expo-print", () => ({
   },
 }));
 
-const summary = { assigned: 12, finished: 1, onTime: 1, averageScore: 93, skills: { vocab: 93 } };
+const summary = {
+  assigned: 12,
+  finished: 1,
+  onTime: 1,
+  stillOpen: 0,
+  averageScore: 93,
+  skills: { vocab: 93 },
+};
 
 async function press(name, role = "button") {
   const control = await screen.findByRole(role, { name });

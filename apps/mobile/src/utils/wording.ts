@@ -35,6 +35,10 @@ export const formatScore = (score: number, activities: readonly { status: Progre
 
 export const formatFraction = (part: number, whole: number) => `${part} / ${whole}`;
 
+/** The same, or a dash where there is nothing to count. */
+export const formatShare = (part: number, whole: number) =>
+  whole > 0 ? formatFraction(part, whole) : NONE;
+
 /** Hermes has no `Intl.ListFormat`, so each language's catalogue says how a list is joined. */
 export function formatList([first = "", ...rest]: readonly string[]): string {
   return rest.reduce(

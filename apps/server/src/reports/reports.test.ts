@@ -130,7 +130,14 @@ test("a range decides the figures, the assignments and the answers, by the acade
   server.setTime(START);
 
   expect(await report(school, "?from=2027-03-01&to=2027-03-10")).toMatchObject({
-    summary: { assigned: 2, finished: 1, onTime: 1, averageScore: 83, skills: { dictation: 83 } },
+    summary: {
+      assigned: 2,
+      finished: 1,
+      onTime: 1,
+      stillOpen: 1,
+      averageScore: 83,
+      skills: { dictation: 83 },
+    },
     assignments: [{ id: early.id }, { id: missed.id }, { id: done.id }],
     wrongItems: [{ answer: "at midnight in Seoul" }, { answer: "its raining" }],
     trend: [{ date: "2027-03-03", score: 83 }],

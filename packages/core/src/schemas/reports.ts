@@ -51,6 +51,7 @@ export const reportSummarySchema = z.object({
   assigned: z.int().describe("Assignments due in the range, but not excused."),
   finished: z.int(),
   onTime: z.int(),
+  stillOpen: z.int().describe("Unfinished ones that can still be done on time."),
   averageScore: scoreSchema.nullable().describe("The mean of the finished activities."),
   skills: skillScoresSchema,
 });

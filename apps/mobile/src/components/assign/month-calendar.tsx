@@ -18,6 +18,8 @@ interface MonthHeaderProps {
 }
 
 function MonthHeader({ month, addMonth }: MonthHeaderProps) {
+  // These begin with Monday, but a Korean calendar begins with Sunday.
+  const names = weekdayNames();
   return (
     <View>
       <View className="flex-row items-center">
@@ -28,7 +30,7 @@ function MonthHeader({ month, addMonth }: MonthHeaderProps) {
         <IconButton icon="chevron-forward" label={t`Next month`} onPress={() => addMonth(1)} />
       </View>
       <View aria-hidden className="flex-row py-1">
-        {weekdayNames().map((weekday) => (
+        {[...names.slice(-1), ...names.slice(0, -1)].map((weekday) => (
           <Text
             key={weekday}
             variant="small"
@@ -64,13 +66,13 @@ function DayCell({ date, marking, onPress }: DayCellProps) {
       className="min-h-touch w-full items-center justify-center rounded-full"
     >
       <View
-        className={`h-[36px] w-[36px] items-center justify-center rounded-full ${selected ? "bg-accent" : isToday ? "border border-outline" : ""}`}
+        className={`h-[36px] w-[36px] items-center justify-center rounded-full ${selected ? "border-2 border-info bg-info-tint" : isToday ? "border border-outline" : ""}`}
       >
         <Text
           variant="label"
           maxFontSizeMultiplier={1.5}
           weight={selected || isToday ? "bold" : "medium"}
-          tone={selected ? "onBright" : date.dateString < today ? "secondary" : "default"}
+          tone={selected ? "info" : date.dateString < today ? "secondary" : "default"}
         >
           {date.day}
         </Text>
@@ -91,7 +93,7 @@ export function MonthCalendar({ value, onChange }: DayPickerProps) {
   return (
     <Calendar
       current={value}
-      firstDay={1}
+      firstDay={0}
       hideExtraDays
       markedDates={{ [value]: { selected: true } }}
       onDayPress={(date) => onChange(date.dateString)}

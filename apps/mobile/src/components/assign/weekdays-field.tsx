@@ -32,12 +32,12 @@ export function WeekdaysField({ value, error, onChange }: WeekdaysFieldProps) {
               role="checkbox"
               aria-checked={selected}
               onPress={() => onChange(toggled(value, weekday))}
-              className={`min-h-touch flex-1 items-center justify-center rounded-xl border ${selected ? "border-accent bg-accent" : "border-track bg-chip"}`}
+              className={`min-h-touch flex-1 items-center justify-center rounded-xl border ${selected ? "border-info bg-info-tint" : "border-track bg-chip"}`}
             >
               <Text
                 variant="label"
                 weight={selected ? "bold" : "medium"}
-                tone={selected ? "onBright" : "secondary"}
+                tone={selected ? "info" : "secondary"}
                 maxFontSizeMultiplier={1.2}
                 className="web:text-[length:min(0.875rem,4.5vw)]"
               >

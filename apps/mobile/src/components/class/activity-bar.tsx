@@ -40,7 +40,7 @@ export function ActivityKey({ assignments }: Pick<Figures, "assignments">) {
   );
   if (groups.size !== 1 || hasGaps || types.length > MOST_KEYED_SEGMENTS) return null;
   return (
-    <View className="flex-row gap-1 border-b border-border pb-2">
+    <View className="flex-row gap-1 border-b border-border pb-1" pointerEvents="none">
       {types.map((type, index) => (
         <View key={index} className="flex-1 items-center">
           <Icon name={activityIcons[type]} size={16} tone="secondary" label={activityName(type)} />

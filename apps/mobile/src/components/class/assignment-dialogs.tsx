@@ -62,7 +62,7 @@ export function WithdrawDialog({
   detail,
   onClose,
   onWithdrawn,
-}: AssignmentDialogProps & { onWithdrawn: () => void }) {
+}: AssignmentDialogProps & { onWithdrawn?: () => void }) {
   const { api, live } = useSession();
   const { busy, error, send } = useChange();
   const params = { id: assignment.id };
@@ -73,7 +73,7 @@ export function WithdrawDialog({
       () => api.call("DELETE /assignments/:id", { params }),
       () => {
         onClose();
-        onWithdrawn();
+        onWithdrawn?.();
         showUndoToast(t`Homework withdrawn`, restore);
       },
     );

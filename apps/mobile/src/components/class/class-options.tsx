@@ -1,6 +1,12 @@
+import type { Assignment } from "@english-homework/core";
 import { t } from "@lingui/core/macro";
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
+import {
+  AssignmentActions,
+  AssignmentQuestion,
+  type Question,
+} from "@/components/planned/assignment-actions";
 import { AssignmentSheet } from "@/components/planned/assignment-sheet";
 import { IconButton } from "@/components/ui/icon-button";
 import { Row, RowGroup } from "@/components/ui/row-group";
@@ -9,12 +15,9 @@ import { useOpenAssign } from "@/hooks/use-open-assign";
 import { useClockStore } from "@/stores/clock-store";
 import type { Figures, LiveClass } from "@/types/classes";
 import { describeAssignment } from "@/utils/classes/scope-names";
-import { DueDateDialog, WithdrawDialog, type AssignmentDialogProps } from "./assignment-dialogs";
 import { ExportRow } from "./export-row";
 
-type Open =
-  | { kind: "menu" }
-  | ({ kind: "dueDate" | "end" | "withdraw" } & Omit<AssignmentDialogProps, "onClose">);
+type Open = { kind: "menu" } | { kind: "actions" | Question; assignment: Assignment };
 
 interface ClassOptionsProps {
   liveClass: LiveClass;
@@ -32,6 +35,8 @@ export function ClassOptions({ figures, onWithdrawn, ...shown }: ClassOptionsPro
   const openAssign = useOpenAssign(shown.liveClass.id);
   const close = () => setOpen(undefined);
   const assignments = figures?.assignments ?? [];
+  const only = assignments.length === 1 ? assignments[0] : undefined;
+  const describe = (assignment: Assignment) => describeAssignment(assignment, assignments, clock);
 
   function go(screen: "Gradebook" | "ParentReports" | "Planned") {
     close();
@@ -71,44 +76,38 @@ export function ClassOptions({ figures, onWithdrawn, ...shown }: ClassOptionsPro
               }}
             />
           </RowGroup>
-          {assignments.map((assignment) => {
-            const detail = describeAssignment(assignment, assignments, clock);
-            return (
-              <RowGroup key={assignment.id} title={assignment.title} detail={detail}>
+          {only && (
+            <AssignmentActions
+              isOnShow
+              assignment={only}
+              title={only.title}
+              detail={describe(only)}
+              onAsk={(kind) => setOpen({ kind, assignment: only })}
+              onClose={close}
+            />
+          )}
+          {assignments.length > 1 && (
+            <RowGroup title={t`Assignments`}>
+              {assignments.map((assignment) => (
                 <Row
-                  icon="calendar-outline"
-                  label={t`Change due date`}
-                  onPress={() => setOpen({ kind: "dueDate", assignment, detail })}
+                  key={assignment.id}
+                  label={assignment.title}
+                  detail={describe(assignment)}
+                  onPress={() => setOpen({ kind: "actions", assignment })}
                 />
-                <Row
-                  icon="build-outline"
-                  label={t`Fix the textbook`}
-                  onPress={() => {
-                    close();
-                    navigation.navigate("FixTextbook", { assignmentId: assignment.id });
-                  }}
-                />
-                <Row
-                  icon="lock-closed-outline"
-                  label={assignment.closed ? t`Excuse or reopen` : t`Excuse or close`}
-                  onPress={() => setOpen({ kind: "end", assignment, detail })}
-                />
-                <Row
-                  icon="trash-outline"
-                  tone="danger"
-                  label={t`Withdraw`}
-                  onPress={() => setOpen({ kind: "withdraw", assignment, detail })}
-                />
-              </RowGroup>
-            );
-          })}
+              ))}
+            </RowGroup>
+          )}
         </Sheet>
       )}
-      {open?.kind === "dueDate" && <DueDateDialog {...open} onClose={close} />}
-      {open?.kind === "end" && <AssignmentSheet assignment={open.assignment} onClose={close} />}
-      {open?.kind === "withdraw" && (
-        <WithdrawDialog
-          {...open}
+      {open?.kind === "actions" && (
+        <AssignmentSheet assignment={open.assignment} among={assignments} onClose={close} />
+      )}
+      {open && open.kind !== "menu" && open.kind !== "actions" && (
+        <AssignmentQuestion
+          question={open.kind}
+          assignment={open.assignment}
+          detail={describe(open.assignment)}
           onClose={close}
           onWithdrawn={() => onWithdrawn(open.assignment.id)}
         />

@@ -1,6 +1,6 @@
 import type { ProgressStatus } from "@english-homework/core";
 import { t } from "@lingui/core/macro";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 import { Card } from "@/components/ui/card";
 import { Chip } from "@/components/ui/chip";
 import { Icon } from "@/components/ui/icon";
@@ -10,6 +10,9 @@ import { Touchable } from "@/components/ui/touchable";
 import { useClassColor } from "@/hooks/use-class-color";
 import { useColumns } from "@/hooks/use-columns";
 import type { ClassSummary } from "@/utils/classes/student-summary";
+
+/** From this width, the three counts fit beside the ring. */
+const ROOM_BESIDE_RING = 375;
 
 const STATUSES: ProgressStatus[] = ["notStarted", "inProgress", "done"];
 
@@ -39,48 +42,56 @@ export function ScopeSummary({
   onChooseScope,
 }: ScopeSummaryProps) {
   const color = useClassColor(classId);
+  const { width, fontScale } = useWindowDimensions();
   const wide = useColumns(2) > 1;
+  const narrow = width < ROOM_BESIDE_RING * fontScale;
+  const counts = summary.assigned > 0 && (
+    <View className={`flex-row flex-wrap ${wide ? "gap-x-2" : "-mt-2 gap-x-1.5"}`}>
+      {STATUSES.map((status) => (
+        <View key={status} className={`max-w-full ${narrow ? "grow" : ""}`}>
+          <Chip
+            compact={!wide}
+            label={STATUS_COUNTS[status](summary.counts[status])}
+            selected={status === filter}
+            onPress={() => onFilter(status === filter ? undefined : status)}
+          />
+        </View>
+      ))}
+    </View>
+  );
   return (
-    <Card
-      edge={color}
-      padded={false}
-      testID="scope-summary"
-      className={wide ? "flex-row items-center" : ""}
-    >
-      <Touchable
-        onPress={onChooseScope}
-        accessibilityHint={t`Choose what to show`}
-        className={`flex-row items-center gap-3.5 rounded-2xl px-4 py-3 ${wide ? "flex-1" : ""}`}
-      >
-        <ProgressRing percent={summary.completion} size={wide ? 64 : 56} label={t`Completion`} />
+    <Card edge={color} padded={false} testID="scope-summary" className="px-3.5">
+      <View className="flex-row items-center gap-3">
+        <View className="py-3">
+          <ProgressRing
+            percent={summary.completion}
+            size={narrow ? 56 : 64}
+            label={t`Completion`}
+          />
+        </View>
         <View className="flex-1">
-          <View className="flex-row items-center gap-1.5">
-            <Text variant="section" className="min-w-0 shrink">
-              {title}
-            </Text>
-            <Icon name="chevron-down" size={18} tone="secondary" />
-          </View>
-          {detail ? (
-            <Text variant="caption" numberOfLines={2}>
-              {detail}
-            </Text>
-          ) : null}
-        </View>
-      </Touchable>
-      {summary.assigned > 0 && (
-        <View className={`flex-row flex-wrap px-4 ${wide ? "gap-x-2" : "-mt-3 gap-x-1.5"}`}>
-          {STATUSES.map((status) => (
-            <View key={status} className="max-w-full grow">
-              <Chip
-                compact={!wide}
-                label={STATUS_COUNTS[status](summary.counts[status])}
-                selected={status === filter}
-                onPress={() => onFilter(status === filter ? undefined : status)}
-              />
+          <Touchable
+            onPress={onChooseScope}
+            accessibilityHint={t`Choose what to show`}
+            className="min-h-touch justify-center rounded-xl pt-1"
+          >
+            <View className="flex-row items-center gap-1.5">
+              <Text variant="section" className="min-w-0 shrink">
+                {title}
+              </Text>
+              <Icon name="chevron-down" size={18} tone="secondary" />
             </View>
-          ))}
+            {detail ? (
+              <Text variant="caption" numberOfLines={2}>
+                {detail}
+              </Text>
+            ) : null}
+          </Touchable>
+          {!wide && !narrow && counts}
         </View>
-      )}
+        {wide && counts}
+      </View>
+      {narrow && counts}
     </Card>
   );
 }

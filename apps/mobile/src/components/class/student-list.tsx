@@ -60,7 +60,7 @@ export function StudentList({ summaries, assignments, arrangement, onArrange }: 
 
   return (
     <View>
-      <View className="-mt-2 flex-row flex-wrap items-center justify-between">
+      <View className="-mb-1.5 -mt-3 flex-row flex-wrap items-center justify-between">
         {/* Of one width in both states, so that no row moves when the offer appears. */}
         <View className="min-w-36 max-w-full flex-row items-center">
           {outOfOrder ? (

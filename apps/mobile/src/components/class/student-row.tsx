@@ -36,7 +36,7 @@ export const StudentRow = memo(function StudentRow({ summary }: { summary: Stude
         <ChangeFlash summary={summary} />
         <Touchable
           onPress={() => navigation.navigate("StudentReport", { studentId })}
-          className="gap-1.5 rounded-xl px-2 py-2.5"
+          className="gap-1 rounded-xl px-2 py-[7px]"
         >
           <View className="flex-row items-start gap-2">
             <View className="flex-1 flex-row flex-wrap items-center gap-x-1.5 gap-y-1">

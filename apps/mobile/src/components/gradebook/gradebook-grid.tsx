@@ -72,7 +72,13 @@ export function GradebookGrid({ gradebook: { students, assignments } }: { gradeb
           </View>
         }
       />
-      {open && <AssignmentSheet assignment={open} onClose={() => setOpenId(undefined)} />}
+      {open && (
+        <AssignmentSheet
+          assignment={open}
+          among={assignments}
+          onClose={() => setOpenId(undefined)}
+        />
+      )}
     </View>
   );
 }

@@ -60,7 +60,7 @@ export function PlannedList({ classId, plans }: { classId: string; plans: ClassP
         </RowGroup>
       ))}
       {open && (
-        <AssignmentSheet assignment={open} onClose={close}>
+        <AssignmentSheet assignment={open} among={upcoming} onClose={close}>
           {openPlan && (
             <RestOfPlan
               plan={openPlan}

@@ -1,22 +1,24 @@
 import type { Recording } from "@english-homework/core";
 import { t } from "@lingui/core/macro";
 import { useEffect, useState } from "react";
-import { View } from "react-native";
 import { EmptyState } from "@/components/shared/empty-state";
-import { Chip } from "@/components/ui/chip";
 import { useApi } from "@/hooks/use-fetched";
 import { useSession } from "@/hooks/use-session";
 import { playback, playbackState } from "@/services/audio/playback";
 import { fetchPlaybackUrl } from "@/services/recordings/recording-queries";
 import { ReviewCard } from "./review-card";
 
+interface ReviewQueueProps {
+  recordings: Recording[];
+  playsNext: boolean;
+}
+
 /** The recordings that wait. Once one is playing, each further one takes a single tap. */
-export function ReviewQueue({ recordings }: { recordings: Recording[] }) {
+export function ReviewQueue({ recordings, playsNext }: ReviewQueueProps) {
   const { api } = useSession();
   const recent = useApi("GET /recordings/recent-comments", {
     staleOn: { event: "recording:changed" },
   });
-  const [playsNext, setPlaysNext] = useState(true);
   const [heardId, setHeardId] = useState<string>();
   useEffect(() => playbackState.subscribe(({ key }) => key && setHeardId(key)), []);
   const current = recordings.find(({ id }) => id === heardId) ?? recordings[0];
@@ -40,14 +42,6 @@ export function ReviewQueue({ recordings }: { recordings: Recording[] }) {
   }
   return (
     <>
-      <View className="-my-2 items-start">
-        <Chip
-          icon="play-skip-forward-outline"
-          label={t`Play the next one by itself`}
-          selected={playsNext}
-          onPress={() => setPlaysNext(!playsNext)}
-        />
-      </View>
       {recordings.map((recording, position) => (
         <ReviewCard
           key={recording.id}

@@ -1,11 +1,14 @@
 import type { ReportAssignment } from "@english-homework/core";
 import { t } from "@lingui/core/macro";
+import { useNavigation } from "@react-navigation/native";
 import { View } from "react-native";
 import { ShowMore } from "@/components/shared/show-more";
 import { Icon } from "@/components/ui/icon";
 import { Pill } from "@/components/ui/pill";
 import { Text } from "@/components/ui/text";
+import { Touchable } from "@/components/ui/touchable";
 import { activityIcons } from "@/constants/activity-icons";
+import { useClassChoices } from "@/hooks/use-class-choices";
 import type { More } from "@/hooks/use-api-pages";
 import { formatDay } from "@/utils/dates";
 import { activityName, dotted, formatFraction, formatScore } from "@/utils/wording";
@@ -26,7 +29,7 @@ function AssignmentRow({ assignment }: { assignment: ReportAssignment }) {
   } = assignment;
   const isFinished = itemsDone === itemsTotal;
   return (
-    <View testID="report-assignment" className="gap-1 px-4 py-3">
+    <View testID="report-assignment" className="shrink grow gap-1 px-4 py-3">
       <View className="flex-row flex-wrap items-start gap-x-2">
         <View className="shrink grow basis-32 flex-row flex-wrap items-center gap-x-1.5 gap-y-1">
           <Text variant="cardTitle" className="max-w-full">
@@ -63,16 +66,35 @@ function AssignmentRow({ assignment }: { assignment: ReportAssignment }) {
 }
 
 interface AssignmentScoresProps {
+  studentId: string;
   assignments: ReportAssignment[];
   more: More | undefined;
 }
 
-export function AssignmentScores({ assignments, more }: AssignmentScoresProps) {
+export function AssignmentScores({ studentId, assignments, more }: AssignmentScoresProps) {
+  const navigation = useNavigation();
+  const classes = useClassChoices();
   return (
     <ReportSection title={t`Assignments`} empty={t`No homework was due in this period.`}>
-      {assignments.map((assignment) => (
-        <AssignmentRow key={assignment.id} assignment={assignment} />
-      ))}
+      {assignments.map((assignment) =>
+        // The work that a child did in a colleague's class can't be opened.
+        classes.some(({ id }) => id === assignment.classId) ? (
+          <Touchable
+            key={assignment.id}
+            onPress={() =>
+              navigation.navigate("StudentWork", { assignmentId: assignment.id, studentId })
+            }
+            className="flex-row items-center rounded-2xl"
+          >
+            <AssignmentRow assignment={assignment} />
+            <View className="-ml-2 mr-3">
+              <Icon name="chevron-forward" size={18} tone="secondary" />
+            </View>
+          </Touchable>
+        ) : (
+          <AssignmentRow key={assignment.id} assignment={assignment} />
+        ),
+      )}
       {more && <ShowMore label={t`Show earlier`} more={more} />}
     </ReportSection>
   );

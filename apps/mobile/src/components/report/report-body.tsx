@@ -22,7 +22,11 @@ export function ReportBody({ report, more }: ReportBodyProps) {
   const record = (
     <>
       <ReportSummary summary={report.summary} />
-      <AssignmentScores assignments={report.assignments} more={more} />
+      <AssignmentScores
+        studentId={report.student.id}
+        assignments={report.assignments}
+        more={more}
+      />
     </>
   );
   const toTeach = (

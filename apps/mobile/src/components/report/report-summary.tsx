@@ -6,7 +6,7 @@ import { Icon } from "@/components/ui/icon";
 import { ProgressBar } from "@/components/ui/progress-bar";
 import { Text } from "@/components/ui/text";
 import { activityIcons } from "@/constants/activity-icons";
-import { activityName, formatFraction, NONE } from "@/utils/wording";
+import { activityName, formatShare, NONE } from "@/utils/wording";
 
 function Figure({ name, value }: { name: string; value: string | number }) {
   return (
@@ -21,14 +21,13 @@ function Figure({ name, value }: { name: string; value: string | number }) {
 
 /** How much was done comes before how well, since a score says little of one homework in twelve. */
 export function ReportSummary({ summary }: { summary: Summary }) {
-  const { assigned, finished, onTime, averageScore, skills } = summary;
-  const outOfAssigned = (count: number) => (assigned > 0 ? formatFraction(count, assigned) : NONE);
+  const { assigned, finished, onTime, stillOpen, averageScore, skills } = summary;
   const unfinished = assigned - finished;
   return (
     <Card className="gap-3" testID="report-summary">
       <View className="flex-row flex-wrap gap-x-4 gap-y-2">
-        <Figure name={t`Homework finished`} value={outOfAssigned(finished)} />
-        <Figure name={t`On time`} value={outOfAssigned(onTime)} />
+        <Figure name={t`Homework finished`} value={formatShare(finished, assigned)} />
+        <Figure name={t`On time`} value={formatShare(onTime, assigned - stillOpen)} />
         <Figure name={t`Score`} value={averageScore ?? NONE} />
       </View>
       {unfinished > 0 && averageScore !== null && (

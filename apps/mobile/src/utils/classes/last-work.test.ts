@@ -18,12 +18,9 @@ test.each([
   ["Not started · last answer yesterday", [row("vocab", 0, 900)]],
   ["Dictation 4 / 8 · just now", [row("vocab", 8, 9), row("dictation", 4, 0)]],
   ["Dictation · 4 wrong in a row · 6 min ago", [row("dictation", 4, 6, { wrongStreak: 4 })]],
-  [
-    "Vocabulary scored 25 · Dictation 1 / 8 · 2 min ago",
-    [row("vocab", 8, 9, { score: 25 }), row("dictation", 1, 2)],
-  ],
+  ["Vocabulary scored 25 · 2 min ago", [row("vocab", 8, 9, { score: 25 }), row("dictation", 1, 2)]],
   ["Only speaking left · 1 h ago", [row("vocab", 8, 70), row("speaking", 0, 900)]],
-  ["Only speaking left · Speaking 2 / 8 · just now", [row("vocab", 8, 70), row("speaking", 2, 0)]],
+  ["Only speaking left · just now", [row("vocab", 8, 70), row("speaking", 2, 0)]],
   ["Finished 16:42", [row("vocab", 8, 30), row("speaking", 8, 18)]],
 ])("%s", (expected, activities) => {
   const student = { id: "mina", lastAnswerAt: "2027-03-09T08:00:00Z" };

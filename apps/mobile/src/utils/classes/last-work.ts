@@ -28,13 +28,10 @@ export function describeLastWork(summary: StudentSummary, now: number, timeZone:
       t`Finished ${{ when: formatMoment(last.updatedAt, now, timeZone) }}`,
     );
 
-  const speakingLeft = onlySpeakingLeft(activities);
-  const saysEnough = stuckOn === last || (speakingLeft && last.status === "done");
+  const position = t`${{ activity: activityName(last.activityType) }} ${{ done: last.itemsDone }} / ${{ total: last.itemsTotal }}`;
   return dotted(
     trouble(summary),
-    speakingLeft && t`Only speaking left`,
-    !saysEnough &&
-      t`${{ activity: activityName(last.activityType) }} ${{ done: last.itemsDone }} / ${{ total: last.itemsTotal }}`,
+    onlySpeakingLeft(activities) ? t`Only speaking left` : !stuckOn && position,
     formatAgo(last.updatedAt, now, timeZone),
   );
 }

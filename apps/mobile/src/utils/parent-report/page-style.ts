@@ -23,6 +23,7 @@ export const PAGE_STYLE = `
   .figures { display: flex; gap: 3mm; margin-top: 5mm }
   .figures div { flex: 1; background: #f5f5f5; border-radius: 3mm; padding: 3mm 4mm }
   .figures dd { font-size: 19pt; line-height: 1.25; font-weight: 700; letter-spacing: -0.02em }
+  .figures dd .quiet { display: inline-block; letter-spacing: 0 }
 
   .skill { display: flex; align-items: center; gap: 4mm; height: 6.8mm; border-top: 0.2mm solid #e5e5e5 }
   .skill .name { width: 28mm }

@@ -11,7 +11,7 @@ import type { I18n } from "@lingui/core";
 import { msg } from "@lingui/core/macro";
 import type { Printable } from "@/types/printing";
 import { formatDayRange, formatDayWithYear } from "@/utils/dates";
-import { activityName, dotted, formatFraction, NONE } from "@/utils/wording";
+import { activityName, dotted, formatShare, NONE } from "@/utils/wording";
 import { PAGE_STYLE } from "./page-style";
 import { trendDrawing } from "./trend-drawing";
 
@@ -31,13 +31,13 @@ function section(title: string, content: Markup, aside?: string) {
 }
 
 function figures({ summary }: ParentReport, language: I18n) {
-  const { assigned, finished, onTime, averageScore } = summary;
-  const outOfAssigned = (count: number) => (assigned > 0 ? formatFraction(count, assigned) : NONE);
-  const figure = (name: string, value: string | number) =>
-    markup`<div><dt class="quiet">${name}</dt><dd>${value}</dd></div>`;
+  const { assigned, finished, onTime, stillOpen, averageScore } = summary;
+  const figure = (name: string, value: string | number, note?: string) =>
+    markup`<div><dt class="quiet">${name}</dt><dd>${value} <span class="quiet">${note}</span></dd></div>`;
+  const stillToCome = stillOpen > 0 ? language.t(msg`${stillOpen} not yet due`) : undefined;
   return markup`<dl class="figures">
-    ${figure(language.t(msg`Homework finished`), outOfAssigned(finished))}
-    ${figure(language.t(msg`Finished on time`), outOfAssigned(onTime))}
+    ${figure(language.t(msg`Homework finished`), formatShare(finished, assigned), stillToCome)}
+    ${figure(language.t(msg`Finished on time`), formatShare(onTime, assigned - stillOpen))}
     ${figure(language.t(msg`Average score`), averageScore ?? NONE)}
   </dl>`;
 }
@@ -53,6 +53,7 @@ function change(score: number | undefined, before: number | undefined, language:
 }
 
 function skills({ summary, previousSkills }: ParentReport, { period, language }: PageSetting) {
+  const isCompared = Object.keys(previousSkills).length > 0;
   function row(type: ActivityType) {
     const [score, before] = [summary.skills[type], previousSkills[type]];
     if (score === undefined && before === undefined) return undefined;
@@ -60,7 +61,7 @@ function skills({ summary, previousSkills }: ParentReport, { period, language }:
       <span class="name">${activityName(type, language)}</span>
       <div class="bar"><div style="width: ${score ?? 0}%"></div></div>
       <b>${score ?? NONE}</b>
-      <span class="quiet ${(score ?? 0) > (before ?? 100) && "up"}">${change(score, before, language)}</span>
+      ${isCompared && markup`<span class="quiet ${(score ?? 0) > (before ?? 100) && "up"}">${change(score, before, language)}</span>`}
     </li>`;
   }
   const rows = ACTIVITY_TYPES.flatMap((type) => row(type) ?? []);
@@ -72,7 +73,7 @@ function skills({ summary, previousSkills }: ParentReport, { period, language }:
     );
   }
   const days = formatDayRange(period.previous.from, period.previous.to, language).join(" – ");
-  const aside = Object.keys(previousSkills).length > 0 ? msg`Compared with ${days}` : undefined;
+  const aside = isCompared ? msg`Compared with ${days}` : undefined;
   return section(title, markup`<ul>${rows}</ul>`, aside && language.t(aside));
 }
 
