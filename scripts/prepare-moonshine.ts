@@ -1,11 +1,11 @@
 // Rearranges Moonshine's published files for our runtime. Their weights are not changed.
 import { readFile, writeFile } from "node:fs/promises";
 import proto from "onnx-proto";
+import { convolveAsPictures, FLOATS, type Graph } from "../apps/server/src/speech/onnx-graph";
 
 type Model = proto.onnx.ModelProto;
-type Graph = proto.onnx.IGraphProto;
 
-const { ModelProto, TensorProto } = proto.onnx;
+const { ModelProto } = proto.onnx;
 /** The files declare ONNX format 10 but use nothing newer than 9, the most that our runtime reads. */
 const FORMAT = 9;
 const RUNTIME_OPERATORS = "com.microsoft";
@@ -19,39 +19,16 @@ function writeModel(path: string, model: Model, graph = model.graph): Promise<vo
   return writeFile(path, ModelProto.encode({ irVersion: FORMAT, opsetImport, graph }).finish());
 }
 
-/**
- * Nearly half of the encoder's time goes on convolutions, and the runtime's quick code for them
- * takes only pictures. So the audio passes through each as a picture that is one row high.
- */
+/** Nearly half of the encoder's time would go on its convolutions. */
 export async function prepareEncoder(source: string, target: string): Promise<void> {
   const model = await readModel(source);
-  const { node: nodes = [], initializer } = model.graph ?? {};
-  const rowAxis = { name: "row", dataType: TensorProto.DataType.INT64, dims: [1], int64Data: [2] };
-  const node = nodes?.flatMap((layer): proto.onnx.INodeProto[] => {
-    if (layer.opType !== "Conv") return [layer];
-    const [[signal, weights, ...bias], [result]] = [layer.input ?? [], layer.output ?? []];
-    if (!signal || !weights || !result) throw unexpected();
-    const asRow = (name: string) => `${name}/row`;
-    return [
-      ...[signal, weights].map((name) => ({
-        opType: "Unsqueeze",
-        input: [name, rowAxis.name],
-        output: [asRow(name)],
-      })),
-      {
-        opType: "Conv",
-        input: [asRow(signal), asRow(weights), ...bias],
-        output: [asRow(result)],
-        // It has no padding or dilation, and the weights give the kernel's shape.
-        attribute: layer.attribute
-          ?.filter(({ name }) => name === "strides")
-          .map(({ name, type, ints }) => ({ name, type, ints: [1, ...(ints ?? [])] })),
-      },
-      { opType: "Squeeze", input: [asRow(result), rowAxis.name], output: [result] },
-    ];
-  });
-  const graph = { ...model.graph, node, initializer: [...(initializer ?? []), rowAxis] };
-  await writeModel(target, model, graph);
+  const { graph } = model;
+  if (!graph?.node) throw unexpected();
+  convolveAsPictures(
+    graph,
+    graph.node.filter(({ opType }) => opType === "Conv"),
+  );
+  await writeModel(target, model);
 }
 
 /**
@@ -72,6 +49,7 @@ export async function prepareDecoder(
   const attention = partOf(model, first, (name) => name.includes(".encoder."));
   const decoder = partOf(model, cached, (name) => !name.includes(".encoder."));
   keepLogitWeightsAsBytes(decoder);
+  turnKeysOnce(attention, decoder);
   await writeModel(targets.attention, model, attention);
   await writeModel(targets.decoder, model, decoder);
 }
@@ -120,4 +98,20 @@ function keepLogitWeightsAsBytes(graph: Graph): void {
   product.opType = "DynamicQuantizeMatMul";
   product.input = [states, ...(conversion.input ?? [])];
   graph.node = graph.node?.filter((node) => node !== conversion);
+}
+
+/** The decoder transposes the audio's keys at every step, though they never change. */
+function turnKeysOnce(attention: Graph, decoder: Graph): void {
+  for (const key of attention.output?.filter(({ name }) => name?.endsWith(".key")) ?? []) {
+    const made = key.name ?? "";
+    const cached = made.replace("present", "past_key_values");
+    const given = decoder.input?.find(({ name }) => name === cached);
+    const [turn, ...otherUses] = decoder.node?.filter(({ input }) => input?.includes(cached)) ?? [];
+    if (!given || turn?.opType !== "Transpose" || otherUses.length > 0) throw unexpected();
+    const { opType, attribute } = turn;
+    attention.node?.push({ opType, attribute, input: [made], output: [`${made}.turned`] });
+    Object.assign(key, { name: `${made}.turned`, type: FLOATS });
+    Object.assign(given, { name: `${cached}.turned`, type: FLOATS });
+    Object.assign(turn, { opType: "Identity", attribute: [], input: [given.name] });
+  }
 }
