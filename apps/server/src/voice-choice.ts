@@ -6,11 +6,11 @@ import type { Settings } from "./settings";
 export const VOICE_FILES = {
   model: "model.onnx",
   tokeniser: "tokenizer.json",
-  graph: "graph-1.onnx",
+  graph: "graph-2.onnx",
 };
 
 /** Raise a number when that voice's sound changes, so that its clips are made afresh. */
-const VOICE_IDS = { natural: "kokoro-2", packaged: "flite-4" };
+const VOICE_IDS = { natural: "kokoro-3", packaged: "flite-5" };
 
 export interface Voice {
   name: keyof typeof VOICE_IDS;

@@ -45,3 +45,14 @@ test("long text is said in parts that end at its own pauses, with no word lost",
   expect(breaths.flat()).toEqual(words);
   expect(breaths.map((breath) => breath.at(-1).text)).toEqual(["mountain", "heavily", "dinner"]);
 });
+
+test.each([
+  ["one endless word", "supercalifragilistic".repeat(20), 68],
+  ["letters, which are slow", "A. E. I. O. U. ".repeat(20), 20],
+])("no part is long enough to strain memory, even of %s", async (_, text, most) => {
+  const words = await pronounce({ text });
+  const phonesOf = (some) => some.flatMap(({ phones }) => phones);
+  const breaths = breathsOf(words).map(phonesOf);
+  expect(breaths.flat()).toEqual(phonesOf(words));
+  expect(Math.max(...breaths.map(({ length }) => length))).toBeLessThanOrEqual(most);
+});

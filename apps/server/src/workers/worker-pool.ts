@@ -4,6 +4,13 @@ import { packagePath } from "../package-path";
 const TASK_TIMEOUT_MS = 60_000;
 const IDLE_MS = 30 * 60_000;
 
+const ORDINARY = { execArgv: ["--no-warnings"] };
+const THRIFTY = {
+  execArgv: [...ORDINARY.execArgv, "--expose-gc", "--max-semi-space-size=1"],
+  // Unless this is set, glibc raises it as large blocks are freed, and then keeps such blocks.
+  env: { ...process.env, MALLOC_MMAP_THRESHOLD_: "131072" },
+};
+
 export class PoolBusy extends Error {}
 
 type Tasks = Record<string, (...args: never[]) => unknown>;
@@ -27,6 +34,8 @@ interface PoolOptions {
   capacity: number;
   /** How long a task may run. A minute unless told. */
   timeoutMs?: number;
+  /** Slower, for a worker whose memory matters most: what it frees goes back to the system. */
+  isThrifty?: boolean;
   /** Takes what a running task passes to `workerpool.workerEmit`. */
   onEvent?: (event: unknown) => void;
 }
@@ -39,7 +48,7 @@ export function createWorkerPool<T extends Tasks>(options: PoolOptions): WorkerP
   const pool = workerpool.pool(packagePath("dist", `${options.worker}.js`), {
     workerType: "process",
     maxWorkers: options.size,
-    forkOpts: { execArgv: ["--no-warnings"], serialization: "advanced" },
+    forkOpts: { serialization: "advanced", ...(options.isThrifty ? THRIFTY : ORDINARY) },
   });
   let unfinished = 0;
   const isFull = () => unfinished >= options.capacity;

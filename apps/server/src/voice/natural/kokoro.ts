@@ -24,7 +24,8 @@ const SPEEDS = { first: [1.05, 1], middle: 0.9, last: [1.15, 3] };
 const tokeniserSchema = z.object({ model: z.object({ vocab: z.record(z.string(), z.number()) }) });
 
 export async function loadKokoro(folder: string) {
-  const model = await loadModel(join(folder, VOICE_FILES.graph));
+  // A pattern is a second block of memory, for each length of text that comes twice.
+  const model = await loadModel(join(folder, VOICE_FILES.graph), { enableMemPattern: false });
   const tokeniser = await readFile(join(folder, VOICE_FILES.tokeniser), "utf8");
   const { vocab } = tokeniserSchema.parse(JSON.parse(tokeniser)).model;
   // The speaker has one style for each length of text.

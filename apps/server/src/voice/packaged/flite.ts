@@ -30,6 +30,9 @@ export async function runFlite(args: string[]): Promise<Buffer> {
   const { WASI } = await import("node:wasi");
   flite ??= readFile(speechFiles.synthesiser).then((bytes) => WebAssembly.compile(bytes));
 
+  // Each run leaves 30 MB behind, and a text may need a run for every word.
+  globalThis.gc?.();
+
   const folder = await mkdtemp(join(tmpdir(), "english-homework-"));
   const output = await open(join(folder, OUTPUT), "w");
   try {
