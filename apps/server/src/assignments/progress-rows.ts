@@ -26,11 +26,11 @@ export const SUMMARY_COLUMNS = [
 
 export function toProgress(row: Omit<ProgressTable, "results">): Progress {
   const id = progressId(row.assignmentId, row.studentId, row.activityType);
-  return { ...row, id, late: row.late === 1 };
+  return { id, ...row, late: row.late === 1 };
 }
 
 export function toStudentProgress(row: ProgressTable): StudentProgress {
-  return { ...toProgress(row), results: JSON.parse(row.results) };
+  return Object.assign(toProgress(row), { results: JSON.parse(row.results) });
 }
 
 /** One row for each activity, in order. Only started ones are stored. */

@@ -216,6 +216,17 @@ test("most missed counts each student once, and under Overdue those who were on 
   server.setTime(START);
 });
 
+test("most missed under Overdue reads the latest twelve assignments", async () => {
+  const school = await make.school();
+  for (let day = 10; day <= 22; day++) {
+    const assignment = await school.assign({ dueDate: `2027-02-${day}` });
+    if (day <= 11) await send(school.student, dictate(school, assignment, day - 10, "no"));
+  }
+  expect(await view(school, "missed?scope=overdue")).toMatchObject([
+    { item: { id: school.unit.sentences[1].id } },
+  ]);
+});
+
 test("the overdue feed pages back through work that is months apart", async () => {
   const school = await make.school();
   const arrivals = ["2026-01-05", "2026-12-20", "2027-02-20", "2027-03-01", "2027-03-09"];

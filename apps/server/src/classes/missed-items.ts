@@ -2,10 +2,13 @@ import { groupBy, type ItemResult, type MissedItem } from "@english-homework/cor
 import { joinProgress } from "../assignments/homework";
 import type { Database } from "../db/database";
 import { shownAnswer, withQuotedItems } from "../textbooks/items";
-import { selectActiveHomework, selectHomeworkIn, type Scope } from "./scope";
+import { selectActiveHomework, selectAssignmentsIn, selectHomeworkIn, type Scope } from "./scope";
 import { groupAnswers, selectWrongAnswers } from "./wrong-answers";
 
 const MAX_MISSED_ITEMS = 50;
+
+/** Unfinished work piles up for years, and the old part of it says nothing of the next lesson. */
+const LATEST_OVERDUE_ASSIGNMENTS = 12;
 
 const questionOf = (row: { activityType: string; itemId: string }) =>
   `${row.activityType} ${row.itemId}`;
@@ -53,8 +56,11 @@ export async function listMissedItems(db: Database, scope: Scope): Promise<Misse
 
 /** What an overdue assignment's items taught is told by those who finished it in time too. */
 function selectHomeworkOfAll(db: Database, scope: Scope) {
-  const inScope = selectHomeworkIn(db, scope);
-  if (scope.name !== "overdue") return inScope;
-  const assignmentIds = inScope.select("homework.assignmentId");
+  if (scope.name !== "overdue") return selectHomeworkIn(db, scope);
+  const assignmentIds = selectAssignmentsIn(db, scope)
+    .select("id")
+    .orderBy("dueDate", "desc")
+    .orderBy("createdAt", "desc")
+    .limit(LATEST_OVERDUE_ASSIGNMENTS);
   return selectActiveHomework(db).where("homework.assignmentId", "in", assignmentIds);
 }

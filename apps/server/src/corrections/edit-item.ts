@@ -1,5 +1,6 @@
 import {
   ACTIVITY_TYPES,
+  itemKindOf,
   type ActivityType,
   type ItemChange,
   type Profile,
@@ -67,16 +68,16 @@ export async function editItem(
 
     const holders = edits.flatMap(({ item }) => holding(assignments, item));
     const retexted = new Map(edits.map((edit) => [edit.item.id, activitiesMarkedBy(edit)]));
+    const toMark = edits.map(({ item }) => item).filter(({ id }) => retexted.get(id)?.length);
     // Most of a planned term has no answers yet, and so nothing to mark again.
     const answered = await lockAnswered(
       trx,
-      holders.map(({ id }) => id),
-      [...retexted.keys()],
+      toMark.flatMap((item) => holding(assignments, item)).map(({ id }) => id),
+      toMark.map(({ id }) => id),
     );
     const updates = [];
     for (const place of answered) {
-      const retextedIn = retexted.get(place.itemId) ?? [];
-      if (retextedIn.length === 0) continue;
+      const retextedIn = retexted.get(place.itemId);
       updates.push(...(await rebuildProgress(trx, { ...place, retextedIn })));
     }
     const classIds = new Set(holders.map(({ classId }) => classId));
@@ -161,13 +162,14 @@ async function saveEdits(
 }
 
 /** Marking anything else again would only bring today's rules to an old answer. */
-function activitiesMarkedBy({ before, after }: Edit): readonly ActivityType[] {
+function activitiesMarkedBy({ item, before, after }: Edit): readonly ActivityType[] {
   if (before.english !== after.english) return ACTIVITY_TYPES;
-  return [
+  const concerned = [
     ...(isSameValue(sentenceOf(before), sentenceOf(after)) ? [] : ["fillBlank" as const]),
     ...(before.translation === after.translation ? [] : ["vocab" as const]),
     ...(isSameValue(before.alternatives, after.alternatives)
       ? []
       : (["composition", "vocab"] as const)),
   ];
+  return concerned.filter((type) => itemKindOf(type) === item.kind);
 }
