@@ -3,6 +3,7 @@ import compress from "@fastify/compress";
 import rateLimit from "@fastify/rate-limit";
 import Fastify, { type FastifyInstance, type onRouteHookHandler } from "fastify";
 import { accountRoutes } from "./accounts/routes";
+import { holdStaffDuringImports } from "./admin/steps/hold-staff";
 import { endingWorkRoutes } from "./assignments/ending-routes";
 import { assignmentRoutes } from "./assignments/routes";
 import { mediaRoutes } from "./media-routes";
@@ -89,6 +90,7 @@ export async function buildApp(
   reportUntrustedProxy(app);
   sendServerTime(app, context.now);
   requireAuthentication(app, context);
+  holdStaffDuringImports(app, context);
   boundBytesInFlight(app);
   boundJsonBodies(app);
   await app.register(rateLimit, {

@@ -56,16 +56,15 @@ export function atTime(context: Context, time: number): Context {
   return { ...context, now: () => new Date(time) };
 }
 
+/** Reads first, so that a command that only lists never waits for the write lock. */
 async function loadSigningSecret(db: Database): Promise<Uint8Array> {
+  const secret = db.selectFrom("secrets").select("value").where("name", "=", "signing");
+  const stored = await secret.executeTakeFirst();
+  if (stored) return Buffer.from(stored.value, "base64url");
   await db
     .insertInto("secrets")
     .values({ name: "signing", value: randomBytes(32).toString("base64url") })
     .onConflict((conflict) => conflict.doNothing())
     .execute();
-  const { value } = await db
-    .selectFrom("secrets")
-    .select("value")
-    .where("name", "=", "signing")
-    .executeTakeFirstOrThrow();
-  return Buffer.from(value, "base64url");
+  return loadSigningSecret(db);
 }

@@ -13,3 +13,9 @@ export class Refusal extends AdminError {
     super(message);
   }
 }
+
+export const changedMeanwhile = () =>
+  new Refusal(
+    "changed_meanwhile",
+    "Someone else made a change meanwhile. Nothing was changed; try again.",
+  );

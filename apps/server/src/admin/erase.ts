@@ -29,6 +29,9 @@ export function erasedLoginHashOf({ signingSecret }: Context, loginKey: string):
 /** The accounts and their rows go at once, and `finishErasures` does the rest. Returns the stubs. */
 export function eraseAccounts(context: Context, admin: Admin, personIds: string[]) {
   return loggedTransaction(context, admin, async (trx, log) => {
+    // An import that is still being stored, or was abandoned then, may name them.
+    await trx.deleteFrom("importSteps").execute();
+    await trx.deleteFrom("imports").execute();
     const stubIds = [];
     for (const personId of personIds) {
       refuseOwnAccount(admin, personId);

@@ -3,6 +3,7 @@ import { openContext, type Context, type ContextOptions } from "../../context";
 import { writeTransaction } from "../../db/transactions";
 import { readSettings } from "../../settings";
 import { AdminError } from "../admin-error";
+import { untilImported } from "../steps/finish-imports";
 
 export function subcommand(name: string, description: string, example: string): Command {
   return new Command(name)
@@ -17,7 +18,9 @@ export function withData<Args extends unknown[]>(
 ) {
   return async (...args: Args) => {
     const context = await openContext(readSettings(), options);
-    await action(context, ...args).finally(() => context.close());
+    await untilImported(context)
+      .then(() => action(context, ...args))
+      .finally(() => context.close());
   };
 }
 

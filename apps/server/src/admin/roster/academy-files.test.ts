@@ -140,7 +140,7 @@ describe("the desk's decisions", () => {
     const aboutMaple = entries.filter(({ particulars }) => particulars.includes("Maple"));
     expect(aboutMaple.map(({ action }) => action).sort()).toEqual([
       "lead_teacher_set",
-      "student_removed",
+      "student_moved",
     ]);
   });
 

@@ -1,118 +1,100 @@
-import { fullName } from "@english-homework/core";
+import { groupBy } from "@english-homework/core";
+import type { Insertable } from "kysely";
 import { lockClass } from "../../accounts/class-access";
 import { revokeSessions } from "../../accounts/sessions";
 import { seat, unseat } from "../../classes/roster";
 import { setTeacher } from "../../classes/teachers";
-import { chunksOf } from "../../db/chunks";
 import type { Database } from "../../db/database";
-import { flag } from "../../db/tables";
+import type { ClassesTable, UsersTable } from "../../db/tables";
 import { recordChange, teacherIdsOf } from "../../events/changes";
 import type { Log } from "../admin-log";
-import type { Person } from "./plan-people";
-import type { RosterPlan } from "./plan-roster";
 
-// On SQLite every answer waits for this, so it writes by the class and the chunk, not by the person.
+export type NamedClass = Pick<ClassesTable, "id" | "name">;
 
-export async function applyRoster(
-  trx: Database,
-  log: Log,
-  plan: RosterPlan,
-  hashOf: (person: Person) => string,
-  now: Date,
-): Promise<void> {
-  const users = plan.newcomers.map((person) => ({
-    id: person.id,
-    academyId: plan.academyId,
-    loginId: person.rows[0].loginId,
-    loginKey: person.loginKey,
-    displayName: person.rows[0].name,
-    englishName: person.englishName || null,
-    role: person.rows[0].role,
-    passwordHash: hashOf(person),
-    active: flag(person.status !== "disabled"),
-    createdAt: now.toISOString(),
-  }));
-  for (const chunk of chunksOf(users)) await trx.insertInto("users").values(chunk).execute();
-  await changeAccounts(trx, log, plan);
-  await addClasses(trx, plan);
-  await changeClasses(trx, log, plan, now);
+export interface PersonChange {
+  id: string;
+  isNew: boolean;
+  newUser?: Omit<Insertable<UsersTable>, "id" | "createdAt">;
+  account?: {
+    values: Pick<UsersTable, "displayName" | "englishName" | "active">;
+    /** Set if the name changes. */
+    formerName: string | undefined;
+    wasActive: UsersTable["active"];
+  };
+  joins: NamedClass[];
+  leaves: NamedClass[];
 }
 
-async function changeClasses(
-  trx: Database,
-  log: Log,
-  { classes }: RosterPlan,
-  now: Date,
-): Promise<void> {
-  const changed = classes.filter(
-    (plan) => !plan.isNew && (plan.newTeacherId || plan.joinerIds.length || plan.leaverIds.length),
-  );
-  for (const { id: classId, name: className, newTeacherId, leaverIds, joinerIds } of changed) {
-    const { timeZone } = await lockClass(trx, classId);
-    if (newTeacherId) {
-      await setTeacher(trx, classId, newTeacherId);
-      await log("lead_teacher_set", { personId: newTeacherId, className });
+export type RosterStep =
+  | { people: PersonChange[] }
+  | { newClasses: Insertable<ClassesTable>[] }
+  | { leads: (NamedClass & { teacherId: string })[] }
+  | { tellClassIds: string[] };
+
+export async function applyRosterStep(trx: Database, log: Log, step: RosterStep, now: Date) {
+  if ("people" in step) {
+    await changeAccounts(trx, step.people, now);
+    await changeSeats(trx, step.people, now);
+    const known = step.people.filter(({ isNew }) => !isNew);
+    await logChanges(log, known);
+    const ids = known.map(({ id }) => id);
+    await recordChange(trx, ids);
+  } else if ("newClasses" in step) {
+    await trx.insertInto("classes").values(step.newClasses).execute();
+  } else if ("leads" in step) {
+    for (const { id, teacherId } of step.leads) await setTeacher(trx, id, teacherId);
+    const entries = step.leads.map((lead) => ({ personId: lead.teacherId, className: lead.name }));
+    await log("lead_teacher_set", entries);
+  } else await recordChange(trx, await teacherIdsOf(trx, step.tellClassIds));
+}
+
+async function changeAccounts(trx: Database, people: PersonChange[], now: Date): Promise<void> {
+  const createdAt = now.toISOString();
+  const added = people.flatMap(({ id, newUser }) => (newUser ? { ...newUser, id, createdAt } : []));
+  if (added.length > 0) await trx.insertInto("users").values(added).execute();
+  for (const { id, account } of people) {
+    if (!account) continue;
+    await trx.updateTable("users").set(account.values).where("id", "=", id).execute();
+    if (account.values.active > account.wasActive) await revokeSessions(trx, id);
+  }
+}
+
+async function changeSeats(trx: Database, people: PersonChange[], now: Date): Promise<void> {
+  for (const way of ["leaves", "joins"] as const) {
+    const seats = people.flatMap((person) => person[way].map(({ id }) => ({ id, person })));
+    for (const [classId, inClass] of groupBy(seats, ({ id }) => id)) {
+      const { timeZone } = await lockClass(trx, classId);
+      const group = { classId, studentIds: inClass.map(({ person }) => person.id) };
+      await (way === "leaves" ? unseat(trx, group, now) : seat(trx, group, { now, timeZone }));
     }
+  }
+}
+
+type Entry = [action: Parameters<Log>[0], about: Record<string, string>];
+
+function entriesOf({ account, joins, leaves }: PersonChange): Entry[] {
+  const entries: Entry[] = [];
+  if (account?.formerName) entries.push(["person_renamed", { formerName: account.formerName }]);
+  if (account && account.values.active !== account.wasActive) {
+    entries.push([account.wasActive ? "person_disabled" : "person_enabled", {}]);
+  }
+  const [[from, ...left], [to, ...joined]] = [leaves, joins];
+  if (from && to && left.length + joined.length === 0) {
+    return [...entries, ["student_moved", { formerName: from.name, className: to.name }]];
+  }
+  for (const { name } of leaves) entries.push(["student_removed", { className: name }]);
+  for (const { name } of joins) entries.push(["student_enrolled", { className: name }]);
+  return entries;
+}
+
+async function logChanges(log: Log, people: PersonChange[]): Promise<void> {
+  const entries = people.flatMap((person) =>
+    entriesOf(person).map(([action, about]) => ({ action, about, personId: person.id })),
+  );
+  for (const [action, alike] of groupBy(entries, ({ action }) => action)) {
     await log(
-      "student_removed",
-      leaverIds.map((personId) => ({ personId, className })),
+      action,
+      alike.map(({ about, personId }) => ({ ...about, personId })),
     );
-    for (const studentIds of chunksOf(leaverIds)) await unseat(trx, { classId, studentIds }, now);
-    for (const studentIds of chunksOf(joinerIds)) {
-      await seat(trx, { classId, studentIds }, { now, timeZone });
-    }
   }
-  const classIds = changed.map(({ id }) => id);
-  const studentIds = new Set(changed.flatMap((plan) => [...plan.leaverIds, ...plan.joinerIds]));
-  await recordChange(trx, [...studentIds, ...(await teacherIdsOf(trx, classIds))]);
-}
-
-async function changeAccounts(trx: Database, log: Log, { accounts, classes }: RosterPlan) {
-  if (accounts.length === 0) return;
-  for (const chunk of chunksOf(accounts.map(({ after }) => after))) {
-    await trx
-      .insertInto("users")
-      .values(chunk)
-      .onConflict((conflict) =>
-        conflict
-          .column("id")
-          .doUpdateSet(({ ref }) => ({
-            displayName: ref("excluded.displayName"),
-            englishName: ref("excluded.englishName"),
-            active: ref("excluded.active"),
-          }))
-          .where("users.erasedAt", "is", null),
-      )
-      .execute();
-  }
-  for (const { before, after } of accounts) {
-    const personId = before.id;
-    if (after.displayName !== before.displayName) {
-      await log("person_renamed", { personId, formerName: fullName(before) });
-    }
-    if (after.active === before.active) continue;
-    if (after.active) await revokeSessions(trx, personId);
-    await log(after.active ? "person_enabled" : "person_disabled", { personId });
-  }
-  const classIds = classes.map(({ id }) => id);
-  const ids = accounts.map(({ before }) => before.id);
-  await recordChange(trx, [...ids, ...(await teacherIdsOf(trx, classIds))]);
-}
-
-/** A new class has no homework to hand out, so all can go in together. */
-async function addClasses(trx: Database, { academyId, classes }: RosterPlan): Promise<void> {
-  const added = classes.filter(({ isNew }) => isNew);
-  const rows = added.map(({ id, name, newTeacherId = null }) => ({
-    id,
-    academyId,
-    name,
-    teacherId: newTeacherId,
-  }));
-  const seats = added.flatMap(({ id, joinerIds }) =>
-    joinerIds.map((studentId) => ({ classId: id, studentId })),
-  );
-  for (const chunk of chunksOf(rows)) await trx.insertInto("classes").values(chunk).execute();
-  for (const chunk of chunksOf(seats)) await trx.insertInto("enrolments").values(chunk).execute();
-  const teacherIds = rows.map(({ teacherId }) => teacherId);
-  await recordChange(trx, teacherIds);
 }

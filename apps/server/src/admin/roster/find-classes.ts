@@ -1,5 +1,6 @@
 import { randomUUID } from "node:crypto";
-import { groupBy } from "@english-homework/core";
+import { academyDay, groupBy } from "@english-homework/core";
+import type { Context } from "../../context";
 import type { Database } from "../../db/database";
 import { nameKey } from "../spreadsheets/cell-text";
 import type { Problems } from "../spreadsheets/problems";
@@ -78,4 +79,17 @@ export async function findClasses(
   const seatsOf = groupBy(seats, ({ person }) => person);
   const listedIn = (person: Person) => [...new Set(seatsOf.get(person)?.map(({ plan }) => plan))];
   return { plans, listedIn };
+}
+
+/** About how many assignments a joiner of each class is handed, by the class's id. */
+export async function countHomeworkAhead({ db, now }: Context, academyId: string) {
+  const rows = await db
+    .selectFrom("classes")
+    .innerJoin("assignments", "assignments.classId", "classes.id")
+    .select(({ fn }) => ["classes.id", fn.countAll<number>().as("count")])
+    .where("academyId", "=", academyId)
+    .where("dueDate", ">=", academyDay(now(), "UTC"))
+    .groupBy("classes.id")
+    .execute();
+  return new Map(rows.map(({ id, count }) => [id, count]));
 }

@@ -1,17 +1,19 @@
+import { isDeepStrictEqual } from "node:util";
 import type { Slip } from "@english-homework/core/slips";
 import type { Context } from "../../context";
 import type { Database } from "../../db/database";
 import { requireAcademy } from "../academies";
-import { Refusal } from "../admin-error";
-import { loggedTransaction, type Admin } from "../admin-log";
+import { changedMeanwhile } from "../admin-error";
+import type { Admin } from "../admin-log";
 import { generatePassword } from "../generate-password";
 import { inParallel } from "../in-parallel";
 import { withSlowTasks } from "../slow-tasks";
 import { readTable, type ImportOptions, type TableFile } from "../spreadsheets/read-table";
-import { applyRoster } from "./apply-roster";
+import { writeImport } from "../steps/write-import";
 import type { Person } from "./plan-people";
-import { planRoster, type RosterChoices } from "./plan-roster";
+import { planRoster, type RosterChoices, type RosterPlan } from "./plan-roster";
 import { rosterFormat } from "./roster-format";
+import { rosterSteps } from "./roster-steps";
 
 export interface RosterOptions extends ImportOptions, RosterChoices {
   /** Given the new passwords before the commit. If it rejects, nothing is imported. */
@@ -26,41 +28,44 @@ export async function importRoster(
 ) {
   await requireAcademy(context.db, admin);
   const table = await readTable(file, rosterFormat, options);
-  const draft = await planRoster(context, admin.academyId, table, options);
+  const plan = () => planRoster(context, admin.academyId, table, options);
+  const draft = await plan();
   if (options.dryRun) return { ...draft.report, issued: [] };
 
   const secrets = await makeSecrets(draft.newcomers, options.onProgress);
   const secretOf = ({ loginKey }: Person) => {
     const secret = secrets.get(loginKey);
     if (secret) return secret;
-    throw new Refusal(
-      "changed_meanwhile",
-      "The accounts changed during the import. Nothing was imported; try again.",
-    );
+    throw changedMeanwhile();
   };
-
-  // Hashing takes long enough for someone else to change the accounts, so the plan is made again:
-  // before the transaction, which answers wait for, and inside it only after yet another change.
-  const plannedAt = await logVersion(context.db);
-  const latest = await planRoster(context, admin.academyId, table, options);
-  return loggedTransaction(context, admin, async (trx, log) => {
-    await requireAcademy(trx, admin);
-    const plan =
-      (await logVersion(trx)) === plannedAt
-        ? latest
-        : await planRoster({ ...context, db: trx }, admin.academyId, table, options);
-    await applyRoster(trx, log, plan, (person) => secretOf(person).hash, context.now());
-    const issued = plan.newcomers
+  const slipsOf = ({ newcomers }: RosterPlan) =>
+    newcomers
       .filter((person) => !person.password)
       .map((person): Slip => {
         const { loginId, name } = person.rows[0];
         const classes = person.classes.map((group) => group.name).join(", ");
         return { loginId, name, class: classes, password: secretOf(person).password };
       });
-    await log("roster_imported", plan.report.counts);
-    if (issued.length > 0) await options.handOver?.(issued);
-    return { ...plan.report, issued };
+
+  let handedOver: Slip[] | undefined;
+  // Hashing takes long enough for someone else to change the accounts, so the plan is made again.
+  const written = await writeImport(context, admin, {
+    versionOf: logVersion,
+    plan,
+    stepsOf: (plan) => [
+      ...rosterSteps(plan, (person) => secretOf(person).hash).map((roster) => ({ roster })),
+      { action: "roster_imported", counts: plan.report.counts },
+    ],
+    async beforeAccepting(plan) {
+      const issued = slipsOf(plan);
+      if (handedOver && !isDeepStrictEqual(handedOver, issued)) throw changedMeanwhile();
+      if (handedOver || issued.length === 0) return;
+      await options.handOver?.(issued);
+      handedOver = options.handOver && issued;
+    },
+    onProgress: secrets.size > 0 ? undefined : options.onProgress,
   });
+  return { ...written.report, issued: slipsOf(written) };
 }
 
 /** Every change to people and classes is logged. */

@@ -3,7 +3,7 @@ import type { Context } from "../../context";
 import type { Database } from "../../db/database";
 import type { Table } from "../spreadsheets/read-table";
 import { Decisions, whoIs, type Confirmed } from "./decisions";
-import { findClasses, type ClassPlan } from "./find-classes";
+import { countHomeworkAhead, findClasses, type ClassPlan } from "./find-classes";
 import { planAccounts } from "./plan-accounts";
 import { planPeople, type Person } from "./plan-people";
 import type { RosterRow } from "./roster-format";
@@ -138,7 +138,8 @@ export async function planRoster(
       ),
     ],
   };
-  return { academyId, newcomers, accounts, classes, report };
+  const homeworkAhead = await countHomeworkAhead(context, academyId);
+  return { academyId, newcomers, accounts, classes, homeworkAhead, report };
 }
 
 function notesOn(

@@ -56,6 +56,15 @@ function listed(columns: string, known: Synonyms, problems: Problems): string[] 
   });
 }
 
+/** Up to the last of the first `most` columns that holds anything. */
+function filledWidth(rows: GridRow[], most: number): number {
+  const widthOf = (row: GridRow) =>
+    textsOf(row)
+      .slice(0, most)
+      .findLastIndex((text) => text.trim()) + 1;
+  return rows.reduce((width, row) => Math.max(width, widthOf(row)), LEAST_HEADINGS);
+}
+
 /** What a sheet's columns are, by the names given for them or else by its header. */
 export function columnsOf(
   rows: GridRow[],
@@ -71,14 +80,8 @@ export function columnsOf(
   }
   const named = listed(given, format.headings, problems);
   // A column that is only assumed, and is empty, must not decide what the others hold.
-  const isFilled = (index: number) => rows.some((row) => textsOf(row)[index]?.trim());
   const headings =
-    options.columns === undefined
-      ? named.slice(
-          0,
-          Math.max(LEAST_HEADINGS, named.findLastIndex((_, index) => isFilled(index)) + 1),
-        )
-      : named;
+    options.columns === undefined ? named.slice(0, filledWidth(rows, named.length)) : named;
   // A row such as "Book, 1, word" has known words too, and must not be dropped for them.
   const above = header ? textsOf(header).filter((_, index) => headings[index]) : [];
   const isHeader =

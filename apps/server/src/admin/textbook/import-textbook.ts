@@ -1,17 +1,15 @@
 import { academyDay, type Remark } from "@english-homework/core";
 import { countOpenAssignmentsOf } from "../../assignments/open-assignments";
 import type { Context } from "../../context";
+import type { Database } from "../../db/database";
 import { requireAcademy } from "../academies";
-import { Refusal } from "../admin-error";
 import type { Admin } from "../admin-log";
 import { readTable, type ImportOptions, type TableFile } from "../spreadsheets/read-table";
-import { applyTextbooks, textbooksVersion } from "./apply-textbooks";
+import { writeImport } from "../steps/write-import";
+import { textbookSteps } from "./apply-textbooks";
 import { planTextbooks, type ClipOf } from "./plan-textbooks";
 import { withStagedClips, type ClipOptions } from "./stage-clips";
 import { textbookFormat } from "./textbook-format";
-
-/** A plan is made outside its transaction, so another import or a correction can outdate it. */
-const TRIES = 4;
 
 export type TextbookOptions = ImportOptions & ClipOptions;
 
@@ -29,20 +27,18 @@ export async function importTextbook(
     table.problems.refuseIfAny();
     const withoutClip = options.replacesClips ? null : undefined;
     const clipOf: ClipOf = (row) => clips.keyByName.get(row.audio) ?? withoutClip;
-    if (!options.dryRun) await clips.store(files);
-    const onProgress = clips.keyByName.size > 0 ? undefined : options.onProgress;
-
-    for (let tries = 1; ; tries++) {
-      const version = await textbooksVersion(db, admin);
-      const plan = await planTextbooks(db, admin.academyId, table.rows, clipOf);
-      try {
-        if (!options.dryRun) await applyTextbooks(context, admin, plan, version, onProgress);
-        return plan;
-      } catch (error) {
-        const isOutdated = error instanceof Refusal && error.code === "changed_meanwhile";
-        if (!isOutdated || tries === TRIES) throw error;
-      }
-    }
+    const plan = () => planTextbooks(db, admin.academyId, table.rows, clipOf);
+    if (options.dryRun) return plan();
+    await clips.store(files);
+    return writeImport(context, admin, {
+      versionOf: (db) => textbooksVersion(db, admin),
+      plan,
+      stepsOf: (plan) => [
+        ...textbookSteps(plan).map((textbook) => ({ textbook })),
+        { action: "textbook_imported", counts: plan.counts },
+      ],
+      onProgress: clips.keyByName.size > 0 ? undefined : options.onProgress,
+    });
   });
 
   const replaced = plan.changedItems.filter((item) => item.retired);
@@ -50,4 +46,20 @@ export async function importTextbook(
   const outdated: Remark[] = count > 0 ? [{ code: "old_text", values: { count } }] : [];
   const { counts, changes } = plan;
   return { counts, changes, notes: [...table.notes, ...plan.notes, ...outdated] };
+}
+
+/** Changes with an import, a correction or a new sound. */
+async function textbooksVersion(db: Database, { academyId }: Admin): Promise<string> {
+  const imports = await db
+    .selectFrom("adminLog")
+    .select(({ fn }) => fn.max("seq").as("last"))
+    .where((entry) => entry.and({ academyId, action: "textbook_imported" }))
+    .execute();
+  const units = await db
+    .selectFrom("units")
+    .innerJoin("textbooks", "textbooks.id", "units.textbookId")
+    .select(({ fn }) => fn.sum("keyVersion").as("corrections"))
+    .where("academyId", "=", academyId)
+    .execute();
+  return JSON.stringify([imports, units]);
 }

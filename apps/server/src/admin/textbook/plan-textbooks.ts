@@ -23,7 +23,7 @@ export interface TextbookPlan {
   notes: Remark[];
 }
 
-/** A unit with nothing in use is what an interrupted import left, and nobody sees it. */
+/** A unit with nothing in use was removed, and nobody sees it. */
 type StoredUnit = UnitsTable & { isInUse: boolean };
 
 async function loadUnits(db: Database, textbookId: string): Promise<StoredUnit[]> {

@@ -1,8 +1,10 @@
 import type { TextbookColumn } from "@english-homework/core";
+import type { Cells } from "../spreadsheets/cells";
 import { keyword, synonyms } from "../spreadsheets/grid";
 import type { Placed } from "../spreadsheets/read-table";
 import type { TableFormat } from "../spreadsheets/table-format";
-import { KINDS, readTextbookRow, type ItemRow } from "./textbook-row";
+import { evidentKind } from "./notation";
+import { KINDS, readTextbookRow, type ItemRow, type TypeHint } from "./textbook-row";
 
 const HEADINGS = synonyms<TextbookColumn>({
   textbook: "book 교재 교재명 교재이름 교과서 책 책이름 단어장",
@@ -52,19 +54,28 @@ function arrange(columns: string[], headings: string[]): string[] {
   return columns.map((name) => (name in WITHOUT_WORDS ? "" : name));
 }
 
+/** Blanks make it a sentence even in a column of words, where a child would have to type them. */
+const isMarkedSentence = (text: string) => /\[.+\]/.test(text) && evidentKind(text) === "sentence";
+
+/** Where the headings don't give the type, each row's text may. */
+function typeHint(cells: Cells): TypeHint {
+  const headed = KINDS.find(cells.raw("headedType"));
+  const infer = (text: string) => (headed && !isMarkedSentence(text) ? headed : evidentKind(text));
+  return { headed, infer };
+}
+
 export const textbookFormat: TableFormat<ItemRow> = {
   headings: HEADINGS,
   required: ["textbook", "unit", "type", "english", "translation"],
   prose: ["english", "translation", "example", "exampleTranslation"],
   arrange,
-  // Where the headings don't give the type, each row's text may.
-  evident: (headingsOf, columns) => ({
-    type: columns.includes("example")
-      ? "word"
-      : (headingsOf("english").map(KINDS.find).find(Boolean) ?? ""),
-  }),
+  evident(headingsOf, columns): Record<string, string> {
+    if (columns.includes("type")) return {};
+    const headed = columns.includes("example") ? "word" : headingsOf("english").find(KINDS.find);
+    return { type: "", headedType: headed ?? "" };
+  },
   parts: { sheet: "unit", file: "textbook" },
-  read: readTextbookRow,
+  read: (cells) => readTextbookRow(cells, typeHint(cells)),
 };
 
 export type TextbookRow = ItemRow & Placed;

@@ -11,7 +11,7 @@ import { OTHER_SCRIPT } from "../spreadsheets/cell-text";
 import { quoted, type Cells } from "../spreadsheets/cells";
 import { synonyms } from "../spreadsheets/grid";
 import { withoutMarkup } from "./markup";
-import { evidentKind, readingsOf, withWordAsBlank } from "./notation";
+import { readingsOf, withWordAsBlank } from "./notation";
 import { sayAsFault } from "./say-as";
 
 type Row = Cells<TextbookColumn>;
@@ -84,12 +84,15 @@ function readSentence(cells: Row, column: TextbookColumn, written: string, other
   return { ...sentence, alternatives };
 }
 
-/** Blanks make it a sentence even in a column of words, where a child would have to type them. */
-const isMarkedSentence = (text: string) => /\[.+\]/.test(text) && evidentKind(text) === "sentence";
+/** For a row that doesn't state its type: what its headings suggest, and what its text then is. */
+export interface TypeHint {
+  headed: ItemKind | undefined;
+  infer(english: string): ItemKind | undefined;
+}
 
-function readItem(cells: Row) {
+function readItem(cells: Row, { headed, infer }: TypeHint) {
   const stated = cells.oneOf("type", KINDS);
-  const english = plainText(cells, "english", stated === "word" ? "plain" : "blanks");
+  const english = plainText(cells, "english", (stated ?? headed) === "word" ? "plain" : "blanks");
   const translation = plainText(cells, "translation", "plain");
   const others = cells.text("alternatives", MAX_ALTERNATIVES * MAX_ITEM_LENGTH).split(/[|｜]/);
   const sayAs = cells.has("sayAs") ? cells.text("sayAs", MAX_ITEM_LENGTH) : undefined;
@@ -98,7 +101,7 @@ function readItem(cells: Row) {
   if (!english.text || !isEnglish(cells, "english", english.text, translation.text)) return;
 
   if (!stated && cells.raw("type")) return;
-  const type = isMarkedSentence(english.text) ? "sentence" : (stated ?? evidentKind(english.text));
+  const type = stated ?? infer(english.text);
   if (!type) return cells.refuse("unclear_type", { text: quoted(english.text) });
   const text =
     type === "sentence"
@@ -125,12 +128,12 @@ function readExample(cells: Row, word: string) {
 }
 
 /** A word book's row gives a word and its example. A further example may have a row to itself. */
-export function readTextbookRow(cells: Row): ItemRow[] {
+export function readTextbookRow(cells: Row, hint: TypeHint): ItemRow[] {
   const textbook = cells.required("textbook", MAX_NAME_LENGTH);
   const unit = cells.required("unit", MAX_NAME_LENGTH);
   const hasExample = Boolean(cells.raw("example") || cells.raw("exampleTranslation"));
   const hasItem = !hasExample || Boolean(cells.raw("english") || cells.raw("translation"));
-  const item = hasItem ? readItem(cells) : undefined;
+  const item = hasItem ? readItem(cells, hint) : undefined;
   const example = hasExample ? readExample(cells, item?.english ?? "") : undefined;
   return [item, example].flatMap((each) => (each ? { ...each, textbook, unit } : []));
 }

@@ -27,6 +27,21 @@ export const up = (db: Kysely<unknown>) =>
         particulars ${text} not null
       );
       create index admin_log_by_academy on "adminLog" ("academyId", seq);
-      create index admin_log_by_person on "adminLog" ("personId")
+      create index admin_log_by_person on "adminLog" ("personId");
+
+      create table imports (
+        id ${text} not null primary key,
+        "academyId" ${text} not null references academies,
+        "adminId" ${text} references users,
+        "systemUser" ${text},
+        at ${text} not null,
+        state ${text} not null
+      );
+      create table "importSteps" (
+        seq ${serial},
+        "importId" ${text} not null references imports,
+        step ${text} not null
+      );
+      create index import_steps_in_order on "importSteps" ("importId", seq)
     `,
   );

@@ -15,6 +15,17 @@ export interface AdminLogTable {
   particulars: Json;
 }
 
+/** A long import, until its last step is applied. */
+export interface ImportsTable extends Pick<
+  AdminLogTable,
+  "academyId" | "at" | "adminId" | "systemUser"
+> {
+  id: string;
+  state: "storing" | "accepted" | "dropped";
+}
+
 export interface AdminLogTables {
   adminLog: AdminLogTable;
+  imports: ImportsTable;
+  importSteps: { seq: Generated<number>; importId: string; step: Json };
 }
