@@ -37,7 +37,8 @@ test("a roster's encoding and columns are mended, and a move waits for its tick"
   const text = "Code,Kid,Group\n0042,\xb1\xe8\xb9\xce\xbe\xc6,Maple\njun,Jun,Maple";
   await choose(page, "Choose a roster", { "roster.csv": Buffer.from(text, "latin1") });
   await expect(page.getByText("The text isn't in this encoding")).toBeVisible();
-  await field(page, "Encoding").selectOption("euc-kr");
+  await press(page, "Read it as Korean Excel's CSV");
+  await expect(field(page, "Encoding")).toHaveValue("euc-kr");
   await expect(page.getByRole("cell", { name: "김민아" })).toBeVisible();
   for (const [at, label] of ["ID", "Name", "Class"].entries()) {
     await field(page, `Column ${at + 1}`).selectOption({ label });

@@ -74,6 +74,26 @@ test("the desk's jobs, from a joiner to an erasure, each reach the log", async (
     await expect(page.getByRole("region", { name: "Students" })).toContainText("Jun");
   });
 
+  await test.step("a colleague covers all of a teacher's classes, and a class gets new slips", async () => {
+    await field(page, "Whole class").check();
+    await press(page, "New slips");
+    await press(page, "Reset password");
+    await expect(dialog(page)).toContainText("Jun");
+    await expect(page.getByTestId("password")).toHaveCount(1);
+    await confirm(page, "Close");
+
+    await openLink(page, /Lead teacher/);
+    await press(page, "Arrange cover");
+    await field(page, "Teacher").selectOption({ label: "Alex · alex" });
+    await confirm(page, "Add");
+    await page.goBack();
+    await openLink(page, /Alex/);
+    const covered = page.getByRole("region", { name: "Classes" }).getByRole("listitem");
+    await expect(covered).toHaveText([/Maple.*Co-teacher/, /Pine.*Co-teacher/]);
+    await covered.last().getByRole("button", { name: "Remove" }).click();
+    await expect(covered).toHaveCount(1);
+  });
+
   await test.step("a search leads to a new password", async () => {
     await goTo(page, "People");
     await field(page, "Find by name or ID").pressSequentially("0042");

@@ -59,6 +59,7 @@ export const LOG_ACTIONS = [
   "textbook_imported",
   "track_imported",
   "item_edited",
+  "unit_removed",
 ] as const;
 export type LogAction = (typeof LOG_ACTIONS)[number];
 

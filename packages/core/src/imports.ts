@@ -60,6 +60,7 @@ const ROW_PROBLEMS = [
 const NOTES = [
   "unused_columns",
   "unused_sheets",
+  "total_row",
   "title_from_file",
   "no_teacher",
   "no_class",

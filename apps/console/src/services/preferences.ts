@@ -20,7 +20,7 @@ export const usePreferences = create<Preferences>()(
 export async function applyPreferences(changes: Partial<Preferences> = {}): Promise<void> {
   const { language, theme } = { ...usePreferences.getState(), ...changes };
   const locale =
-    [language, ...navigator.languages.map((tag) => new Intl.Locale(tag).language)].find((code) =>
+    [language, ...navigator.languages.map((tag) => tag.replace(/-.*/, ""))].find((code) =>
       LANGUAGES.includes(code),
     ) ?? "en";
   const { messages }: { messages: Messages } = await import(`../locales/${locale}.po`);

@@ -45,6 +45,11 @@
 .sheet .field {
   min-width: 8.5rem;
 }
+.sheet [data-unused="true"] select {
+  color: var(--secondary);
+  font-weight: 400;
+  border-style: dashed;
+}
 .sheet .field select {
   min-height: 48px;
 }

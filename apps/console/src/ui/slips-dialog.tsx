@@ -1,8 +1,9 @@
 import type { Slip } from "@english-homework/core/slips";
 import { plural, t } from "@lingui/core/macro";
-import { useEffect, type ReactNode } from "react";
+import { useEffect, useState, type ReactNode } from "react";
 import { useProfile } from "../hooks/use-server";
 import { discardSlips, printSlips } from "../services/print-slips";
+import { AddressForm } from "./address-form";
 import { Button } from "./button";
 import { Dialog } from "./dialog";
 import { Banner } from "./status";
@@ -16,6 +17,7 @@ interface SlipsDialogProps {
 /** New passwords, shown this once, and ready to print. */
 export function SlipsDialog({ slips, onClose, otherButtons }: SlipsDialogProps) {
   const { academy } = useProfile();
+  const [isAddressing, setAddressing] = useState(false);
   useEffect(() => discardSlips, []);
   const count = slips.length;
   return (
@@ -43,9 +45,14 @@ export function SlipsDialog({ slips, onClose, otherButtons }: SlipsDialogProps) 
           </div>
         ))}
       </div>
-      {!academy.address && (
-        <Banner>{t`Slips show no address or QR code until you set the public address in Settings.`}</Banner>
-      )}
+      {!academy.address &&
+        (isAddressing ? (
+          <AddressForm />
+        ) : (
+          <Banner action={<Button onClick={() => setAddressing(true)}>{t`Set it now`}</Button>}>
+            {t`Slips show no address or QR code until you set the public address.`}
+          </Banner>
+        ))}
       <div className="form-buttons">
         <Button variant="plain" onClick={onClose}>{t`Close`}</Button>
         {otherButtons}

@@ -15,7 +15,9 @@ export async function listClasses(db: Database, admin: Admin): Promise<ManagedCl
     selectClasses(db, admin)
       .select(({ selectFrom, fn }) =>
         selectFrom("enrolments")
+          .innerJoin("users", "users.id", "enrolments.studentId")
           .select(fn.countAll<number>().as("count"))
+          .where("active", "=", 1)
           .whereRef("classId", "=", "classes.id")
           .where("leftAt", "is", null)
           .as("studentCount"),

@@ -1,11 +1,4 @@
-import {
-  academyDay,
-  addDays,
-  groupBy,
-  recordOf,
-  type AcademyOverview,
-  type Day,
-} from "@english-homework/core";
+import { academyDay, addDays, groupBy, recordOf, type Day } from "@english-homework/core";
 import { UNTIL_FINISHED } from "../assignments/shown-until";
 import { loadWorks } from "../assignments/works";
 import type { Context } from "../context";
@@ -21,20 +14,24 @@ const WEEK_MS = 7 * 86_400_000;
 const mondayOf = (day: Day) => addDays(day, -((new Date(day).getUTCDay() + 6) % 7));
 
 /** The director's view of the week so far. */
-export async function loadOverview({ db, now }: Context, admin: Admin): Promise<AcademyOverview> {
+export async function loadOverview({ db, now }: Context, admin: Admin) {
   const { id: academyId, timeZone } = await requireAcademy(db, admin);
   const to = academyDay(now(), timeZone);
   const from = mondayOf(to);
   const weekAgo = new Date(now().getTime() - WEEK_MS).toISOString();
 
-  const [managed, assignments, waiting] = await Promise.all([
+  const [managed, assignments, waiting, disabled] = await Promise.all([
     listClasses(db, admin),
     loadAssignments(db, academyId, from, to),
     countWaiting(db, academyId),
+    disabledIds(db, academyId),
   ]);
   const classIdOf = new Map(assignments.map(({ id, classId }) => [id, classId]));
   const works = await loadWorks(db, assignments, { timeZone });
-  const worksIn = groupBy(works, ({ assignmentId }) => classIdOf.get(assignmentId));
+  const worksIn = groupBy(
+    works.filter(({ studentId }) => !disabled.has(studentId)),
+    ({ assignmentId }) => classIdOf.get(assignmentId),
+  );
   const classes = managed
     .filter(({ archived }) => !archived)
     .map((group) => ({
@@ -56,6 +53,13 @@ function loadAssignments(db: Database, academyId: string, from: Day, to: Day) {
     .where((row) => row.and({ academyId, withdrawnAt: null }))
     .where((row) => row.between("dueDate", from, to))
     .execute();
+}
+
+/** A leaver who was only disabled would hold their class's figure down for good. */
+async function disabledIds(db: Database, academyId: string): Promise<Set<string>> {
+  const users = db.selectFrom("users").select("id");
+  const rows = await users.where((user) => user.and({ academyId, active: 0 })).execute();
+  return new Set(rows.map(({ id }) => id));
 }
 
 /** Recordings that no teacher has reviewed, by class. */

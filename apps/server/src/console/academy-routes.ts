@@ -11,6 +11,7 @@ import { readLog } from "../admin/read-log";
 import { claimServer } from "../admin/setup";
 import type { Routes } from "../http/routes";
 import { serving } from "../http/serving";
+import { untrustedProxyOf } from "../http/untrusted-proxy";
 import { signInToConsole, startConsoleSession } from "./sign-in";
 
 export const academyRoutes: Routes = async (app, { context }) => {
@@ -53,7 +54,10 @@ export const academyRoutes: Routes = async (app, { context }) => {
 
   serve("PUT /admin/api/academy", ({ admin, body }) => changeAcademy(context, admin, body));
 
-  serve("GET /admin/api/overview", ({ admin }) => loadOverview(context, admin));
+  serve("GET /admin/api/overview", async (request) => ({
+    ...(await loadOverview(context, request.admin)),
+    untrustedProxy: untrustedProxyOf(request),
+  }));
 
   serve("GET /admin/api/log", ({ admin, query }) => readLog(db, admin, query));
 };

@@ -174,8 +174,16 @@ test("the overview counts Monday to today, and names who owes work and has been 
   expect(await seenBy(desk, "/admin/api/overview")).toMatchObject({
     from: "2027-03-08",
     to: "2027-03-10",
-    // Three items of 33: Monday's three for three students, and today's six for four.
-    classes: [{ id: group.id, completion: 9, recordingsWaiting: 1 }],
+    // Three items of 24: Monday's three for two students, and today's six for three.
+    classes: [{ id: group.id, completion: 12, recordingsWaiting: 1, studentCount: 3 }],
+    untrustedProxy: null,
     idleStudents: [{ id: idle.id, classNames: [group.name], lastAnswerAt: null }],
   });
+});
+
+test("the overview names a proxy that the server was not told to trust", async () => {
+  const { accessToken } = await make.admin(await make.academy());
+  const headers = { authorization: `Bearer ${accessToken}`, "x-forwarded-for": "203.0.113.7" };
+  const reply = await fetch(`${server.url}/admin/api/overview`, { headers });
+  expect(await reply.json()).toMatchObject({ untrustedProxy: "127.0.0.1" });
 });

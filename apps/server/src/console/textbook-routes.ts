@@ -1,7 +1,7 @@
 import { writeBlankMarks } from "@english-homework/core";
 import { consoleTextbookEndpoints } from "@english-homework/core/endpoints";
 import { changeItem } from "../admin/textbook/change-item";
-import { loadUnit } from "../admin/textbook/units";
+import { loadUnit, removeUnit } from "../admin/textbook/units";
 import type { Routes } from "../http/routes";
 import { serving } from "../http/serving";
 import { lastBackupAt } from "../installation/server-facts";
@@ -26,6 +26,10 @@ export const textbookRoutes: Routes = async (app, { context }) => {
     });
     return { ...unit, items };
   });
+
+  serve("DELETE /admin/api/units/:id", ({ admin, params }) =>
+    removeUnit(context, admin, params.id),
+  );
 
   serve("PATCH /admin/api/items/:id", ({ admin, params, body }) =>
     changeItem(context, admin, params.id, body),

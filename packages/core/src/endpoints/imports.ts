@@ -89,6 +89,10 @@ export const consoleTextbookEndpoints = {
     }),
   },
   "GET /admin/api/units/:id": { summary: "A unit's items", access, reply: managedUnitSchema },
+  "DELETE /admin/api/units/:id": {
+    summary: "Take a unit out of use. Assigned homework stays",
+    access,
+  },
   "PATCH /admin/api/items/:id": {
     summary: "Correct a word or sentence, in assigned homework too",
     access,

@@ -57,7 +57,7 @@ export const namesSchema = z.object({
 
 export const managedClassSchema = classNameSchema.extend({
   archived: z.boolean(),
-  studentCount: z.int(),
+  studentCount: z.int().describe("Without those whose accounts are disabled."),
   leadTeacher: personNameSchema.nullable(),
   coTeachers: z.array(personNameSchema),
 });
@@ -82,6 +82,12 @@ export const academyOverviewSchema = z.object({
   hasTeacher: z.boolean(),
   hasTextbook: z.boolean(),
   hasHomework: z.boolean(),
+  untrustedProxy: z
+    .string()
+    .nullable()
+    .describe(
+      "The address of a proxy that hid the caller's, because `TRUST_PROXY` doesn't name it.",
+    ),
 });
 export type AcademyOverview = z.infer<typeof academyOverviewSchema>;
 

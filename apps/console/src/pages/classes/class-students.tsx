@@ -7,6 +7,7 @@ import { useDialog } from "../../ui/dialog";
 import { Loaded } from "../../ui/loaded";
 import { Empty, Section } from "../../ui/page";
 import { Row, Rows } from "../../ui/rows";
+import { NewPasswordsDialog } from "../people/account-dialogs";
 import { AddPersonDialog } from "../people/add-person-dialog";
 import { StatusPills } from "../people/person-parts";
 import { EnrolDialog } from "./enrol-dialog";
@@ -59,7 +60,15 @@ export function ClassStudents({ group }: { group: ManagedClass }) {
                   />
                   {t`Whole class`}
                 </label>
-                <LeaveButtons from={group} students={ticked} open={open} />
+                <div className="row">
+                  <LeaveButtons from={group} students={ticked} open={open} />
+                  <Button
+                    disabled={ticked.length === 0}
+                    onClick={() =>
+                      open((close) => <NewPasswordsDialog people={ticked} onClose={close} />)
+                    }
+                  >{t`New slips`}</Button>
+                </div>
               </div>
               <Rows>
                 {students.map((student) => (

@@ -12,12 +12,6 @@ export function ClassTeachers({ group }: { group: ManagedClass }) {
   const { id, leadTeacher, coTeachers } = group;
   const [dialog, open] = useDialog();
   const leadIds = leadTeacher ? [leadTeacher.id] : [];
-  const remove = useAction(async (teacherId: string) => {
-    await call("DELETE /admin/api/classes/:id/co-teachers/:teacherId", {
-      params: { id, teacherId },
-    });
-    return t`Co-teacher removed.`;
-  });
 
   const chooseLead = () =>
     open((close) => (
@@ -67,18 +61,23 @@ export function ClassTeachers({ group }: { group: ManagedClass }) {
             title={fullName(teacher)}
             detail={t`Co-teacher`}
             href={`/people/${teacher.id}`}
-            controls={
-              <Button
-                busy={remove.isPending && remove.variables === teacher.id}
-                onClick={() => remove.mutate(teacher.id)}
-              >
-                {t`Remove`}
-              </Button>
-            }
+            controls={<RemoveCoTeacherButton classId={id} teacherId={teacher.id} />}
           />
         ))}
       </Rows>
       {dialog}
     </Section>
   );
+}
+
+export function RemoveCoTeacherButton({
+  classId,
+  teacherId,
+}: Record<"classId" | "teacherId", string>) {
+  const remove = useAction(async () => {
+    const params = { id: classId, teacherId };
+    await call("DELETE /admin/api/classes/:id/co-teachers/:teacherId", { params });
+    return t`Co-teacher removed.`;
+  });
+  return <Button busy={remove.isPending} onClick={() => remove.mutate()}>{t`Remove`}</Button>;
 }

@@ -18,7 +18,7 @@ export function FirstRows({ rows, columns, fromLine, choices, onChange }: FirstR
           <tr>
             <th scope="col">{t`Line`}</th>
             {columns.map((column, index) => (
-              <th key={index} scope="col">
+              <th key={index} scope="col" data-unused={!column}>
                 <div className="field">
                   <select
                     aria-label={t`Column ${{ number: index + 1 }}`}

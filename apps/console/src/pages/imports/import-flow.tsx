@@ -1,4 +1,4 @@
-import type { ImportReport } from "@english-homework/core";
+import type { ImportReport, Remark } from "@english-homework/core";
 import { plural, t } from "@lingui/core/macro";
 import { useMemo, useState } from "react";
 import { describeFailure } from "../../services/failure-wording";
@@ -37,13 +37,24 @@ export function ImportFlow({ kind, preset, onDone }: ImportFlowProps) {
   // A tick is for one change, so it lapses when the file or the way it is read does.
   const [ticks, setTicks] = useState({ preset, chosen, keys: [] as string[] });
   const confirm = ticks.preset === preset && ticks.chosen === chosen ? ticks.keys.join("\n") : "";
-  const form = useMemo(() => ({ ...chosen, ...preset, confirm }), [chosen, preset, confirm]);
+  const form = useMemo<FormFields>(
+    () => ({ ...chosen, ...preset, confirm }),
+    [chosen, preset, confirm],
+  );
   const { query, isCurrent } = useCheck(kind, form);
   const apply = useSlowWork({
     title: t`Importing`,
     run: (_: void, watcher) => sendImport(kind, form, watcher),
     onDone,
   });
+  // What Korean Excel calls CSV is the commonest file of all.
+  const isUndecoded = (problems: Remark[]) =>
+    !form.encoding && problems.some(({ code }) => code === "wrong_encoding");
+  const readAsKorean = (
+    <Button
+      onClick={() => setChosen({ ...chosen, encoding: "euc-kr" })}
+    >{t`Read it as Korean Excel's CSV`}</Button>
+  );
 
   return (
     <Loaded query={query}>
@@ -63,7 +74,10 @@ export function ImportFlow({ kind, preset, onDone }: ImportFlowProps) {
             </Section>
             {count > 0 && (
               <Section title={plural(count, { one: "# problem", other: "# problems" })}>
-                <Banner tone="danger">{t`Nothing can be imported until these are mended.`}</Banner>
+                <Banner
+                  tone="danger"
+                  action={isUndecoded(problems) && readAsKorean}
+                >{t`Nothing can be imported until these are mended.`}</Banner>
                 <RemarkList remarks={problems} />
               </Section>
             )}

@@ -11,8 +11,7 @@ export const PROBLEMS: Record<ProblemCode, Wording> = {
   file_too_large: ({ megabytes = "" }) => t`The file is larger than ${megabytes} MB. Split it.`,
   too_many_rows: ({ limit = "" }) => t`The file has more than ${limit} rows. Split it.`,
   unknown_encoding: () => t`Choose another encoding.`,
-  wrong_encoding: () =>
-    t`The text isn't in this encoding. For a CSV from Korean Excel, choose Korean under Encoding.`,
+  wrong_encoding: () => t`The text isn't in this encoding. Choose the file's own under Encoding.`,
   bad_workbook: ({ cause = "" }) =>
     t`This can't be read as an .xlsx workbook (${cause}). Copy the table to a new one, with no password.`,
   no_such_sheet: () => t`Choose one of this file's sheets.`,

@@ -7,6 +7,7 @@ import { PROBLEMS, type Wording } from "./problem-wording";
 const NOTES: Record<NoteCode, Wording> = {
   unused_columns: ({ names = "" }) => t`Columns not used: ${names}`,
   unused_sheets: ({ names = "" }) => t`Sheets without the columns, and not used: ${names}`,
+  total_row: () => t`Left out, because it is a total and not a person.`,
   title_from_file: ({ title = "" }) => t`The textbook is called "${title}", after the file.`,
   no_teacher: ({ className = "" }) => t`${className} has no teacher yet.`,
   no_class: ({ who = "" }) => t`${who} is in no class.`,

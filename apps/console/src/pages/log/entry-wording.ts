@@ -32,7 +32,8 @@ const SENTENCES: Record<LogAction, (values: Values) => string> = {
     t`Imported a roster. New accounts: ${newAccounts}, classes: ${newClasses}, enrolments: ${newEnrolments}`,
   textbook_imported: ({ newUnits = "", words = "", sentences = "" }) =>
     t`Imported a textbook. New units: ${newUnits}, words: ${words}, sentences: ${sentences}`,
-  track_imported: ({ unit = "", clips = "" }) => t`Imported the track of ${unit}. Clips: ${clips}`,
+  track_imported: ({ unit = "", clips = "" }) => t`Added audio to ${unit}. Clips: ${clips}`,
+  unit_removed: ({ unit = "", textbook = "" }) => t`Removed ${unit} from ${textbook}`,
   item_edited: ({ unit = "", english = "" }) => t`Edited "${english}" in ${unit}`,
 };
 

@@ -34,6 +34,11 @@ export function OverviewPage() {
       <Loaded query={useRead("GET /admin/api/overview")}>
         {(overview) => (
           <>
+            {overview.untrustedProxy && (
+              <Banner tone="warning">
+                {t`Everyone seems to sign in from one address, so one person's wrong passwords can hold up the rest. Ask whoever runs your server to set TRUST_PROXY=${{ address: overview.untrustedProxy }}, and to have the proxy send X-Forwarded-For.`}
+              </Banner>
+            )}
             <FirstSteps overview={overview} />
             {overview.hasHomework && (
               <>

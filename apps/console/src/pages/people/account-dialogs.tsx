@@ -1,8 +1,10 @@
 import { fullName, MAX_NAME_LENGTH, type Person } from "@english-homework/core";
+import type { Slip } from "@english-homework/core/slips";
 import { t } from "@lingui/core/macro";
 import { useState } from "react";
 import { useLocation } from "wouter";
 import { call } from "../../services/api";
+import { formatList } from "../../services/wording";
 import { FormDialog } from "../../ui/dialog";
 import { TextField } from "../../ui/fields";
 import { SlipsDialog } from "../../ui/slips-dialog";
@@ -30,20 +32,36 @@ export function RenameDialog({ person, onClose }: PersonDialogProps) {
 }
 
 export function ResetPasswordDialog({ person, onClose }: PersonDialogProps) {
-  const [password, setPassword] = useState<string>();
-  if (password) return <SlipsDialog slips={[slipOf(person, password)]} onClose={onClose} />;
-  const params = { id: person.id };
+  return <NewPasswordsDialog people={[person]} onClose={onClose} />;
+}
+
+/** If it fails part way, trying again goes on with the rest, and Cancel shows the slips so far. */
+export function NewPasswordsDialog({ people, onClose }: { people: Person[]; onClose(): void }) {
+  const [slips, setSlips] = useState<Slip[]>([]);
+  const [isDone, setDone] = useState(false);
+  if (isDone) return <SlipsDialog slips={slips} onClose={onClose} />;
+  const names = formatList(people.map(fullName));
+  const count = people.length;
   return (
     <FormDialog
-      title={t`Reset the password of ${{ name: fullName(person) }}?`}
-      initial={{}}
-      submit={async () =>
-        setPassword((await call("POST /admin/api/people/:id/reset-password", { params })).password)
+      title={
+        count === 1
+          ? t`Reset the password of ${{ name: names }}?`
+          : t`Reset the passwords of ${count} students?`
       }
+      initial={{}}
+      submit={async () => {
+        for (const person of people.slice(slips.length)) {
+          const params = { id: person.id };
+          const { password } = await call("POST /admin/api/people/:id/reset-password", { params });
+          setSlips((earlier) => [...earlier, slipOf(person, password)]);
+        }
+      }}
       submitLabel={t`Reset password`}
-      onDone={undefined}
-      onClose={onClose}
+      onDone={() => setDone(true)}
+      onClose={slips.length > 0 ? () => setDone(true) : onClose}
     >
+      {count > 1 && <p className="secondary">{names}</p>}
       <p>{t`The old password stops working, and they are signed out everywhere. You get a new one to print.`}</p>
     </FormDialog>
   );

@@ -18,8 +18,9 @@ import {
   ResetPasswordDialog,
   type PersonDialogProps,
 } from "./account-dialogs";
-import { PersonClasses } from "./person-classes";
 import { StatusPills } from "./person-parts";
+import { StudentClasses } from "./student-classes";
+import { TeacherClasses } from "./teacher-classes";
 
 export function PersonPage() {
   const { id } = useParams<{ id: string }>();
@@ -81,7 +82,8 @@ function PersonDetails({ person }: { person: Person }) {
           {t`Asked to be erased on ${{ moment: formatMoment(deletionRequestedAt, academy.timeZone) }}.`}
         </Banner>
       )}
-      {person.role !== "admin" && <PersonClasses person={person} />}
+      {person.role === "student" && <StudentClasses person={person} />}
+      {person.role === "teacher" && <TeacherClasses person={person} />}
       {id !== ownId && (
         <Section title={t`Account`}>
           <Rows>

@@ -6,21 +6,16 @@ import { Section } from "../../ui/page";
 import { Row, Rows } from "../../ui/rows";
 import { JoinClassDialog, LeaveButtons } from "../classes/student-dialogs";
 
-export function PersonClasses({ person }: { person: Person }) {
+export function StudentClasses({ person }: { person: Person }) {
   const [dialog, open] = useDialog();
-  const isStudent = person.role === "student";
   const join = () => open((close) => <JoinClassDialog student={person} onClose={close} />);
   return (
     <Section
       title={t`Classes`}
-      actions={isStudent && <Button icon="add" onClick={join}>{t`Add to a class`}</Button>}
+      actions={<Button icon="add" onClick={join}>{t`Add to a class`}</Button>}
     >
       {person.classes.length === 0 && (
-        <p className="secondary">
-          {isStudent
-            ? t`In no class, so they get no homework.`
-            : t`Teaches no class. Open a class to give it to them.`}
-        </p>
+        <p className="secondary">{t`In no class, so they get no homework.`}</p>
       )}
       <Rows>
         {person.classes.map((from) => (
@@ -28,7 +23,7 @@ export function PersonClasses({ person }: { person: Person }) {
             key={from.id}
             title={from.name}
             href={`/classes/${from.id}`}
-            controls={isStudent && <LeaveButtons from={from} students={[person]} open={open} />}
+            controls={<LeaveButtons from={from} students={[person]} open={open} />}
           />
         ))}
       </Rows>

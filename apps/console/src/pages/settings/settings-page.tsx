@@ -2,6 +2,7 @@ import { MAX_NAME_LENGTH, MAX_PASSWORD_LENGTH } from "@english-homework/core";
 import { t } from "@lingui/core/macro";
 import { useProfile } from "../../hooks/use-server";
 import { call } from "../../services/api";
+import { AddressField } from "../../ui/address-form";
 import { TextField } from "../../ui/fields";
 import { Form } from "../../ui/form";
 import { Page, Section } from "../../ui/page";
@@ -30,7 +31,7 @@ export function SettingsPage() {
 }
 
 function AcademyForm() {
-  const { name, publicUrl, address } = useProfile().academy;
+  const { name, publicUrl } = useProfile().academy;
   return (
     <Form
       initial={{ name, publicUrl: publicUrl ?? "" }}
@@ -39,19 +40,7 @@ function AcademyForm() {
       fieldFor={{ bad_name: "name", bad_address: "publicUrl" }}
     >
       <TextField name="name" label={t`Academy's name`} maxLength={MAX_NAME_LENGTH} />
-      <TextField
-        name="publicUrl"
-        label={t`Public address`}
-        hint={
-          address
-            ? t`Slips show ${address} and its QR code.`
-            : t`Where families open the app. Slips show it, with its QR code.`
-        }
-        placeholder={address ?? "https://"}
-        inputMode="url"
-        maxLength={300}
-        optional
-      />
+      <AddressField optional />
     </Form>
   );
 }

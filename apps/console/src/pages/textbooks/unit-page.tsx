@@ -20,6 +20,7 @@ import { ClipReview } from "./clip-review";
 import { ItemDialog } from "./item-dialog";
 import { matchClips, type Clip } from "./match-clips";
 import { PlayButton } from "./play-button";
+import { RemoveUnitDialog } from "./remove-unit-dialog";
 
 export function UnitPage() {
   const { id } = useParams<{ id: string }>();
@@ -100,6 +101,13 @@ function UnitDetails({ unit }: { unit: ManagedUnit }) {
       {cutting.error && <Banner tone="danger">{describeFailure(cutting.error)}</Banner>}
       {list("word", t`Words`)}
       {list("sentence", t`Sentences`)}
+      <div className="row">
+        <Button
+          variant="danger"
+          icon="trash-outline"
+          onClick={() => open((close) => <RemoveUnitDialog unit={unit} onClose={close} />)}
+        >{t`Remove this unit`}</Button>
+      </div>
       {dialog}
       {cutting.dialog}
     </Page>

@@ -57,14 +57,17 @@ async function runRoster(context: Context, file: string, options: RosterOptions)
   const path = options.dryRun ? undefined : options.sheet;
   // Opened first: once the accounts exist, their passwords can't be shown again.
   const slipsFile = path === undefined ? undefined : await createPrivateFile(path);
-  let written = false;
+  let [printed, written] = [false, false];
   try {
     const table = await localTable(file);
     const report = await importRoster(context, admin, table, {
       ...options,
       given: { role: options.role, class: options.class },
       classPolicy: options.matchClasses ? "match" : options.keepClasses ? "keep" : "ask",
-      handOver: (slips) => printCsv(writeCsv(["loginId", "name", "class", "password"], slips)),
+      async handOver(slips) {
+        await printCsv(writeCsv(["loginId", "name", "class", "password"], slips));
+        printed = true;
+      },
     });
     const { issued, counts } = report;
     const amounts = [
@@ -74,7 +77,7 @@ async function runRoster(context: Context, file: string, options: RosterOptions)
       plural(counts.newEnrolments, "new enrolment"),
     ];
     const message = conclusion(file, amounts, report, options.dryRun);
-    if (issued.length === 0) return console.log(message);
+    if (!printed) return console.log(message);
 
     console.error(`${message}\nThe new passwords are shown only this once.`);
     const address = publicAddressOf(academy, context.settings);

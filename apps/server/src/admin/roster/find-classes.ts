@@ -19,7 +19,7 @@ export interface ClassPlan {
 }
 
 /** One class's name. A comma in parentheses, as in `Maple (Mon, Wed)`, is part of it. */
-const CLASS_NAME = /(?:[(（][^()（）]*[)）]|[^,，、])+/g;
+const CLASS_NAME = /(?:[(（][^()（）]*[)）]|[^,，、;])+/g;
 
 /** The academy's classes and the file's new ones, and which of them each person is listed in. */
 export async function findClasses(

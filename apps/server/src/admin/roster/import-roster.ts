@@ -38,8 +38,8 @@ export async function importRoster(
     if (secret) return secret;
     throw changedMeanwhile();
   };
-  const slipsOf = ({ newcomers }: RosterPlan) =>
-    newcomers
+  const slipsOf = (people: RosterPlan["newcomers"]) =>
+    people
       .filter((person) => !person.password)
       .map((person): Slip => {
         const { loginId, name } = person.rows[0];
@@ -57,7 +57,7 @@ export async function importRoster(
       { action: "roster_imported", counts: plan.report.counts },
     ],
     async beforeAccepting(plan) {
-      const issued = slipsOf(plan);
+      const issued = slipsOf(plan.newcomers);
       if (handedOver && !isDeepStrictEqual(handedOver, issued)) throw changedMeanwhile();
       if (handedOver || issued.length === 0) return;
       await options.handOver?.(issued);
@@ -65,7 +65,9 @@ export async function importRoster(
     },
     onProgress: secrets.size > 0 ? undefined : options.onProgress,
   });
-  return { ...written.report, issued: slipsOf(written) };
+  // Nobody hands a slip to a child who has left.
+  const present = written.newcomers.filter(({ status }) => status !== "disabled");
+  return { ...written.report, issued: slipsOf(present) };
 }
 
 /** Every change to people and classes is logged. */

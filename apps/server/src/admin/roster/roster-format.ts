@@ -9,20 +9,28 @@ import { synonyms } from "../spreadsheets/grid";
 import type { Placed } from "../spreadsheets/read-table";
 import type { TableFormat } from "../spreadsheets/table-format";
 
+const TEACHER_HEADINGS = "teacher teacherName 강사 강사명 교사 교사명 선생님";
+const OF_STUDENT = /student|학생|원생|학번/i;
+
 const HEADINGS = synonyms<RosterColumn>({
-  loginId:
-    "id username userId login studentId 아이디 로그인아이디 로그인ID 학생아이디 학생ID 학번 계정",
-  name: "fullName displayName student studentName 이름 성명 한글이름 학생 학생명 학생이름 원생 원생명",
+  loginId: `id username userId login studentId 아이디 로그인아이디 로그인ID 학생아이디 학생ID
+ 학번 계정 원생아이디 원생ID`,
+  name: `fullName displayName student studentName 이름 성명 성함 한글이름 학생 학생명 학생이름
+    학생성명 원생 원생명 원생이름 ${TEACHER_HEADINGS}`,
   englishName: "영어이름 영문이름 영어명 영문명 이름영어 이름영문",
   role: "역할 구분 권한 신분",
-  class: "classes className 반 반명 반이름 학급 클래스 수강반 소속반",
+  class: "classes className 반 반명 반이름 학급 클래스 수강반 소속반 담당반 담당학급 배정반",
   password: "pw 비밀번호 비번 암호 패스워드 초기비밀번호",
   status: "상태 재원상태 재원여부 등록상태 재원구분",
 });
 
+const OF_TEACHER = synonyms({ teacher: TEACHER_HEADINGS });
+const TOTAL =
+  /^(?:합 ?계|총 ?계|소 ?계|총 ?(?:인원|원)|Total|TOTAL|총 ?\d+ ?명)(?: ?:? ?\d+ ?명?|:)?$/;
+
 const ROLES = synonyms({
   student: "학생 원생 수강생 재원생",
-  teacher: "instructor 교사 선생님 선생 강사 담임 원어민",
+  teacher: "instructor 교사 선생님 선생 강사 담임 원어민 원어민강사 원어민교사 담임교사",
 });
 
 // `erased` is as `list users` writes it, so that its output never brings a closed account back.
@@ -36,6 +44,8 @@ const STATUSES = synonyms({
 
 /** What exports write where they hide a password, and people where there is none. */
 const NO_PASSWORD = /^(?:[*＊•●]+|[-–—]+)$/;
+
+const NO_CLASS = /^(?:[-–—－]|없음|미정|미배정|N\/A)$/;
 
 function passwordOf(cells: Cells<RosterColumn>): string {
   const password = cells.raw("password");
@@ -54,7 +64,7 @@ function readRow(cells: Cells<RosterColumn>) {
   const role = cells.oneOf("role", ROLES);
   const rest = {
     englishName: cells.text("englishName", MAX_NAME_LENGTH),
-    class: cells.text("class", MAX_NAME_LENGTH),
+    class: cells.text("class", MAX_NAME_LENGTH).replace(NO_CLASS, ""),
     password: passwordOf(cells),
     status: cells.oneOf("status", STATUSES),
   };
@@ -68,9 +78,18 @@ export const rosterFormat: TableFormat<Read> = {
   headings: HEADINGS,
   required: ["loginId", "name", "role", "class"],
   prose: ["name", "class"],
+  // In a list of students, a teacher's name is not the row's own.
+  arrange(columns, headings) {
+    const isTeacher = (at: number) => OF_TEACHER.find(headings[at]?.replace(/[(（].*/s, "") ?? "");
+    const hasOwn =
+      headings.some((text) => OF_STUDENT.test(text)) ||
+      columns.some((column, at) => column === "name" && !isTeacher(at));
+    return columns.map((column, at) => (hasOwn && isTeacher(at) ? "" : column));
+  },
+  isTotal: (cells) => TOTAL.test(cells.find(Boolean) ?? "") && !cells.some(ROLES.find),
   evident(headingsOf): Record<string, string> {
     const headings = [...headingsOf("name"), ...headingsOf("loginId")];
-    return headings.some((text) => /student|학생|원생|학번/i.test(text)) ? { role: "student" } : {};
+    return headings.some((text) => OF_STUDENT.test(text)) ? { role: "student" } : {};
   },
   read: readRow,
 };

@@ -18,7 +18,9 @@ const timeout = (seconds + 60) * 1000;
 const PIECES = [
   ...`, ; " "" ' [ ] ［ ( ) ( ) （ / | * ? . ! - _ = ~ : 0 42 $5 p.m. Ms. A: B: I tea that (that) (to)
     [tea] 사과 학생 퇴원 student word sentence <b> </b> <br> &amp; &#0; &#xD800; &#x1b; &lt; &#91; &nbsp;
-    {{c1:: }} :: [sound: [sound:a.mp3] __proto__ constructor #REF! 😀 é ＡＢ ́`.split(/\s+/),
+    {{c1:: }} :: [sound: [sound:a.mp3] __proto__ constructor #REF! 〃 1. ① [ǽ] (n.) 합계 😀 é ＡＢ ́`.split(
+    /\s+/,
+  ),
   ...[" ", " ", " ", " / ", ". ", "\t", "\n", "\r", "\0", "\u200B", "\u001B[1m", "\uFEFF"],
 ];
 const cell = fc.array(fc.constantFrom(...PIECES), { maxLength: 8 }).map((parts) => parts.join(""));
@@ -102,6 +104,29 @@ test("a damaged workbook gives items or a refusal", { timeout }, async () => {
     const bytes = zipSync({ ...parts, [path]: Buffer.concat(spoilt) }, { level: 0 });
     const items = await rowsOf("a.xlsx", bytes, textbookFormat, { given: {} });
     items.forEach(expectSoundItem);
+  });
+  await fc.assert(property, { ...runs, numRuns: runs.numRuns / 5 });
+});
+
+test("any paste gives sound items or a refusal", { timeout }, async () => {
+  const likely = fc.oneof(cell, fc.constantFrom("tea", "차", "I like tea.", "뜻", "", "1"));
+  const pasted = fc.array(fc.array(likely, { maxLength: 5 }), { maxLength: 6 });
+  const assumedColumns = "english,translation,example,exampleTranslation";
+  const property = fc.asyncProperty(pasted, async (rows) => {
+    const text = rows.map((cells) => cells.join("\t")).join("\r\n");
+    (await rowsOf("pasted.tsv", text, textbookFormat, { assumedColumns })).forEach(expectSoundItem);
+  });
+  await fc.assert(property, runs);
+});
+
+test("any workbook of people gives people or a refusal", { timeout }, async () => {
+  const value = fc.oneof(cell, fc.integer(), fc.double({ noNaN: true, noDefaultInfinity: true }));
+  const rows = fc.array(fc.array(value, { maxLength: 4 }), { maxLength: 6 });
+  const property = fc.asyncProperty(rows, async (body) => {
+    const bytes = workbook({ A: [["아이디", "이름", "반", "영어 이름"], ...body] });
+    for (const { loginId, name } of await rowsOf("a.xlsx", bytes, rosterFormat)) {
+      [loginId, name].forEach(expectCleanText);
+    }
   });
   await fc.assert(property, { ...runs, numRuns: runs.numRuns / 5 });
 });

@@ -1,14 +1,14 @@
 import { extname } from "node:path";
 import { sumOf, type Remark, type TableLayout } from "@english-homework/core";
 import { cellValue } from "./cell-text";
-import { Cells, quoted } from "./cells";
+import { quoted } from "./cells";
 import { chooseSheets, type UnderstoodSheet } from "./choose-sheets";
-import { keyword, textsOf, type Fault, type GridRow, type Sheet } from "./grid";
+import { keyword, textsOf, type GridRow, type Sheet } from "./grid";
 import { MAX_FILE_BYTES, MAX_ROWS, MEGABYTE } from "./limits";
-import { Problems } from "./problems";
+import { Problems, remarkAt } from "./problems";
 import { readDelimited } from "./read-delimited";
 import { readWorkbook } from "./read-workbook";
-import { shapeChecker } from "./row-shape";
+import { rowReader } from "./row-reader";
 import type { TableFile, TableFormat, TableOptions } from "./table-format";
 
 export type { TableFile };
@@ -70,9 +70,13 @@ export async function readTable<Row>(
     const read = rowReader(sheet, format);
     for (const row of body) {
       const place = { line: row.line, sheet: name };
+      if (format.isTotal?.(textsOf(row).map(cellValue))) {
+        notes.push(remarkAt(place, "total_row"));
+        continue;
+      }
       const { found, faults } = read(row);
       for (const { code, values } of faults) problems.add(place, code, values);
-      for (const each of found) rows.push({ ...each, ...place, order: rows.length });
+      for (const each of found) rows.push({ order: rows.length, ...place, ...each });
     }
   }
   return { rows, problems, notes: [...notes, ...unusedColumns(sheets)] };
@@ -107,25 +111,6 @@ function bodyOf({ rows, header, fromLine }: UnderstoodSheet): GridRow[] {
   return rows.filter(
     (row) => row.line >= fromLine && (row.fault || !(isBlank(row) || isHeader(row))),
   );
-}
-
-function rowReader<Row>(sheet: UnderstoodSheet, format: TableFormat<Row>) {
-  const checkShape = sheet.separator ? shapeChecker(sheet, format, sheet.separator) : undefined;
-  const used = [...sheet.names.entries()].filter(([, column]) => column);
-  return (row: GridRow): { found: Row[]; faults: Fault[] } => {
-    const shapeFault = row.fault ?? checkShape?.(row);
-    const faults = shapeFault ? [shapeFault] : [];
-    const values = { ...sheet.given };
-    for (const [index, column] of used) {
-      const cell = row.cells[index] ?? "";
-      if (typeof cell === "string") values[column] = cellValue(cell) || (values[column] ?? "");
-      else faults.push({ code: cell.code, values: { ...cell.values, column } });
-    }
-    if (faults.length > 0) return { found: [], faults };
-    const cells = new Cells(values);
-    const found = format.read(cells);
-    return { found: cells.faults.length > 0 ? [] : found, faults: cells.faults };
-  };
 }
 
 function unusedColumns(sheets: UnderstoodSheet[]): Remark[] {

@@ -89,6 +89,7 @@ const PROBLEMS: Record<ProblemCode, Wording> = {
 const NOTES: Record<NoteCode, Wording> = {
   unused_columns: (v) => `Columns not used: ${v.names}.`,
   unused_sheets: (v) => `Worksheets without the columns, and not used: ${v.names}.`,
+  total_row: () => "left out, because it is a total and not a person",
   title_from_file: (v) => `The textbook is called "${v.title}", after the file. See --textbook.`,
   no_teacher: (v) => `${v.className} has no teacher. Give it one with set-teacher.`,
   no_class: (v) => `${v.who} is in no class.`,

@@ -32,6 +32,8 @@ export interface TableFormat<Row> {
   evident(headingsOf: (column: string) => string[], columns: string[]): Record<string, string>;
   /** Where each sheet is a part of a whole: the columns that the sheet's and the file's name fill. */
   parts?: { sheet: string; file: string };
+  /** Whether a row only sums up those above it. */
+  isTotal?(cells: string[]): boolean;
   /** What one row gives. It counts only if reading it found no fault. */
   read(cells: Cells): Row[];
 }

@@ -1,3 +1,4 @@
+import { setTimeout } from "node:timers/promises";
 import { afterAll, beforeAll, beforeEach, describe, expect, test } from "vitest";
 import { rowsOf, runAdmin } from "../../../test/support/admin/admin-console";
 import { startTestServer } from "../../../test/support/test-server";
@@ -62,7 +63,7 @@ test("a teacher sees a long book whole or not at all, while it is written and re
     let isDone = false;
     const importing = importTextbook(server.context, desk, book(word), {});
     void importing.finally(() => (isDone = true));
-    while (!isDone) seen.add(await wordsSeenByTeacher());
+    while (!isDone) seen.add(await setTimeout(20).then(wordsSeenByTeacher));
     seen.add(await wordsSeenByTeacher());
   }
   expect([...seen].filter(Boolean)).toEqual([2400]);

@@ -3,6 +3,7 @@
 // then on the import will finish, whatever becomes of this process. They are then applied in short
 // turns, while staff wait (`untilImported`). A student sees only what one step changes for them.
 import { randomUUID } from "node:crypto";
+import { setTimeout } from "node:timers/promises";
 import type { Context } from "../../context";
 import { isPostgres, type Database } from "../../db/database";
 import { requireAcademy } from "../academies";
@@ -14,6 +15,8 @@ import { applyStep, type Step } from "./steps";
 
 /** So few fit in one transaction. */
 const SHORT_STEPS = 6;
+/** For the requests that began before an import was accepted, and so did not wait for it. */
+const UNDER_WAY_MS = 100;
 /** A plan is made outside any transaction, so someone else's change can outdate it. */
 const TRIES = 4;
 
@@ -103,6 +106,7 @@ async function writeInTurns(
     await dropImport(context, importId).catch(() => undefined);
     throw error;
   }
+  await setTimeout(UNDER_WAY_MS);
   await applyImport(context, importId, count).catch((cause: Error) => {
     const message = `${cause.message}. The import is stored, and finishes as soon as it can.`;
     throw new AdminError(message, { cause });

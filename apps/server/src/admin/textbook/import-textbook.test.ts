@@ -158,6 +158,20 @@ test("brackets make a sentence in a column of words, but not of a row that is ty
   expect(rowsOf(await list("items")).map(({ type }) => type)).toEqual(["sentence", "word"]);
 });
 
+test("a removed unit can't be assigned, stays in its homework, and comes back by import", async () => {
+  await importRows(BOOK);
+  const homework = await assignFirstUnit(["vocab"]);
+  const { words } = await homework();
+  const desk = await server.make.admin(academy);
+  await server.call(desk, "DELETE", `/admin/api/units/${words[0].unitId}`);
+  const [{ units }] = (await server.call(teacher, "GET", "/textbooks")).body;
+  expect(units.map(({ title }) => title)).toEqual(["Animals"]);
+  expect((await homework()).words).toEqual(words);
+
+  expect((await importRows(BOOK)).stdout).toContain("1 new unit, 1 new word, 3 new sentences");
+  expect((await (await assignFirstUnit(["vocab"]))()).words).toEqual(words);
+});
+
 test("a dry run shows each sentence with its blanks", async () => {
   const { stdout } = await importRows(["B,U,sentence,I have to [must] go.,뜻"], "--dry-run");
   expect(stdout).toContain("New sentence in U: I have to [must] go. / 뜻");

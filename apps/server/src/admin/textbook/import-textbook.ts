@@ -48,7 +48,7 @@ export async function importTextbook(
   return { counts, changes, notes: [...table.notes, ...plan.notes, ...outdated] };
 }
 
-/** Changes with an import, a correction or a new sound. */
+/** Changes with an import, a correction, a new sound or a removal. */
 async function textbooksVersion(db: Database, { academyId }: Admin): Promise<string> {
   const imports = await db
     .selectFrom("adminLog")

@@ -63,3 +63,15 @@ export function withWordAsBlank(example: string, word: string): string {
   const ending = word.length > 2 ? "(?:s|es|d|ed|ing)?" : "";
   return example.replace(new RegExp(`(?<=^| )${word}${ending}(?=[,.?!]*(?: |$))`, "i"), "[$&]");
 }
+
+const LIST_MARK = /^(?:\d{1,3}[.)] |\(\d{1,3}\) ?|[①-⑳•] ?)(?=["'“‘[(]?[A-Za-z])/;
+const PHONETICS = / ?[[/](?=[^[\]/]*[əæǽɑɔʌɛɜɪʊθðʃʒŋːˈˌ])[^[\]/]+[\]/]$/;
+const PART_OF_SPEECH = / \((?:n|v|vi|vt|adj|adv|prep|conj|pron|phr|[명동형부])\.?\)$/;
+
+/** Without the number, phonetics and part of speech that a book prints beside the English. */
+export function withoutLabels(english: string): string {
+  return [LIST_MARK, PART_OF_SPEECH, PHONETICS, PART_OF_SPEECH].reduce(
+    (text, label) => text.replace(label, "") || text,
+    english,
+  );
+}

@@ -11,7 +11,7 @@ import { OTHER_SCRIPT } from "../spreadsheets/cell-text";
 import { quoted, type Cells } from "../spreadsheets/cells";
 import { synonyms } from "../spreadsheets/grid";
 import { withoutMarkup } from "./markup";
-import { readingsOf, withWordAsBlank } from "./notation";
+import { readingsOf, withoutLabels, withWordAsBlank } from "./notation";
 import { sayAsFault } from "./say-as";
 
 type Row = Cells<TextbookColumn>;
@@ -43,6 +43,11 @@ function plainText(cells: Row, column: TextbookColumn, clozes: "blanks" | "plain
       ? { text: raw, sound: undefined }
       : withoutMarkup(raw, clozes);
   return { text: cells.required(column, MAX_ITEM_LENGTH, text), sound };
+}
+
+function englishText(cells: Row, column: TextbookColumn, clozes: "blanks" | "plain") {
+  const { text, sound } = plainText(cells, column, clozes);
+  return { text: withoutLabels(text), sound };
 }
 
 function isEnglish(cells: Row, column: TextbookColumn, english: string, translation: string) {
@@ -92,7 +97,7 @@ export interface TypeHint {
 
 function readItem(cells: Row, { headed, infer }: TypeHint) {
   const stated = cells.oneOf("type", KINDS);
-  const english = plainText(cells, "english", (stated ?? headed) === "word" ? "plain" : "blanks");
+  const english = englishText(cells, "english", (stated ?? headed) === "word" ? "plain" : "blanks");
   const translation = plainText(cells, "translation", "plain");
   const others = cells.text("alternatives", MAX_ALTERNATIVES * MAX_ITEM_LENGTH).split(/[|｜]/);
   const sayAs = cells.has("sayAs") ? cells.text("sayAs", MAX_ITEM_LENGTH) : undefined;
@@ -119,7 +124,7 @@ function readItem(cells: Row, { headed, infer }: TypeHint) {
 }
 
 function readExample(cells: Row, word: string) {
-  const example = plainText(cells, "example", "blanks");
+  const example = englishText(cells, "example", "blanks");
   const { text: translation } = plainText(cells, "exampleTranslation", "plain");
   if (!example.text || !isEnglish(cells, "example", example.text, translation)) return;
   const text = readSentence(cells, "example", withWordAsBlank(example.text, word), []);

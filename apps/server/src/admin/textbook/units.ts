@@ -1,6 +1,8 @@
+import type { Context } from "../../context";
 import type { Database } from "../../db/database";
+import { raiseKeyVersion } from "../../textbooks/key-version";
 import { Refusal } from "../admin-error";
-import type { Admin } from "../admin-log";
+import { loggedTransaction, type Admin } from "../admin-log";
 
 export function requireUnit(db: Database, { academyId }: Admin, unitId: string) {
   return db
@@ -22,4 +24,18 @@ export async function loadUnit(db: Database, admin: Admin, unitId: string) {
     .orderBy("position")
     .execute();
   return { ...unit, items };
+}
+
+/** Retires its items, which assigned homework keeps and another import can bring back. */
+export function removeUnit(context: Context, admin: Admin, unitId: string) {
+  return loggedTransaction(context, admin, async (trx, log) => {
+    const { title, textbook } = await requireUnit(trx, admin, unitId);
+    await raiseKeyVersion(trx, unitId);
+    const { numUpdatedRows } = await trx
+      .updateTable("items")
+      .set({ retired: 1 })
+      .where((item) => item.and({ unitId, retired: 0 }))
+      .executeTakeFirstOrThrow();
+    if (numUpdatedRows > 0) await log("unit_removed", { unit: title, textbook });
+  });
 }

@@ -15,6 +15,9 @@ const clip: Example = ({ unit, word, audio }) => ({
   body: { clips: audio, itemIds: word.id },
 });
 const ownUnit: Example = ({ unit }) => ({ params: { id: unit.id } });
+const spareUnit: Example = async ({ server, people }) => ({
+  params: { id: (await server.make.unit({ id: people.owner.academyId })).id },
+});
 const change: Example = ({ word }) => ({ params: { id: word.id }, body: { sayAs: "word" } });
 
 // prettier-ignore
@@ -24,6 +27,7 @@ export const rows: AccessRows = {
   "POST /admin/api/imports/textbook": forAdmins([200, 200], textbook),
   "GET /admin/api/textbooks":         forAdmins([200, 200], plain),
   "GET /admin/api/units/:id":         forAdmins([200, 404], ownUnit),
+  "DELETE /admin/api/units/:id":      forAdmins([204, 404], spareUnit),
   "POST /admin/api/units/:id/cuts":   forAdmins([422, 404], track),
   "POST /admin/api/units/:id/clips":  forAdmins([200, 404], clip),
   "PATCH /admin/api/items/:id":       forAdmins([204, 404], change),
