@@ -5,7 +5,7 @@ import type { Fault, GridRow } from "./grid";
 import { shapeChecker } from "./row-shape";
 import type { TableFormat } from "./table-format";
 
-const DITTO = /^(?:[〃″"”]|위와 ?같음)$/;
+const DITTO = /^(?:〃|위와 ?같음)$/;
 const DASH = /^[-–—－]$/;
 
 /** Makes the reader of a sheet's rows, which takes them in order. */

@@ -102,8 +102,8 @@ function planUnits(
   return [...inFile].map(([key, unitRows]: [string, Group<TextbookRow>], index) => {
     const before = stored.get(key)?.[0];
     const position = isWholeBook ? index + 1 : (before?.position ?? ++lastPosition);
-    const fresh = { id: randomUUID(), textbookId, title: unitRows[0].unit, keyVersion: 0 };
-    const unit = { ...(before ?? fresh), position };
+    const { id = randomUUID(), title = unitRows[0].unit, keyVersion = 0 } = before ?? {};
+    const unit = { id, textbookId, title, keyVersion, position };
     if (!before) plan.newUnits.push(unit);
     else if (before.position !== position) plan.movedUnits.push(unit);
     return { unit, before, unitRows };
