@@ -112,6 +112,10 @@ test("a teacher works through flagged compositions, removes an acceptance and fi
   // The second half of a double tap lands on the next card, and must judge nothing.
   await accept(flagged.first()).dblclick({ delay: 60 });
   await expect(flagged).toHaveText([/Tea green/, /I like green/]);
+  await press(desk, "Keep these 2 as wrong");
+  await expect(desk.getByText("No compositions to check")).toBeVisible();
+  await press(desk, "Undo");
+  await expect(flagged).toHaveText([/Tea green/, /I like green/]);
   await flagged.first().getByRole("button", { name: "Keep as wrong" }).click();
   await expect(flagged).toHaveText([/I like green/]);
 
@@ -135,6 +139,10 @@ test("a teacher works through flagged compositions, removes an acceptance and fi
   await answerItem(phone, VALID);
   await expect(feedback(phone)).toContainText("Correct");
 
+  // Accepted in two assignments, it is listed once and removed from both.
+  const again = { activityType: "composition", itemId: unit.sentences[0].id, answer: VALID };
+  const second = await assign({ activityTypes: ["composition"] });
+  await server.call(teacher, "POST", `/assignments/${second.id}/accepted-answers`, again);
   await button(desk, "Back").click();
   await press(desk, "Accepted answers");
   await expect(shown(desk, "accepted-answer")).toHaveText([

@@ -15,6 +15,13 @@ const LISTS_OF_WRONG_ANSWERS: Route[] = [
 
 /** Accepts an answer or keeps it as wrong, in each assignment where it was given, and offers Undo. */
 export function useJudge(judgement: Judgement, answer: JudgedAnswer, assignmentIds: string[]) {
+  return useJudgeAll(judgement, [{ answer, assignmentIds }]);
+}
+
+export function useJudgeAll(
+  judgement: Judgement,
+  answers: { answer: JudgedAnswer; assignmentIds: string[] }[],
+) {
   const { api, live, queries } = useSession();
 
   // Live events bring the rest. These lists can't wait their turn behind a busy class's.
@@ -26,7 +33,12 @@ export function useJudge(judgement: Judgement, answer: JudgedAnswer, assignmentI
   }
 
   async function judge() {
-    const undo = await judgeAnswer(api, judgement, answer, assignmentIds);
+    const undos = await Promise.all(
+      answers.map(({ answer, assignmentIds }) =>
+        judgeAnswer(api, judgement, answer, assignmentIds),
+      ),
+    );
+    const undo = () => Promise.all(undos.map((undoOne) => undoOne()));
     const message = judgement === "accepted" ? t`Accepted. Scores are updated.` : t`Kept as wrong`;
     showUndoToast(message, () => undo().finally(() => void refetchLists()));
   }

@@ -1,5 +1,5 @@
 import { plural, t } from "@lingui/core/macro";
-import { FlaggedCard } from "@/components/corrections/flagged-card";
+import { FlaggedCard, KeepAllButton } from "@/components/corrections/flagged-card";
 import { EmptyState } from "@/components/shared/empty-state";
 import { FetchedView } from "@/components/shared/fetched-view";
 import { Screen } from "@/components/ui/screen";
@@ -38,6 +38,7 @@ export function FlaggedScreen() {
                   names={names}
                 />
               ))}
+              {answers.length > 1 && <KeepAllButton answers={answers} />}
               {total > answers.length && (
                 <Text variant="caption" className="text-center">
                   {plural(

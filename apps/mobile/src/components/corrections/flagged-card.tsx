@@ -6,15 +6,33 @@ import { Button } from "@/components/ui/button";
 import { Card } from "@/components/ui/card";
 import { Pill } from "@/components/ui/pill";
 import { Text } from "@/components/ui/text";
-import { useJudge } from "@/hooks/use-judge";
+import { useJudge, useJudgeAll } from "@/hooks/use-judge";
 import type { StudentNames } from "@/hooks/use-student-names";
 import { quoteAnswer } from "@/utils/classes/quote-answer";
 import { formatList } from "@/utils/wording";
 import { FixButton } from "./fix-button";
 
+const judgedOf = ({ item, answer }: FlaggedAnswer) =>
+  ({ activityType: "composition", itemId: item.id, answer }) as const;
+
+/** Most are plain mistakes, so a teacher accepts the few good ones and then clears the rest. */
+export function KeepAllButton({ answers }: { answers: FlaggedAnswer[] }) {
+  const keepAll = useJudgeAll(
+    "kept",
+    answers.map((flagged) => ({ answer: judgedOf(flagged), assignmentIds: flagged.assignmentIds })),
+  );
+  return (
+    <Button
+      variant="secondary"
+      label={t`Keep these ${{ answers: answers.length }} as wrong`}
+      {...keepAll}
+    />
+  );
+}
+
 export function FlaggedCard({ flagged, names }: { flagged: FlaggedAnswer; names: StudentNames }) {
   const { item, answer, studentIds, assignmentIds } = flagged;
-  const judged = { activityType: "composition", itemId: item.id, answer } as const;
+  const judged = judgedOf(flagged);
   const accept = useJudge("accepted", judged, assignmentIds);
   const keep = useJudge("kept", judged, assignmentIds);
   const { model } = markDifferences(item, judged);
@@ -52,7 +70,7 @@ export function FlaggedCard({ flagged, names }: { flagged: FlaggedAnswer; names:
           variant="secondary"
           label={t`Keep as wrong`}
           accessibilityLabel={t`Keep as wrong: ${{ answer: quoted }}`}
-          className="grow basis-28 web:transition-opacity"
+          className="max-w-full grow web:transition-opacity"
           {...keep}
         />
         <Button

@@ -30,23 +30,25 @@ function AssignmentRow({ assignment }: { assignment: ReportAssignment }) {
   const isFinished = itemsDone === itemsTotal;
   return (
     <View testID="report-assignment" className="shrink grow gap-1 px-4 py-3">
-      <View className="flex-row flex-wrap items-start gap-x-2">
-        <View className="shrink grow basis-32 flex-row flex-wrap items-center gap-x-1.5 gap-y-1">
-          <Text variant="cardTitle" className="max-w-full">
-            {title}
-          </Text>
-          {overdue && <Pill tone="danger" label={t`Overdue`} />}
-          {closed && !isFinished && <Pill tone="danger" label={t`Unfinished`} />}
-          {late && isFinished && <Pill tone="warning" label={t`Late`} />}
-        </View>
+      <View className="flex-row flex-wrap items-baseline justify-between gap-x-2">
+        <Text variant="cardTitle" className="max-w-full">
+          {title}
+        </Text>
         {score !== null && (
           <Text variant={isFinished ? "cardTitle" : "caption"}>
             {formatScore(score, activities)}
           </Text>
         )}
       </View>
-      <Text variant="caption">{dotted(className, t`Due ${{ day: formatDay(dueDate) }}`)}</Text>
-      <View className="mt-0.5 flex-row flex-wrap gap-x-4 gap-y-1">
+      <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
+        <Text variant="caption" className="max-w-full">
+          {dotted(className, t`Due ${{ day: formatDay(dueDate) }}`)}
+        </Text>
+        {overdue && <Pill tone="danger" label={t`Overdue`} />}
+        {closed && !isFinished && <Pill tone="danger" label={t`Unfinished`} />}
+        {late && isFinished && <Pill tone="warning" label={t`Late`} />}
+      </View>
+      <View className="mt-0.5 flex-row flex-wrap gap-x-3 gap-y-1">
         {activities.map((activity) => (
           <View key={activity.id} className="flex-row items-center gap-1">
             <Icon

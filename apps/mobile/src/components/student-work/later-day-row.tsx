@@ -8,15 +8,14 @@ import { Sheet } from "@/components/ui/sheet";
 interface LaterDayRowProps extends ComponentProps<typeof Row> {
   sheetTitle: string;
   day: Day;
-  /** Only a later day can be chosen. */
-  after: Day;
+  earliest: Day;
   tooEarlyMessage: string;
   onChoose: (day: Day) => void;
 }
 
 /** A row that opens a calendar. */
 export function LaterDayRow(props: LaterDayRowProps) {
-  const { sheetTitle, day, after, tooEarlyMessage, onChoose, ...row } = props;
+  const { sheetTitle, day, earliest, tooEarlyMessage, onChoose, ...row } = props;
   const [picker, setPicker] = useState<{ tooEarly?: boolean }>();
   return (
     <>
@@ -26,7 +25,7 @@ export function LaterDayRow(props: LaterDayRowProps) {
         <DayPicker
           value={day}
           onChange={(chosen) => {
-            if (chosen <= after) return setPicker({ tooEarly: true });
+            if (chosen < earliest) return setPicker({ tooEarly: true });
             setPicker(undefined);
             onChoose(chosen);
           }}

@@ -1,4 +1,4 @@
-import type { StudentWork } from "@english-homework/core";
+import { addDays, type StudentWork } from "@english-homework/core";
 import { t } from "@lingui/core/macro";
 import { Row, RowGroup } from "@/components/ui/row-group";
 import type { Allowances } from "@/hooks/use-allowances";
@@ -17,11 +17,6 @@ export function WorkAllowances({
   const { busy, setExcused, excuseUntil, setLaterDate } = allowances;
   const hasLaterDate = dueDate !== classDueDate;
   const classDay = formatDay(classDueDate);
-  const laterDay = {
-    after: classDueDate,
-    tooEarlyMessage: t`Choose a day after the class's date, ${classDay}.`,
-    disabled: busy,
-  };
   return (
     <RowGroup title={t`For this student only`}>
       <Row
@@ -32,7 +27,9 @@ export function WorkAllowances({
         onPress={() => setExcused(!excused)}
       />
       <LaterDayRow
-        {...laterDay}
+        earliest={classDueDate}
+        tooEarlyMessage={t`Choose ${classDay} or a later day.`}
+        disabled={busy}
         icon="calendar-clear-outline"
         label={t`Excuse an absence`}
         detail={t`All unfinished homework from ${classDay} to a day that you choose.`}
@@ -42,7 +39,9 @@ export function WorkAllowances({
       />
       {!excused && (
         <LaterDayRow
-          {...laterDay}
+          earliest={addDays(classDueDate, 1)}
+          tooEarlyMessage={t`Choose a day after the class's date, ${classDay}.`}
+          disabled={busy}
           icon="calendar-outline"
           label={hasLaterDate ? t`Later date` : t`Give a later date`}
           value={hasLaterDate ? formatDay(dueDate) : undefined}
