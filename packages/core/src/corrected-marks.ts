@@ -47,7 +47,7 @@ export function markAnswer(item: MarkableItem, given: GivenAnswer): Verdict {
   const [text, ...formerTexts] = textsOf(item);
   const markAgainst = ({ alternatives, ...sentence }: typeof text) =>
     scoreAnswer(
-      { ...sentence, alternatives: takesAlternatives(given.activityType) ? alternatives : [] },
+      { alternatives: takesAlternatives(given.activityType) ? alternatives : [], ...sentence },
       given,
     );
   return bestMark(

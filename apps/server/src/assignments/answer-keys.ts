@@ -26,6 +26,8 @@ export interface AssignmentKey {
 }
 
 const CACHED_ITEMS = 50_000;
+/** So that memory follows the homework being done now, and not all that ever was. */
+const CACHED_MS = 2 * 60_000;
 const caches = new WeakMap<Context, LRUCache<string, AssignmentKey>>();
 
 /** It may be out of date, so check its `version` under the homework's lock. */
@@ -34,6 +36,8 @@ export function cachedAnswerKey(context: Context, assignmentId: string) {
     caches.get(context) ??
     new LRUCache<string, AssignmentKey>({
       maxSize: CACHED_ITEMS,
+      ttl: CACHED_MS,
+      ttlAutopurge: true,
       sizeCalculation: (key) => key.items.size + 1,
       fetchMethod: (id) => readAnswerKey(context.db, id),
       ignoreFetchAbort: true,
@@ -73,12 +77,14 @@ export async function readAnswerKey(db: Database, id: string): Promise<Assignmen
   const items = new Map<string, KeyItem>();
   for (const item of (await loadAssignedItems(db, row)).values()) {
     items.set(item.id, {
-      ...textOf(item),
       kind: item.kind,
       vocabMode: row.vocabMode,
       formerTexts: item.formerTexts,
       accepted: item.accepted.filter(({ assignmentId }) => assignmentId !== id),
       corrections: corrections.filter(({ itemId }) => itemId === item.id),
+      // On Node 20, an object that opens with a spread and then grows gets a hidden class of its
+      // own. That triples its size and slows every read, so on an answer's way spreads come last.
+      ...textOf(item),
     });
   }
   const { classId, createdAt, keyVersion: version } = row;

@@ -5,7 +5,7 @@ import { afterAll, expect, test } from "vitest";
 import { readSettings } from "../settings";
 import { freshData } from "../../test/support/fresh-data";
 import { isPostgres, openDatabase } from "./database";
-import { prepared } from "./prepared";
+import { prepared, preparedWrite } from "./prepared";
 import { sharedTransaction, writeTransaction } from "./transactions";
 
 const data = await freshData();
@@ -87,6 +87,24 @@ test("a prepared statement runs with each call's values, and a failure undoes it
   await expect(storeAll("kept-a", "kept-a")).rejects.toThrow(/unique/i);
   await storeAll("kept-b", "kept-c");
   expect(await storedNames("kept")).toEqual(["kept-b", "kept-c"]);
+});
+
+test("a write that isn't waited for fails its transaction with its own error", async () => {
+  const storeOne = preparedWrite((trx, slot) =>
+    trx.insertInto("secrets").values({ name: slot("name"), value: "" }),
+  );
+  const storeAll = (names, then = async () => {}) =>
+    writeTransaction(db, async (trx) => {
+      for (const name of names) await storeOne(trx, { name });
+      return then(trx);
+    });
+  const clashing = ["ahead-a", "ahead-a", "ahead-b"];
+  await expect(storeAll(clashing)).rejects.toThrow(/unique/i);
+  await expect(storeAll(clashing, (trx) => store(trx, "ahead-c"))).rejects.toThrow(/unique/i);
+  await expect(storeAll(["ahead-d"], () => Promise.reject(Error("stop")))).rejects.toThrow("stop");
+  await storeAll(["ahead-e", "ahead-f"]);
+  await expect(storeOne(db, { name: "ahead-e" })).rejects.toThrow(/unique/i);
+  expect(await storedNames("ahead")).toEqual(["ahead-e", "ahead-f"]);
 });
 
 test("a database from a later release is refused", async () => {

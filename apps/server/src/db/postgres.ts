@@ -1,5 +1,6 @@
-import { PostgresDialect, type Dialect, type PostgresPoolClient } from "kysely";
+import { PostgresDialect, type Dialect } from "kysely";
 import pg from "pg";
+import { pipelined } from "./postgres-pipeline";
 
 const POOL_SIZE = 10;
 export const CONNECTION_OPTIONS = {
@@ -14,13 +15,6 @@ export const CONNECTION_OPTIONS = {
  * pool. This is a statement because connection poolers refuse it as a start-up parameter.
  */
 const END_STALLED_TRANSACTIONS = "set idle_in_transaction_session_timeout = '15s'";
-
-const statementNames = new Map<string, string>();
-
-/** Has every connection plan this statement once, instead of at each use. */
-export function keepPrepared(text: string): void {
-  if (!statementNames.has(text)) statementNames.set(text, `s${statementNames.size}`);
-}
 
 export function openPool(connectionString: string, options: pg.PoolConfig): pg.Pool {
   const pool = new pg.Pool({
@@ -42,15 +36,9 @@ export function openPool(connectionString: string, options: pg.PoolConfig): pg.P
 export function postgresDialect(url: string): Dialect {
   const pool = openPool(url, {
     max: POOL_SIZE,
+    pipeline: true,
     onConnect: (client) => client.query(END_STALLED_TRANSACTIONS),
   });
-  const connect = async () => withStatementNames(await pool.connect());
+  const connect = async () => pipelined(await pool.connect());
   return new PostgresDialect({ pool: { connect, end: () => pool.end() } });
-}
-
-function withStatementNames(client: pg.PoolClient): PostgresPoolClient {
-  const query = (text: string, values: unknown[]) =>
-    client.query({ name: statementNames.get(text), text, values });
-  // Kysely's other overload of `query` is for cursors, which we don't use.
-  return { query, release: client.release } as unknown as PostgresPoolClient;
 }

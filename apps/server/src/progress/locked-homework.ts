@@ -103,23 +103,23 @@ export class LockedHomework {
     const { student, key } = this;
     const isOpen = this.wasOpenAt(createdAt);
     const given = {
-      ...attempt,
       studentId: student.id,
       counted: flag(isOpen && isCounted(before, itemId)),
+      ...attempt,
     };
     const corrections = key.items.get(itemId)?.corrections ?? [];
-    const row = { ...given, ...correctedMark(attempt, given, corrections) };
+    const row = Object.assign({}, given, correctedMark(attempt, given, corrections));
     const after = isOpen ? applyAnswer(before, toScoredAnswer(row), this.deadline) : before;
     const isPractice = !row.counted && after === before;
     if (isPractice && !(await this.hasRoomFor(attempt))) return rejected(id, "too_much_practice");
     this.storedIds.add(id);
     await insertAttempt(this.trx, {
-      ...row,
       classId: key.classId,
       assignmentId: key.id,
       toldRight: activityType === "vocab" ? row.correct : 0,
       whileClosed: flag(!isOpen),
       finishing: finishes(before, after),
+      ...row,
     });
     if (after !== before) this.replace(after);
     return { id, status: "accepted" };
@@ -158,13 +158,13 @@ export class LockedHomework {
     if (day !== state.finishedOn) {
       const ids = { assignmentId: key.id, studentId: student.id };
       const shownUntil = lastDayShown({ ...state, finishedOn: day });
-      await saveFinishedOn(trx, ids, { finishedOn: day, shownUntil });
+      await saveFinishedOn(trx, { finishedOn: day, shownUntil, ...ids });
     }
     const toClass = state.leftAt === null && state.withdrawnAt === null;
     return activities.flatMap((row) => {
       const answeredAt = this.answeredAt.get(row.activityType);
       if (!answeredAt) return [];
-      const event = { ...row, classId: key.classId, answeredAt, assignmentDone: day !== null };
+      const event = { classId: key.classId, answeredAt, assignmentDone: day !== null, ...row };
       return { event, toClass };
     });
   }

@@ -15,6 +15,7 @@ import {
   type ScoredAnswer,
 } from "@english-homework/core";
 import { attemptSchema } from "@english-homework/core/schemas";
+import { z } from "zod";
 import { cachedAnswerKey, type AssignmentKey } from "../assignments/answer-keys";
 import type { Context } from "../context";
 import { flag, type Flag } from "../db/tables";
@@ -24,6 +25,8 @@ import { rejected } from "./rejections";
 
 /** How long a large batch keeps the event loop before other requests get a turn. */
 const TURN_MS = 10;
+
+const compiledAttempt = z.compile(attemptSchema);
 
 /** With its own mark: `LockedHomework` adds the assignment's corrections. */
 export interface MarkedAttempt extends ScoredAnswer {
@@ -64,7 +67,7 @@ async function markAttempt(
   receivedAt: string,
   clockBehindMs: number,
 ) {
-  const attempt = attemptSchema.safeParse(entry).data;
+  const attempt = compiledAttempt.safeParse(entry).data;
   if (!attempt) return rejected(entry.id, "malformed");
   const { id, activityType, itemId } = attempt;
   const key = await cachedAnswerKey(context, attempt.assignmentId);
@@ -79,7 +82,7 @@ async function markAttempt(
   const createdAt = clampAnswerTime(answeredAt, key.createdAt, receivedAt);
   const sent = { id, key, activityType, itemId, createdAt, receivedAt };
   if (activityType !== "speaking")
-    return { ...markAgainst(item, attempt), ...sent, unheard: flag(false) };
+    return { unheard: flag(false), ...markAgainst(item, attempt), ...sent };
 
   // A phone can still hold transcripts from a release that hid nothing.
   const wording = textsOf(item)
@@ -90,12 +93,12 @@ async function markAttempt(
   const recordedAt = attempt.recordedAt ?? createdAt;
   const claim = { studentId, assignmentId: key.id, sentenceId: itemId, recordedAt };
   const unheard = flag(await isUnheard(context.db, claim, { text: mark.answer }));
-  return { ...mark, ...sent, unheard };
+  return { unheard, ...mark, ...sent };
 }
 
 export function markAgainst(item: MarkableItem, given: GivenAnswer) {
   if (given.activityType !== "speaking") {
-    return { ...markAnswer(item, given), answer: given.answer, takes: null, failedTakes: 0 };
+    return { answer: given.answer, takes: null, failedTakes: 0, ...markAnswer(item, given) };
   }
   const takes = takesOf(given);
   const [text, ...formerTexts] = textsOf(item);
@@ -103,5 +106,5 @@ export function markAgainst(item: MarkableItem, given: GivenAnswer) {
     scoreSpeaking(text.english, takes),
     ...formerTexts.map(({ english }) => scoreSpeaking(english, takes)),
   );
-  return { ...verdict, answer: takes[bestTakeIndex] ?? "", takes: JSON.stringify(takes) };
+  return { answer: takes[bestTakeIndex] ?? "", takes: JSON.stringify(takes), ...verdict };
 }

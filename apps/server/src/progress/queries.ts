@@ -2,7 +2,7 @@ import type { Day, StudentProgress } from "@english-homework/core";
 import { sql, type Insertable, type RawBuilder } from "kysely";
 import { selectHomework } from "../assignments/select-homework";
 import { isPostgres, type Database } from "../db/database";
-import { prepared } from "../db/prepared";
+import { prepared, preparedWrite } from "../db/prepared";
 import { flag, type AttemptsTable, type Flag, type ProgressTable } from "../db/tables";
 import { toStudentProgress } from "../assignments/progress-rows";
 
@@ -11,7 +11,7 @@ export interface HomeworkKey {
   studentId: string;
 }
 
-const lockHomework = prepared<HomeworkKey>()((db, slot) =>
+const lockHomework = preparedWrite<HomeworkKey>((db, slot) =>
   db
     .selectFrom("homework")
     .select("studentId")
@@ -57,13 +57,25 @@ const findHomework = prepared<HomeworkKey & { attemptIds: string }>()((db, slot)
 /** Whoever changes a student's progress holds their homework row, so two phones take turns. */
 export async function lockAndReadHomework(trx: Database, key: HomeworkKey, attemptIds: string[]) {
   // Two statements, because one would show the progress from before any wait for the lock.
-  await lockHomework(trx, key);
-  const { rows } = await findHomework(trx, { ...key, attemptIds: JSON.stringify(attemptIds) });
+  if (isPostgres(trx)) await lockHomework(trx, key);
+  const { rows } = await findHomework(trx, { attemptIds: JSON.stringify(attemptIds), ...key });
   const [state] = rows;
   if (!state) return undefined;
   const started = rows
-    .map(({ dueDate, finishedOn, withdrawnAt, leftAt, storedIds, ...rest }) => rest)
-    .map(({ excused, excusedActivities, closedAt, keyVersion, ...progress }) => progress)
+    .map(
+      ({
+        dueDate,
+        finishedOn,
+        withdrawnAt,
+        leftAt,
+        storedIds,
+        excused,
+        excusedActivities,
+        closedAt,
+        keyVersion,
+        ...progress
+      }) => progress,
+    )
     .filter((progress): progress is ProgressTable => progress.activityType !== null);
   const storedIds = state.storedIds?.split(",") ?? [];
   return { state, storedIds, started: started.map(toStudentProgress) };
@@ -79,7 +91,7 @@ export const findAttempt = prepared<{ id: string; studentId: string }>()((db, sl
 
 type NewAttempt = Required<Omit<Insertable<AttemptsTable>, "seq">>;
 
-export const insertAttempt = prepared<NewAttempt>()((db, slot) =>
+export const insertAttempt = preparedWrite<NewAttempt>((db, slot) =>
   db.insertInto("attempts").values({
     id: slot("id"),
     studentId: slot("studentId"),
@@ -104,7 +116,7 @@ export const insertAttempt = prepared<NewAttempt>()((db, slot) =>
   }),
 );
 
-const upsertProgress = prepared<ProgressTable>()((db, slot) => {
+const upsertProgress = preparedWrite<ProgressTable>((db, slot) => {
   const changing = {
     itemsDone: slot("itemsDone"),
     score: slot("score"),
@@ -133,18 +145,15 @@ export async function saveProgress(trx: Database, row: StudentProgress): Promise
   await upsertProgress(trx, { ...row, late: flag(row.late), results: JSON.stringify(row.results) });
 }
 
-export async function saveFinishedOn(
-  trx: Database,
-  key: HomeworkKey,
-  days: { finishedOn: Day | null; shownUntil: Day },
-) {
-  await trx
+export const saveFinishedOn = preparedWrite<
+  HomeworkKey & { finishedOn: Day | null; shownUntil: Day }
+>((db, slot) =>
+  db
     .updateTable("homework")
-    .set(days)
-    .where("assignmentId", "=", key.assignmentId)
-    .where("studentId", "=", key.studentId)
-    .execute();
-}
+    .set({ finishedOn: slot("finishedOn"), shownUntil: slot("shownUntil") })
+    .where("assignmentId", "=", slot("assignmentId"))
+    .where("studentId", "=", slot("studentId")),
+);
 
 export async function saveFinishing(trx: Database, seq: number, finishing: Flag) {
   await trx.updateTable("attempts").set({ finishing }).where("seq", "=", seq).execute();
