@@ -47,6 +47,13 @@ test("a server on the wrong, empty data keeps phones signed in", async () => {
   expect((await empty.call(student, "GET", "/me")).status).toBe(401);
 });
 
+test("on the wrong, empty data, no command says that all is well", async () => {
+  const { env } = (await serve()).data;
+  for (const command of ["backups", "deletion-requests", "finish-erasures"]) {
+    await expect(runAdmin(env, command)).rejects.toThrow("Check DATA_DIR");
+  }
+});
+
 test("while another process holds SQLite's lock, reads go on and an answer waits", async () => {
   const { server, school, answer } = await schoolOnSqlite();
   const other = openSqliteFile(sqlitePath(server.context.settings.dataDir));

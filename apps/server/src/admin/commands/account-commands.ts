@@ -2,6 +2,7 @@ import { groupBy } from "@english-homework/core";
 import type { Context } from "../../context";
 import { cancelDeletion, resetPassword, setAccountActive } from "../accounts";
 import { AdminError } from "../admin-error";
+import { requireData } from "../copy/require-data";
 import { eraseAccounts } from "../erase";
 import { addPerson, describePerson, newPassword } from "../people";
 import { listDeletionRequests } from "./csv-lists";
@@ -101,6 +102,7 @@ export function accountCommands() {
       .option("--academy <id>", "only this academy's")
       .action(
         withData(async ({ db }, { academy }: { academy?: string }) => {
+          await requireData(db);
           if (academy) await adminOf(db, academy);
           await printCsv(await listDeletionRequests(db, academy));
         }),

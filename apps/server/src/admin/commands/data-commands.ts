@@ -7,6 +7,7 @@ import { readSettings } from "../../settings";
 import { AdminError } from "../admin-error";
 import { backUp, prepareBackupFolder } from "../copy/backup";
 import { moveToPostgres } from "../copy/move-to-postgres";
+import { requireData } from "../copy/require-data";
 import { rescue } from "../copy/rescue";
 import { restore } from "../copy/restore";
 import { verifyBackup } from "../copy/verify-backup";
@@ -56,6 +57,7 @@ export function dataCommands() {
   const list = subcommand("backups", "Say how old the last backup is, and list the daily ones", "");
   list.action(
     withData(async (context) => {
+      await requireData(context.db);
       console.log(await describeLastBackup(context));
       for (const { folder } of await dailyBackups(context.settings.dataDir)) console.log(folder);
     }),

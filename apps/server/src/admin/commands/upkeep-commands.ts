@@ -1,5 +1,6 @@
 import type { Context } from "../../context";
 import { AdminError } from "../admin-error";
+import { requireData } from "../copy/require-data";
 import { isDailyBackupDue, takeDailyBackup } from "../upkeep/daily-backups";
 import { finishErasures } from "../upkeep/finish-erasures";
 import { withUpkeepLock } from "../upkeep/upkeep-lock";
@@ -25,7 +26,10 @@ export function upkeepCommands() {
     .option("--now", "rewrite a large SQLite database too, though answers wait meanwhile")
     .action(
       withData(async (context, { now }: { now?: boolean }) => {
-        if (await finishAndReport(context, now)) console.log("Every erasure is finished.");
+        // First, since an interrupted restore leaves its copy beside an empty database.
+        const isFinished = await finishAndReport(context, now);
+        await requireData(context.db);
+        if (isFinished) console.log("Every erasure is finished.");
       }),
     );
 

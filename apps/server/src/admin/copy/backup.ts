@@ -3,7 +3,6 @@ import { chmod, link, mkdir, open, readdir } from "node:fs/promises";
 import { dirname, join } from "node:path";
 import { buffer } from "node:stream/consumers";
 import { sql } from "kysely";
-import { hasAnyAcademy } from "../../accounts/empty-server";
 import type { Context } from "../../context";
 import { isPostgres, type Database } from "../../db/database";
 import { diskFaultOf } from "../../db/faults";
@@ -17,6 +16,7 @@ import { inParallel } from "../in-parallel";
 import { copiedTables } from "./copied-tables";
 import { copyRows, withSnapshot, withSqlite } from "./copy-data";
 import { checksumOf, writeManifest, type Checksum } from "./manifest";
+import { requireData } from "./require-data";
 
 // Whatever the server runs on, a backup is a SQLite data folder, and a manifest written last.
 
@@ -42,9 +42,7 @@ export async function backUp(
   folder: string,
   earlier?: EarlierBackup,
 ) {
-  if (!(await hasAnyAcademy(db))) {
-    throw new AdminError("There is no academy to back up. Check DATA_DIR and DATABASE_URL.");
-  }
+  await requireData(db);
   const createdAt = now().toISOString();
   const { rows, keys } = await copyDatabase(db, folder);
   const target = await openFileStore({ dataDir: folder });

@@ -107,7 +107,7 @@ describe.each(KINDS)("on %s", (kind) => {
   test("nothing is overwritten, and a damaged database restores nothing", async () => {
     const { server, folder, target } = await backedUp();
     const empty = await scratchFolder();
-    await expect(runAdmin(target, "backup", empty)).rejects.toThrow("no academy to back up");
+    await expect(runAdmin(target, "backup", empty)).rejects.toThrow("no academy in this data");
     await expect(runAdmin(target, "restore", empty)).rejects.toThrow("not a finished backup");
     await expect(runAdmin(server.data.env, "backup", folder)).rejects.toThrow("is not empty");
     await expect(runAdmin(server.data.env, "restore", folder)).rejects.toThrow("never overwritten");
