@@ -17,13 +17,15 @@ export async function canDropTracesAtOnce(db: Database): Promise<boolean> {
 }
 
 /** Deleted text lingers in the log, and in the unused parts of pages that rows once moved from. */
-export async function dropTraces(db: Database): Promise<void> {
+export async function dropTraces(db: Database, dataDir: string): Promise<void> {
   if (isPostgres(db)) {
     const tables = await db.introspection.getTables();
     const names = tables.map(({ schema = "public", name }) => sql.id(schema, name));
     await sql`vacuum ${sql.join(names)}`.execute(db);
     return;
   }
+  // The working copy belongs on the data's own disk, which is the one with room and encryption.
+  await sql`pragma temp_store_directory = ${sql.lit(dataDir)}`.execute(db);
   await sql`pragma wal_autocheckpoint = 0`.execute(db);
   await sql`vacuum`.execute(db);
   // Ended now, it would leave a log as large as the database for the server's event loop to copy.

@@ -4,6 +4,7 @@ import type { Database } from "../../db/database";
 import { removeMovedData } from "../../installation/moved-data";
 import { recordingsFolderOf } from "../../recordings/submit-recording";
 import { replaceDailyBackups } from "./daily-backups";
+import { deleteAnswersOf } from "./delete-answers";
 import { canDropTracesAtOnce, dropTraces } from "./drop-traces";
 import { withUpkeepLock } from "./upkeep-lock";
 
@@ -22,7 +23,7 @@ export function finishErasures(context: Context, { isQuiet = false } = {}) {
     const userIds = await usersWith(db, "traces");
     if (userIds.length === 0) return { awaitsRewrite: false };
     if (!isQuiet && !(await canDropTracesAtOnce(db))) return { awaitsRewrite: true };
-    await dropTraces(db);
+    await dropTraces(db, settings.dataDir);
     await db.deleteFrom("unfinishedErasures").where("userId", "in", userIds).execute();
     return { awaitsRewrite: false };
   }
@@ -34,6 +35,7 @@ async function removeCopies(context: Context): Promise<void> {
   const { db, files, settings } = context;
   const userIds = await usersWith(db, "copies");
   if (userIds.length === 0) return;
+  await deleteAnswersOf(db, userIds);
   for (const userId of userIds) await files.removeFolder(recordingsFolderOf(userId));
   if (settings.databaseUrl) await removeMovedData(settings);
   await replaceDailyBackups(context);
