@@ -102,24 +102,26 @@ export class LockedHomework {
 
     const { student, key } = this;
     const isOpen = this.wasOpenAt(createdAt);
-    const given = {
-      studentId: student.id,
-      counted: flag(isOpen && isCounted(before, itemId)),
-      ...attempt,
-    };
+    const counted = flag(isOpen && isCounted(before, itemId));
+    const given = { studentId: student.id, activityType, answer: attempt.answer, counted };
     const corrections = key.items.get(itemId)?.corrections ?? [];
-    const row = Object.assign({}, given, correctedMark(attempt, given, corrections));
+    const row = {
+      studentId: student.id,
+      counted,
+      ...attempt,
+      ...correctedMark(attempt, given, corrections),
+    };
     const after = isOpen ? applyAnswer(before, toScoredAnswer(row), this.deadline) : before;
-    const isPractice = !row.counted && after === before;
+    const isPractice = !counted && after === before;
     if (isPractice && !(await this.hasRoomFor(attempt))) return rejected(id, "too_much_practice");
     this.storedIds.add(id);
     await insertAttempt(this.trx, {
       classId: key.classId,
       assignmentId: key.id,
-      toldRight: activityType === "vocab" ? row.correct : 0,
       whileClosed: flag(!isOpen),
       finishing: finishes(before, after),
       ...row,
+      toldRight: activityType === "vocab" ? row.correct : 0,
     });
     if (after !== before) this.replace(after);
     return { id, status: "accepted" };
