@@ -42,6 +42,9 @@ describe("two ways to write the same words", () => {
     Check your email. | Check your e-mail. | Check your e mail.
     J. K. Rowling has a Ph.D. | JK Rowling has a PhD | j.k. rowling has a phd
     I watch TV in the U.S.A. | I watch T.V. in the USA | i watch tv in the U. S. A.
+    I have a flat tire. | I have a flat tyre.
+    It is US$5. | It is five US dollars. | It is five dollars.
+    It is €10. | It is ten euros. | It is ten euro.
     I paid by cheque. | I paid by check.
     I paid by check for a two-story house. | I paid by cheque for a two-storey house.
     It is 10 in. long. | It is ten inches long.
@@ -99,6 +102,7 @@ describe("two ways to write the same words", () => {
     pairs(`
     I have four. | I have for. | I have fourth. | I have 40. | I have 4th.
     Check the story. | Cheque the story. | Check the storey.
+    Long walks tire me. | Long walks tyre me.
     It is our hour. | It is or hor.
     I advise you. | I advize you. | I advice you.
     It is filled. | It is filed.

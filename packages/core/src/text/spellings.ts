@@ -26,6 +26,10 @@ const ONE_SENSE = [
     pairs: "story/storey stories/storeys",
     sense: /\bstor(y|ies) (house|building|tower|tall|high)|\b(house|building|tower) has \S+ stor/,
   },
+  {
+    pairs: "tire/tyre tires/tyres",
+    sense: /\b(a|the|my|your|his|her|its|our|their|flat|spare|new|two|four|car|bike) tire/,
+  },
   { pairs: "curb/kerb curbs/kerbs", sense: /\b(a|the) curb/ },
   { pairs: "draft/draught drafts/draughts", sense: /\b(cold|door|window|beer)\b/ },
 ].flatMap(({ pairs, sense }) =>

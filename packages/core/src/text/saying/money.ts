@@ -1,5 +1,5 @@
 import { amounts, cardinal, cardinals, inHalves } from "./numbers";
-import { inTurn, type Phrase, type Place } from "./place";
+import { inTurn, placeOf, type Phrase, type Place } from "./place";
 import { unitNames } from "./units";
 
 const SMALL_CHANGE = new Map([
@@ -7,6 +7,19 @@ const SMALL_CHANGE = new Map([
   ["€", ["cent", "cents"]],
   ["£", ["penny", "pence"]],
 ]);
+
+const DOLLAR_COUNTRIES = new Map(
+  Object.entries({
+    US: "U S",
+    A: "Australian",
+    AU: "Australian",
+    C: "Canadian",
+    CA: "Canadian",
+    NZ: "New Zealand",
+    HK: "Hong Kong",
+    S: "Singapore",
+  }),
+);
 
 /** Korean keyboards type the won sign as a backslash. */
 export const currencyOf = (sign: string): string | undefined =>
@@ -41,5 +54,18 @@ export function largeSum({ word, next, ...place }: Place): Phrase | undefined {
   return {
     length: 2,
     ways: inTurn(figure === "1" ? ["one", "a"] : amounts(figure), [next], names),
+  };
+}
+
+/** In `US$5`, the country is said after the amount. */
+export function countrysDollars({ word, words, index }: Place): Phrase | undefined {
+  const country = DOLLAR_COUNTRIES.get(word.text);
+  const sum = placeOf(words, index + 1);
+  const figure = /^\$(\d+(?:\.\d+)?)$/.exec(sum?.word.key ?? "")?.[1];
+  if (!country || !sum || !figure || word.gapAfter !== "") return undefined;
+  const { length, ways } = largeSum(sum) ?? { length: 1, ways: money("$", figure, sum) };
+  return {
+    length: length + 1,
+    ways: [...ways.map((way) => way.replace("dollar", `${country} dollar`)), ...ways],
   };
 }

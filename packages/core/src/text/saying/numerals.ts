@@ -72,7 +72,12 @@ function wholeNumbers(digits: string, place: Place): string[] {
   return value % 100 === 0 ? counted : [...counted, ...halves, ...spelled];
 }
 
-function withSlashes(figures: string[], { words, index, previous }: Place): string[] {
+function withSlashes(figures: string[], place: Place): string[] {
+  const { words, index, previous } = place;
+  // Only whole numbers make a fraction or a date.
+  if (figures.some((figure) => /\D/.test(figure))) {
+    return [figures.map((figure) => bareFigures(figure, place, "")[0]).join(" ")];
+  }
   const [above = 0, below = 0] = figures.map(Number);
   const isEverydayFraction = figures.length === 2 && above < below && below <= 4;
   const dates = isEverydayFraction && previous !== "on" ? [] : datesInFigures(figures);
@@ -99,6 +104,17 @@ function bareFigures(figure: string, place: Place, follower: string): string[] {
   return isTime ? [...asTime, ...amounts(figure)] : [...amounts(figure), ...asTime];
 }
 
+/** `5'6"` is a height. After any other number, the apostrophe is silent. */
+function withApostrophe(figure: string, rest: string, place: Place): string[] {
+  if (!/^\d$/.test(figure) || !/^(\d|1[01])$/.test(rest)) {
+    return inTurn(bareFigures(figure, place, ""), [rest]);
+  }
+  return inTurn(cardinals(figure), ["foot", "feet", ""], cardinals(rest), [
+    "",
+    ...unitNames("in", rest),
+  ]);
+}
+
 function withSuffix(figure: string, suffix: string, place: Place): string[] {
   const isWhole = /^\d+$/.test(figure);
   if (isWhole && /^(st|nd|rd|th)$/.test(suffix)) {
@@ -110,6 +126,7 @@ function withSuffix(figure: string, suffix: string, place: Place): string[] {
     const decades = figure.length === 4 ? years(figure) : cardinals(figure);
     return decades.map((decade) => `${decade.replace(/y$/, "ie")}s`);
   }
+  if (suffix.startsWith("'")) return withApostrophe(figure, suffix.slice(1), place);
   const names =
     place.word.text.endsWith("G") && suffix === "g" ? [] : unitNames(suffix, figure, place);
   if (names.length === 0) {
@@ -140,7 +157,7 @@ export function numerals(place: Place): string[] {
     const scale = SCALES.get(suffix);
     ways = scale
       ? inTurn(amounts(figure), [scale], unitNames(currency, "", place))
-      : inTurn(money(currency, figure, place), [sign ? suffix : ""]);
+      : inTurn(money(currency, figure, place), [sign ? suffix.replace(/^'/, "") : ""]);
   } else if (ways.length === 0) {
     ways = suffix ? withSuffix(figure, suffix, place) : bareFigures(figure, place, place.next);
   }

@@ -1,6 +1,6 @@
 import { splitWords, type Span, type Word } from "../words";
 import { abbreviations } from "./abbreviations";
-import { largeSum } from "./money";
+import { countrysDollars, largeSum } from "./money";
 import { hyphenatedDate, numerals } from "./numerals";
 import { isSentenceOpener, placeOf, type Phrase, type Place } from "./place";
 import { units } from "./units";
@@ -25,7 +25,7 @@ export function waysToSay(place: Place): string[] {
 
 /** A run of words that can't be said one at a time. */
 export const phraseAt = (place: Place): Phrase | undefined =>
-  largeSum(place) ?? hyphenatedDate(place);
+  largeSum(place) ?? countrysDollars(place) ?? hyphenatedDate(place);
 
 /** Whether a stop after this word may be the word's own, as in `Mr.` and `U.S.` */
 export function isShortForm(words: readonly Word[], index: number): boolean {
@@ -47,7 +47,7 @@ function pauseAfter(words: readonly Word[], index: number, nextWay = ""): string
   if (nextWay.startsWith("dot ")) return " ";
   const endsSentence = isSentenceOpener(next);
   const pause = isShortForm(words, index) && !endsSentence ? gap.replace(/^\./, "") : gap;
-  return /^[,.!?;]*$/.test(pause) ? `${pause} ` : pause;
+  return /^[,.!?;']*$/.test(pause) ? `${pause} ` : pause;
 }
 
 /** How a text is said, part by part. Speakers' labels and `~` are in no part. */

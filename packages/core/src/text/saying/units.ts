@@ -54,7 +54,7 @@ const UNITS = new Map(
     "°f": "degree* Fahrenheit|degree* F",
     $: "dollar*",
     "£": "pound*",
-    "€": "euro*",
+    "€": "euro*|euro",
     "₩": "won",
     "¥": "yen|yuan",
     "¢": "cent*",
