@@ -8,6 +8,9 @@ export default defineConfig({
     include: ["packages/*/src/**/*.test.ts", "apps/{server,console}/**/*.test.ts"],
     globalSetup: "scripts/build-for-tests.ts",
     maxWorkers: "100%",
+    // Loading the server anew for each file took a quarter of the run.
+    isolate: false,
+    restoreMocks: true,
     testTimeout: 60_000,
     hookTimeout: 60_000,
   },

@@ -1,6 +1,7 @@
 import { execFile, spawn } from "node:child_process";
+import { randomInt } from "node:crypto";
 import { once } from "node:events";
-import { createServer, type AddressInfo } from "node:net";
+import { createServer } from "node:net";
 import { setTimeout } from "node:timers/promises";
 import { promisify } from "node:util";
 import { packagePath } from "../../src/package-path";
@@ -22,10 +23,15 @@ export function runCommand(args: string[], env: Env) {
   return promisify(execFile)(process.execPath, commandLine(args), optionsFor(env));
 }
 
+/** Below the range that the system hands out, where any connection could take it meanwhile. */
 export async function freePort(): Promise<string> {
-  const probe = createServer().listen(0, "127.0.0.1");
-  await once(probe, "listening");
-  const { port } = probe.address() as AddressInfo;
+  const port = randomInt(20_000, 32_000);
+  const probe = createServer().listen(port, "127.0.0.1");
+  try {
+    await once(probe, "listening");
+  } catch {
+    return freePort();
+  }
   await once(probe.close(), "close");
   return String(port);
 }
