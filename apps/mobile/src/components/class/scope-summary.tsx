@@ -9,6 +9,7 @@ import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
 import { useClassColor } from "@/hooks/use-class-color";
 import { useColumns } from "@/hooks/use-columns";
+import { useTextScale } from "@/hooks/use-text-scale";
 import type { ClassSummary } from "@/utils/classes/student-summary";
 
 /** From this width, the three counts fit beside the ring. */
@@ -42,11 +43,13 @@ export function ScopeSummary({
   onChooseScope,
 }: ScopeSummaryProps) {
   const color = useClassColor(classId);
-  const { width, fontScale } = useWindowDimensions();
+  const textScale = useTextScale();
   const wide = useColumns(2) > 1;
-  const narrow = width < ROOM_BESIDE_RING * fontScale;
+  const narrow = useWindowDimensions().width < ROOM_BESIDE_RING * textScale;
+  // A chip is smaller than its touch target, until large text fills that.
+  const spacing = textScale > 1 ? "gap-1.5 py-2" : wide ? "gap-x-2" : "-mt-2 gap-x-1.5";
   const counts = summary.assigned > 0 && (
-    <View className={`flex-row flex-wrap ${wide ? "gap-x-2" : "-mt-2 gap-x-1.5"}`}>
+    <View className={`flex-row flex-wrap ${spacing}`}>
       {STATUSES.map((status) => (
         <View key={status} className={`max-w-full ${narrow ? "grow" : ""}`}>
           <Chip
@@ -91,7 +94,7 @@ export function ScopeSummary({
         </View>
         {wide && counts}
       </View>
-      {narrow && counts}
+      {!wide && narrow && counts}
     </Card>
   );
 }

@@ -2,14 +2,11 @@ import { useState } from "react";
 import {
   Animated,
   ScrollView,
-  useWindowDimensions,
   View,
   type NativeScrollEvent,
   type NativeSyntheticEvent,
 } from "react-native";
 import type { GridFrameProps } from "./grid-frame-props";
-
-export const useTextScale = () => useWindowDimensions().fontScale;
 
 export function GridFrame({ corner, top, side, body, onScroll }: GridFrameProps) {
   const [x] = useState(() => new Animated.Value(0));

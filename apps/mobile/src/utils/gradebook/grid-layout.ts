@@ -8,13 +8,13 @@ export type GridSizes = ReturnType<typeof gridSizes>;
 export function gridSizes(screenWidth: number, textScale: number) {
   const isWide = screenWidth >= WIDE_SCREEN;
   const scaled = (size: number) => Math.round(size * Math.max(1, textScale));
-  const figure = scaled(isWide ? 76 : 51);
+  const figure = scaled(isWide ? 76 : 55);
   return {
-    name: Math.min(scaled(isWide ? 176 : 92), Math.round(screenWidth * 0.4)),
+    name: Math.min(scaled(isWide ? 176 : 94), Math.round(screenWidth * 0.4)),
     figure,
     /** Completion, on time and average. */
     figures: 3 * figure,
-    cell: scaled(isWide ? 96 : 73),
+    cell: scaled(isWide ? 96 : 78),
     heading: scaled(64),
     row: scaled(52),
   };
