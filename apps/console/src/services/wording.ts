@@ -15,9 +15,7 @@ export function formatDay(day: Day): string {
   return i18n.date(day, { weekday: "short", day: "numeric", month: "short", timeZone: "UTC" });
 }
 
-export function formatList(parts: string[]): string {
-  return new Intl.ListFormat(i18n.locales, { style: "narrow" }).format(parts);
-}
+export const formatList = (parts: string[]) => parts.join(", ");
 
 export const dotted = (...parts: (string | false | null | undefined)[]) =>
   parts.filter(Boolean).join(" · ");

@@ -89,7 +89,11 @@ function PersonDetails({ person }: { person: Person }) {
           <Rows>
             <Row
               title={active ? t`Can sign in` : t`Can't sign in`}
-              detail={t`A disabled account keeps its work, and can be enabled again.`}
+              detail={
+                person.role === "student" && person.classes.length > 0
+                  ? t`A disabled account keeps its work. For a long absence, also take them out of their classes, or their homework piles up.`
+                  : t`A disabled account keeps its work, and can be enabled again.`
+              }
               controls={
                 <Button busy={toggleActive.isPending} onClick={() => toggleActive.mutate()}>
                   {active ? t`Disable` : t`Enable`}

@@ -2,7 +2,7 @@ import { fullName, type Person } from "@english-homework/core";
 import { t } from "@lingui/core/macro";
 import { useRead } from "../../hooks/use-server";
 import { call } from "../../services/api";
-import { formatList } from "../../services/wording";
+import { dotted, formatList } from "../../services/wording";
 import { Button } from "../../ui/button";
 import { FormDialog, useDialog } from "../../ui/dialog";
 import { Section } from "../../ui/page";
@@ -14,8 +14,7 @@ import type { PersonDialogProps } from "./account-dialogs";
 export function TeacherClasses({ person }: { person: Person }) {
   const [dialog, open] = useDialog();
   const { data: all } = useRead("GET /admin/api/classes");
-  const leads = (classId: string) =>
-    all?.find(({ id }) => id === classId)?.leadTeacher?.id === person.id;
+  const classes = all?.filter(({ id }) => person.classes.some((own) => own.id === id)) ?? [];
   const cover = () => open((close) => <CoverDialog person={person} onClose={close} />);
   const hasClasses = person.classes.length > 0;
   return (
@@ -27,17 +26,22 @@ export function TeacherClasses({ person }: { person: Person }) {
         <p className="secondary">{t`Teaches no class. Open a class to give it to them.`}</p>
       )}
       <Rows>
-        {person.classes.map(({ id, name }) => (
-          <Row
-            key={id}
-            title={name}
-            detail={all && (leads(id) ? t`Lead teacher` : t`Co-teacher`)}
-            href={`/classes/${id}`}
-            controls={
-              all && !leads(id) && <RemoveCoTeacherButton classId={id} teacherId={person.id} />
-            }
-          />
-        ))}
+        {classes.map(({ id, name, leadTeacher, coTeachers }) => {
+          const leads = leadTeacher?.id === person.id;
+          const others = [leadTeacher ?? [], coTeachers]
+            .flat()
+            .filter(({ id }) => id !== person.id);
+          const names = formatList(others.map(fullName));
+          return (
+            <Row
+              key={id}
+              title={name}
+              detail={dotted(leads ? t`Lead teacher` : t`Co-teacher`, names && t`With ${names}`)}
+              href={`/classes/${id}`}
+              controls={!leads && <RemoveCoTeacherButton classId={id} teacherId={person.id} />}
+            />
+          );
+        })}
       </Rows>
       {dialog}
     </Section>

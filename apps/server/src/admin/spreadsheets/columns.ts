@@ -56,13 +56,16 @@ function listed(columns: string, known: Synonyms, problems: Problems): string[] 
   });
 }
 
-/** Up to the last of the first `most` columns that holds anything. */
-function filledWidth(rows: GridRow[], most: number): number {
-  const widthOf = (row: GridRow) =>
-    textsOf(row)
-      .slice(0, most)
-      .findLastIndex((text) => text.trim()) + 1;
-  return rows.reduce((width, row) => Math.max(width, widthOf(row)), LEAST_HEADINGS);
+/** The assumed columns, moved past one that numbers the rows, and without those that are empty. */
+function fitted(assumed: string[], rows: GridRow[]): string[] {
+  const texts = rows.map(textsOf);
+  const width = texts.reduce(
+    (most, row) => Math.max(most, row.findLastIndex((text) => text.trim()) + 1),
+    LEAST_HEADINGS,
+  );
+  const isNumbered =
+    width > LEAST_HEADINGS && texts.every(([first = ""]) => /^\d*[.)]?$/.test(first.trim()));
+  return (isNumbered ? ["", ...assumed] : assumed).slice(0, width);
 }
 
 /** What a sheet's columns are, by the names given for them or else by its header. */
@@ -79,9 +82,7 @@ export function columnsOf(
     return { header, headings, names: understand(headings, format) };
   }
   const named = listed(given, format.headings, problems);
-  // A column that is only assumed, and is empty, must not decide what the others hold.
-  const headings =
-    options.columns === undefined ? named.slice(0, filledWidth(rows, named.length)) : named;
+  const headings = options.columns === undefined ? fitted(named, rows) : named;
   // A row such as "Book, 1, word" has known words too, and must not be dropped for them.
   const above = header ? textsOf(header).filter((_, index) => headings[index]) : [];
   const isHeader =

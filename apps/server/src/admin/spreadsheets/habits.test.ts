@@ -65,3 +65,19 @@ test.each([
 ])("%s is stored as %s", async (typed, english) => {
   expect(await items(["단원|영어|뜻", `1|${typed}|뜻`])).toMatchObject([{ english }]);
 });
+
+test.each([
+  ["1\tforest\t숲\n2\tsea\t바다", ["forest", "sea"]],
+  ["1.\ttea\t차\tI like tea.\t차가 좋아.", ["tea", "I like tea."]],
+  ["\tforest\t숲", ["forest"]],
+  ["1\t하나\t\n2\t둘\t", ["1", "2"]],
+])("a paste of %j passes over only a column that numbers its rows", async (text, english) => {
+  const assumedColumns = "english,translation,example,exampleTranslation";
+  const options = { assumedColumns, given: { textbook: "B", unit: "U" } };
+  const { rows } = await readTable(
+    { name: "a.tsv", bytes: Buffer.from(text) },
+    textbookFormat,
+    options,
+  );
+  expect(rows.map((row) => row.english)).toEqual(english);
+});
