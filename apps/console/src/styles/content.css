@@ -98,6 +98,11 @@
   margin-inline: 4px;
   color: var(--secondary);
 }
+/* A pill goes under the text before a control does. */
+.row-subject {
+  flex: 1 1 7rem;
+  min-width: 0;
+}
 .row-text {
   display: grid;
   flex: 1 1 7rem;

@@ -57,7 +57,11 @@ main.entry {
   gap: 12px 4px;
 }
 .page-header > .grow {
-  flex-basis: 10rem;
+  flex-basis: auto;
+}
+/* However long the title, it stays beside the way back. */
+.page-header > a + .grow {
+  max-width: calc(100% - 48px);
 }
 .page-header > a {
   margin-left: -12px;
@@ -83,6 +87,11 @@ main.entry {
   flex-basis: 100%;
   order: 1;
   grid-template-columns: repeat(auto-fit, minmax(4.25rem, 1fr));
+}
+@media (max-width: 31rem) {
+  .sidebar nav {
+    grid-template-columns: repeat(auto-fit, minmax(max(4.25rem, 25%), 1fr));
+  }
 }
 .sidebar nav a {
   display: flex;

@@ -30,14 +30,16 @@ export function Row({ title, detail, href, leading, status, controls }: RowProps
     <li className={isWholeLink ? "whole-link" : undefined}>
       {leading}
       <div className="row grow">
-        {href ? (
-          <Link href={href} className="row-text">
-            {text}
-          </Link>
-        ) : (
-          <div className="row-text">{text}</div>
-        )}
-        {status}
+        <div className="row row-subject">
+          {href ? (
+            <Link href={href} className="row-text">
+              {text}
+            </Link>
+          ) : (
+            <div className="row-text">{text}</div>
+          )}
+          {status}
+        </div>
         {controls && <div className="row">{controls}</div>}
       </div>
       {isWholeLink && <Icon name="chevron-forward" />}

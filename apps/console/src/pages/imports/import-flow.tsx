@@ -1,4 +1,4 @@
-import type { ImportReport, Remark } from "@english-homework/core";
+import type { ChangeCode, ImportReport, Remark } from "@english-homework/core";
 import { plural, t } from "@lingui/core/macro";
 import { useMemo, useState } from "react";
 import { describeFailure } from "../../services/failure-wording";
@@ -20,11 +20,19 @@ interface ImportFlowProps {
   onDone(report: ImportReport): void;
 }
 
-export function summaryOf(kind: ImportKind, { counts }: ImportReport): string {
+export function summaryOf(kind: ImportKind, { counts, changes }: ImportReport): string {
+  const countOf = (wanted: ChangeCode) =>
+    changes.filter(({ code, held }) => code === wanted && !held).length;
+  const [moving, leaving, disabled] = [countOf("moves"), countOf("leaves"), countOf("disabled")];
   const { newAccounts = 0, newClasses = 0, newEnrolments = 0 } = counts;
   const { newUnits = 0, words = 0, sentences = 0, retired = 0 } = counts;
   return kind === "roster"
-    ? t`New accounts: ${newAccounts}, classes: ${newClasses}, enrolments: ${newEnrolments}`
+    ? dotted(
+        t`New accounts: ${newAccounts}, classes: ${newClasses}, enrolments: ${newEnrolments}`,
+        moving > 0 && t`Moves: ${moving}`,
+        leaving > 0 && t`Leavers: ${leaving}`,
+        disabled > 0 && t`Disabled: ${disabled}`,
+      )
     : dotted(
         t`New units: ${newUnits}, words: ${words}, sentences: ${sentences}`,
         retired > 0 && t`Removed: ${retired}`,

@@ -54,13 +54,17 @@ export function OverviewPage() {
   );
 }
 
+/** A new term can leave classes empty. */
+const isRunning = (group: AcademyOverview["classes"][number]) =>
+  group.studentCount > 0 || group.completion !== null || group.recordingsWaiting > 0;
+
 function ThisWeek({ from, to, classes }: AcademyOverview) {
   const days = { from: formatDay(from), to: formatDay(to) };
   return (
     <Section title={t`This week`}>
       <p className="note">{t`How much is done of the homework due from ${{ from: days.from }} to ${{ to: days.to }}.`}</p>
       <div className="grid">
-        {classes.map((group) => {
+        {classes.filter(isRunning).map((group) => {
           const { id, completion, recordingsWaiting } = group;
           return (
             <ClassCard key={id} {...group}>

@@ -45,6 +45,8 @@ export function SearchBox({ value, onChange }: { value: string; onChange(value: 
         <input
           {...connection}
           type="search"
+          // On a phone, its keyboard would cover the list.
+          autoFocus={matchMedia("(pointer: fine)").matches}
           autoComplete="off"
           maxLength={MAX_NAME_LENGTH}
           value={value}
