@@ -51,6 +51,11 @@ test("from an empty server's link to a child's first finished homework", async (
   await openLink(desk, "Add teachers and students");
   await press(desk, "Add a person");
   const teacher = await addPerson(desk, { name: "Grace", loginId: "grace", role: "Teacher" });
+  await press(desk, "Set it now");
+  await field(desk, "Public address").fill("sunrise.example");
+  await press(desk, "Save");
+  await press(desk, "Print");
+  await expect(desk.frameLocator("#slips").locator("section")).toContainText("sunrise.example");
   await confirm(desk, "Close");
 
   await goTo(desk, "Classes");

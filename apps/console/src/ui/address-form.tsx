@@ -1,6 +1,7 @@
 import { t } from "@lingui/core/macro";
 import { useProfile } from "../hooks/use-server";
 import { call } from "../services/api";
+import { Button } from "./button";
 import { TextField } from "./fields";
 import { Form } from "./form";
 
@@ -25,7 +26,7 @@ export function AddressField({ optional }: { optional?: boolean }) {
 }
 
 /** For where leaving for Settings would lose passwords that are shown only once. */
-export function AddressForm() {
+export function AddressForm({ onClose }: { onClose(): void }) {
   const { name } = useProfile().academy;
   return (
     <Form
@@ -33,6 +34,8 @@ export function AddressForm() {
       submit={(body) => call("PUT /admin/api/academy", { body })}
       submitLabel={t`Save`}
       fieldFor={{ bad_address: "publicUrl" }}
+      onDone={onClose}
+      otherButtons={<Button variant="plain" onClick={onClose}>{t`Cancel`}</Button>}
     >
       <AddressField />
     </Form>

@@ -45,21 +45,28 @@ export function SlipsDialog({ slips, onClose, otherButtons }: SlipsDialogProps) 
           </div>
         ))}
       </div>
-      {!academy.address &&
-        (isAddressing ? (
-          <AddressForm />
-        ) : (
-          <Banner action={<Button onClick={() => setAddressing(true)}>{t`Set it now`}</Button>}>
-            {t`Slips show no address or QR code until you set the public address.`}
-          </Banner>
-        ))}
-      <div className="form-buttons">
-        <Button variant="plain" onClick={onClose}>{t`Close`}</Button>
-        {otherButtons}
-        <Button variant="primary" icon="print-outline" onClick={() => printSlips(academy, slips)}>
-          {t`Print`}
-        </Button>
-      </div>
+      {isAddressing ? (
+        <AddressForm onClose={() => setAddressing(false)} />
+      ) : (
+        <>
+          {!academy.address && (
+            <Banner action={<Button onClick={() => setAddressing(true)}>{t`Set it now`}</Button>}>
+              {t`Slips show no address or QR code until you set the public address.`}
+            </Banner>
+          )}
+          <div className="form-buttons">
+            <Button variant="plain" onClick={onClose}>{t`Close`}</Button>
+            {otherButtons}
+            <Button
+              variant="primary"
+              icon="print-outline"
+              onClick={() => printSlips(academy, slips)}
+            >
+              {t`Print`}
+            </Button>
+          </div>
+        </>
+      )}
     </Dialog>
   );
 }
