@@ -1,5 +1,10 @@
 import type { ExpoConfig } from "expo/config";
-import { AndroidConfig, withGradleProperties } from "expo/config-plugins";
+import {
+  AndroidConfig,
+  withEntitlementsPlist,
+  withGradleProperties,
+  type ConfigPlugin,
+} from "expo/config-plugins";
 
 const APP_ID = process.env.APP_ID ?? "org.englishhomework.app";
 const BLACK = "#000000";
@@ -41,11 +46,21 @@ const config: ExpoConfig = {
   experiments: { reactCompiler: true },
 };
 
-export default withGradleProperties(config, (gradle) => {
-  gradle.modResults = AndroidConfig.BuildProperties.updateAndroidBuildProperty(
-    gradle.modResults,
-    "AsyncStorage_db_size_in_MB",
-    ANDROID_STORAGE_MB,
-  );
-  return gradle;
-});
+const withLargerStorage: ConfigPlugin = (app) =>
+  withGradleProperties(app, (gradle) => {
+    gradle.modResults = AndroidConfig.BuildProperties.updateAndroidBuildProperty(
+      gradle.modResults,
+      "AsyncStorage_db_size_in_MB",
+      ANDROID_STORAGE_MB,
+    );
+    return gradle;
+  });
+
+/** Reminders are local, and expo-notifications would have every build signed for push. */
+const withoutPush: ConfigPlugin = (app) =>
+  withEntitlementsPlist(app, (entitlements) => {
+    delete entitlements.modResults["aps-environment"];
+    return entitlements;
+  });
+
+export default withoutPush(withLargerStorage(config));
