@@ -92,14 +92,21 @@ const withOwnBuild = test.extend({
 });
 
 withOwnBuild(
-  "a new build takes over only once it has arrived whole",
+  "a new build takes over by itself, once it has arrived whole and nothing is under way",
   async ({ openApp, serverOptions }) => {
     function edit(name, from, to) {
       const file = join(serverOptions.env.WEB_DIR, name);
       writeFileSync(file, readFileSync(file, "utf8").replace(from, to));
     }
+    function release(name) {
+      edit("index.html", /<title>[^<]+/, `<title>${name}`);
+      edit("service-worker.js", /id:"\w+"/, `id:"${name}"`);
+    }
     const page = await openApp();
     await shellKept(page);
+    const loginId = page.getByLabel("ID", { exact: true });
+    const comeBack = () =>
+      page.evaluate(() => document.dispatchEvent(new Event("visibilitychange")));
     const update = () =>
       page.evaluate(async () => {
         const registration = await navigator.serviceWorker.ready;
@@ -110,18 +117,31 @@ withOwnBuild(
         }
       });
 
-    edit("index.html", "<title>", "<title>New ");
-    edit("service-worker.js", /id:"\w+",files:\[/, 'id:"next",files:["/_expo/missing.js",');
+    edit("service-worker.js", "files:[", 'files:["/_expo/missing.js",');
+    release("Second");
     await update();
     await page.reload();
     await expect(page).toHaveTitle("English Homework");
 
+    await loginId.fill("mi");
     edit("service-worker.js", '"/_expo/missing.js",', "");
     await expect(async () => {
       await update();
-      await page.reload();
-      expect(await page.title()).toBe("New English Homework");
+      expect(
+        await page.evaluate(() => caches.match("/", { cacheName: "app-Second" })),
+      ).toBeTruthy();
     }).toPass();
+    await expect(loginId).toHaveValue("mi");
+    await loginId.clear();
+    await comeBack();
+    await expect(page).toHaveTitle("Second");
+
+    // A page of 0.1.0, known by its cache's name, does nothing itself: the worker reloads it.
+    await loginId.fill("mi");
+    await page.evaluate(() => caches.open("shell-old"));
+    release("Third");
+    await comeBack();
+    await expect(page).toHaveTitle("Third");
   },
 );
 

@@ -4,7 +4,8 @@ declare const self: ServiceWorkerGlobalScope;
 /** Filled in by scripts/build-web.ts. */
 declare const BUILD: { id: string; files: string[] };
 
-const CACHE = `shell-${BUILD.id}`;
+const CACHE = `app-${BUILD.id}`;
+const CACHE_OF_0_1_0 = /^shell-/;
 const PAGE = "/";
 const APP_ADDRESS = /^\/(app(\/.*)?)?$/;
 const BUILT_FILE = /^\/(_expo|assets)\//;
@@ -21,11 +22,19 @@ async function install() {
   await self.skipWaiting();
 }
 
+/** Unlike later ones, 0.1.0's pages never reload themselves. Their work is all on disk. */
+async function reloadOpenPages() {
+  for (const page of await self.clients.matchAll({ type: "window" })) {
+    if (APP_ADDRESS.test(new URL(page.url).pathname)) page.navigate(page.url).catch(console.warn);
+  }
+}
+
 /** The build before is kept too, since an open tab may yet ask for one of its lazy chunks. */
 async function activate() {
   const earlier = (await caches.keys()).filter((name) => name !== CACHE);
   await Promise.all(earlier.slice(0, -1).map((name) => caches.delete(name)));
   await self.clients.claim();
+  if (CACHE_OF_0_1_0.test(earlier.at(-1) ?? "")) await reloadOpenPages();
 }
 
 async function fromCache(request: Request, path: string, cacheName?: string) {

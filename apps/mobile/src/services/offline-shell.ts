@@ -1,2 +1,3 @@
-/** A phone has the app installed. Only the web build has a shell to keep. */
-export function keepShellOffline(): void {}
+import type { Unsubscribe } from "@/types/unsubscribe";
+
+export const keepShellOffline = (): Unsubscribe => () => {};
