@@ -1,3 +1,8 @@
+import { transformSync } from "esbuild";
+import { readFileSync } from "node:fs";
+import { extname } from "node:path";
+import app from "../apps/mobile/package.json" with { type: "json" };
+import { filesUnder } from "../scripts/files";
 import { expect, test } from "./support/fixtures";
 
 const PHONE = { viewport: { width: 375, height: 667 }, isMobile: true, hasTouch: true };
@@ -34,11 +39,12 @@ function requireTapForSound() {
   };
 }
 
-test("with Safari's keyboard and sound rules, a dictation is heard and checked", async ({
+test("with Safari's keyboard and sound rules, each typed activity can be heard and checked", async ({
   school,
   openApp,
 }) => {
-  const { id } = await school.assign({ activityTypes: ["dictation"] });
+  const activityTypes = ["dictation", "fillBlank", "composition"];
+  const { id } = await school.assign({ activityTypes });
   const page = await openApp(school.student, {
     ...PHONE,
     prepare: async (opening) => {
@@ -46,21 +52,26 @@ test("with Safari's keyboard and sound rules, a dictation is heard and checked",
       await opening.addInitScript(requireTapForSound);
     },
   });
-  await page.goto(`/app/assignments/${id}/dictation`);
-  await page.getByRole("button", { name: /^Play/ }).first().tap();
-  await expect(page.getByText("2 plays left")).toBeVisible();
-
-  const field = page.getByRole("textbox");
-  await field.fill("it is raining");
-  await page.evaluate((height) => window.setVisibleHeight(height), ABOVE_KEYS);
   const bottomOf = async (part) => ((box) => box.y + box.height)(await part.boundingBox());
-  const check = page.getByRole("button", { name: "Check" });
-  for (const part of [field, check]) expect(await bottomOf(part)).toBeLessThanOrEqual(ABOVE_KEYS);
-  await check.tap();
-  const next = page.getByRole("button", { name: "Next" });
-  expect(await bottomOf(next)).toBeLessThanOrEqual(ABOVE_KEYS);
-  await page.evaluate(() => window.setVisibleHeight(667));
-  expect(await bottomOf(next)).toBeGreaterThan(600);
+  const [check, next] = ["Check", "Next"].map((name) => page.getByRole("button", { name }));
+  const field = page.getByRole("textbox");
+
+  for (const activityType of activityTypes) {
+    await page.goto(`/app/assignments/${id}/${activityType}`);
+    if (activityType === "dictation") {
+      await page.getByRole("button", { name: /^Play/ }).first().tap();
+      await expect(page.getByText("2 plays left")).toBeVisible();
+    }
+    await field.fill("raining hard");
+    await page.evaluate((height) => window.setVisibleHeight(height), ABOVE_KEYS);
+    await expect(field).toBeInViewport({ ratio: 0.9 });
+    for (const part of [field, check]) expect(await bottomOf(part)).toBeLessThanOrEqual(ABOVE_KEYS);
+    await check.tap();
+    for (const part of [page.getByTestId("feedback"), next])
+      expect(await bottomOf(part)).toBeLessThanOrEqual(ABOVE_KEYS);
+    await page.evaluate(() => window.setVisibleHeight(667));
+    expect(await bottomOf(next)).toBeGreaterThan(600);
+  }
 });
 
 test("the app can be installed, and needs no permissions API", async ({ school, openApp }) => {
@@ -83,4 +94,18 @@ test("the app can be installed, and needs no permissions API", async ({ school, 
   const { display, icons } = JSON.parse(data);
   expect([errors, display]).toEqual([[], "standalone"]);
   for (const { src } of icons) expect((await page.request.get(src)).status()).toBe(200);
+});
+
+test("the built scripts and styles use no syntax that the oldest stated browsers lack", () => {
+  const oldest = app.browserslist.map((browser) => browser.replace(/(_saf)? /, ""));
+  // All of them have these, but esbuild would rewrite them for some corner case.
+  const supported = { destructuring: true, "regexp-unicode-property-escapes": true };
+  const files = filesUnder("dist/web").filter((file) => /\.(js|css)$/.test(file));
+  const needsRewriting = (file) => {
+    const [source, loader] = [readFileSync(file, "utf8"), extname(file).slice(1)];
+    const written = (target) => transformSync(source, { loader, target, supported }).code;
+    return written(oldest) !== written("esnext") || /\(\?<[=!]/.test(source);
+  };
+  expect(files.length).toBeGreaterThan(5);
+  expect(files.filter(needsRewriting)).toEqual([]);
 });
