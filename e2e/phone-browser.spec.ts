@@ -3,7 +3,8 @@ import { readFileSync } from "node:fs";
 import { extname } from "node:path";
 import app from "../apps/mobile/package.json" with { type: "json" };
 import { filesUnder } from "../scripts/files";
-import { expect, test } from "./support/fixtures";
+import { expect } from "./support/fixtures";
+import { say, test } from "./support/voice";
 
 const PHONE = { viewport: { width: 375, height: 667 }, isMobile: true, hasTouch: true };
 const ABOVE_KEYS = 380;
@@ -36,6 +37,18 @@ function requireTapForSound() {
     if (isInTap()) unlocked.add(this);
     if (!unlocked.has(this)) return Promise.reject(new DOMException("", "NotAllowedError"));
     return play.call(this);
+  };
+}
+
+/** As WebKit on Linux does: the microphone has no rate, and can't be recorded, until given one. */
+function requireSampleRate() {
+  let settings = { sampleRate: 0 };
+  MediaStreamTrack.prototype.getSettings = () => settings;
+  MediaStreamTrack.prototype.applyConstraints = async (wanted) => void (settings = wanted);
+  const { start } = MediaRecorder.prototype;
+  MediaRecorder.prototype.start = function () {
+    if (!settings.sampleRate) throw new DOMException("", "NotSupportedError");
+    start.call(this);
   };
 }
 
@@ -74,14 +87,21 @@ test("with Safari's keyboard and sound rules, each typed activity can be heard a
   }
 });
 
-test("the app can be installed, and needs no permissions API", async ({ school, openApp }) => {
+test("the app can be installed, and records with no permissions API", async ({
+  school,
+  openApp,
+}) => {
+  const { id } = await school.assign({ activityTypes: ["speaking"] });
   const page = await openApp(school.student, {
     ...PHONE,
-    prepare: (opening) =>
-      opening.addInitScript(() => {
+    permissions: ["microphone"],
+    async prepare(opening) {
+      await opening.addInitScript(requireSampleRate);
+      await opening.addInitScript(() => {
         delete Navigator.prototype.permissions;
         navigator.storage.persist = async () => (window.askedToPersist = true);
-      }),
+      });
+    },
   });
   await page.getByRole("tab", { name: "Settings" }).tap();
   await expect(page.getByText("Not asked yet")).toBeVisible();
@@ -94,6 +114,10 @@ test("the app can be installed, and needs no permissions API", async ({ school, 
   const { display, icons } = JSON.parse(data);
   expect([errors, display]).toEqual([[], "standalone"]);
   for (const { src } of icons) expect((await page.request.get(src)).status()).toBe(200);
+
+  await page.goto(`/app/assignments/${id}/speaking`);
+  await say(page, "It's raining.");
+  await expect(page.getByTestId("take-result")).toContainText("Score 100");
 });
 
 test("the built scripts and styles use no syntax that the oldest stated browsers lack", () => {
@@ -108,4 +132,22 @@ test("the built scripts and styles use no syntax that the oldest stated browsers
   };
   expect(files.length).toBeGreaterThan(5);
   expect(files.filter(needsRewriting)).toEqual([]);
+});
+
+test("the app and the console open where the system names no real language", async ({
+  openApp,
+}) => {
+  const page = await openApp(undefined, {
+    prepare: (opening) =>
+      opening.addInitScript(() =>
+        Object.defineProperties(navigator, {
+          language: { value: "C" },
+          languages: { value: ["C"] },
+        }),
+      ),
+  });
+  for (const path of ["/", "/admin"]) {
+    await page.goto(path);
+    await expect(page.getByRole("button", { name: "Sign in" })).toBeVisible();
+  }
 });

@@ -10,6 +10,11 @@ function chooseFormat() {
   return MediaRecorder.isTypeSupported(preferred.mimeType) ? preferred : other;
 }
 
+/** WebKit on Linux opens a microphone with a rate of 0, at which it records nothing. */
+async function ensureSampleRate(track: MediaStreamTrack) {
+  if (track.getSettings().sampleRate === 0) await track.applyConstraints({ sampleRate: 48_000 });
+}
+
 /**
  * Uses MediaRecorder itself. expo-audio's wrapper reports no failure, never settles once the
  * microphone is unplugged, and keeps it open unless a recording reaches its end.
@@ -17,6 +22,7 @@ function chooseFormat() {
 export async function record(whileRecording: () => Promise<void>): Promise<Recorded> {
   const stream = await navigator.mediaDevices.getUserMedia({ audio: true });
   try {
+    await Promise.all(stream.getTracks().map(ensureSampleRate));
     const { mimeType, extension } = chooseFormat();
     const recorder = new MediaRecorder(stream, { mimeType, audioBitsPerSecond: 64_000 });
     const recorded = new Promise<Blob>((resolve) => {
