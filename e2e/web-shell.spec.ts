@@ -99,11 +99,12 @@ withOwnBuild(
       writeFileSync(file, readFileSync(file, "utf8").replace(from, to));
     }
     function release(name) {
-      edit("index.html", /<title>[^<]+/, `<title>${name}`);
+      edit("index.html", /<body[^>]*>/, `<body id="${name}">`);
       edit("service-worker.js", /id:"\w+"/, `id:"${name}"`);
     }
     const page = await openApp();
     await shellKept(page);
+    const body = page.locator("body");
     const loginId = page.getByLabel("ID", { exact: true });
     const comeBack = () =>
       page.evaluate(() => document.dispatchEvent(new Event("visibilitychange")));
@@ -121,7 +122,7 @@ withOwnBuild(
     release("Second");
     await update();
     await page.reload();
-    await expect(page).toHaveTitle("English Homework");
+    await expect(body).toHaveId("");
 
     await loginId.fill("mi");
     edit("service-worker.js", '"/_expo/missing.js",', "");
@@ -134,14 +135,14 @@ withOwnBuild(
     await expect(loginId).toHaveValue("mi");
     await loginId.clear();
     await comeBack();
-    await expect(page).toHaveTitle("Second");
+    await expect(body).toHaveId("Second");
 
     // A page of 0.1.0, known by its cache's name, does nothing itself: the worker reloads it.
     await loginId.fill("mi");
     await page.evaluate(() => caches.open("shell-old"));
     release("Third");
     await comeBack();
-    await expect(page).toHaveTitle("Third");
+    await expect(body).toHaveId("Third");
   },
 );
 
