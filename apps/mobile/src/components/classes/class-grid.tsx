@@ -1,6 +1,6 @@
 import { compareText } from "@english-homework/core";
 import { useIsFocused } from "@react-navigation/native";
-import { useSyncExternalStore } from "react";
+import { useDeferredValue, useSyncExternalStore } from "react";
 import { View } from "react-native";
 import { useColumns } from "@/hooks/use-columns";
 import { useClassesStore } from "@/stores/classes-store";
@@ -8,6 +8,9 @@ import type { LiveClass } from "@/types/classes";
 import { ClassCard } from "./class-card";
 
 const NEVER = "9999-12-31";
+
+/** More than a screen shows. A head teacher's other cards are drawn once these are on it. */
+const FIRST_CARDS = 9;
 
 const followNothing = () => () => {};
 const readClasses = () => useClassesStore.getState().classes;
@@ -25,6 +28,7 @@ export function ClassGrid() {
   // Beneath another screen it stays mounted, and need not redraw.
   const subscribe = focused ? useClassesStore.subscribe : followNothing;
   const classes = dueFirst(useSyncExternalStore(subscribe, readClasses) ?? []);
+  const drawn = useDeferredValue(Infinity, FIRST_CARDS);
   const columnCount = useColumns(Math.min(3, Math.max(2, classes.length)));
   // Rows hold their place while the teacher watches, and are sorted on a return or a refresh.
   const refreshing = useClassesStore((state) => state.refreshing);
@@ -33,6 +37,7 @@ export function ClassGrid() {
       {Array.from({ length: columnCount }, (_, column) => (
         <View key={column} className="flex-1 gap-3">
           {classes
+            .slice(0, drawn)
             .filter((_, index) => index % columnCount === column)
             .map((liveClass) => (
               <ClassCard
