@@ -1,7 +1,7 @@
 import type { InferenceSession, Tensor } from "onnxruntime-node";
 import { SAMPLE_RATE } from "../audio/sample-rate";
 import { floats, floatsOf, integers, loadModel, outputOf } from "./onnx";
-import { evidenceFor, likeliestIn, rowOf, type WordEvidence } from "./predictions";
+import { endingIn, evidenceFor, likeliestIn, rowOf, type WordEvidence } from "./predictions";
 import { speechFiles } from "./speech-files";
 import { END_TOKEN, START_TOKEN, textOf, tokensOf } from "./tokens";
 
@@ -16,6 +16,8 @@ export interface Hearing {
   transcribe(): Promise<string>;
   /** How likely each of these words is, after those before it. It takes one call of the model. */
   follow(words: string[]): Promise<WordEvidence[]>;
+  /** The log-probability that the speech ends after these words. */
+  endsAfter(words: string[]): Promise<number>;
 }
 
 export type Moonshine = (samples: Float32Array) => Promise<Hearing>;
@@ -74,6 +76,10 @@ export async function loadMoonshine(): Promise<Moonshine> {
           if (token !== tokens[step]) break;
         }
         return evidenceFor(words, rows);
+      },
+
+      async endsAfter(words) {
+        return endingIn((await decode([START_TOKEN, ...words.flatMap(tokensOf)], start)).rows);
       },
 
       async transcribe() {

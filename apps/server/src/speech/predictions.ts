@@ -1,6 +1,6 @@
 // Reads the decoder's logits: one row for each step, with a score for every token.
 import { sumOf } from "@english-homework/core";
-import { otherCaseTokenOf, PUNCTUATION_TOKENS, tokensOf } from "./tokens";
+import { END_TOKEN, otherCaseTokenOf, PUNCTUATION_TOKENS, tokensOf } from "./tokens";
 
 const VOCABULARY_SIZE = 32_768;
 /** A token this far behind the likeliest adds nothing to a sum. */
@@ -64,4 +64,9 @@ export function evidenceFor(words: string[], rows: Float32Array): WordEvidence[]
     );
     return { logProbability: Math.min(0, Math.log(ofFirst) + ofRest), entropy };
   });
+}
+
+/** The log-probability that the text ends, or reaches a mark, after the last token that was fed. */
+export function endingIn(rows: Float32Array): number {
+  return Math.log(sumOf([END_TOKEN, ...PUNCTUATION_TOKENS], predictionAt(-1, rows).probabilityOf));
 }

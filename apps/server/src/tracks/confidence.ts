@@ -1,64 +1,92 @@
-import { alignWords, sumOf } from "@english-homework/core";
+// Every likelihood here is the natural logarithm of a probability, given the audio and the words before.
+import { sumOf } from "@english-homework/core";
 import { hasHomophone, isInDictionary, soundsMissed } from "../speech/likeness";
 import type { SentencePart } from "../speech/sentence-parts";
+import { atEdges, hasMore, type Difference } from "./differences";
 import { lettersOf } from "./shortlist";
 
-// All are natural logarithms of a word's probability, given the audio and the words before it.
-const LEAST_ON_AVERAGE = -2.5;
-const LEAST_FOR_A_WORD = -10;
-/** Where the speech is so clear that the model is sure of other words, they were what was said. */
-const LEAST_IN_CLEAR_SPEECH = -4;
-const SURE_OF_TRANSCRIPT = -0.5;
-
+/**
+ * How unlikely an item's words may be where others were heard, from ones that sound just alike to
+ * ones that share no sound. In clear speech, what the model hears is what was said.
+ */
+const LEAST = {
+  clear: { alike: -5, unlike: -2 },
+  unclear: { alike: -14, unlike: -6 },
+};
+/** How much longer than the right words a mishearing at either end may be. */
+export const SPARE_LETTERS = { clear: 5, unclear: 9 };
+const LEAST_ON_AVERAGE = -4;
+/** Of its own transcript of a sentence. It gives about -0.05 to a clear voice, and -1 to a learner. */
+const SURE_OF_TRANSCRIPT = -0.25;
 /** The share of a name's sounds that may be missing from what was heard. */
 const NAME_TOLERANCE = 0.35;
-/** Of the item's own. */
-const LETTERS_HEARD = { least: 0.6, most: 1.5 };
-const SPARE_LETTERS = 2;
 /** What the model writes for music, of which the detector is never quite this sure. */
 const INVENTED = /^(you|thankyou)$/;
 const SURELY_SPEECH = 0.98;
 
+export type Speech = keyof typeof LEAST;
+
 export interface Evidence {
   /** The detector's highest probability of speech. */
   certainty: number;
-  /** For each part of the item. */
-  logProbabilities: number[];
-  /** What the model makes of the audio with no hint, and the log-probability of all of that. */
+  /** For each part of the item, and then for the speech ending there. */
+  likelihoods: number[];
+  /** What the model makes of the audio with no hint, and the likelihood of all of that. */
   heard: string;
   ofHeard: number;
+  differences: Difference[];
 }
 
-/** The end of a run at which more was heard than the item, such as its number or a neighbour. */
-export function edgeWithMore(text: string, heard: string): "first" | "last" | undefined {
-  const { reference, answer } = alignWords(text, heard, "speaking");
-  const hasMoreAt = (end: number) => reference.at(end)?.matched && !answer.at(end)?.matched;
-  return hasMoreAt(0) ? "first" : hasMoreAt(-1) ? "last" : undefined;
+interface Wording {
+  letters: string;
+  parts: SentencePart[];
 }
+
+/** How well the model follows a track's speakers, going by the sentences found in it. */
+export function speechOf(found: [Wording, Evidence][]): Speech {
+  // It is unsure of names and of lone words, however well they are said.
+  const plain = found.filter(
+    ([{ parts }]) => parts.length > 1 && parts.every(({ text }) => isInDictionary(text)),
+  );
+  const unsure = plain.filter(([, { ofHeard }]) => ofHeard < SURE_OF_TRANSCRIPT);
+  return unsure.length > Math.max(1, plain.length / 3) ? "unclear" : "clear";
+}
+
+const unlikenessOf = ({ wanted, heard }: Difference) =>
+  Math.max(soundsMissed(wanted, heard), soundsMissed(heard, wanted));
 
 /** The model can't be expected to spell a name, or to tell "pear" from "pair". */
-function isHeardAnyway({ text }: SentencePart, at: number, heard: string): boolean {
-  const isName = (at > 0 && /^[A-Z][a-z]/.test(text)) || !isInDictionary(text);
-  return hasHomophone(text, heard) || (isName && soundsMissed(text, heard) <= NAME_TOLERANCE);
+function isSpeltOtherwise(difference: Difference, parts: SentencePart[]): boolean {
+  const { wanted, heard, from, to } = difference;
+  if (!heard.includes(" ") && hasHomophone(wanted, heard)) return true;
+  const isName = ({ text }: SentencePart, at: number) =>
+    (from + at > 0 && /^[A-Z][a-z]/.test(text)) || !isInDictionary(text);
+  return (
+    parts.slice(from, to).some(isName) &&
+    soundsMissed(wanted, heard) <= NAME_TOLERANCE &&
+    soundsMissed(heard, wanted) <= 2 * NAME_TOLERANCE
+  );
 }
 
 /** Whether audio says all of an item and nothing else. A wrong clip is far worse than none. */
-export function isConvincing(text: string, parts: SentencePart[], evidence: Evidence): boolean {
-  const { logProbabilities, heard, ofHeard } = evidence;
-  const [wanted, given] = [lettersOf(text), lettersOf(heard)];
-  if (INVENTED.test(given) && evidence.certainty < SURELY_SPEECH) return false;
-  if (given === wanted) return true;
-  const isOfItsLength =
-    given.length >= LETTERS_HEARD.least * wanted.length &&
-    given.length <= LETTERS_HEARD.most * wanted.length + SPARE_LETTERS;
-  if (!isOfItsLength || edgeWithMore(text, heard)) return false;
+export function isConvincing({ letters, parts }: Wording, evidence: Evidence, speech: Speech) {
+  const { likelihoods, heard, certainty } = evidence;
+  if (INVENTED.test(lettersOf(heard)) && certainty < SURELY_SPEECH) return false;
+  if (lettersOf(heard) === letters) return true;
+  const edges = Object.values(atEdges(evidence.differences, parts));
+  if (!heard || edges.some((edge) => edge && hasMore(edge, SPARE_LETTERS[speech]))) return false;
+  const differences = evidence.differences.filter((one) => !isSpeltOtherwise(one, parts));
   // A lone word has no other words to vouch for it, and "truck" can pass for "track".
-  if (parts.length === 1) return parts.every((part) => isHeardAnyway(part, 0, heard));
-  const least = ofHeard > SURE_OF_TRANSCRIPT ? LEAST_IN_CLEAR_SPEECH : LEAST_FOR_A_WORD;
-  const values = parts.map((part, at) => {
-    const value = logProbabilities[at] ?? -Infinity;
-    return isHeardAnyway(part, at, heard) ? Math.max(value, LEAST_ON_AVERAGE) : value;
-  });
-  const average = sumOf(values, (value) => value) / values.length;
-  return average >= LEAST_ON_AVERAGE && Math.min(...values) >= least;
+  const isLone = parts.length === 1;
+  if (isLone && differences.some((one) => isInDictionary(one.heard))) return false;
+
+  const { alike, unlike } = LEAST[isLone ? "clear" : speech];
+  const isMishearing = (one: Difference) =>
+    // A word too many in the audio shows in the likelihood of what follows it.
+    Math.min(...likelihoods.slice(one.from, one.to + 1)) >=
+    alike + (unlike - alike) * unlikenessOf(one);
+  const doubted = differences.flatMap(({ from, to }) => likelihoods.slice(from, to));
+  return (
+    differences.every(isMishearing) && sumOf(doubted, Number) >= LEAST_ON_AVERAGE * parts.length
+  );
 }

@@ -1,7 +1,8 @@
 import { distance } from "fastest-levenshtein";
 import type { Moonshine } from "../speech/moonshine";
 import { partsOf } from "../speech/sentence-parts";
-import { isConvincing } from "./confidence";
+import { isConvincing, speechOf, type Evidence } from "./confidence";
+import { examine, settle } from "./edges";
 import { listenTo, type Item, type Place } from "./listen";
 import type { Interval, Piece } from "./pieces";
 import { lettersOf, mostAlike, overlaps, phrasesOf, runsOfLength, type Run } from "./shortlist";
@@ -27,10 +28,9 @@ export async function findItems(
   const items = texts
     .map((text) => ({ text, letters: lettersOf(text), parts: partsOf(text) }))
     .sort((a, b) => b.letters.length - a.letters.length);
-  const found = new Map<string, Found>();
-  const taken: (Run & Pick<Item, "letters">)[] = [];
+  const found = new Map<Item, Run & Evidence>();
   const isFree = (run: Run, letters?: string) =>
-    taken.every((other) => other.letters === letters || !overlaps(other, run));
+    [...found].every(([item, taken]) => item.letters === letters || !overlaps(taken, run));
 
   /** "Sheep" must not get the clip of "ship", even where "ship" is said twice. */
   async function fitsAnotherBetter(item: Item, place: Place, heard: string): Promise<boolean> {
@@ -43,32 +43,37 @@ export async function findItems(
   }
 
   async function takeIfRight(item: Item, candidate: Place): Promise<void> {
-    const { place, evidence } = await track.examine(item, candidate);
-    const { heard } = evidence;
-    if (!isFree(place, item.letters) || !isConvincing(item.text, item.parts, evidence)) return;
-    if (await fitsAnotherBetter(item, place, lettersOf(heard))) return;
-    found.set(item.text, { ...track.intervalOf(place), heard });
-    taken.push({ first: place.first, last: place.last, letters: item.letters });
+    const { hearing, ...place } = await examine(track, item, candidate);
+    if (!isFree(place, item.letters) || !isConvincing(item, place, "unclear")) return;
+    if (await fitsAnotherBetter(item, { ...place, hearing }, lettersOf(place.heard))) return;
+    // Without its hearing, which is large.
+    found.set(item, place);
   }
 
   for (const item of items) {
     const runs = runsOfLength(track.pieces, item.letters.length);
     const free = runs.filter((run) => isFree(run, item.letters));
     for (const run of mostAlike(free, item.letters, PLACES_TRIED)) {
-      if (!found.has(item.text)) await takeIfRight(item, await track.settle(item, run));
+      if (!found.has(item)) await takeIfRight(item, await settle(track, item, run));
     }
   }
-  if (found.size === items.length) return found;
 
   // The pieces of a halting sentence make little sense alone, so what is left is heard in phrases.
   const phrases = [];
-  for (const run of phrasesOf(track.pieces, isFree)) {
+  for (const run of found.size < items.length ? phrasesOf(track.pieces, isFree) : []) {
     phrases.push({ ...run, letters: lettersOf(await track.transcribe(run)) });
   }
   for (const item of items) {
     for (const run of mostAlike(phrases, item.letters, PLACES_TRIED)) {
-      if (!found.has(item.text)) await takeIfRight(item, await track.weigh(item, run));
+      if (!found.has(item)) await takeIfRight(item, await track.weigh(item, run));
     }
   }
-  return found;
+
+  // Only now is it known how much benefit of the doubt these speakers need.
+  const speech = speechOf([...found]);
+  return new Map(
+    [...found]
+      .filter(([item, evidence]) => isConvincing(item, evidence, speech))
+      .map(([{ text }, place]) => [text, { ...track.intervalOf(place), heard: place.heard }]),
+  );
 }

@@ -2,12 +2,10 @@ import { sumOf } from "@english-homework/core";
 import { distance } from "fastest-levenshtein";
 import { SAMPLE_RATE } from "../audio/sample-rate";
 import type { Hearing, Moonshine } from "../speech/moonshine";
-import { partsOf, type SentencePart } from "../speech/sentence-parts";
+import type { SentencePart } from "../speech/sentence-parts";
 import { SPEECH_PROBABILITY } from "../speech/stretches";
-import { edgeWithMore, type Evidence } from "./confidence";
 import { samplesIn, type Interval, type Piece } from "./pieces";
 import {
-  couldBeOneItem,
   gapsIn,
   lettersIn,
   lettersOf,
@@ -46,7 +44,7 @@ function padded(samples: Float32Array): Float32Array {
   return longer;
 }
 
-const total = (logProbabilities: number[]) =>
+export const total = (logProbabilities: number[]) =>
   sumOf(logProbabilities, (value) => Math.max(LEAST_LOG_PROBABILITY, value));
 
 /** Transcribes a track's pieces, and gives the means to weigh any run of them against an item. */
@@ -89,44 +87,9 @@ export async function listenTo(hear: Moonshine, samples: Float32Array, intervals
     return { first: run.first, last: run.last, logProbabilities, score, hearing };
   }
 
-  /** Takes in or leaves out a piece at either end, for as long as that fits the item better. */
-  async function settle(item: Item, run: Run): Promise<Place> {
-    let best = await weigh(item, run);
-    for (const [edge, step] of [
-      ["first", 1],
-      ["first", -1],
-      ["last", -1],
-      ["last", 1],
-    ] as const) {
-      for (;;) {
-        const moved = { first: best.first, last: best.last, [edge]: best[edge] + step };
-        if (!couldBeOneItem(pieces, moved)) break;
-        // Even a perfect hearing could not make up for its cost.
-        if (-costOf(moved, item.letters) <= best.score) break;
-        const place = await weigh(item, moved);
-        if (place.score <= best.score) break;
-        best = place;
-      }
-    }
-    return best;
-  }
-
-  /** Hears a place with no hint, and sheds pieces that then turn out to be something else. */
-  async function examine(item: Item, place: Place): Promise<{ place: Place; evidence: Evidence }> {
-    const { first, last, hearing, logProbabilities } = place;
-    const heard = (first === last && pieces[first]?.text) || (await hearing.transcribe());
-    const edge = first < last && edgeWithMore(item.text, heard);
-    if (edge) {
-      const shorter = edge === "first" ? { first: first + 1, last } : { first, last: last - 1 };
-      return examine(item, await weigh(item, shorter));
-    }
-    const own = await hearing.follow(partsOf(heard).map(({ text }) => text));
-    const ofHeard = sumOf(own, (word) => word.logProbability);
-    const certainty = Math.max(...pieces.slice(first, last + 1).map((piece) => piece.certainty));
-    return { place, evidence: { logProbabilities, heard, ofHeard, certainty } };
-  }
-
   const transcribe = async (run: Run) => (await hearPart(intervalOf(run))).transcribe();
 
-  return { pieces, intervalOf, transcribe, weigh, settle, examine };
+  return { pieces, intervalOf, transcribe, costOf, weigh };
 }
+
+export type Track = Awaited<ReturnType<typeof listenTo>>;

@@ -65,15 +65,16 @@ export function runsOfLength(pieces: HeardPiece[], length: number): HeardRun[] {
   return runs;
 }
 
-/** The runs of two or more free pieces that have only short pauses between them. */
+/** Whether a run has only short pauses in it. */
+export const isPhrase = (pieces: HeardPiece[], run: Run) =>
+  couldBeOneItem(pieces, run) && gapsIn(pieces, run).every((gap) => gap <= PHRASE_GAP_SECONDS);
+
+/** The phrases of two or more free pieces. */
 export function phrasesOf(pieces: HeardPiece[], isFree: (run: Run) => boolean): Run[] {
-  const isPhrase = (run: Run) =>
-    couldBeOneItem(pieces, run) &&
-    isFree(run) &&
-    gapsIn(pieces, run).every((gap) => gap <= PHRASE_GAP_SECONDS);
+  const isOpen = (run: Run) => isPhrase(pieces, run) && isFree(run);
   const phrases: Run[] = [];
   for (let first = 0, last = 0; first < pieces.length; first = ++last) {
-    while (isPhrase({ first, last: last + 1 })) last++;
+    while (isOpen({ first, last: last + 1 })) last++;
     if (last > first) phrases.push({ first, last });
   }
   return phrases;
