@@ -9,9 +9,9 @@ const MEGABYTE = 1_000_000;
 const LOG_PROGRESS_MS = 10_000;
 
 async function fetchWithProgress(folder: string, hub: string, patienceMs: number) {
-  const { SingleBar } = await import("cli-progress");
+  const { default: progress } = await import("cli-progress");
   const { fetchVoice, MODEL } = await import("./natural/fetch-voice");
-  const bar = new SingleBar({
+  const bar = new progress.SingleBar({
     format: "Downloading the natural voice [{bar}] {value} of {total} MB",
     barsize: 24,
     noTTYOutput: true,
