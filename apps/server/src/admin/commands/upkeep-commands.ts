@@ -1,7 +1,9 @@
 import type { Context } from "../../context";
+import { isPostgres } from "../../db/database";
 import { AdminError } from "../admin-error";
 import { requireData } from "../copy/require-data";
 import { isDailyBackupDue, takeDailyBackup } from "../upkeep/daily-backups";
+import { emptyLog } from "../upkeep/drop-traces";
 import { finishErasures } from "../upkeep/finish-erasures";
 import { withUpkeepLock } from "../upkeep/upkeep-lock";
 import { reportBackup } from "./copy-report";
@@ -9,7 +11,9 @@ import { subcommand, withData } from "./support";
 
 /** Returns whether nothing is left to do. */
 export async function finishAndReport(context: Context, isQuiet = false): Promise<boolean> {
-  const { awaitsRewrite } = await finishErasures(context, { isQuiet }).catch((error: Error) => {
+  // The server takes this, the first output, to mean that the write lock is free again.
+  const rewrite = isQuiet ? { onDone: () => console.log("The database is rewritten.") } : undefined;
+  const { awaitsRewrite } = await finishErasures(context, rewrite).catch((error: Error) => {
     throw new AdminError(
       `The account is closed, but some of its data is still on disk (${error.message}).\n` +
         "The server keeps trying. To finish now, run: english-homework admin finish-erasures",
@@ -47,5 +51,15 @@ export function upkeepCommands() {
     ),
   );
 
-  return [finish, daily];
+  const log = subcommand(
+    "empty-log",
+    "Free the space that a stopped rewrite left in SQLite's log",
+    "",
+  ).action(
+    withData(async ({ db }) => {
+      if (!isPostgres(db)) await emptyLog(db);
+    }),
+  );
+
+  return [finish, daily, log];
 }

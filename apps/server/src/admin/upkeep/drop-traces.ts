@@ -17,7 +17,11 @@ export async function canDropTracesAtOnce(db: Database): Promise<boolean> {
 }
 
 /** Deleted text lingers in the log, and in the unused parts of pages that rows once moved from. */
-export async function dropTraces(db: Database, dataDir: string): Promise<void> {
+export async function dropTraces(
+  db: Database,
+  dataDir: string,
+  onRewritten?: () => void,
+): Promise<void> {
   if (isPostgres(db)) {
     const tables = await db.introspection.getTables();
     const names = tables.map(({ schema = "public", name }) => sql.id(schema, name));
@@ -27,14 +31,17 @@ export async function dropTraces(db: Database, dataDir: string): Promise<void> {
   // The working copy belongs on the data's own disk, which is the one with room and encryption.
   await sql`pragma temp_store_directory = ${sql.lit(dataDir)}`.execute(db);
   await sql`pragma wal_autocheckpoint = 0`.execute(db);
+  // So that an abandoned rewrite can be cut from the log without a sync.
+  await emptyLog(db);
   await sql`vacuum`.execute(db);
   // Ended now, it would leave a log as large as the database for the server's event loop to copy.
   const carryOn = () => {};
   process.on("SIGTERM", carryOn);
+  onRewritten?.();
   await emptyLog(db).finally(() => process.off("SIGTERM", carryOn));
 }
 
-async function emptyLog(db: Database): Promise<void> {
+export async function emptyLog(db: Database): Promise<void> {
   for (let tries = 0; tries < CHECKPOINT_TRIES; tries++) {
     // The first does the copying without the write lock, which the second then needs only briefly.
     await sql`pragma wal_checkpoint(passive)`.execute(db);

@@ -1,13 +1,12 @@
-import { execFile, type ChildProcess } from "node:child_process";
 import { existsSync } from "node:fs";
 import { getPriority, setPriority } from "node:os";
 import type { FastifyInstance } from "fastify";
 import { hasAnyAcademy } from "../../accounts/empty-server";
 import type { Context } from "../../context";
-import { packagePath } from "../../package-path";
 import { isDailyBackupDue } from "./daily-backups";
 import { canDropTracesAtOnce } from "./drop-traces";
 import { unfinishedErasures } from "./finish-erasures";
+import { runAdminCommand, wayOutOf, type RunningCommand } from "./upkeep-process";
 import { scratchFolderOf } from "./upkeep-lock";
 
 const TIMING = {
@@ -33,17 +32,18 @@ export function scheduleUpkeep(
   { lookEveryMs, quietAfterMs, retryAfterMs } = TIMING,
 ): () => void {
   const restsUntil = new Map<Job, number>();
-  let running: { job: Job; child: ChildProcess } | undefined;
+  let running: RunningCommand | undefined;
+  let giveWay: (() => Promise<void>) | undefined;
   let lastChangeAt = Date.now();
   let hasLeftovers = existsSync(scratchFolderOf(context.settings.dataDir));
   let isStopped = false;
 
-  app.server.on("request", ({ method, url, headers }) => {
+  app.server.prependListener("request", ({ method, url, headers }) => {
     // Open screens refresh their tokens and poll all night, and strangers knock.
     if (method === "GET" || !(headers.authorization || url?.endsWith("/login"))) return;
     lastChangeAt = Date.now();
-    // The rewrite holds the write lock, so it gives way. SQLite drops what it had done.
-    if (running?.job === "rewrite") running.child.kill();
+    giveWay?.().catch((err: unknown) => app.log.error({ err }, "empty-log failed"));
+    giveWay = undefined;
   });
 
   async function dueJobs(): Promise<Job[]> {
@@ -58,16 +58,18 @@ export function scheduleUpkeep(
   }
 
   function start(job: Job): void {
-    const command = [packagePath("dist/cli.js"), "admin", ...JOBS[job]];
-    const child = execFile(process.execPath, command, { env }, (error, stdout, stderr) => {
-      running = undefined;
-      if (!error) return app.log.info(stdout.trim());
-      restsUntil.set(job, Date.now() + retryAfterMs);
-      if (!child.killed) app.log.error(`${JOBS[job][0]} failed. ${stderr.trim()}`);
-    });
-    running = { job, child };
+    const run = runAdminCommand(JOBS[job], env);
+    running = run;
     if (job === "finish") hasLeftovers = false;
-    if (child.pid) setPriority(child.pid, Math.max(getPriority(), NICENESS));
+    if (run.child.pid) setPriority(run.child.pid, Math.max(getPriority(), NICENESS));
+    if (job === "rewrite") giveWay = wayOutOf(run, context.db, env);
+    void run
+      .then(({ stdout }) => app.log.info(stdout.trim()))
+      .catch(({ stderr }: { stderr: string }) => {
+        restsUntil.set(job, Date.now() + retryAfterMs);
+        if (!run.child.killed) app.log.error(`${JOBS[job][0]} failed. ${stderr.trim()}`);
+      })
+      .finally(() => (running = giveWay = undefined));
   }
 
   const timer = setInterval(async () => {

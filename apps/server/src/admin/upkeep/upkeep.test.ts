@@ -7,12 +7,14 @@ import { runAdmin } from "../../../test/support/admin/admin-console";
 import { emptyData } from "../../../test/support/admin/empty-data";
 import { addHistory, tracesIn } from "../../../test/support/admin/history";
 import { startTestServer } from "../../../test/support/test-server";
+import { sqlitePath } from "../../db/sqlite";
 import { commandLineAdmin } from "../admin-log";
 import { eraseAccounts } from "../erase";
 import { dailyBackups, isDailyBackupDue, takeDailyBackup } from "./daily-backups";
 import { unfinishedErasures } from "./finish-erasures";
 import { scheduleUpkeep } from "./schedule";
-import { scratchFolderOf } from "./upkeep-lock";
+import { scratchFolderOf, withUpkeepLock } from "./upkeep-lock";
+import { runAdminCommand, wayOutOf } from "./upkeep-process";
 
 const ANSWER = "a xylophone quartet";
 const eventually = (check) => vi.waitFor(check, { timeout: 50_000, interval: 100 });
@@ -105,11 +107,60 @@ test.each(process.env.TEST_DATABASE_URL ? ["PostgreSQL"] : ["SQLite"])(
   },
 );
 
+test("an erasure takes all of a long history of answers", async () => {
+  const { server, school, eraseRowsOnly } = await academyWithHistory(
+    process.env.TEST_DATABASE_URL && "PostgreSQL",
+  );
+  const assignment = await school.assign();
+  const attempts = Array.from({ length: 250 }, () =>
+    server.make.attempt(assignment, "dictation", school.unit.sentences[0], ANSWER),
+  );
+  await server.call(school.student, "POST", "/attempts", { attempts });
+  const stored = () => server.context.db.selectFrom("attempts").select("id").execute();
+  expect((await stored()).length).toBeGreaterThan(250);
+  await eraseRowsOnly();
+  expect(await stored()).toEqual([]);
+});
+
 test("running erase again finishes an interrupted one", async () => {
   const { server, school, eraseRowsOnly, traces } = await academyWithHistory();
   await eraseRowsOnly();
   await runAdmin(server.data.env, "erase", school.student.loginId, "--yes");
   expect(await traces()).toEqual([]);
+});
+
+test("a rewrite gives way to an answer, and is done later", async () => {
+  const academy = await academyWithHistory();
+  const { server, school, dataDir } = academy;
+  const { db } = server.context;
+  await sql`insert into secrets values ('bulk', zeroblob(30000000))`.execute(db);
+  await runAdmin(server.data.env, "erase", school.student.loginId, "--yes");
+  const attempt = server.make.attempt(
+    await school.assign(),
+    "dictation",
+    school.unit.sentences[0],
+    "a",
+  );
+
+  // While this holds the upkeep lock, the rewrite can end only by being stopped.
+  await withUpkeepLock(dataDir, async () => {
+    const rewrite = runAdminCommand(["finish-erasures", "--now"], server.data.env);
+    const ended = rewrite.catch(({ signal }) => signal);
+    const gaveWay = wayOutOf(rewrite, db, server.data.env)();
+    const logBytes = stat(`${sqlitePath(dataDir)}-wal`);
+    const { body } = await server.call(school.students[1], "POST", "/attempts", {
+      attempts: [attempt],
+    });
+    expect([await ended, await gaveWay, body.results[0].status]).toEqual([
+      "SIGTERM",
+      undefined,
+      "accepted",
+    ]);
+    expect((await stat(`${sqlitePath(dataDir)}-wal`)).size).toBeLessThan((await logBytes).size);
+  });
+  academy.startUpkeep();
+  await academy.untilFinished();
+  expect(await academy.traces()).toEqual([]);
 });
 
 test("a large database is rewritten only once nobody is using it", async () => {
