@@ -10,7 +10,7 @@ import {
 import { PatientDriver, whenUnlocked } from "./sqlite-driver";
 import { openSqliteFile } from "./sqlite-file";
 
-const PAGE_CACHE_KB = 16_000;
+const PAGE_CACHE_KB = 8_000;
 /** What the log shrinks back to after a large transaction. */
 const LOG_BYTES = 32 * 2 ** 20;
 
