@@ -36,12 +36,15 @@ async function ownServer(options) {
 }
 
 describe("the web app", () => {
-  test.each(["/", "/app", "/app/classes/42"])("%s is the page, revalidated", async (url) => {
-    expect(await call(null, "GET", url)).toMatchObject({
-      body: "<title>Homework</title>",
-      headers: { "cache-control": "no-cache" },
-    });
-  });
+  test.each(["/", "/app", "/app/classes/42"])(
+    "%s is the page, which Safari may not keep frozen",
+    async (url) => {
+      expect(await call(null, "GET", url)).toMatchObject({
+        body: "<title>Homework</title>",
+        headers: { "cache-control": "no-store" },
+      });
+    },
+  );
 
   test("hashed files are immutable and precompressed, and the service worker is revalidated", async () => {
     const { headers } = await app.inject({

@@ -12,6 +12,12 @@ export const BUILT_FILE_ROUTE = {
   compress: false,
 } as const;
 
+/**
+ * Otherwise Safari keeps a page that was left, frozen with its locks and database transactions
+ * still held, and the next one waits on them for good.
+ */
+const NEVER_KEPT = /^index\.html/;
+
 /** Gives this plugin's routes `reply.sendFile`. Browsers keep a file with a hashed name for good. */
 export async function serveBuiltFiles(app: FastifyInstance, root: string, hashedName: RegExp) {
   await app.register(fastifyStatic, {
@@ -23,8 +29,12 @@ export async function serveBuiltFiles(app: FastifyInstance, root: string, hashed
     index: false,
     suppressWarning: true,
     setHeaders(reply, path) {
-      const hashed = hashedName.test(relative(root, path));
-      reply.header("cache-control", hashed ? "public, max-age=31536000, immutable" : "no-cache");
+      const name = relative(root, path);
+      const unhashed = NEVER_KEPT.test(name) ? "no-store" : "no-cache";
+      reply.header(
+        "cache-control",
+        hashedName.test(name) ? "public, max-age=31536000, immutable" : unhashed,
+      );
     },
   });
 }
