@@ -107,6 +107,17 @@ test("a write that isn't waited for fails its transaction with its own error", a
   expect(await storedNames("ahead")).toEqual(["ahead-e", "ahead-f"]);
 });
 
+test("a database that is up to date opens while another connection writes", async () => {
+  await writeTransaction(db, async (trx) => {
+    await store(trx, "held");
+    const other = await openDatabase(readSettings(data.env));
+    expect(
+      await other.selectFrom("secrets").selectAll().where("name", "=", "held").execute(),
+    ).toEqual([]);
+    await other.destroy();
+  });
+});
+
 test("a database from a later release is refused", async () => {
   const timestamp = "2999-01-01T00:00:00.000Z";
   await db.insertInto("kysely_migration").values({ name: "999-later", timestamp }).execute();

@@ -1,4 +1,4 @@
-import { Kysely, Migrator } from "kysely";
+import { Kysely, Migrator, sql } from "kysely";
 import { isPostgres } from "./is-postgres";
 import { loadMigrations } from "./migrations";
 import { postgresDialect } from "./postgres";
@@ -19,13 +19,20 @@ interface DatabaseSettings {
 export async function openDatabase({ dataDir, databaseUrl }: DatabaseSettings): Promise<Database> {
   const dialect = databaseUrl ? postgresDialect(databaseUrl) : await sqliteDialect(dataDir);
   const db = new Kysely<Tables>({ dialect });
-  const { error } = await new Migrator({
-    db,
-    provider: { getMigrations: () => loadMigrations(isPostgres(db)) },
-  }).migrateToLatest();
+  const migrations = await loadMigrations(isPostgres(db));
+  if (await hasExactly(db, Object.keys(migrations))) return db;
+  const provider = { getMigrations: async () => migrations };
+  const { error } = await new Migrator({ db, provider }).migrateToLatest();
   if (error) {
     await db.destroy();
     throw error;
   }
   return db;
+}
+
+/** Only reads, where the migrator would wait for the write lock. It also reports any failure. */
+async function hasExactly(db: Database, names: string[]): Promise<boolean> {
+  const applied = sql<{ name: string }>`select name from kysely_migration order by name`;
+  const { rows } = await applied.execute(db).catch(() => ({ rows: [] }));
+  return rows.map(({ name }) => name).join() === names.join();
 }
