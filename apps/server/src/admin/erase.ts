@@ -7,11 +7,11 @@ import { recordPersonChange } from "../events/changes";
 import { refuseOwnAccount } from "./accounts";
 import { loggedTransaction, type Admin } from "./admin-log";
 import { requireAccount } from "./people";
+import { deleteAnswersOf } from "./upkeep/delete-answers";
 
 // `homework` goes first: answers and recordings lock it, so none can arrive behind the erase.
 const STUDENT_TABLES = [
   "homework",
-  "attempts",
   "progress",
   "recordings",
   "heardTakes",
@@ -27,8 +27,8 @@ export function erasedLoginHashOf({ signingSecret }: Context, loginKey: string):
 }
 
 /** The accounts and their rows go at once, and `finishErasures` does the rest. Returns the stubs. */
-export function eraseAccounts(context: Context, admin: Admin, personIds: string[]) {
-  return loggedTransaction(context, admin, async (trx, log) => {
+export async function eraseAccounts(context: Context, admin: Admin, personIds: string[]) {
+  const stubs = await loggedTransaction(context, admin, async (trx, log) => {
     // An import that is still being stored, or was abandoned then, may name them.
     await trx.deleteFrom("importSteps").execute();
     await trx.deleteFrom("imports").execute();
@@ -42,6 +42,8 @@ export function eraseAccounts(context: Context, admin: Admin, personIds: string[
     }
     return stubIds;
   });
+  await deleteAnswersOf(context.db, personIds);
+  return stubs;
 }
 
 async function reduceToStub(trx: Database, id: string, loginHash: string, now: Date) {
