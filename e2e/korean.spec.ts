@@ -84,7 +84,7 @@ test("a child goes from Sign-in through finished activities with no English but 
 
   await button(page, /^이어서 하기: 단어/).click();
   await expectKorean(page, "이 단어를 알고 있나요?");
-  await button(page, "알았어요").click();
+  await button(page, "알아요").click();
   await expectKorean(page, "정답이에요");
   await button(page, "다음").click();
   for (const [activity, field] of [

@@ -155,7 +155,7 @@ test.describe("at 320 wide, with axe in light and dark", () => {
     await expect(button(page, "1 new comment from your teacher")).toBeVisible();
     await expect(cardsIn(page, "Overdue")).toHaveText([/Day -1/, /Day -2/, /Day -3/]);
     await untilDownloaded(page, "Day 1");
-    await expect(homeworkCard(page, "Day 9")).toContainText("Not downloaded");
+    await expect(homeworkCard(page, "Day 9")).not.toContainText("Not downloaded");
     await expectSound(page);
     await button(page, "2 more").click();
 
@@ -170,6 +170,7 @@ test.describe("at 320 wide, with axe in light and dark", () => {
     await button(page, "Refresh").click();
     await expect(syncPill(page)).toContainText("Offline · updated");
     await expect(button(page, "Retry")).toBeHidden();
+    await expect(homeworkCard(page, "Day 9")).toContainText("Not downloaded");
     await expectSound(page);
     await homeworkCard(page, "Day 9").click();
     await expect(page.getByText("This homework is not downloaded yet")).toBeVisible();

@@ -1,4 +1,5 @@
 import { t } from "@lingui/core/macro";
+import { View } from "react-native";
 import { DeletionRow } from "@/components/settings/deletion-row";
 import { LanguageRows } from "@/components/settings/language-rows";
 import { MicrophoneRow } from "@/components/settings/microphone-row";
@@ -32,6 +33,8 @@ export function SettingsScreen() {
         <Row icon="school-outline" label={t`Academy`} value={academyName} />
         <ServerRow />
         {role === "teacher" && <PasswordRow />}
+        {/* Near the top, since siblings take turns on one phone. */}
+        <SignOutRow />
       </RowGroup>
       <RowGroup title={t`This device`}>
         <MicrophoneRow />
@@ -40,10 +43,11 @@ export function SettingsScreen() {
       </RowGroup>
       <LanguageRows />
       <ThemeRows />
-      <RowGroup title={t`Sign out or leave`}>
-        <SignOutRow />
-        <DeletionRow />
-      </RowGroup>
+      <View className="mt-2">
+        <RowGroup>
+          <DeletionRow />
+        </RowGroup>
+      </View>
     </Screen>
   );
 }

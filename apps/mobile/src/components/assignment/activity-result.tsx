@@ -5,12 +5,10 @@ import { View } from "react-native";
 import { ClipButton } from "@/components/audio/clip-button";
 import { AcceptedByTeacher } from "@/components/corrections/accepted-by-teacher";
 import { EmptyState } from "@/components/shared/empty-state";
-import { Confetti } from "@/components/today/celebration";
 import { ContinueButton } from "@/components/today/continue-button";
 import { SyncPill } from "@/components/today/sync-pill";
+import { WhyBlocked } from "@/components/today/why-blocked";
 import { Button } from "@/components/ui/button";
-import { Card } from "@/components/ui/card";
-import { ProgressRing } from "@/components/ui/progress-ring";
 import { Row, RowGroup } from "@/components/ui/row-group";
 import { Screen } from "@/components/ui/screen";
 import { ScreenHeader } from "@/components/ui/screen-header";
@@ -21,37 +19,13 @@ import { serverNow } from "@/services/clock";
 import type { Item, PlayerPlace } from "@/types/homework";
 import { describeResult } from "@/utils/homework/describe-result";
 import { englishOf, translationOf } from "@/utils/homework/item-queue";
+import { hasWorkLeft } from "@/utils/homework/today-plan";
 import { activityName } from "@/utils/wording";
 import type { OpenActivity } from "./homework-gate";
+import { ScoreCard } from "@/components/shared/score-card";
 
-const RING = 120;
 /** A result that is opened later than this is only being looked up. */
 const JUST_FINISHED_MS = 2 * 60_000;
-
-interface ScoreCardProps {
-  score: number;
-  praise: string;
-  tally: string;
-  finishedAt: string;
-}
-
-function ScoreCard({ score, praise, tally, finishedAt }: ScoreCardProps) {
-  const [justFinished] = useState(() => serverNow() - Date.parse(finishedAt) < JUST_FINISHED_MS);
-  return (
-    <Card className="items-center gap-1 py-6">
-      <View>
-        <ProgressRing percent={score} text={String(score)} label={t`Score`} size={RING} />
-        {justFinished && score > 0 && <Confetti radius={RING / 2} />}
-      </View>
-      <Text variant="heading" className="mt-3 text-center">
-        {praise}
-      </Text>
-      <Text variant="caption" className="text-center">
-        {tally}
-      </Text>
-    </Card>
-  );
-}
 
 interface WrongItemsProps {
   items: Item[];
@@ -106,6 +80,7 @@ export function ActivityResult({
 }: ActivityResultProps) {
   const { assignmentId, activityType, score, results } = activity;
   const next = useNextActivity([homework]);
+  const [openedAt] = useState(serverNow);
   const wrong = items.filter(({ id }) =>
     results.some(({ itemId, correct }) => itemId === id && !correct),
   );
@@ -129,7 +104,16 @@ export function ActivityResult({
           pill={<SyncPill />}
         />
       }
-      footer={next ? <ContinueButton activity={next} onOpen={onPlay} /> : leave}
+      footer={
+        next ? (
+          <ContinueButton activity={next} onOpen={onPlay} />
+        ) : (
+          <>
+            {hasWorkLeft(homework) && <WhyBlocked />}
+            {leave}
+          </>
+        )
+      }
     >
       {score === null ? (
         <EmptyState
@@ -140,8 +124,10 @@ export function ActivityResult({
       ) : (
         <>
           <ScoreCard
-            finishedAt={activity.updatedAt}
-            score={score}
+            percent={score}
+            text={String(score)}
+            label={t`Score`}
+            celebrate={openedAt - Date.parse(activity.updatedAt) < JUST_FINISHED_MS}
             {...describeResult(activity, homework.vocabMode)}
           />
           <AcceptedByTeacher activity={activity} items={items} />

@@ -5,6 +5,7 @@ import { View } from "react-native";
 import { FailureBanner } from "@/components/shared/failure-state";
 import { ContinueButton } from "@/components/today/continue-button";
 import { DuePill } from "@/components/today/due-pill";
+import { WhyBlocked } from "@/components/today/why-blocked";
 import { Banner } from "@/components/ui/banner";
 import { Card } from "@/components/ui/card";
 import { ProgressRing } from "@/components/ui/progress-ring";
@@ -16,7 +17,7 @@ import { useHomeworkItems } from "@/hooks/use-homework-items";
 import { useNextActivity } from "@/hooks/use-today";
 import { formatDay } from "@/utils/dates";
 import { itemsOf } from "@/utils/homework/item-queue";
-import { isEnded } from "@/utils/homework/today-plan";
+import { hasWorkLeft, isEnded } from "@/utils/homework/today-plan";
 import { dotted } from "@/utils/wording";
 import { ActivityRow } from "./activity-row";
 import { explainEnded, HomeworkGone } from "./homework-gate";
@@ -33,8 +34,10 @@ export function AssignmentDetail({ homework }: { homework: Homework }) {
   return (
     <Screen
       footer={
-        next && (
+        next ? (
           <ContinueButton activity={next} onOpen={(key) => navigation.navigate("Player", key)} />
+        ) : (
+          data && hasWorkLeft(homework) && <WhyBlocked />
         )
       }
     >

@@ -16,7 +16,7 @@ import type { ApiError } from "@/services/api/api-error";
 import { homeworkServices, useHomeworkStore } from "@/stores/homework-store";
 import type { ActivityKey, Item } from "@/types/homework";
 import { itemsOf } from "@/utils/homework/item-queue";
-import { isEnded, isFinished } from "@/utils/homework/today-plan";
+import { hasWorkLeft, isEnded } from "@/utils/homework/today-plan";
 
 /** The screen that stands in for homework that cannot be shown. */
 function StandIn({ children }: { children: ReactNode }) {
@@ -66,7 +66,7 @@ function OffTheList({ assignmentId: id, children }: HomeworkGateProps) {
   const { data, ...fetched } = useApi("GET /assignments/:id", { params: { id } });
   const { fetchLater } = homeworkServices(useSession()).work;
   // Only the list follows a student's answers, so unfinished work has to come onto it.
-  const unfinished = data !== undefined && !isEnded(data) && !isFinished(data);
+  const unfinished = data !== undefined && hasWorkLeft(data);
   useEffect(() => {
     if (unfinished) void fetchLater();
   }, [unfinished, fetchLater]);

@@ -2,20 +2,14 @@ import { groupBy, sumOf, type Mistake, type StudentProgress } from "@english-hom
 import { t } from "@lingui/core/macro";
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
-import { View } from "react-native";
 import { ActivityGate } from "@/components/assignment/homework-gate";
+import { ScoreCard } from "@/components/shared/score-card";
 import { ActivityPlayer } from "@/components/player/activity-player";
-import { Confetti } from "@/components/today/celebration";
 import { Button } from "@/components/ui/button";
-import { Card } from "@/components/ui/card";
-import { ProgressRing } from "@/components/ui/progress-ring";
 import { Screen } from "@/components/ui/screen";
 import { ScreenHeader } from "@/components/ui/screen-header";
-import { Text } from "@/components/ui/text";
 import { runKeyOf } from "@/stores/draft-store";
 import { formatFraction } from "@/utils/wording";
-
-const RING = 120;
 
 /** One practice run for each activity that the mistakes come from. */
 const runsOf = (mistakes: Mistake[]) =>
@@ -34,24 +28,14 @@ function ReviewResult({ right, total }: { right: number; total: number }) {
       header={<ScreenHeader back title={t`My mistakes`} />}
       footer={<Button label={t`Back to past homework`} onPress={() => navigation.goBack()} />}
     >
-      <Card className="items-center gap-1 py-6">
-        <View>
-          <ProgressRing
-            percent={(right / total) * 100}
-            text={formatFraction(right, total)}
-            label={t`Right this time`}
-            size={RING}
-          />
-          {right > 0 && <Confetti radius={RING / 2} />}
-        </View>
-        <Text variant="heading" className="mt-3 text-center">
-          {right === total ? t`You got them all right!` : t`Keep practising!`}
-        </Text>
-        <Text
-          variant="caption"
-          className="text-center"
-        >{t`Practice does not change your score.`}</Text>
-      </Card>
+      <ScoreCard
+        celebrate
+        percent={(right / total) * 100}
+        text={formatFraction(right, total)}
+        label={t`Right this time`}
+        praise={right === total ? t`You got them all right!` : t`Keep practising!`}
+        tally={t`Practice does not change your score.`}
+      />
     </Screen>
   );
 }

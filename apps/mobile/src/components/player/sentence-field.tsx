@@ -4,7 +4,7 @@ import { TextField } from "@/components/ui/text-field";
 import type { TypedAnswer } from "@/hooks/use-typed-answer";
 import { answerInputProps } from "./answer-input";
 
-export function SentenceField({ typing }: { typing: TypedAnswer }) {
+export function SentenceField({ typing, oneWord }: { typing: TypedAnswer; oneWord?: boolean }) {
   return (
     <TextField
       {...answerInputProps(typing.enter)}
@@ -15,7 +15,7 @@ export function SentenceField({ typing }: { typing: TypedAnswer }) {
       maxLength={MAX_ANSWER_LENGTH}
       caretHidden={typing.checked !== undefined}
       enterKeyHint="go"
-      multiline
+      multiline={!oneWord}
       autoFocus
     />
   );

@@ -25,7 +25,7 @@ export function VocabSpellingItem(props: ItemViewProps<VocabWord>) {
         {/* One meaning can fit several words, and the sound says which is meant. */}
         <ClipButton item={item} iconOnly />
       </Card>
-      <SentenceField typing={typing} />
+      <SentenceField typing={typing} oneWord />
     </TypedFrame>
   );
 }

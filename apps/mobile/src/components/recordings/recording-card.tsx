@@ -4,7 +4,7 @@ import { View } from "react-native";
 import { Card } from "@/components/ui/card";
 import { Icon } from "@/components/ui/icon";
 import { Text } from "@/components/ui/text";
-import { classColor } from "@/constants/theme";
+import { useHomeworkColor } from "@/hooks/use-homework-color";
 import { useSession } from "@/hooks/use-session";
 import { fetchPlaybackUrl } from "@/services/recordings/recording-queries";
 import { DeliveryPill } from "./delivery-pill";
@@ -29,8 +29,9 @@ function TeacherComment({ comment, isNew }: { comment: string; isNew: boolean })
 
 export function RecordingCard({ recording, isNew }: { recording: Recording; isNew: boolean }) {
   const { api } = useSession();
+  const color = useHomeworkColor(recording.classId);
   return (
-    <Card edge={classColor(recording.classId)} className="gap-3" testID="recording">
+    <Card edge={color} className="gap-3" testID="recording">
       <RecordingSummary recording={recording} source={() => fetchPlaybackUrl(api, recording.id)}>
         <DeliveryPill status={recording.status} />
       </RecordingSummary>

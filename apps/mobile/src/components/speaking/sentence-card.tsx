@@ -11,7 +11,7 @@ import { isLongSentence } from "@/utils/long-sentence";
 
 interface SentenceCardProps {
   sentence: Sentence;
-  /** The words that this transcript missed are marked. */
+  /** The words that this transcript missed are marked. Its result plays the sentence from then on. */
   heard: string | undefined;
   words: WordSounds;
   /** During a take, when any sound would be recorded. */
@@ -33,12 +33,9 @@ export function SentenceCard({ sentence, heard, words, silent }: SentenceCardPro
 
   return (
     <Card className="gap-2">
-      <View className="flex-row flex-wrap items-center justify-between gap-2">
-        <View className="max-w-full">
-          <Text tone="secondary">{t`Read this aloud`}</Text>
-          <Text variant="caption">{t`Tap a word to hear it`}</Text>
-        </View>
-        <ClipButton item={sentence} disabled={silent} />
+      <View className="flex-row flex-wrap items-baseline justify-between gap-x-3">
+        <Text variant="label" tone="secondary" className="max-w-full">{t`Read this aloud`}</Text>
+        <Text variant="small" className="max-w-full">{t`Tap a word to hear it`}</Text>
       </View>
       <MarkedText
         variant={isLongSentence(english) ? "section" : "display"}
@@ -47,6 +44,7 @@ export function SentenceCard({ sentence, heard, words, silent }: SentenceCardPro
         segments={[...segments, ending]}
       />
       <Text tone="secondary">{translation}</Text>
+      {heard === undefined && <ClipButton item={sentence} disabled={silent} />}
       {words.failed && <PlaybackFailure />}
     </Card>
   );

@@ -2,30 +2,15 @@ import { totalsOf, type Day } from "@english-homework/core";
 import { t } from "@lingui/core/macro";
 import { View } from "react-native";
 import { Card } from "@/components/ui/card";
-import { Icon } from "@/components/ui/icon";
 import { ProgressRing } from "@/components/ui/progress-ring";
 import { Text } from "@/components/ui/text";
-import { useOnline } from "@/hooks/use-online";
 import { useOpenPlayer } from "@/hooks/use-open-player";
 import { useCanStart } from "@/hooks/use-today";
 import { formatDay, formatRelativeDay } from "@/utils/dates";
 import { nextActivity, type Focus, type TodayPlan } from "@/utils/homework/today-plan";
 import { dotted } from "@/utils/wording";
 import { ContinueButton } from "./continue-button";
-
-function WhyBlocked() {
-  const online = useOnline();
-  return (
-    <View className="flex-row items-center gap-2">
-      <Icon name={online ? "mic-off-outline" : "cloud-offline-outline"} size={18} tone="warning" />
-      <Text variant="label" tone="warning" className="flex-1">
-        {online
-          ? t`Only speaking is left. It needs the microphone.`
-          : t`The rest needs a connection.`}
-      </Text>
-    </View>
-  );
-}
+import { WhyBlocked } from "./why-blocked";
 
 function describeDue(dueDate: Day, today: Day): string {
   return dotted(t`Due ${{ day: formatDay(dueDate) }}`, formatRelativeDay(dueDate, today));

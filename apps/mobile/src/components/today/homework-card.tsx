@@ -7,7 +7,8 @@ import { Icon } from "@/components/ui/icon";
 import { IconTile } from "@/components/ui/icon-tile";
 import { ProgressBar } from "@/components/ui/progress-bar";
 import { Span, Text } from "@/components/ui/text";
-import { classColor } from "@/constants/theme";
+import { useHomeworkColor } from "@/hooks/use-homework-color";
+import { useOnline } from "@/hooks/use-online";
 import { haptics } from "@/services/haptics";
 import { useClockStore } from "@/stores/clock-store";
 import { useDownloadStore } from "@/stores/homework-store";
@@ -33,11 +34,13 @@ function Note({
   );
 }
 
-function DownloadNote({ id }: { id: string }) {
+function DownloadNote({ id, upcoming }: { id: string; upcoming: boolean }) {
   const complete = useDownloadStore((state) => state.complete.has(id));
   const underWay = useDownloadStore((state) => state.underWay.has(id));
   const withItems = useDownloadStore((state) => state.withItems.has(id));
-  if (complete) return null;
+  const online = useOnline();
+  // Later homework is not downloaded yet, and with a connection it opens all the same.
+  if (complete || (online && upcoming && !underWay && !withItems)) return null;
   const missing = withItems ? t`Some sounds not downloaded` : t`Not downloaded`;
   return <Note icon="cloud-download-outline" text={underWay ? t`Downloading` : missing} />;
 }
@@ -45,10 +48,10 @@ function DownloadNote({ id }: { id: string }) {
 export function HomeworkCard({ homework }: { homework: Homework }) {
   const { id, title, textbookTitle, className, classId, dueDate, activities } = homework;
   const navigation = useNavigation();
-  const pastDue = useClockStore((clock) => dueDate < clock.today);
+  const today = useClockStore((clock) => clock.today);
   const { itemsDone, itemsTotal, latestScore, status } = totalsOf(activities);
   const finished = status === "done";
-  const color = classColor(classId);
+  const color = useHomeworkColor(classId);
 
   function open() {
     haptics.tap();
@@ -61,7 +64,7 @@ export function HomeworkCard({ homework }: { homework: Homework }) {
         <View className="grow basis-32 flex-row items-center gap-2">
           <IconTile icon="book-outline" color={color} />
           <Text variant="caption" numberOfLines={2} className="flex-1">
-            {dotted(textbookTitle, className)}
+            {dotted(textbookTitle, dueDate === today && className)}
           </Text>
         </View>
         <DuePill homework={homework} />
@@ -70,8 +73,8 @@ export function HomeworkCard({ homework }: { homework: Homework }) {
         <Text variant="cardTitle" className="max-w-full">
           {title}
         </Text>
-        {!finished && <DownloadNote id={id} />}
-        {finished && pastDue && (
+        {!finished && <DownloadNote id={id} upcoming={dueDate > today} />}
+        {finished && dueDate < today && (
           <Note icon="calendar-outline" text={t`Due ${{ day: formatShortDay(dueDate) }}`} />
         )}
       </View>

@@ -64,7 +64,10 @@ export function OverdueSection({ list, unfinished }: SectionProps & { unfinished
   const assignments = list.length - shown.length;
   return (
     <Section name={t`Overdue`}>
-      <SectionTitle title={t`Overdue`} icon={unfinished ? "time-outline" : undefined} />
+      <SectionTitle
+        title={t`Overdue`}
+        {...(unfinished && { icon: "alert-circle", tone: "danger" })}
+      />
       {cardsOf(shown)}
       {assignments > 0 && (
         <MoreButton label={t`${assignments} more`} onPress={() => setAll(true)} />

@@ -26,10 +26,12 @@ export function Pill({
   accessibilityHint,
   testID,
 }: PillProps) {
+  // A grey pill would vanish on a grey card.
+  const edge = tone === "neutral" ? "border-border" : "border-transparent";
   const pill = (
     <View
       testID={testID}
-      className={`max-w-full shrink flex-row items-center gap-1 rounded-full px-2.5 py-1 ${TINTS[tone]}`}
+      className={`max-w-full shrink flex-row items-center gap-1 rounded-full border px-[9px] py-[3px] ${edge} ${TINTS[tone]}`}
     >
       {icon && <Icon name={icon} size={icon === "ellipse" ? 10 : 14} tone={iconTone} />}
       <Text variant="small" weight="semibold" tone={tone} className="shrink">

@@ -1,12 +1,14 @@
+import { sumOf } from "@english-homework/core";
 import { t } from "@lingui/core/macro";
 import type { ReactNode } from "react";
 import { Platform, useWindowDimensions, View } from "react-native";
 import { BackButton } from "./back-button";
 import { IconButton } from "./icon-button";
-import { Text } from "./text";
+import { HANGUL, Text } from "./text";
 
 // Rough widths. A title that would not fit its line is set smaller, or it would fill a small phone.
-const TITLE_CHARACTER = 17;
+const LETTER = 17;
+const SYLLABLE = 27;
 const MARGINS = 20;
 const BUTTON = 40;
 const PILL = 70;
@@ -40,7 +42,7 @@ export function ScreenHeader({
   );
   const buttons = [back, actions, refreshButton].filter(Boolean).length;
   const room = width - MARGINS - buttons * BUTTON - (pill && !subtitle ? PILL : 0);
-  const isLong = title.length * TITLE_CHARACTER > room;
+  const isLong = sumOf([...title], (letter) => (HANGUL.test(letter) ? SYLLABLE : LETTER)) > room;
   return (
     <View className="pt-3">
       <View className="min-h-touch flex-row items-center">
@@ -53,7 +55,7 @@ export function ScreenHeader({
             heading={1}
             // Already large, and every line of it is taken from the content beneath.
             maxFontSizeMultiplier={1.5}
-            className={`max-w-full ${isLong ? "py-1.5" : "web:text-[length:min(1.875rem,45px)] web:leading-[1.2]"}`}
+            className={`max-w-full ${isLong ? "py-1.5" : "web:text-[length:min(1.875rem,45px,10vw)] web:leading-[1.2]"}`}
           >
             {title}
           </Text>

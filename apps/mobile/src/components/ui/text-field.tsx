@@ -41,7 +41,7 @@ export function TextField({ label, error, icon, trailing, ...input }: TextFieldP
           textAlignVertical={input.multiline ? "top" : "center"}
           onFocus={() => setFocused(true)}
           onBlur={() => setFocused(false)}
-          className={`min-w-0 flex-1 rounded-xl px-3 py-3 text-[1rem] text-foreground web:font-sans ${input.multiline ? "min-h-24" : "min-h-touch"}`}
+          className={`min-w-0 flex-1 rounded-xl px-3 py-3 text-[1rem] text-foreground web:font-sans ${input.multiline ? "min-h-24 web:break-keep web:[field-sizing:content]" : "min-h-touch"}`}
           {...input}
         />
         {trailing}

@@ -35,7 +35,7 @@ const VARIANTS = {
   small: { size: "text-xs", weight: "regular", tone: "secondary" },
 } satisfies Record<string, { size: string; weight: Weight; tone: Ink }>;
 
-const HANGUL = /[\uac00-\ud7a3]/;
+export const HANGUL = /[\uac00-\ud7a3]/;
 
 const inLanguage = (language?: string) =>
   Platform.OS === "web" ? { lang: language } : { accessibilityLanguage: language };

@@ -41,6 +41,8 @@ export const isLater = ({ dueDate }: Homework, today: Day) =>
 export const isFinished = (homework: Homework) =>
   homework.activities.every((row) => row.status === "done");
 
+export const hasWorkLeft = (homework: Homework) => !isEnded(homework) && !isFinished(homework);
+
 const earliestFirst = (a: Homework, b: Homework) =>
   compareText(a.dueDate, b.dueDate) ||
   compareText(a.createdAt, b.createdAt) ||
