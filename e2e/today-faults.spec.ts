@@ -130,3 +130,23 @@ test("two tabs keep each other's drafts, and an erasure removes all of the child
   await expect(page.getByRole("alert")).toHaveText("Account inactive, contact your academy");
   expect(await storedKeys(page)).toEqual([]);
 });
+
+test("Today shows as it was left before the app has started, and a tap on it is kept", async ({
+  server,
+  school,
+  openApp,
+}) => {
+  await assign(server, school, "Market", dayAt(school, 0), ["composition"]);
+  const page = await openApp(school.student, { serviceWorkers: "block" });
+  await untilDownloaded(page, "Market");
+  await expect(button(page, "Past homework")).toBeVisible();
+
+  let startApp = () => {};
+  const started = new Promise<void>((resolve) => (startApp = resolve));
+  await page.route("**/index-*.js", (route) => started.then(() => route.continue()));
+  await page.reload({ waitUntil: "commit" });
+  await page.locator("#preview").getByText("Continue: Composition").click();
+  startApp();
+  await expect(answerField(page)).toBeVisible();
+  await expect(page.locator("#preview")).toHaveCount(0);
+});

@@ -4,8 +4,8 @@ import { join, relative, resolve, sep } from "node:path";
 import { APP_FOLDER, exportApp } from "./expo";
 import { digestOfContents, filesUnder } from "./files";
 import { precompress } from "./web/compress";
-import { trimIconFont } from "./web/icon-font";
-import { addPreviewScript } from "./web/preview-script";
+import { addIconFont } from "./web/icon-font";
+import { addStartScript } from "./web/start-script";
 
 /** For all that a first visit fetches, the service worker's lazy chunks included. */
 const FIRST_LOAD_BYTES = 1_000_000;
@@ -29,8 +29,8 @@ async function writeServiceWorker() {
 
 await exportApp(outDir, ["-p", "web"]);
 rmSync(join(outDir, "metadata.json"));
-await trimIconFont(outDir);
-await addPreviewScript(outDir);
+await addIconFont(outDir);
+await addStartScript(outDir);
 await writeServiceWorker();
 
 const sizes = await Promise.all(filesUnder(outDir).map(precompress));

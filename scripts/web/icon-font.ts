@@ -1,13 +1,15 @@
-import { readFileSync, rmSync, writeFileSync } from "node:fs";
+import { readFileSync, writeFileSync } from "node:fs";
 import { createRequire } from "node:module";
-import { basename, dirname, join } from "node:path";
+import { join } from "node:path";
 import subsetFont from "subset-font";
 import { APP_FOLDER } from "../expo";
 import { digest, filesUnder } from "../files";
+import { editPage } from "./edit-page";
 
-const glyphs: Record<string, number> = createRequire(import.meta.url)(
-  "@expo/vector-icons/build/vendor/react-native-vector-icons/glyphmaps/Ionicons.json",
-);
+const ICONS = "@expo/vector-icons/build/vendor/react-native-vector-icons";
+const require = createRequire(import.meta.url);
+const glyphs: Record<string, number> = require(`${ICONS}/glyphmaps/Ionicons.json`);
+const ICON_FONT = require.resolve(`${ICONS}/Fonts/Ionicons.ttf`);
 
 /** Every string in a folder's source that names an icon, with that icon's character. */
 export function iconsNamedIn(folder: string): Record<string, string> {
@@ -19,19 +21,14 @@ export function iconsNamedIn(folder: string): Record<string, string> {
   return Object.fromEntries(used.map(([name, code]) => [name, String.fromCodePoint(code)]));
 }
 
-/** Cuts Ionicons down to the icons in use, under a name that changes when they do. */
-export async function trimIconFont(outDir: string): Promise<void> {
-  const files = filesUnder(outDir);
-  const [font, ...otherFonts] = files.filter((file) => /\.(ttf|otf)$/.test(file));
-  if (!font || otherFonts.length > 0)
-    throw new Error("The web build must hold Ionicons and no other font");
-
+/** Adds Ionicons to the page, cut down to the icons in use, under a name that changes when they do. */
+export async function addIconFont(outDir: string): Promise<void> {
   const characters = Object.values(iconsNamedIn(join(APP_FOLDER, "src"))).join("");
-  const trimmed = await subsetFont(readFileSync(font), characters, { targetFormat: "sfnt" });
-  const name = `Ionicons.${digest(trimmed)}.ttf`;
-  rmSync(font);
-  writeFileSync(join(dirname(font), name), trimmed);
-  for (const script of files.filter((file) => file.endsWith(".js"))) {
-    writeFileSync(script, readFileSync(script, "utf8").replaceAll(basename(font), name));
-  }
+  const font = await subsetFont(readFileSync(ICON_FONT), characters, { targetFormat: "sfnt" });
+  const path = `/assets/icons.${digest(font)}.ttf`;
+  writeFileSync(join(outDir, path), font);
+  const tags =
+    `<link rel="preload" as="font" href="${path}" crossorigin>` +
+    `<style>@font-face { font-family: ionicons; font-display: block; src: url(${path}) }</style>`;
+  editPage(outDir, (html) => html.replace("</head>", `${tags}</head>`));
 }

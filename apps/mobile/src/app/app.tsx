@@ -7,6 +7,7 @@ import { KeyboardProvider } from "@/components/ui/keyboard";
 import { SessionContext } from "@/hooks/use-session";
 import { SignInScreen } from "@/screens/sign-in-screen";
 import { watchConnectivity } from "@/services/connectivity";
+import { holdForFirstScreen, noteFirstScreen } from "@/services/first-screen";
 import { keepShellOffline } from "@/services/offline-shell";
 import { hidePreview } from "@/services/preview/preview";
 import { startLanguage, useLanguageStore } from "@/stores/language-store";
@@ -28,6 +29,7 @@ export function App() {
   const systemScheme = useColorScheme() === "dark" ? "dark" : "light";
   const chosenScheme = choice === "system" ? systemScheme : choice;
 
+  useEffect(() => holdForFirstScreen(), []);
   useEffect(() => void startLanguage(), []);
   useEffect(() => keepShellOffline(), []);
   useEffect(() => watchConnectivity(), []);
@@ -36,24 +38,28 @@ export function App() {
     if (ready) hidePreview();
   }, [ready]);
   useEffect(() => {
-    if (ready) SplashScreen.hide();
+    if (!ready) return;
+    SplashScreen.hide();
+    noteFirstScreen();
   }, [ready]);
 
-  if (!ready) return null;
   return (
+    // These measure the screen while the sign-in and the language are being read.
     <GestureRoot>
       <SafeAreaProvider>
         <KeyboardProvider>
-          <ThemeProvider scheme={session ? chosenScheme : "dark"}>
-            {session ? (
-              <SessionContext key={session.user.id} value={session}>
-                <Navigation role={session.user.role} />
-              </SessionContext>
-            ) : (
-              <SignInScreen />
-            )}
-            <ToastHost />
-          </ThemeProvider>
+          {ready && (
+            <ThemeProvider scheme={session ? chosenScheme : "dark"}>
+              {session ? (
+                <SessionContext key={session.user.id} value={session}>
+                  <Navigation role={session.user.role} />
+                </SessionContext>
+              ) : (
+                <SignInScreen />
+              )}
+              <ToastHost />
+            </ThemeProvider>
+          )}
         </KeyboardProvider>
       </SafeAreaProvider>
     </GestureRoot>

@@ -1,13 +1,11 @@
 import type { Role } from "@english-homework/core";
-import { createBottomTabNavigator, type BottomTabBarProps } from "@react-navigation/bottom-tabs";
+import type { BottomTabBarProps } from "@react-navigation/bottom-tabs";
 import { DefaultTheme, NavigationContainer } from "@react-navigation/native";
-import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { useEffect, type ReactNode } from "react";
-import { Platform, View } from "react-native";
-import { Portal } from "react-native-paper";
-import { enableScreens } from "react-native-screens";
+import { View } from "react-native";
 import { FaultBoundary } from "@/components/shared/fault-boundary";
 import { InLanguage } from "@/components/shared/in-language";
+import { PortalHost } from "@/components/ui/portal-host";
 import { PAGE_ID } from "@/constants/page";
 import { useColors, useScheme } from "@/hooks/use-theme";
 import { SettingsScreen } from "@/screens/settings-screen";
@@ -15,14 +13,12 @@ import { TodayScreen } from "@/screens/today-screen";
 import type { ClassesParams, StackParams, TabParams } from "@/types/navigation";
 import { lazyScreens } from "./lazy-screens";
 import { useLinking } from "./linking";
+import { createStack, createTabs } from "./navigators";
 import { TabBar } from "./tab-bar";
 
-// Off by default on the web, where hidden tabs would stay within the keyboard's reach.
-if (Platform.OS === "web") enableScreens();
-
-const Stack = createNativeStackNavigator<StackParams>();
-const ClassesStack = createNativeStackNavigator<ClassesParams>();
-const Tabs = createBottomTabNavigator<TabParams>();
+const Stack = createStack<StackParams>();
+const ClassesStack = createStack<ClassesParams>();
+const Tabs = createTabs<TabParams>();
 
 const student = lazyScreens(() => import("./student-screens"));
 const teacher = lazyScreens(() => import("./teacher-screens"));
@@ -87,7 +83,7 @@ export function Navigation({ role }: { role: Role }) {
   };
   return (
     <NavigationContainer theme={theme} linking={useLinking(role)} documentTitle={DOCUMENT_TITLE}>
-      <Portal.Host>
+      <PortalHost>
         <View id={PAGE_ID} className="flex-1">
           <Stack.Navigator screenOptions={NO_HEADER} screenLayout={guardStacked}>
             {role === "student" ? (
@@ -124,7 +120,7 @@ export function Navigation({ role }: { role: Role }) {
             )}
           </Stack.Navigator>
         </View>
-      </Portal.Host>
+      </PortalHost>
     </NavigationContainer>
   );
 }

@@ -1,12 +1,10 @@
 import { i18n, type MessageDescriptor } from "@lingui/core";
 import { msg, t } from "@lingui/core/macro";
-import {
-  BottomTabBarHeightCallbackContext,
-  type BottomTabBarProps,
-} from "@react-navigation/bottom-tabs";
-import { use } from "react";
+import type { BottomTabBarProps } from "@react-navigation/bottom-tabs";
 import { View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Icon } from "@/components/ui/icon";
+import { useReportTabBarHeight } from "@/components/ui/tab-bar-height";
 import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
 import { useRecordingCounts } from "@/hooks/use-recording-counts";
@@ -84,12 +82,13 @@ function ReviewTab(props: TabProps) {
 }
 
 /** Grows with the text size, which the stock bar's fixed height does not. */
-export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
-  const reportHeight = use(BottomTabBarHeightCallbackContext);
+export function TabBar({ state, navigation }: BottomTabBarProps) {
+  const insets = useSafeAreaInsets();
+  const reportHeight = useReportTabBarHeight();
   return (
     <View
       role="navigation"
-      onLayout={({ nativeEvent }) => reportHeight?.(nativeEvent.layout.height)}
+      onLayout={reportHeight && (({ nativeEvent }) => reportHeight(nativeEvent.layout.height))}
       aria-label={t`Main`}
       className="border-t border-border bg-background"
       style={{ paddingBottom: insets.bottom, paddingLeft: insets.left, paddingRight: insets.right }}

@@ -3,7 +3,6 @@ import { setBackgroundColorAsync } from "expo-system-ui";
 import { vars } from "nativewind";
 import { useEffect, type ReactNode } from "react";
 import { View } from "react-native";
-import { useTheme as usePaperTheme, ThemeProvider as PaperThemeProvider } from "react-native-paper";
 import { palettes, type Scheme } from "@/constants/theme";
 import { SchemeContext } from "@/hooks/use-theme";
 
@@ -16,10 +15,8 @@ const variablesOf = (scheme: Scheme) =>
 
 const VARIABLES = { light: variablesOf("light"), dark: variablesOf("dark") };
 
-/** Gives one scheme's colours to Tailwind's variables, `useColors`, Paper and the system bars. */
+/** Gives one scheme's colours to Tailwind's variables, `useColors` and the system bars. */
 export function ThemeProvider({ scheme, children }: { scheme: Scheme; children: ReactNode }) {
-  // Paper draws only the backdrop. Importing its MD3 themes by name would bundle all of it.
-  const paper = usePaperTheme({ colors: { backdrop: palettes[scheme].scrim } });
   useEffect(() => void setBackgroundColorAsync(palettes[scheme].background), [scheme]);
   return (
     <SchemeContext value={scheme}>
@@ -28,7 +25,7 @@ export function ThemeProvider({ scheme, children }: { scheme: Scheme; children: 
         style={VARIABLES[scheme]}
         className={`flex-1 ${scheme === "dark" ? "web:[color-scheme:dark]" : "web:[color-scheme:light]"}`}
       >
-        <PaperThemeProvider theme={paper}>{children}</PaperThemeProvider>
+        {children}
       </View>
     </SchemeContext>
   );

@@ -1,13 +1,13 @@
 import NetInfo from "@react-native-community/netinfo";
-import axios, { type AxiosResponse } from "axios";
+import type { AxiosResponse } from "axios";
 import { createStore } from "zustand/vanilla";
 import { backOffMs } from "@/utils/back-off";
 import type { Unsubscribe } from "@/types/unsubscribe";
 import { stopAll } from "@/utils/stop-all";
+import { askHealth } from "./ask-health";
 import { onForeground } from "./foreground";
 import { serverUrl } from "./server-address";
 
-const PROBE_TIMEOUT_MS = 8000;
 const FIRST_PROBE_MS = 2000;
 const SLOWEST_PROBE_MS = 15_000;
 
@@ -44,9 +44,6 @@ export function noteServerUnreachable(): void {
 /** Our API never answers with a page: that is a Wi-Fi login page or a proxy standing in for it. */
 export const isPage = (reply: AxiosResponse): boolean =>
   reply.status !== 413 && String(reply.headers["content-type"]).startsWith("text/html");
-
-const askHealth = (url: string) =>
-  axios.get<{ status?: string }>(`${url}/health`, { timeout: PROBE_TIMEOUT_MS }).catch(() => null);
 
 export const isOurServer = async (url: string): Promise<boolean> =>
   (await askHealth(url))?.data?.status === "ok";

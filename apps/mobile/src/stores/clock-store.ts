@@ -22,7 +22,11 @@ function readClock(timeZone: string): Clock {
 }
 
 /** Every time on screen follows this clock. Select `today` alone to redraw only at the academy's midnight. */
-export const useClockStore = create<Clock>(() => readClock("UTC"));
+export const useClockStore = create<Clock>(() => ({
+  now: Date.now(),
+  today: new Date().toISOString().slice(0, 10),
+  timeZone: "UTC",
+}));
 
 export function onNewDay(listener: () => void): Unsubscribe {
   return useClockStore.subscribe((clock, before) => {

@@ -6,8 +6,10 @@ import {
   type Session,
 } from "@english-homework/core";
 import { create } from "zustand";
+import { SIGN_IN_TIMEOUT_MS } from "@/constants/timing";
 import { callPublic } from "@/services/api/http";
 import { restoreClock } from "@/services/clock";
+import { afterFirstScreen } from "@/services/first-screen";
 import { restoreServerAddress } from "@/services/server-address";
 import type { EndReason } from "@/services/session/access-token";
 import {
@@ -81,7 +83,7 @@ async function openSession(signIn: Session) {
         .then(setProfile)
         .catch(() => {}),
   );
-  controls.connect();
+  void afterFirstScreen(async () => session.closed.aborted || controls.connect());
 }
 
 async function setProfile(profile: Profile) {
@@ -110,7 +112,10 @@ export function startSessions(featuresByRole: Record<Role, Feature[]>): Unsubscr
 }
 
 export async function signIn(credentials: Credentials): Promise<void> {
-  const reply = await callPublic("POST /auth/login", { body: credentials });
+  const reply = await callPublic("POST /auth/login", {
+    body: credentials,
+    timeout: SIGN_IN_TIMEOUT_MS,
+  });
   await withSignInLock(() => writeSignIn(reply));
   await openSession(reply);
 }

@@ -1,8 +1,7 @@
-import Ionicons from "@expo/vector-icons/Ionicons";
-import { View } from "react-native";
 import { INK_TOKENS, type Ink } from "@/constants/theme";
 import { useColors } from "@/hooks/use-theme";
 import type { IconName } from "@/types/icon";
+import { Glyph } from "./glyph";
 
 interface IconProps {
   name: IconName;
@@ -12,17 +11,6 @@ interface IconProps {
   label?: string;
 }
 
-export function Icon({ name, size = 20, tone = "default", label }: IconProps) {
-  const color = useColors()[INK_TOKENS[tone]];
-  return (
-    // The box holds the icon's place until the font has loaded.
-    <View
-      {...(label
-        ? { accessible: true, role: "img", "aria-label": label }
-        : { "aria-hidden": true })}
-      style={{ width: size, height: size, alignItems: "center", justifyContent: "center" }}
-    >
-      <Ionicons name={name} size={size} color={color} />
-    </View>
-  );
+export function Icon({ size = 20, tone = "default", ...glyph }: IconProps) {
+  return <Glyph {...glyph} size={size} color={useColors()[INK_TOKENS[tone]]} />;
 }

@@ -1,8 +1,7 @@
 import { View } from "react-native";
-import Svg, { Circle } from "react-native-svg";
 import { useColors } from "@/hooks/use-theme";
 import { formatPercent } from "@/utils/wording";
-import { RingArc } from "./ring-arc";
+import { Ring } from "./ring";
 import { Text } from "./text";
 
 interface ProgressRingProps {
@@ -33,16 +32,13 @@ export function ProgressRing({
       style={{ width: size, height: size }}
     >
       <View className="absolute inset-0 -rotate-90">
-        <Svg width={size} height={size}>
-          <Circle {...circle} fill="none" stroke={colors.track} />
-          {percent ? (
-            <RingArc
-              {...circle}
-              fraction={percent / 100}
-              stroke={colors[percent === 100 ? "done" : "accent"]}
-            />
-          ) : null}
-        </Svg>
+        <Ring
+          size={size}
+          circle={circle}
+          fraction={(percent ?? 0) / 100}
+          color={colors[percent === 100 ? "done" : "accent"]}
+          trackColor={colors.track}
+        />
       </View>
       {/* The figure has to fit the ring, so it follows the ring's size and not the text setting. */}
       <Text

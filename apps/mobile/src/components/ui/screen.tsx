@@ -1,9 +1,9 @@
-import { BottomTabBarHeightContext } from "@react-navigation/bottom-tabs";
-import { use, type ReactNode } from "react";
+import type { ReactNode } from "react";
 import { RefreshControl, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useColors } from "@/hooks/use-theme";
 import { FormScrollView, KeyboardStickyView } from "./keyboard";
+import { useTabBarHeight } from "./tab-bar-height";
 
 interface ScreenProps {
   children: ReactNode;
@@ -31,7 +31,7 @@ export function Screen({
 }: ScreenProps) {
   const colors = useColors();
   const insets = useSafeAreaInsets();
-  const tabBarHeight = use(BottomTabBarHeightContext);
+  const tabBarHeight = useTabBarHeight();
   const bottomInset = tabBarHeight === undefined ? insets.bottom : 0;
   const column = `w-full self-center px-4 ${wide ? "max-w-wide" : "max-w-column"}`;
   return (
@@ -68,7 +68,9 @@ export function Screen({
       )}
       {footer && (
         <KeyboardStickyView offset={{ opened: tabBarHeight ?? bottomInset }}>
-          <View className={`gap-2 bg-background py-3 ${column}`}>{footer}</View>
+          <View className="border-t border-border bg-background">
+            <View className={`gap-2 py-3 ${column}`}>{footer}</View>
+          </View>
         </KeyboardStickyView>
       )}
     </View>

@@ -6,6 +6,7 @@ import {
   type RouteInput,
 } from "@english-homework/core";
 import type { AxiosRequestConfig, AxiosResponse } from "axios";
+import { afterFirstScreen } from "@/services/first-screen";
 import type { AccessToken } from "@/services/session/access-token";
 import { ACCOUNT_ERASED, ApiError } from "./api-error";
 import { send } from "./http";
@@ -26,7 +27,7 @@ const isUnauthorised = (error: unknown) =>
 export function createApi(token: AccessToken, closed: AbortSignal): Api {
   async function sendWith<T>(accessToken: string, config: AxiosRequestConfig) {
     const headers = { Authorization: `Bearer ${accessToken}` };
-    return send<T>({ ...config, headers, signal: closed }).finally(() => {
+    return afterFirstScreen(() => send<T>({ ...config, headers, signal: closed })).finally(() => {
       if (closed.aborted) throw new ApiError("dropped");
     });
   }

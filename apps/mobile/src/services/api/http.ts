@@ -79,8 +79,12 @@ export async function send<T>(config: AxiosRequestConfig): Promise<AxiosResponse
 /** Calls a route that needs no sign-in. */
 export async function callPublic<R extends Route>(
   route: R,
-  ...[input]: CallArguments<R, { signal?: AbortSignal }>
+  ...[input]: CallArguments<R, Pick<AxiosRequestConfig, "signal" | "timeout">>
 ): Promise<ReplyOf<R>> {
-  const config = { ...requestOf(route, input as RouteInput), signal: input?.signal };
+  const config = {
+    ...requestOf(route, input as RouteInput),
+    signal: input?.signal,
+    timeout: input?.timeout,
+  };
   return (await send<ReplyOf<R>>(config)).data;
 }

@@ -1,8 +1,8 @@
 import "./plural-rules";
 import { setupI18n, type I18n } from "@lingui/core";
-import { getLocales } from "expo-localization";
 import ISO6391 from "iso-639-1";
 import { LANGUAGES, loadCatalogue } from "./catalogues";
+import { deviceLanguages } from "./device-languages";
 
 const SOURCE_LANGUAGE = "en";
 
@@ -11,9 +11,7 @@ const formatsOf = (language: string) => [language === SOURCE_LANGUAGE ? "en-GB" 
 
 /** The first of the device's languages that the app has. */
 export const deviceLanguage = (): string =>
-  getLocales()
-    .map(({ languageCode }) => languageCode ?? "")
-    .find((language) => LANGUAGES.includes(language)) ?? SOURCE_LANGUAGE;
+  deviceLanguages().find((language) => LANGUAGES.includes(language)) ?? SOURCE_LANGUAGE;
 
 /** What `loadAndActivate` takes. */
 export async function loadLanguage(language: string) {
