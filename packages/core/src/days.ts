@@ -9,6 +9,8 @@ const DAY_MS = 86_400_000;
 
 // Making a formatter costs about a hundred times more than using one.
 const formatters = new Map<string, Intl.DateTimeFormat>();
+// A class's answers come many to the minute, and a day changes only on the minute.
+let latest = { minute: NaN, timeZone: "", day: "" };
 
 function wallClock(instant: Instant, timeZone: string): Partial<Record<string, string>> {
   const formatter =
@@ -28,8 +30,12 @@ function wallClock(instant: Instant, timeZone: string): Partial<Record<string, s
 }
 
 export function academyDay(instant: Instant, timeZone: string): Day {
-  const { year, month, day } = wallClock(instant, timeZone);
-  return `${year}-${month}-${day}`;
+  const minute = Math.floor(new Date(instant).getTime() / 60_000);
+  if (minute !== latest.minute || timeZone !== latest.timeZone) {
+    const { year, month, day } = wallClock(instant, timeZone);
+    latest = { minute, timeZone, day: `${year}-${month}-${day}` };
+  }
+  return latest.day;
 }
 
 /** The time on the academy's clock, as `16:42`. */

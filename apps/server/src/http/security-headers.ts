@@ -1,3 +1,5 @@
+import { IncomingMessage, ServerResponse } from "node:http";
+import { Socket } from "node:net";
 import type { FastifyInstance } from "fastify";
 import helmet from "helmet";
 
@@ -23,10 +25,19 @@ const protect = helmet({
   xFrameOptions: { action: "deny" },
 });
 
+/** Helmet's headers are the same for every request, so it runs only once. */
+function constantHeaders() {
+  const request = new IncomingMessage(new Socket());
+  const response = new ServerResponse(request);
+  protect(request, response, () => {});
+  // Siblings share phones, so nothing is cached unless its route says otherwise.
+  return { "cache-control": "no-store", ...response.getHeaders() };
+}
+
 export function sendSecurityHeaders(app: FastifyInstance): void {
-  app.addHook("onRequest", (request, reply, done) => {
-    // Siblings share phones, so nothing is cached unless its route says otherwise.
-    reply.raw.setHeader("cache-control", "no-store");
-    protect(request.raw, reply.raw, () => done());
+  const headers = constantHeaders();
+  app.addHook("onRequest", (_, reply, done) => {
+    void reply.headers(headers);
+    done();
   });
 }
