@@ -2,7 +2,7 @@ import { setTimeout } from "node:timers/promises";
 import type { Database } from "../../db/database";
 import { writeTransaction } from "../../db/transactions";
 
-const TURN_MS = 15;
+const TURN_MS = 10;
 const LEAST_PAUSE_MS = 5;
 
 /** Repeats some work until it says that none is left, and lets others write between short turns. */

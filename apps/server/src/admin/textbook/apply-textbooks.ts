@@ -9,7 +9,7 @@ import type { TextbookPlan } from "./plan-textbooks";
 export type TextbookStep =
   | { textbooks: TextbooksTable[] }
   | { units: UnitsTable[] }
-  | { items: ItemsTable[]; unitsWithNewSound: string[] };
+  | { items: ItemsTable[]; retiredIds: string[]; unitsWithNewSound: string[] };
 
 /** What a statement of its own costs, in rows. */
 const STATEMENT_ROWS = 5;
@@ -29,7 +29,10 @@ export function textbookSteps(plan: TextbookPlan): TextbookStep[] {
     ...chunksOf(plan.newTextbooks, STEP_ROWS).map((textbooks) => ({ textbooks })),
     ...chunksOf([...plan.newUnits, ...plan.movedUnits], STEP_ROWS).map((units) => ({ units })),
     ...packed.map((step) => ({
-      items: step.flatMap(({ items }) => items),
+      items: step.flatMap(({ items }) => items.filter(({ retired }) => !retired)),
+      retiredIds: step.flatMap(({ items }) =>
+        items.flatMap(({ id, retired }) => (retired ? id : [])),
+      ),
       unitsWithNewSound: step.flatMap(({ unitsWithNewSound }) => unitsWithNewSound),
     })),
   ];
@@ -48,6 +51,14 @@ export async function applyTextbookStep(trx: Database, step: TextbookStep): Prom
       .execute();
   } else {
     for (const unitId of step.unitsWithNewSound) await raiseKeyVersion(trx, unitId);
+    if (step.retiredIds.length > 0) {
+      await trx
+        .updateTable("items")
+        .set({ retired: 1 })
+        .where("id", "in", step.retiredIds)
+        .execute();
+    }
+    if (step.items.length === 0) return;
     await trx
       .insertInto("items")
       .values(step.items)

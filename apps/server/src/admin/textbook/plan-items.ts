@@ -22,6 +22,9 @@ export interface StoredUnit {
 
 const identityOf = (kind: ItemKind, text: ItemText) => JSON.stringify([kind, columnsOf(text)]);
 
+/** Random, but starting as its unit's does. A unit's rows then share pages of the index. */
+const idIn = (unit: StoredUnit) => unit.id.slice(0, 8) + randomUUID().slice(8);
+
 /** Assignments point at items, so an import never changes an item: another row takes its place. */
 export function planItems(
   plan: TextbookPlan,
@@ -66,19 +69,10 @@ export function planItems(
     if (!inUse) tell(`${kind}_added`, row, row);
     else if (!soundsTheSame) tell("sound_changed", row, row);
     if (inUse && existing.position === position && soundsTheSame) continue;
-    const item: ItemsTable = {
-      ...(existing ?? {
-        ...columnsOf(row),
-        id: randomUUID(),
-        unitId: unit.id,
-        kind,
-        originId: null,
-      }),
-      position,
-      sayAs,
-      audioKey,
-      retired: 0,
-    };
+    const placed = { position, sayAs, audioKey, retired: 0 as const };
+    const item: ItemsTable = existing
+      ? { ...existing, ...placed }
+      : { id: idIn(unit), unitId: unit.id, kind, originId: null, ...placed, ...columnsOf(row) };
     if (!existing) added.push(item);
     (existing ? plan.changedItems : plan.newItems).push(item);
   }
