@@ -3,9 +3,13 @@ import { useState } from "react";
 import { DayPicker } from "@/components/assign/day-picker";
 import { Row, RowGroup } from "@/components/ui/row-group";
 import { Sheet } from "@/components/ui/sheet";
+import { useTextScale } from "@/hooks/use-text-scale";
 import { useClockStore } from "@/stores/clock-store";
 import { formatDayRange, formatDayWithYear, formatShortDay } from "@/utils/dates";
 import { usualRanges, withEnd, type DayRange } from "@/utils/day-ranges";
+
+/** Beyond this, a name with its dates would take most of a small screen. */
+const LARGE_TEXT = 1.3;
 
 const describe = ({ from, to }: DayRange) => formatDayRange(from, to).join(" – ");
 /** A usual range is recent, so it needs no years. */
@@ -22,6 +26,7 @@ export function RangeField({
 }) {
   const ranges = usualRanges(useClockStore((clock) => clock.today));
   const current = ranges.find(({ from, to }) => from === value.from && to === value.to);
+  const hasRoom = useTextScale() <= LARGE_TEXT;
   const [open, setOpen] = useState<"ranges" | keyof DayRange>();
   const close = () => setOpen(undefined);
   const endNames = { from: t`First day`, to: t`Last day` };
@@ -31,7 +36,7 @@ export function RangeField({
         <Row
           icon="calendar-outline"
           label={current?.name ?? describe(value)}
-          value={current && describeUsual(current)}
+          value={current && hasRoom ? describeUsual(current) : undefined}
           onPress={() => setOpen("ranges")}
         />
       </RowGroup>
