@@ -21,6 +21,7 @@ export function useJudge(judgement: Judgement, answer: JudgedAnswer, assignmentI
 export function useJudgeAll(
   judgement: Judgement,
   answers: { answer: JudgedAnswer; assignmentIds: string[] }[],
+  onJudged?: () => void,
 ) {
   const { api, live, queries } = useSession();
 
@@ -61,5 +62,9 @@ export function useJudgeAll(
     queries,
   );
   const isAnyPending = useIsMutating(JUDGING, queries) > 0;
-  return { onPress: () => mutate(), busy: isPending, disabled: isAnyPending && !isPending };
+  return {
+    onPress: () => mutate(undefined, { onSuccess: onJudged }),
+    busy: isPending,
+    disabled: isAnyPending && !isPending,
+  };
 }

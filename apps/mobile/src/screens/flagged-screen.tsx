@@ -1,4 +1,5 @@
 import { plural, t } from "@lingui/core/macro";
+import { useState } from "react";
 import { FlaggedCard, KeepAllButton } from "@/components/corrections/flagged-card";
 import { EmptyState } from "@/components/shared/empty-state";
 import { FetchedView } from "@/components/shared/fetched-view";
@@ -11,9 +12,12 @@ import { useStudentNames } from "@/hooks/use-student-names";
 export function FlaggedScreen() {
   const fetched = useFlaggedAnswers();
   const names = useStudentNames();
+  // Each new screenful starts at its top, so that none is dismissed unread.
+  const [round, setRound] = useState(0);
   const refresh = { onRefresh: fetched.refresh, refreshing: fetched.refreshing };
   return (
     <Screen
+      key={round}
       header={<ScreenHeader back title={t`Flagged compositions`} {...refresh} />}
       {...refresh}
     >
@@ -38,7 +42,9 @@ export function FlaggedScreen() {
                   names={names}
                 />
               ))}
-              {answers.length > 1 && <KeepAllButton answers={answers} />}
+              {answers.length > 1 && (
+                <KeepAllButton answers={answers} onKept={() => setRound(round + 1)} />
+              )}
               {total > answers.length && (
                 <Text variant="caption" className="text-center">
                   {plural(

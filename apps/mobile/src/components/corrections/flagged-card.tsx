@@ -16,10 +16,17 @@ const judgedOf = ({ item, answer }: FlaggedAnswer) =>
   ({ activityType: "composition", itemId: item.id, answer }) as const;
 
 /** Most are plain mistakes, so a teacher accepts the few good ones and then clears the rest. */
-export function KeepAllButton({ answers }: { answers: FlaggedAnswer[] }) {
+export function KeepAllButton({
+  answers,
+  onKept,
+}: {
+  answers: FlaggedAnswer[];
+  onKept: () => void;
+}) {
   const keepAll = useJudgeAll(
     "kept",
     answers.map((flagged) => ({ answer: judgedOf(flagged), assignmentIds: flagged.assignmentIds })),
+    onKept,
   );
   return (
     <Button

@@ -61,17 +61,25 @@ function SendButtons({ comment, recentComments, onSend, busy }: SendButtonsProps
 interface ReviewCardProps {
   recording: Recording;
   position: number;
+  isLast: boolean;
   recentComments: string[];
   onReviewed: () => void;
 }
 
-export function ReviewCard({ recording, position, recentComments, onReviewed }: ReviewCardProps) {
+export function ReviewCard({
+  recording,
+  position,
+  isLast,
+  recentComments,
+  onReviewed,
+}: ReviewCardProps) {
   const { id } = recording;
   const studentName = ownerNameOf(recording);
   const comment = useCommentDraftStore((state) => state.comments[id] ?? "");
   const { send, saving, error } = useReview(recording, () => {
     dropCommentDrafts((draftId) => draftId === id);
-    showToast(t`Reviewed. ${studentName} can see it now.`);
+    // A notice would cover the next card's comments just as they are wanted.
+    if (isLast) showToast(t`Reviewed. ${studentName} can see it now.`);
     onReviewed();
   });
   return (

@@ -47,6 +47,7 @@ export function ReviewQueue({ recordings, playsNext }: ReviewQueueProps) {
           key={recording.id}
           recording={recording}
           position={position}
+          isLast={position === recordings.length - 1}
           recentComments={(recording === current && recent.data) || []}
           onReviewed={() => playAfter(position)}
         />
