@@ -40,14 +40,13 @@ function requireTapForSound() {
   };
 }
 
-/** As WebKit on Linux does: the microphone has no rate, and can't be recorded, until given one. */
-function requireSampleRate() {
-  let settings = { sampleRate: 0 };
-  MediaStreamTrack.prototype.getSettings = () => settings;
-  MediaStreamTrack.prototype.applyConstraints = async (wanted) => void (settings = wanted);
+/** As WebKit on Linux does: the microphone has no rate, and so can be recorded only as Opus. */
+function recordOnlyOpus() {
+  Object.defineProperty(navigator, "vendor", { value: "Apple Computer, Inc." });
+  MediaStreamTrack.prototype.getSettings = () => ({ sampleRate: 0 });
   const { start } = MediaRecorder.prototype;
   MediaRecorder.prototype.start = function () {
-    if (!settings.sampleRate) throw new DOMException("", "NotSupportedError");
+    if (!this.mimeType.includes("opus")) throw new DOMException("", "NotSupportedError");
     start.call(this);
   };
 }
@@ -96,7 +95,7 @@ test("the app can be installed, and records with no permissions API", async ({
     ...PHONE,
     permissions: ["microphone"],
     async prepare(opening) {
-      await opening.addInitScript(requireSampleRate);
+      await opening.addInitScript(recordOnlyOpus);
       await opening.addInitScript(() => {
         delete Navigator.prototype.permissions;
         navigator.storage.persist = async () => (window.askedToPersist = true);

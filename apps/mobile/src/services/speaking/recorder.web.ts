@@ -3,17 +3,18 @@ import { Interruption } from "./interruption";
 
 const WEBM = { mimeType: "audio/webm", extension: ".webm" };
 const MP4 = { mimeType: "audio/mp4", extension: ".m4a" };
+const OPUS_IN_MP4 = { ...MP4, mimeType: "audio/mp4; codecs=opus" };
 
-/** From 18.4 Safari offers to record WebM, but has been reported not to play it back. */
-function chooseFormat() {
-  const [preferred, other] = navigator.vendor.startsWith("Apple") ? [MP4, WEBM] : [WEBM, MP4];
-  return MediaRecorder.isTypeSupported(preferred.mimeType) ? preferred : other;
+function preferredFormats(stream: MediaStream) {
+  if (!navigator.vendor.startsWith("Apple")) return [WEBM];
+  // WebKit on Linux gives the microphone a rate of 0, at which its AAC comes out empty.
+  if (stream.getTracks()[0]?.getSettings().sampleRate === 0) return [OPUS_IN_MP4];
+  // From 18.4 Safari offers to record WebM, but has been reported not to play it back.
+  return [MP4, WEBM];
 }
 
-/** WebKit on Linux opens a microphone with a rate of 0, at which it records nothing. */
-async function ensureSampleRate(track: MediaStreamTrack) {
-  if (track.getSettings().sampleRate === 0) await track.applyConstraints({ sampleRate: 48_000 });
-}
+const chooseFormat = (stream: MediaStream) =>
+  preferredFormats(stream).find(({ mimeType }) => MediaRecorder.isTypeSupported(mimeType)) ?? MP4;
 
 /**
  * Uses MediaRecorder itself. expo-audio's wrapper reports no failure, never settles once the
@@ -22,8 +23,7 @@ async function ensureSampleRate(track: MediaStreamTrack) {
 export async function record(whileRecording: () => Promise<void>): Promise<Recorded> {
   const stream = await navigator.mediaDevices.getUserMedia({ audio: true });
   try {
-    await Promise.all(stream.getTracks().map(ensureSampleRate));
-    const { mimeType, extension } = chooseFormat();
+    const { mimeType, extension } = chooseFormat(stream);
     const recorder = new MediaRecorder(stream, { mimeType, audioBitsPerSecond: 64_000 });
     const recorded = new Promise<Blob>((resolve) => {
       recorder.ondataavailable = ({ data }) => resolve(data);
