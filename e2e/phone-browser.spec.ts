@@ -115,7 +115,8 @@ test("the app can be installed, and records with no permissions API", async ({
   for (const { src } of icons) expect((await page.request.get(src)).status()).toBe(200);
 
   await page.goto(`/app/assignments/${id}/speaking`);
-  await say(page, "It's raining.");
+  // A tap that comes before the browser has granted the microphone only asks for it again.
+  await expect(() => say(page, "It's raining.")).toPass();
   await expect(page.getByTestId("take-result")).toContainText("Score 100");
 });
 
