@@ -8,12 +8,13 @@ import {
 import { t } from "@lingui/core/macro";
 import { useEffect } from "react";
 import { AccessibilityInfo, View } from "react-native";
+import { SLOW_ICON } from "@/components/audio/clip-button";
 import { PlayButton } from "@/components/audio/play-button";
 import { MarkedText } from "@/components/shared/marked-text";
 import { Card } from "@/components/ui/card";
 import { Icon } from "@/components/ui/icon";
 import { Text } from "@/components/ui/text";
-import { useClip } from "@/hooks/use-clip";
+import { useClip, useSlowClip } from "@/hooks/use-clip";
 import { useSession } from "@/hooks/use-session";
 import { useColors } from "@/hooks/use-theme";
 import type { WordSounds } from "@/hooks/use-word-sounds";
@@ -40,6 +41,7 @@ export function TakeResult({ sentence, take, number, sounds }: TakeResultProps) 
   const colors = useColors();
   const userId = useSession().user.id;
   const model = useClip(sentence);
+  const slow = useSlowClip(sentence);
   const { score, correct } = scoreTake(english, take.recognisedText);
   const tone = correct ? "done" : "danger";
   const verdict = correct ? t`Well read` : t`Not quite`;
@@ -87,6 +89,9 @@ export function TakeResult({ sentence, take, number, sounds }: TakeResultProps) 
         <View className="flex-row flex-wrap gap-2">
           <View className="grow basis-24">
             <PlayButton soundKey={`model ${take.id}`} source={model.source} label={t`Model`} />
+          </View>
+          <View className="grow basis-24">
+            <PlayButton {...slow} icon={SLOW_ICON} label={t`Slow`} />
           </View>
           <View className="grow basis-24">
             <PlayButton
