@@ -11,9 +11,7 @@ import { subcommand, withData } from "./support";
 
 /** Returns whether nothing is left to do. */
 export async function finishAndReport(context: Context, isQuiet = false): Promise<boolean> {
-  // The server takes this, the first output, to mean that the write lock is free again.
-  const rewrite = isQuiet ? { onDone: () => console.log("The database is rewritten.") } : undefined;
-  const { awaitsRewrite } = await finishErasures(context, rewrite).catch((error: Error) => {
+  const { awaitsRewrite } = await finishErasures(context, { isQuiet }).catch((error: Error) => {
     throw new AdminError(
       `The account is closed, but some of its data is still on disk (${error.message}).\n` +
         "The server keeps trying. To finish now, run: english-homework admin finish-erasures",

@@ -1,6 +1,7 @@
 import { setTimeout } from "node:timers/promises";
 import { sql } from "kysely";
 import { isPostgres, type Database } from "../../db/database";
+import { tendLog } from "../../db/sqlite";
 import { AdminError } from "../admin-error";
 
 /** Rewriting this much holds up answers for about a quarter of a second. */
@@ -17,11 +18,7 @@ export async function canDropTracesAtOnce(db: Database): Promise<boolean> {
 }
 
 /** Deleted text lingers in the log, and in the unused parts of pages that rows once moved from. */
-export async function dropTraces(
-  db: Database,
-  dataDir: string,
-  onRewritten?: () => void,
-): Promise<void> {
+export async function dropTraces(db: Database, dataDir: string): Promise<void> {
   if (isPostgres(db)) {
     const tables = await db.introspection.getTables();
     const names = tables.map(({ schema = "public", name }) => sql.id(schema, name));
@@ -30,14 +27,13 @@ export async function dropTraces(
   }
   // The working copy belongs on the data's own disk, which is the one with room and encryption.
   await sql`pragma temp_store_directory = ${sql.lit(dataDir)}`.execute(db);
-  await sql`pragma wal_autocheckpoint = 0`.execute(db);
+  await tendLog(db, false);
   // So that an abandoned rewrite can be cut from the log without a sync.
   await emptyLog(db);
   await sql`vacuum`.execute(db);
   // Ended now, it would leave a log as large as the database for the server's event loop to copy.
   const carryOn = () => {};
   process.on("SIGTERM", carryOn);
-  onRewritten?.();
   await emptyLog(db).finally(() => process.off("SIGTERM", carryOn));
 }
 

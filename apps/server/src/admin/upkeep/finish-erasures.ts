@@ -14,16 +14,16 @@ export function unfinishedErasures(db: Database) {
 
 /**
  * Removes what erased people left outside the database's rows. Any step can be repeated, so an
- * interrupted run is finished by the next. A large SQLite file is rewritten only if `rewrite` is given.
+ * interrupted run is finished by the next. A large SQLite file is rewritten only if `isQuiet`.
  */
-export function finishErasures(context: Context, rewrite?: { onDone(): void }) {
+export function finishErasures(context: Context, { isQuiet = false } = {}) {
   const { db, settings } = context;
   async function finish(): Promise<{ awaitsRewrite: boolean }> {
     await removeCopies(context);
     const userIds = await usersWith(db, "traces");
     if (userIds.length === 0) return { awaitsRewrite: false };
-    if (!rewrite && !(await canDropTracesAtOnce(db))) return { awaitsRewrite: true };
-    await dropTraces(db, settings.dataDir, rewrite?.onDone);
+    if (!isQuiet && !(await canDropTracesAtOnce(db))) return { awaitsRewrite: true };
+    await dropTraces(db, settings.dataDir);
     await db.deleteFrom("unfinishedErasures").where("userId", "in", userIds).execute();
     return { awaitsRewrite: false };
   }

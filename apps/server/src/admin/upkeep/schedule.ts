@@ -1,3 +1,4 @@
+import type { ChildProcess } from "node:child_process";
 import { existsSync } from "node:fs";
 import { getPriority, setPriority } from "node:os";
 import type { FastifyInstance } from "fastify";
@@ -6,7 +7,7 @@ import type { Context } from "../../context";
 import { isDailyBackupDue } from "./daily-backups";
 import { canDropTracesAtOnce } from "./drop-traces";
 import { unfinishedErasures } from "./finish-erasures";
-import { runAdminCommand, wayOutOf, type RunningCommand } from "./upkeep-process";
+import { runAdminCommand, watchRewrite } from "./upkeep-process";
 import { scratchFolderOf } from "./upkeep-lock";
 
 const TIMING = {
@@ -32,8 +33,7 @@ export function scheduleUpkeep(
   { lookEveryMs, quietAfterMs, retryAfterMs } = TIMING,
 ): () => void {
   const restsUntil = new Map<Job, number>();
-  let running: RunningCommand | undefined;
-  let giveWay: (() => Promise<void>) | undefined;
+  let running: { child: ChildProcess; giveWay: (() => void) | undefined } | undefined;
   let lastChangeAt = Date.now();
   let hasLeftovers = existsSync(scratchFolderOf(context.settings.dataDir));
   let isStopped = false;
@@ -42,8 +42,7 @@ export function scheduleUpkeep(
     // Open screens refresh their tokens and poll all night, and strangers knock.
     if (method === "GET" || !(headers.authorization || url?.endsWith("/login"))) return;
     lastChangeAt = Date.now();
-    giveWay?.().catch((err: unknown) => app.log.error({ err }, "empty-log failed"));
-    giveWay = undefined;
+    running?.giveWay?.();
   });
 
   async function dueJobs(): Promise<Job[]> {
@@ -57,25 +56,31 @@ export function scheduleUpkeep(
     return due.filter((job) => Date.now() >= (restsUntil.get(job) ?? 0));
   }
 
-  function start(job: Job): void {
-    const run = runAdminCommand(JOBS[job], env);
-    running = run;
+  async function run(job: Job): Promise<void> {
+    const command = runAdminCommand(JOBS[job], env);
+    const { child } = command;
+    const watch = job === "rewrite" ? watchRewrite(command, context.db, env) : undefined;
+    running = { child, giveWay: watch?.giveWay };
     if (job === "finish") hasLeftovers = false;
-    if (run.child.pid) setPriority(run.child.pid, Math.max(getPriority(), NICENESS));
-    if (job === "rewrite") giveWay = wayOutOf(run, context.db, env);
-    void run
-      .then(({ stdout }) => app.log.info(stdout.trim()))
-      .catch(({ stderr }: { stderr: string }) => {
+    if (child.pid) setPriority(child.pid, Math.max(getPriority(), NICENESS));
+    const logged = command.then(
+      ({ stdout }) => app.log.info(stdout.trim()),
+      ({ stderr }: { stderr: string }) => {
         restsUntil.set(job, Date.now() + retryAfterMs);
-        if (!run.child.killed) app.log.error(`${JOBS[job][0]} failed. ${stderr.trim()}`);
-      })
-      .finally(() => (running = giveWay = undefined));
+        if (!child.killed) app.log.error(`${JOBS[job][0]} failed. ${stderr.trim()}`);
+      },
+    );
+    await watch?.ended.catch(
+      (err: unknown) => isStopped || app.log.error({ err }, "empty-log failed"),
+    );
+    await logged;
+    running = undefined;
   }
 
   const timer = setInterval(async () => {
     // A database that is down is reported by every request.
     const [job] = running ? [] : await dueJobs().catch(() => []);
-    if (job && !running && !isStopped) start(job);
+    if (job && !running && !isStopped) await run(job);
   }, lookEveryMs).unref();
 
   return () => {

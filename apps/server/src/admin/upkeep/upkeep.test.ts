@@ -14,7 +14,7 @@ import { dailyBackups, isDailyBackupDue, takeDailyBackup } from "./daily-backups
 import { unfinishedErasures } from "./finish-erasures";
 import { scheduleUpkeep } from "./schedule";
 import { scratchFolderOf, withUpkeepLock } from "./upkeep-lock";
-import { runAdminCommand, wayOutOf } from "./upkeep-process";
+import { runAdminCommand, watchRewrite } from "./upkeep-process";
 
 const ANSWER = "a xylophone quartet";
 const eventually = (check) => vi.waitFor(check, { timeout: 50_000, interval: 100 });
@@ -149,7 +149,12 @@ test("a large database is rewritten only once nobody is using it", async () => {
     expect(await logBytes()).toBeGreaterThan(0);
     const rewrite = runAdminCommand(["finish-erasures", "--now"], server.data.env);
     const ended = rewrite.catch(({ signal }) => signal);
-    await wayOutOf(rewrite, server.context.db, server.data.env)();
+    const { db } = server.context;
+    const watch = watchRewrite(rewrite, db, server.data.env);
+    watch.giveWay();
+    await watch.ended;
+    const { rows } = await sql`pragma wal_autocheckpoint`.execute(db);
+    expect(rows).toEqual([{ wal_autocheckpoint: 1000 }]);
     expect([await ended, await logBytes()]).toEqual(["SIGTERM", 0]);
   });
 
