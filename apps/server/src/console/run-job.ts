@@ -1,5 +1,5 @@
 import { stat } from "node:fs/promises";
-import { PassThrough } from "node:stream";
+import { PassThrough, Readable } from "node:stream";
 import { PROGRESS_TYPE } from "@english-homework/core";
 import type { FastifyReply } from "fastify";
 import pLimit from "p-limit";
@@ -7,7 +7,7 @@ import type { Admin } from "../admin/admin-log";
 import type { Context } from "../context";
 import { createWorkerPool } from "../workers/worker-pool";
 import type { JobTasks } from "./job-worker";
-import type { Job, Outcome, Watcher } from "./jobs";
+import type { Job, Watcher } from "./jobs";
 import { endOf } from "./uploads";
 
 /** A pasted unit or one class's list takes milliseconds, and a process takes far longer to start. */
@@ -17,6 +17,12 @@ const TIMEOUT_MS = 2 * 3_600_000;
 /** Also keeps a proxy from giving up on a long job. */
 const PROGRESS_EVERY_MS = 300;
 const FAILED = { code: "server_error", message: "Something went wrong on the server" };
+
+/** A reply's status, and its JSON in parts. */
+interface Parts {
+  status: number;
+  parts: (string | Buffer)[];
+}
 
 async function isLight(job: Job): Promise<boolean> {
   const isPlainTable =
@@ -33,22 +39,31 @@ export function jobRunner(context: Context) {
 
   async function inWorker(admin: Admin, job: Job, { onProgress, signal }: Required<Watcher>) {
     signal.throwIfAborted();
+    const parts: Buffer[] = [];
     const pool = createWorkerPool<JobTasks>({
       worker: "job-worker",
       size: 1,
       capacity: 1,
       timeoutMs: TIMEOUT_MS,
-      onEvent: (share) => onProgress(Number(share)),
+      onEvent: (event) =>
+        typeof event === "string"
+          ? parts.push(Buffer.from(event, "base64"))
+          : onProgress(Number(event)),
     });
     // Ending the process rolls its work back, so no account gets a password that nobody saw.
     signal.addEventListener("abort", pool.close);
-    const outcome = pool.run("doJob", [context.settings, context.now().getTime(), admin, job]);
-    return outcome.finally(pool.close);
+    const status = pool.run("doJob", [context.settings, context.now().getTime(), admin, job]);
+    return { status: await status.finally(pool.close), parts };
   }
 
-  async function run(admin: Admin, job: Job, watcher: Required<Watcher>): Promise<Outcome> {
+  async function here(admin: Admin, job: Job, watcher: Watcher): Promise<Parts> {
+    const { status, json } = await (await import("./jobs")).doJob(context, admin, job, watcher);
+    return { status, parts: [json] };
+  }
+
+  async function run(admin: Admin, job: Job, watcher: Required<Watcher>): Promise<Parts> {
     const outcome = (await isLight(job))
-      ? await (await import("./jobs")).doJob(context, admin, job, watcher)
+      ? await here(admin, job, watcher)
       : await inTurn(inWorker, admin, job, watcher);
     context.live.deliverChanges();
     return outcome;
@@ -61,8 +76,8 @@ export function jobRunner(context: Context) {
     let done = 0;
     const outcome = run(admin, job, { signal, onProgress: (share) => (done = share) });
     if (headers.accept !== PROGRESS_TYPE) {
-      const { status, json } = await outcome;
-      return reply.code(status).type("application/json").send(json) as never;
+      const { status, parts } = await outcome;
+      return reply.code(status).type("application/json").send(Readable.from(parts)) as never;
     }
 
     const lines = new PassThrough();
@@ -70,11 +85,11 @@ export function jobRunner(context: Context) {
     void outcome
       .catch((error: unknown) => {
         if (!signal.aborted) log.error({ err: error }, "request failed");
-        return { status: 500, json: JSON.stringify(FAILED) };
+        return { status: 500, parts: [JSON.stringify(FAILED)] };
       })
-      .then(({ status, json }) => {
+      .then(({ status, parts }) => {
         clearInterval(timer);
-        lines.end(`{"status":${status},"body":${json}}\n`);
+        Readable.from([`{"status":${status},"body":`, ...parts, "}\n"]).pipe(lines);
       });
     return reply.type(PROGRESS_TYPE).header("x-accel-buffering", "no").send(lines) as never;
   };
