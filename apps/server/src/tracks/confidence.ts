@@ -22,7 +22,7 @@ const SURE_OF_TRANSCRIPT = -0.25;
 const NAME_TOLERANCE = 0.35;
 /** What the model writes for music, of which the detector is never quite this sure. */
 const INVENTED = /^(you|thankyou)$/;
-const SURELY_SPEECH = 0.98;
+export const SURELY_SPEECH = 0.98;
 
 export type Speech = keyof typeof LEAST;
 

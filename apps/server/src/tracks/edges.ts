@@ -5,11 +5,10 @@ import { partsOf } from "../speech/sentence-parts";
 import { SPARE_LETTERS, type Evidence } from "./confidence";
 import { atEdges, differencesOf, hasMore } from "./differences";
 import { total, type Item, type Place, type Track } from "./listen";
-import { couldBeOneItem, isPhrase, lettersOf, type Run } from "./shortlist";
+import { couldBeOneItem, isPhrase, ITEM_NUMBER, lettersOf, type Run } from "./shortlist";
 
 const EDGES = ["first", "last"] as const;
 const OUTWARDS = { first: -1, last: 1 };
-const ITEM_NUMBER = /^(number )?(\d+|one|two|three|four|five|six|seven|eight|nine|ten)\W*$/i;
 /** Where an item's first or last words weren't heard, so many more pieces are tried for them. */
 const PIECES_BEYOND = 3;
 const WORTH_WIDENING = 1;

@@ -4,6 +4,7 @@ import { partsOf } from "../speech/sentence-parts";
 import { isConvincing, speechOf, type Evidence } from "./confidence";
 import { examine, settle } from "./edges";
 import { listenTo, type Item, type Place } from "./listen";
+import { findLoneWords, isAnotherIn, isLoneWord } from "./lone-words";
 import type { Interval, Piece } from "./pieces";
 import { lettersOf, mostAlike, overlaps, phrasesOf, runsOfLength, type Run } from "./shortlist";
 
@@ -46,6 +47,7 @@ export async function findItems(
     const { hearing, ...place } = await examine(track, item, candidate);
     if (!isFree(place, item.letters) || !isConvincing(item, place, "unclear")) return;
     if (await fitsAnotherBetter(item, { ...place, hearing }, lettersOf(place.heard))) return;
+    if (isLoneWord(item) && isAnotherIn(await track.transcribeAsWord(place), item, items)) return;
     // Without its hearing, which is large.
     found.set(item, place);
   }
@@ -71,9 +73,12 @@ export async function findItems(
 
   // Only now is it known how much benefit of the doubt these speakers need.
   const speech = speechOf([...found]);
+  for (const [item, evidence] of found) {
+    if (!isConvincing(item, evidence, speech)) found.delete(item);
+  }
+  const missing = items.filter((item) => !found.has(item));
+  const places = [...found, ...(await findLoneWords(track, items, missing, isFree))];
   return new Map(
-    [...found]
-      .filter(([item, evidence]) => isConvincing(item, evidence, speech))
-      .map(([{ text }, place]) => [text, { ...track.intervalOf(place), heard: place.heard }]),
+    places.map(([{ text }, place]) => [text, { ...track.intervalOf(place), heard: place.heard }]),
   );
 }

@@ -4,6 +4,7 @@ import { SAMPLE_RATE } from "../audio/sample-rate";
 import type { Hearing, Moonshine } from "../speech/moonshine";
 import type { SentencePart } from "../speech/sentence-parts";
 import { SPEECH_PROBABILITY } from "../speech/stretches";
+import { hearIntroduced } from "./introduction";
 import { samplesIn, type Interval, type Piece } from "./pieces";
 import {
   gapsIn,
@@ -89,7 +90,9 @@ export async function listenTo(hear: Moonshine, samples: Float32Array, intervals
 
   const transcribe = async (run: Run) => (await hearPart(intervalOf(run))).transcribe();
 
-  return { pieces, intervalOf, transcribe, costOf, weigh };
+  const transcribeAsWord = (run: Run) => hearIntroduced(hear, samplesIn(samples, intervalOf(run)));
+
+  return { pieces, intervalOf, transcribeAsWord, transcribe, costOf, weigh };
 }
 
 export type Track = Awaited<ReturnType<typeof listenTo>>;

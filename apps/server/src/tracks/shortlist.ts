@@ -22,6 +22,9 @@ const PHRASE_GAP_SECONDS = 0.15;
 const MAX_PIECES = 16;
 const MIN_LIKENESS = 0.35;
 
+/** How the model writes the number that is said before an item. */
+export const ITEM_NUMBER = /^(number )?(\d+|one|two|three|four|five|six|seven|eight|nine|ten)\W*$/i;
+
 /** Numerals become words first, so that "12" is like "twelve". */
 export const lettersOf = (text: string) =>
   spokenText(text)
