@@ -3,6 +3,8 @@ import type { InputAudioTrack } from "mediabunny";
 import type { AudioFacts } from "./inspect-audio";
 
 const CHUNK_BYTES = 4096;
+/** The WAV decoder reads its header afresh for each chunk, and a header can fill the file. */
+const MAX_WAV_CHUNKS = 64;
 const PACKETS_AT_ONCE = 50;
 /** An Opus header gives, at this offset, how many of the first samples are the encoder's own. */
 const OPUS_PRE_SKIP_AT = 10;
@@ -31,10 +33,13 @@ export async function* decodeChannels(
 ): AsyncGenerator<Channels> {
   if (container === "m4a" || container === "webm") {
     yield* decodeEach(await packetDecoderFor(track), packetsOf(track));
-  } else {
-    const { decoder } = await STREAM_DECODERS[container]();
-    yield* decodeEach(await decoder(), chunksOf(bytes));
+    return;
   }
+  const { decoder } = await STREAM_DECODERS[container]();
+  const size = Math.max(CHUNK_BYTES, container === "wav" ? bytes.length / MAX_WAV_CHUNKS : 0);
+  // The AAC decoder is given only the frames that were counted, since it would find more.
+  const inputs = container === "aac" ? framesOf(track) : chunksOf(bytes, Math.ceil(size));
+  yield* decodeEach(await decoder(), inputs);
 }
 
 async function* decodeEach<Input>(decoder: Decoder<Input>, inputs: AsyncIterable<Input>) {
@@ -74,9 +79,13 @@ async function* packetsOf(track: InputAudioTrack): AsyncGenerator<Uint8Array[]> 
   yield batch;
 }
 
-async function* chunksOf(bytes: Uint8Array): AsyncGenerator<Uint8Array> {
-  for (let start = 0; start < bytes.length; start += CHUNK_BYTES) {
+async function* framesOf(track: InputAudioTrack): AsyncGenerator<Uint8Array> {
+  for await (const frames of packetsOf(track)) yield new Uint8Array(Buffer.concat(frames));
+}
+
+async function* chunksOf(bytes: Uint8Array, size: number): AsyncGenerator<Uint8Array> {
+  for (let start = 0; start < bytes.length; start += size) {
     // A copy: the decoders assume `slice` copies, which a Buffer's does not.
-    yield new Uint8Array(bytes.subarray(start, start + CHUNK_BYTES));
+    yield new Uint8Array(bytes.subarray(start, start + size));
   }
 }

@@ -1,7 +1,7 @@
 import fc from "fast-check";
 import { describe, expect, test } from "vitest";
 import { checkClip } from "./academy-clip";
-import { decodeAudio, secondsOf } from "./decode-audio";
+import { decodeAudio, decodedParts, secondsOf } from "./decode-audio";
 import { fixture, silence, wavOf } from "../../test/support/audio";
 import { encodeMp3, makePlayable } from "./make-playable";
 import { synthesise } from "../../test/support/audio/synthesise";
@@ -10,6 +10,7 @@ import { UnusableAudio } from "./unusable-audio";
 const wav = await synthesise("We go to school by bus.");
 const mp3 = await encodeMp3(await decodeAudio(wav, 25));
 const longMp3 = await encodeMp3({ samples: silence(26), sampleRate: 16_000 });
+const fasterMp3 = await encodeMp3({ samples: silence(2), sampleRate: 32_000 });
 const firstHalf = (bytes) => bytes.subarray(0, bytes.length / 2);
 
 describe.each([
@@ -50,6 +51,7 @@ test.each([
   ["a WAV with no samples", wavOf(silence(0)), "audio_empty"],
   ["text", Buffer.from("This is not a sound."), "audio_unreadable"],
   ["an m4a that lost its index", firstHalf(fixture("phone.m4a")), "audio_unreadable"],
+  ["MP3s of two rates, joined", Buffer.concat([mp3, fasterMp3]), "audio_unreadable"],
   ["half an m4a", firstHalf(fixture("index-first.m4a")), "audio_truncated"],
   ["half a WAV", firstHalf(wav), "audio_truncated"],
   ["a long m4a", fixture("forty-seconds.m4a"), "audio_too_long"],
@@ -58,6 +60,23 @@ test.each([
   ["a WAV just over the limit", wavOf(silence(25.01)), "audio_too_long"],
 ])("refuses %s", async (_, bytes, code) => {
   await expect(decodeAudio(bytes, 25)).rejects.toMatchObject({ code });
+});
+
+test("frames that the inspection didn't count are not decoded", async () => {
+  const aac = fixture("bare.aac");
+  const emptyFrames = Buffer.alloc(7 * 700_000, Buffer.from("fff1504000fffc", "hex"));
+  const { samples } = await decodeAudio(Buffer.concat([aac, emptyFrames]), 25);
+  expect(samples).toHaveLength((await decodeAudio(aac, 25)).samples.length);
+});
+
+test("a WAV whose header is a great many empty chunks is not read over and over", async () => {
+  const sound = wavOf(silence(1));
+  const chunks = Buffer.alloc(8 * 150_000, "JUNK\0\0\0\0");
+  const padded = Buffer.concat([sound.subarray(0, 12), chunks, sound.subarray(12)]);
+  padded.writeUInt32LE(padded.length - 8, 4);
+  const parts = [];
+  for await (const { samples } of decodedParts(padded, 25)) parts.push(samples.length);
+  expect(parts).toEqual([16_000]);
 });
 
 test("takes Opus in 2.5 ms packets, as Safari records it, up to the limit", async () => {

@@ -1,5 +1,5 @@
 import { decodeChannels, type Channels } from "./codecs";
-import { inspectAudio, type AudioFacts } from "./inspect-audio";
+import { inspectAudio, isOrdinaryRate, type AudioFacts } from "./inspect-audio";
 import { UnusableAudio } from "./unusable-audio";
 
 /** Encoders pad both ends, and a recorder may drop its last moments. */
@@ -27,6 +27,10 @@ export async function* decodedParts(
     let length = 0;
     let sampleRate = 1;
     for await (const part of decodeChannels(bytes, facts.container, track)) {
+      // A decoder may read another rate than was inspected, as in two files joined end to end.
+      const isSteady = length === 0 || part.sampleRate === sampleRate;
+      if (!isSteady || !isOrdinaryRate(part.sampleRate))
+        throw new UnusableAudio("audio_unreadable");
       const samples = mixToMono(part);
       length += samples.length;
       sampleRate = part.sampleRate;

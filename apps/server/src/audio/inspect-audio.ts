@@ -11,6 +11,9 @@ const SAMPLE_RATES = { lowest: 8_000, highest: 96_000 };
 const MAX_PACKETS_PER_SECOND = 400;
 const UNKNOWN_WAV_SIZES = [0, 0xffffffff];
 
+export const isOrdinaryRate = (rate: number) =>
+  rate >= SAMPLE_RATES.lowest && rate <= SAMPLE_RATES.highest;
+
 export interface AudioFacts {
   container: "m4a" | "aac" | "webm" | "mp3" | "wav";
   /** How the file can be served as it is, or `null` where some platform would not play it. */
@@ -49,8 +52,7 @@ export async function inspectAudio(
   const isOrdinary =
     kind.codecs.test(codec ?? "") &&
     (await track.getNumberOfChannels()) <= MAX_CHANNELS &&
-    sampleRate >= SAMPLE_RATES.lowest &&
-    sampleRate <= SAMPLE_RATES.highest;
+    isOrdinaryRate(sampleRate);
   if (!isOrdinary) throw unreadable();
   if (kind.container === "wav" && isCutShortWav(bytes)) throw new UnusableAudio("audio_truncated");
 
