@@ -11,7 +11,7 @@ import { lettersOf } from "./shortlist";
  */
 const LEAST = {
   clear: { alike: -5, unlike: -2 },
-  unclear: { alike: -14, unlike: -6 },
+  unclear: { alike: -12, unlike: -6 },
 };
 /** How much longer than the right words a mishearing at either end may be. */
 export const SPARE_LETTERS = { clear: 5, unclear: 9 };
@@ -35,6 +35,8 @@ export interface Evidence {
   heard: string;
   ofHeard: number;
   differences: Difference[];
+  /** Less was heard than the item has at one end, and the speech goes on there. */
+  mayBeCutOff: boolean;
 }
 
 interface Wording {
@@ -73,6 +75,7 @@ export function isConvincing({ letters, parts }: Wording, evidence: Evidence, sp
   const { likelihoods, heard, certainty } = evidence;
   if (INVENTED.test(lettersOf(heard)) && certainty < SURELY_SPEECH) return false;
   if (lettersOf(heard) === letters) return true;
+  if (evidence.mayBeCutOff) return false;
   const edges = Object.values(atEdges(evidence.differences, parts));
   if (!heard || edges.some((edge) => edge && hasMore(edge, SPARE_LETTERS[speech]))) return false;
   const differences = evidence.differences.filter((one) => !isSpeltOtherwise(one, parts));

@@ -12,13 +12,17 @@ const OUTWARDS = { first: -1, last: 1 };
 /** Where an item's first or last words weren't heard, so many more pieces are tried for them. */
 const PIECES_BEYOND = 3;
 const WORTH_WIDENING = 1;
-/** A place where the item's words are less likely than this on average isn't worth more time. */
+/** Words that are less likely than this are probably not in a place. */
 const HOPELESS = -5;
 
 const moved = ({ first, last }: Run, edge: keyof Run, outwards: number): Run => {
   const run = { first, last };
   return { ...run, [edge]: run[edge] + outwards * OUTWARDS[edge] };
 };
+
+/** A run's piece at one end, and so many more outside it. */
+const beyondOf = (run: Run, edge: keyof Run, count: number) =>
+  moved({ first: run[edge], last: run[edge] }, edge, count);
 
 /** Takes in or leaves out a piece at either end, for as long as that fits the item better. */
 export async function settle(track: Track, item: Item, run: Run): Promise<Place> {
@@ -44,7 +48,7 @@ async function widen(track: Track, item: Item, place: Place, edge: keyof Run): P
   let best = place;
   for (let count = 1; count <= PIECES_BEYOND; count++) {
     const wider = moved(place, edge, count);
-    const beyond = moved({ first: place[edge], last: place[edge] }, edge, count);
+    const beyond = beyondOf(place, edge, count);
     if (!isPhrase(track.pieces, beyond) || !couldBeOneItem(track.pieces, wider)) break;
     const tried = await track.weigh(item, wider);
     if (total(tried.logProbabilities) > total(best.logProbabilities) + WORTH_WIDENING) best = tried;
@@ -68,12 +72,23 @@ async function hearWhole(track: Track, item: Item, place: Place): Promise<Examin
     }
   }
 
+  const mayBeCutOff = EDGES.some((edge) => {
+    const { wanted = "", heard = "", from = 0, to = 0 } = edges[edge] ?? {};
+    const beyond = beyondOf(place, edge, 1);
+    return (
+      lettersOf(heard).length < lettersOf(wanted).length &&
+      Math.min(...logProbabilities.slice(from, to)) < HOPELESS &&
+      isPhrase(track.pieces, beyond) &&
+      !ITEM_NUMBER.test(track.pieces[beyond[edge]]?.text ?? "")
+    );
+  });
   const own = await hearing.follow(partsOf(heard).map(({ text }) => text));
   const ending = edges.last ? await hearing.endsAfter(item.parts.map(({ text }) => text)) : 0;
   return {
     ...place,
     heard,
     differences,
+    mayBeCutOff,
     likelihoods: [...logProbabilities, ending],
     ofHeard: sumOf(own, (word) => word.logProbability),
     certainty: Math.max(...pieces.map((piece) => piece.certainty)),

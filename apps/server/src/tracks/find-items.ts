@@ -6,7 +6,15 @@ import { examine, settle } from "./edges";
 import { listenTo, type Item, type Place } from "./listen";
 import { findLoneWords, isAnotherIn, isLoneWord } from "./lone-words";
 import type { Interval, Piece } from "./pieces";
-import { lettersOf, mostAlike, overlaps, phrasesOf, runsOfLength, type Run } from "./shortlist";
+import {
+  ITEM_NUMBER,
+  lettersOf,
+  mostAlike,
+  overlaps,
+  phrasesOf,
+  runsOfLength,
+  type Run,
+} from "./shortlist";
 
 const PLACES_TRIED = 3;
 /** Another item is weighed against a place unless its letters are this much further off. */
@@ -25,10 +33,9 @@ export async function findItems(
   texts: string[],
 ): Promise<Map<string, Found>> {
   const track = await listenTo(hear, samples, pieces);
+  const inOrder = texts.map((text) => ({ text, letters: lettersOf(text), parts: partsOf(text) }));
   // Longest first, so that a word is not cut out of a sentence that pauses around it.
-  const items = texts
-    .map((text) => ({ text, letters: lettersOf(text), parts: partsOf(text) }))
-    .sort((a, b) => b.letters.length - a.letters.length);
+  const items = inOrder.toSorted((a, b) => b.letters.length - a.letters.length);
   const found = new Map<Item, Run & Evidence>();
   const isFree = (run: Run, letters?: string) =>
     [...found].every(([item, taken]) => item.letters === letters || !overlaps(taken, run));
@@ -63,11 +70,26 @@ export async function findItems(
   // The pieces of a halting sentence make little sense alone, so what is left is heard in phrases.
   const phrases = [];
   for (const run of found.size < items.length ? phrasesOf(track.pieces, isFree) : []) {
+    if (run.last === run.first) continue;
     phrases.push({ ...run, letters: lettersOf(await track.transcribe(run)) });
   }
   for (const item of items) {
     for (const run of mostAlike(phrases, item.letters, PLACES_TRIED)) {
       if (!found.has(item)) await takeIfRight(item, await track.weigh(item, run));
+    }
+  }
+
+  // A transcript can be too far off to point to its item, but most tracks follow the book's order.
+  const isUnexplained = (run: Run) =>
+    isFree(run) &&
+    track.pieces.slice(run.first, run.last + 1).every(({ text }) => !ITEM_NUMBER.test(text));
+  for (const [at, item] of inOrder.entries()) {
+    const placesOf = (some: Item[]) => some.flatMap((other) => found.get(other) ?? []);
+    const after = placesOf(inOrder.slice(0, at)).at(-1)?.last ?? -1;
+    const before = placesOf(inOrder.slice(at + 1)).at(0)?.first ?? Infinity;
+    const between = (run: Run) => run.first > after && run.last < before && isUnexplained(run);
+    for (const run of phrasesOf(track.pieces, between).slice(0, PLACES_TRIED)) {
+      if (!found.has(item)) await takeIfRight(item, await settle(track, item, run));
     }
   }
 

@@ -72,13 +72,13 @@ export function runsOfLength(pieces: HeardPiece[], length: number): HeardRun[] {
 export const isPhrase = (pieces: HeardPiece[], run: Run) =>
   couldBeOneItem(pieces, run) && gapsIn(pieces, run).every((gap) => gap <= PHRASE_GAP_SECONDS);
 
-/** The phrases of two or more free pieces. */
+/** The free pieces, joined into phrases where they can be. */
 export function phrasesOf(pieces: HeardPiece[], isFree: (run: Run) => boolean): Run[] {
   const isOpen = (run: Run) => isPhrase(pieces, run) && isFree(run);
   const phrases: Run[] = [];
   for (let first = 0, last = 0; first < pieces.length; first = ++last) {
     while (isOpen({ first, last: last + 1 })) last++;
-    if (last > first) phrases.push({ first, last });
+    if (isOpen({ first, last })) phrases.push({ first, last });
   }
   return phrases;
 }
