@@ -11,7 +11,7 @@ import { lettersOf } from "./shortlist";
  */
 const LEAST = {
   clear: { alike: -5, unlike: -2 },
-  unclear: { alike: -12, unlike: -6 },
+  unclear: { alike: -12, unlike: -7 },
 };
 /** How much longer than the right words a mishearing at either end may be. */
 export const SPARE_LETTERS = { clear: 5, unclear: 9 };
@@ -84,10 +84,12 @@ export function isConvincing({ letters, parts }: Wording, evidence: Evidence, sp
   if (isLone && differences.some((one) => isInDictionary(one.heard))) return false;
 
   const { alike, unlike } = LEAST[isLone ? "clear" : speech];
-  const isMishearing = (one: Difference) =>
-    // A word too many in the audio shows in the likelihood of what follows it.
-    Math.min(...likelihoods.slice(one.from, one.to + 1)) >=
-    alike + (unlike - alike) * unlikenessOf(one);
+  const isMishearing = (one: Difference) => {
+    // Another word in the audio, or one too many, also makes what follows it unlikely.
+    const likelihood =
+      Math.min(0, ...likelihoods.slice(one.from, one.to)) + (likelihoods[one.to] ?? 0);
+    return likelihood >= alike + (unlike - alike) * unlikenessOf(one);
+  };
   const doubted = differences.flatMap(({ from, to }) => likelihoods.slice(from, to));
   return (
     differences.every(isMishearing) && sumOf(doubted, Number) >= LEAST_ON_AVERAGE * parts.length

@@ -66,8 +66,11 @@ async function hearWhole(track: Track, item: Item, place: Place): Promise<Examin
   const differences = differencesOf(item.text, item.parts, heard);
   const edges = atEdges(differences, item.parts);
   for (const edge of first < last ? EDGES : []) {
-    const isNumber = edge === "first" && ITEM_NUMBER.test(pieces[0]?.text ?? "");
-    if (edges[edge] && (isNumber || hasMore(edges[edge], SPARE_LETTERS.clear))) {
+    const { text = "", letters = "" } = track.pieces[place[edge]] ?? {};
+    // A last "do" is often heard as "two", but never as a numeral.
+    const isSuspect = /\d/.test(text) || (edge === "first" && edges.first);
+    const isNumber = isSuspect && ITEM_NUMBER.test(text) && !item.letters.includes(letters);
+    if (isNumber || (edges[edge] && hasMore(edges[edge], SPARE_LETTERS.clear))) {
       return hearWhole(track, item, await track.weigh(item, moved(place, edge, -1)));
     }
   }
