@@ -15,6 +15,7 @@ import { importTextbook } from "../apps/server/src/admin/textbook/import-textboo
 import { packagePath } from "../apps/server/src/package-path";
 import { startTestServer, type TestServer } from "../apps/server/test/support/test-server";
 import { APP_FOLDER } from "./expo";
+import { callerOf, liveTheTerm, PASSWORD } from "./fixture/term";
 
 const { version } = JSON.parse(readFileSync(packagePath("package.json"), "utf8"));
 const target = packagePath("fixtures", version);
@@ -51,12 +52,8 @@ function phoneProject() {
 }
 
 async function liveTheAfternoon(server: TestServer, folder: string) {
-  async function call(...request: Parameters<TestServer["call"]>) {
-    const { status, body } = await server.call(...request);
-    if (status >= 400) throw new Error(`${request[2]} answered ${status}: ${body.message}`);
-    return body;
-  }
-  const credentials = { loginId: "grace", password: "fixture-password" };
+  const call = callerOf(server);
+  const credentials = { loginId: "grace", password: PASSWORD };
   const teacher = await call(null, "POST", "/auth/login", credentials);
   const [maple] = await call(teacher, "GET", "/classes");
   const [textbook] = await call(teacher, "GET", "/textbooks");
@@ -67,8 +64,12 @@ async function liveTheAfternoon(server: TestServer, folder: string) {
     dueDate: "2027-03-10",
   });
 
-  server.setTime("2027-03-10T07:30:00Z");
+  // The app goes by the server's clock, so that one has to keep up with the phone's script.
+  server.app.server.prependListener("request", ({ headers }) =>
+    server.setTime(String(headers["fixture-time"])),
+  );
   await runPhone(server.url, join(folder, "phone"));
+  server.setTime("2027-03-10T07:30:00Z");
 
   const [recording] = await call(teacher, "GET", "/recordings");
   const review = { status: "reviewed", comment: "잘했어요! Well read." };
@@ -84,6 +85,7 @@ try {
   try {
     await importAcademy(server);
     await liveTheAfternoon(server, scratch);
+    await liveTheTerm(server);
     await prepareBackupFolder(join(scratch, "backup"));
     await backUp(server.context, join(scratch, "backup"));
   } finally {

@@ -19,8 +19,9 @@ const TIMERS = ["Timeout", "Interval", "Immediate"].flatMap((kind) => [
   `set${kind}`,
   `clear${kind}`,
 ]);
-const REAL = [...TIMERS, "nextTick", "queueMicrotask", "performance", "hrtime"];
+const REAL = [...TIMERS, "nextTick", "queueMicrotask", "hrtime"];
 const TAKE_MS = 500;
+const MINUTE_MS = 60_000;
 
 async function readAloud(assignmentId: string, sentenceId: string) {
   phoneAudio.permission = "granted";
@@ -30,8 +31,12 @@ async function readAloud(assignmentId: string, sentenceId: string) {
   const running = startTake(currentSession(), {
     sentenceId,
     audioPrefix: assignmentTakesPrefix(assignmentId),
-    onPhase: (phase) => phase === "recording" && setTimeout(() => running.stop(), TAKE_MS),
+    onPhase: (phase) => phase === "recording" && setTimeout(finish, TAKE_MS),
   });
+  function finish() {
+    jest.advanceTimersByTime(TAKE_MS);
+    running.stop();
+  }
   const { take, uncounted } = await running.outcome;
   expect(uncounted).toBeUndefined();
   return take;
@@ -40,6 +45,11 @@ async function readAloud(assignmentId: string, sentenceId: string) {
 test("a student works online, then offline, and the app is killed", async () => {
   jest.useFakeTimers({ now: Date.parse("2027-03-10T07:00:00Z"), doNotFake: REAL });
   relayTo(process.env.FIXTURE_SERVER);
+  const { relay } = server;
+  server.relay = (request, config) => {
+    config.headers.set("fixture-time", new Date().toISOString());
+    return relay(request, config);
+  };
   await launch(studentFeature, recordingsFeature);
   await signIn({ loginId: "0042", password: "fixture-password" });
   chooseTheme("dark");
@@ -54,7 +64,7 @@ test("a student works online, then offline, and the app is killed", async () => 
   const [bus, tea] = sentences;
 
   function answer(activityType, item, text, more = {}) {
-    jest.setSystemTime(Date.now() + 60_000);
+    jest.advanceTimersByTime(MINUTE_MS - (Date.now() % MINUTE_MS));
     return saveAnswer(session, { assignmentId, activityType }, item, { answer: text, ...more });
   }
   const draft = (activityType, item, kept) =>
