@@ -44,7 +44,7 @@ function UnitDetails({ unit }: { unit: ManagedUnit }) {
   const [dialog, open] = useDialog();
   const cutting = useSlowWork({
     title: t`Cutting the track`,
-    hint: t`This takes about a minute for every ten of its length. Keep this page open.`,
+    hint: t`This takes about two minutes for every ten of its length. Keep this page open.`,
     run: (track: File, watcher) => cutTrack(unit.id, track, watcher),
     onDone: setClips,
   });

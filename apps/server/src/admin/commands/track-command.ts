@@ -24,7 +24,9 @@ async function runTrack(context: Context, path: string, options: Options) {
   const admin = await adminOf(context.db, options.academy);
   const unit = await unitNamed(context.db, admin, options.textbook, options.unit);
   const { bytes } = await localFile(path, MAX_TRACK_BYTES);
-  console.error("Listening to the track. This takes about a minute for every ten of its length.");
+  console.error(
+    "Listening to the track. This takes about two minutes for every ten of its length.",
+  );
   const { cuts, missing } = await findCuts(context, admin, unit.id, bytes);
   if (!options.dryRun) await applyCuts(context, admin, unit.id, cuts);
 
