@@ -102,7 +102,8 @@ test("My Recordings: offline with no copy, empty, live, and offline with one", a
   await tab.waitFor();
   await page.context().setOffline(true);
   await tab.click();
-  await expect(page.getByText("You are offline", { exact: true })).toBeVisible();
+  // Today, hidden behind it, may say the same.
+  await expect(page.getByRole("main").getByText("You are offline", { exact: true })).toBeVisible();
   await expect(page.getByText("No recordings yet")).toBeHidden();
   await expectAccessible(page);
 
