@@ -14,7 +14,7 @@ const ANDROID_STORAGE_MB = "200";
 const config: ExpoConfig = {
   name: "English Homework",
   slug: "english-homework",
-  version: "0.1.0",
+  version: "0.2.0",
   platforms: ["ios", "android", "web"],
   icon: "./assets/icon.png",
   userInterfaceStyle: "automatic",
