@@ -30,6 +30,13 @@ describe.each(voices)("the %s voice", (_, synthesiser) => {
     expect(highestOf([...clip.samples.slice(0, edge), ...clip.samples.slice(-edge)])).toBe(0);
   });
 
+  test("cuts off neither end of a word", async () => {
+    const { samples, sampleRate } = await synthesiser(await pronounce({ text: "Stamps." }));
+    const edge = 0.05 * sampleRate;
+    const ends = [...samples.slice(0, edge), ...samples.slice(-edge)];
+    expect(highestOf(ends)).toBeLessThan(highestOf(samples) / 50);
+  });
+
   test("gives a moment of silence for text with no English", async () => {
     const clip = await speak({ text: "안녕" }, synthesiser);
     expect([secondsOf(clip), highestOf(clip.samples)]).toEqual([0.4, 0]);

@@ -1,5 +1,5 @@
 import proto from "onnx-proto";
-import { convolveAsPictures } from "../../speech/onnx-graph";
+import { convolveAsPictures, integersNamed, type Graph } from "../../speech/onnx-graph";
 
 const { ModelProto, TensorProto } = proto.onnx;
 
@@ -8,6 +8,36 @@ const MAX_INLINE_BYTES = 4096;
 
 /** The layers that take two thirds of the time. Their weights are a sixth of the file. */
 const BUSIEST = /\/generator\/(resblocks|noise_res)\./;
+/** Its twelve layers share one small set of weights. */
+const TEXT_ENCODER = /\/bert\//;
+
+/** The busiest layers' activation is a sine squared, and the runtime's `Pow` is slow. */
+function squareByMultiplying(graph: Graph): void {
+  for (const layer of graph.node ?? []) {
+    const [base = ""] = layer.input ?? [];
+    if (layer.opType !== "Pow" || !BUSIEST.test(base) || !base.includes("/Sin")) continue;
+    Object.assign(layer, { opType: "Mul", input: [base, base] });
+  }
+}
+
+/** Where the speech's features and its pitch enter the part that makes samples. */
+const GENERATOR_ENTRIES = /\/generator\/(LeakyRelu|f0_upsamp\/Resize)$/;
+/** In frames, 80 to the second. Kokoro leaves about 30 silent before speech, and 40 after it. */
+const CROP = { starts: [16], ends: [-20], axes: [2] };
+
+/** Silence costs as much to make as speech, and is trimmed off afterwards. */
+function skipSilentEnds(graph: Graph): void {
+  const bounds = Object.entries(CROP).map(([name, value]) => integersNamed(`crop/${name}`, value));
+  graph.initializer?.push(...bounds);
+  graph.node = graph.node?.flatMap((layer) => {
+    if (!GENERATOR_ENTRIES.test(layer.name ?? "")) return [layer];
+    const [whole = "", ...settings] = layer.input ?? [];
+    const cropped = `${whole}/cropped`;
+    layer.input = [cropped, ...settings];
+    const input = [whole, ...bounds.map(({ name }) => name ?? "")];
+    return [{ opType: "Slice", input, output: [cropped] }, layer];
+  });
+}
 
 /**
  * Kokoro's graph alone, pointing at the weights where they lie in the file `location`. The runtime
@@ -19,7 +49,10 @@ export function slimModel(file: Buffer, location: string): Uint8Array {
   const graph = model.graph ?? {};
   const busiest =
     graph.node?.filter(({ opType, name }) => opType === "Conv" && BUSIEST.test(name ?? "")) ?? [];
-  const repacked = new Set(busiest.flatMap(({ input }) => input ?? []));
+  const textLayers = graph.node?.filter(({ name }) => TEXT_ENCODER.test(name ?? "")) ?? [];
+  const repacked = new Set([...busiest, ...textLayers].flatMap(({ input }) => input ?? []));
+  squareByMultiplying(graph);
+  skipSilentEnds(graph);
   convolveAsPictures(graph, busiest);
 
   const inputs = graph.input ?? [];
