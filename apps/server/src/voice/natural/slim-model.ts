@@ -8,8 +8,6 @@ const MAX_INLINE_BYTES = 4096;
 
 /** The layers that take two thirds of the time. Their weights are a sixth of the file. */
 const BUSIEST = /\/generator\/(resblocks|noise_res)\./;
-/** Its twelve layers share one small set of weights. */
-const TEXT_ENCODER = /\/bert\//;
 
 /** The busiest layers' activation is a sine squared, and the runtime's `Pow` is slow. */
 function squareByMultiplying(graph: Graph): void {
@@ -49,8 +47,7 @@ export function slimModel(file: Buffer, location: string): Uint8Array {
   const graph = model.graph ?? {};
   const busiest =
     graph.node?.filter(({ opType, name }) => opType === "Conv" && BUSIEST.test(name ?? "")) ?? [];
-  const textLayers = graph.node?.filter(({ name }) => TEXT_ENCODER.test(name ?? "")) ?? [];
-  const repacked = new Set([...busiest, ...textLayers].flatMap(({ input }) => input ?? []));
+  const repacked = new Set(busiest.flatMap(({ input }) => input ?? []));
   squareByMultiplying(graph);
   skipSilentEnds(graph);
   convolveAsPictures(graph, busiest);
