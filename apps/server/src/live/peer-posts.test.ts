@@ -8,9 +8,10 @@ afterEach(() => void vi.useRealTimers());
 function channel() {
   const members = [];
   return function join() {
-    const member = { cutOff: false, delivered: [], onMissed: vi.fn() };
+    const member = { cutOff: false, posts: 0, delivered: [], onMissed: vi.fn() };
     const posts = exchangePosts({
       publish(post) {
+        member.posts += 1;
         const others = member.cutOff ? [] : members.filter((other) => other !== member);
         for (const other of others) setTimeout(() => other.receive(post));
       },
@@ -53,4 +54,19 @@ test("a failed post is made known once to both ends", () => {
   vi.advanceTimersByTime(60_000);
   expect(failing.onMissed).toHaveBeenCalledOnce();
   expect(other.onMissed).toHaveBeenCalledOnce();
+});
+
+test("a process that is alone only beats, yet a newcomer gets its messages without delay", () => {
+  const join = channel();
+  const first = join();
+  first.send("while alone");
+  vi.advanceTimersByTime(500);
+  expect(first.posts).toBe(1);
+
+  const newcomer = join();
+  first.send("before the greeting");
+  vi.advanceTimersByTime(20);
+  first.send("after it");
+  vi.advanceTimersByTime(20);
+  expect(newcomer.delivered.slice(-2)).toEqual(["before the greeting", "after it"]);
 });

@@ -55,7 +55,10 @@ export function exchangePosts({ publish, deliver, onMissed }: Exchange) {
 
   return {
     send(message: LiveMessage): void {
-      if (!closed && messages.push(message) === 1) gathering = setTimeout(post, GATHER_MS);
+      if (closed) return;
+      messages.push(message);
+      // With no peer to hurry for, they go with the next beat, or with a newcomer's greeting.
+      if (messages.length === 1 && peers.size > 0) gathering = setTimeout(post, GATHER_MS);
     },
 
     receive(received: PeerPost): void {
