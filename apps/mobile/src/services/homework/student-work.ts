@@ -145,7 +145,7 @@ export function createStudentWork({ user, api, storage }: StudentWorkOptions) {
       await outbox.add(answer);
       const { homework } = state.getState();
       // If its verdict has come already, so has the state that follows from it.
-      if (homework && outbox.unsent().some(({ attempt }) => attempt.id === answer.attempt.id))
+      if (homework && outbox.isUnsent(answer.attempt.id))
         state.setState({ homework: withAnswers(homework, [answer], user.timeZone) });
     },
     /** Takes a row from the live link. */

@@ -99,6 +99,9 @@ export function createChunkedList<Entry>({ storage, name, idOf }: ChunkedListOpt
     append: (entry: Entry) => locked(() => append(entry)),
     remove: (ids: ReadonlySet<string>) => locked(() => remove(ids)),
     entries: (): Entry[] => [...chunks.keys()].sort().flatMap((key) => chunks.get(key) ?? []),
+    /** Looks at the latest entries first. */
+    has: (id: string) =>
+      [...chunks.values()].reverse().some((entries) => entries.some((entry) => idOf(entry) === id)),
     size: () => sumOf([...chunks.values()], (entries) => entries.length),
     /** False while part of the list cannot be read. */
     isIntact: () => intact,

@@ -116,6 +116,7 @@ export function createOutbox({ userId, api, storage, onReceipt, onChange }: Outb
     ...flusher,
     state,
     unsent: queue.entries,
+    isUnsent: queue.has,
     async load() {
       await Promise.all([queue.reload(), rejected.reload()]);
       publish();
