@@ -19,6 +19,8 @@ const project = (platform) => ({
     `/node_modules/(?!(${TRANSFORMED.join("|")}))`,
     "/node_modules/react-native-reanimated/plugin/",
     "/node_modules/@react-native/babel-preset/",
+    // Compiled already, and a fifth of all the code that the tests load.
+    "/node_modules/react-native/Libraries/Renderer/implementations/",
   ],
   moduleNameMapper: { "^@/(.*)$": "<rootDir>/src/$1" },
   setupFilesAfterEnv: ["<rootDir>/src/testing/set-up.ts"],

@@ -51,7 +51,10 @@ describe("sending", () => {
     // Sending is tried after every answer, which is not what this measures.
     work().outbox.stop();
     const texts = Array.from({ length: 10_000 }, (_, index) => `${index} ${"x".repeat(60)}`);
-    for (const [index, text] of texts.entries()) await answer(index, text);
+    // Each answer waits for a timer, so they are given a hundred at a time.
+    for (let start = 0; start < texts.length; start += 100) {
+      await Promise.all(texts.slice(start, start + 100).map((text, index) => answer(index, text)));
+    }
     const bytes = outboxKeys().reduce((sum, key) => sum + asyncStorage.values.get(key).length, 0);
     expect(bytes).toBeGreaterThan(2 * 1024 * 1024);
 
