@@ -25,13 +25,20 @@ const BOOKKEEPING = ["signInFailures", "changes", "serverFacts", "socket_io_atta
 
 /** Returns what lists every stored row and recording file, each as one line. */
 export async function contentsReader({ db, files }: Context): Promise<() => Promise<string[]>> {
-  const tables = (await db.introspection.getTables())
-    .map(({ name }) => name)
-    .filter((name) => !BOOKKEEPING.includes(name));
-  async function linesOf(table: string): Promise<string[]> {
-    const { rows } = await sql`select * from ${sql.table(table)}`.execute(db);
-    return rows.map((row) => `${table} ${JSON.stringify(row)}`);
-  }
-  return async () =>
-    (await Promise.all([files.list("recordings/"), ...tables.map(linesOf)])).flat().sort();
+  const tables = await db.introspection.getTables();
+  // Tests read this thousands of times, so it is one query and the database makes the lines.
+  const selects = tables
+    .filter(({ name }) => !BOOKKEEPING.includes(name))
+    .map(({ name, columns }) => {
+      const cells = columns.flatMap((column) => [sql.lit(` ${column.name}=`), sql.id(column.name)]);
+      return sql`select concat(${sql.lit(name)}, ${sql.join(cells)}) as line from ${sql.id(name)}`;
+    });
+  const query = sql<{ line: string }>`${sql.join(selects, sql` union all `)}`.compile(db);
+  return async () => {
+    const [paths, { rows }] = await Promise.all([
+      files.list("recordings/"),
+      db.executeQuery(query),
+    ]);
+    return [...paths, ...rows.map(({ line }) => line)].sort();
+  };
 }
