@@ -28,8 +28,8 @@ export function AcceptedAnswersScreen() {
           ) : (
             <>
               <Text variant="caption">{t`These count as right in every class of your academy.`}</Text>
-              {[...groupBy(items, identityOf)].map(([identity, copies]) => (
-                <AcceptedCard key={identity} copies={copies} />
+              {[...groupBy(items, identityOf)].map(([identity, [latest]]) => (
+                <AcceptedCard key={identity} accepted={latest} />
               ))}
               <ShowMore label={t`Show more`} more={list.more} />
             </>

@@ -86,6 +86,28 @@ describe("accepting an answer", () => {
     expect(await elsewhere.result(sora, "composition", tea)).toMatchObject({ correct: false });
   });
 
+  test("is removed everywhere at once, and other accepted answers stay", async () => {
+    const group = await correctedClass(server);
+    const { teacher, student, tea } = group;
+    const again = async () =>
+      group.on(await group.assign({ activityTypes: ["composition"] }), teacher);
+    const [first, second, third] = [group, await again(), await again()];
+    for (const each of [first, second]) await each.answer(student, "composition", [tea, VALID]);
+    const other = await first.accept("composition", tea, "Dogs bark.");
+    const { id } = await first.accept("composition", tea, VALID);
+    await second.accept("composition", tea, VALID.toLowerCase());
+    const undone = await third.accept("composition", tea, VALID);
+    const listed = async () => (await call(teacher, "GET", "/accepted-answers")).body;
+
+    await call(teacher, "DELETE", `/accepted-answers/${undone.id}`);
+    expect(await listed()).toHaveLength(3);
+    await call(teacher, "DELETE", `/accepted-answers/${id}?everywhere=true`);
+    expect(await listed()).toMatchObject([{ id: other.id }]);
+    for (const each of [first, second]) {
+      expect(await each.result(student, "composition", tea)).toMatchObject({ correct: false });
+    }
+  });
+
   test("makes a model answer in composition only, and in no other activity than its own", async () => {
     const { students, tea, answer, result, accept } = await correctedClass(server);
     const [mina, jun] = students;

@@ -1,6 +1,7 @@
 import { randomUUID } from "node:crypto";
 import {
   answerIdentity,
+  compareText,
   isTypedAnswer,
   itemKindOf,
   MAX_ACCEPTED_ANSWERS,
@@ -52,7 +53,13 @@ export async function addCorrection(context: Context, teacher: Profile, request:
 }
 
 /** An accepted answer holds in the whole academy, so any of its teachers may remove one. */
-export async function removeCorrection(context: Context, teacher: Profile, kind: Kind, id: string) {
+export async function removeCorrection(
+  context: Context,
+  teacher: Profile,
+  kind: Kind,
+  id: string,
+  { everywhere = false } = {},
+) {
   const { db } = context;
   const correction = await db
     .selectFrom("corrections")
@@ -65,12 +72,31 @@ export async function removeCorrection(context: Context, teacher: Profile, kind:
   if (kind !== "accepted") await requireTeacherOf(db, assignment.classId, teacher.id);
 
   return correct(context, assignment, correction, async (trx) => {
-    const { numDeletedRows } = await trx
-      .deleteFrom("corrections")
-      .where("id", "=", id)
-      .executeTakeFirstOrThrow();
-    return { id, updates: numDeletedRows ? await remark(trx, assignment, correction) : [] };
+    const copies = await findCopies(trx, correction);
+    const updates = [];
+    for (const copy of copies.filter((other) => everywhere || other.id === id)) {
+      await trx.deleteFrom("corrections").where("id", "=", copy.id).execute();
+      updates.push(...(await remark(trx, await requireAssignment(trx, copy.assignmentId), copy)));
+    }
+    return { id, updates };
   });
+}
+
+/** The same judgement of the same answer, in whichever assignment it was made. */
+async function findCopies(
+  trx: Database,
+  { unitId, kind, itemId, activityType, answer }: CorrectionsTable,
+) {
+  const ofItem = await trx
+    .selectFrom("corrections")
+    .selectAll()
+    .where((row) => row.and({ unitId, kind, itemId, activityType }))
+    .execute();
+  const identity = answerIdentity(activityType, answer);
+  // In the order in which a batch of answers locks its homework.
+  return ofItem
+    .filter((other) => answerIdentity(activityType, other.answer) === identity)
+    .sort((a, b) => compareText(a.assignmentId, b.assignmentId));
 }
 
 export function requireAssignment(db: Database, id: string) {

@@ -16,10 +16,13 @@ export const correctionRoutes: Routes = async (app, { context }) => {
     serve(`POST /assignments/:id/${kind}-answers`, ({ user, params, body }) =>
       addCorrection(context, user, { ...body, kind, assignmentId: params.id }),
     );
-    serve(`DELETE /${kind}-answers/:id`, ({ user, params }) =>
-      removeCorrection(context, user, kind, params.id),
-    );
   }
+  serve("DELETE /accepted-answers/:id", ({ user, params, query }) =>
+    removeCorrection(context, user, "accepted", params.id, query),
+  );
+  serve("DELETE /kept-answers/:id", ({ user, params }) =>
+    removeCorrection(context, user, "kept", params.id),
+  );
   serve("GET /assignments/:id/items", ({ user, params }) =>
     listAssignedItems(context, user.id, params.id),
   );

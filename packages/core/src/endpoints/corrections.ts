@@ -29,6 +29,9 @@ export const correctionEndpoints = {
   "DELETE /accepted-answers/:id": {
     summary: "Remove an accepted answer, and re-mark the assignment in which it was accepted",
     access: "teacher",
+    query: z.object({
+      everywhere: z.stringbool().optional().describe("Also wherever else it was accepted"),
+    }),
     reply: correctionReceiptSchema,
   },
   "GET /flagged-answers": {

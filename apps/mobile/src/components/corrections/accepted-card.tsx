@@ -9,25 +9,19 @@ import { ConfirmDialog } from "@/components/ui/confirm-dialog";
 import { Icon } from "@/components/ui/icon";
 import { Text } from "@/components/ui/text";
 import { useChange } from "@/hooks/use-change";
-import type { Api } from "@/services/api/api";
-import { removeJudgement } from "@/services/classes/judge-answer";
+import { removeAcceptedAnswer } from "@/services/classes/judge-answer";
 import { useClockStore } from "@/stores/clock-store";
 import { showToast } from "@/stores/toast-store";
 import { quoteAnswer } from "@/utils/classes/quote-answer";
 import { formatAgo } from "@/utils/dates";
 import { dotted } from "@/utils/wording";
 
-/** One answer, which may have been accepted in several assignments. */
-export function AcceptedCard({ copies }: { copies: [AcceptedAnswer, ...AcceptedAnswer[]] }) {
-  const [accepted] = copies;
+export function AcceptedCard({ accepted }: { accepted: AcceptedAnswer }) {
   const { activityType, item, acceptedBy, createdAt } = accepted;
   const answer = quoteAnswer(activityType, accepted.answer);
   const when = useClockStore(({ now, timeZone }) => formatAgo(createdAt, now, timeZone));
   const [asking, setAsking] = useState(false);
   const { send, busy, error } = useChange();
-
-  const removeAll = (api: Api) =>
-    Promise.all(copies.map(({ id }) => removeJudgement(api, "accepted", id)));
 
   function onRemoved() {
     setAsking(false);
@@ -64,7 +58,7 @@ export function AcceptedCard({ copies }: { copies: [AcceptedAnswer, ...AcceptedA
         busy={busy}
         error={error}
         onCancel={() => setAsking(false)}
-        onConfirm={() => send(removeAll, onRemoved)}
+        onConfirm={() => send((api) => removeAcceptedAnswer(api, accepted.id), onRemoved)}
       />
     </Card>
   );

@@ -16,12 +16,20 @@ export async function judgeAnswer(
       api.call(`POST /assignments/:id/${judgement}-answers`, { params: { id }, body }),
     ),
   );
-  return () => Promise.all(made.map(({ id }) => removeJudgement(api, judgement, id)));
+  const undo = ({ id }: { id: string }) =>
+    unlessGone(api.call(`DELETE /${judgement}-answers/:id`, { params: { id } }));
+  return () => Promise.all(made.map(undo));
 }
 
-export async function removeJudgement(api: Api, judgement: Judgement, id: string): Promise<void> {
+/** From every assignment in which it was accepted. */
+export const removeAcceptedAnswer = (api: Api, id: string): Promise<void> =>
+  unlessGone(
+    api.call("DELETE /accepted-answers/:id", { params: { id }, query: { everywhere: true } }),
+  );
+
+async function unlessGone(removal: Promise<unknown>): Promise<void> {
   try {
-    await api.call(`DELETE /${judgement}-answers/:id`, { params: { id } });
+    await removal;
   } catch (error) {
     // A colleague, or a try whose reply was lost, has removed it already.
     if (toApiError(error).code !== "not_found") throw error;
