@@ -92,7 +92,7 @@ export const INK_TOKENS = {
 export type Ink = keyof typeof INK_TOKENS;
 
 // No red, pink or amber: those would pass for overdue and due.
-export const CLASS_PASTELS = ["#60A5FA", "#A78BFA", "#34D399", "#22D3EE", "#9CCC65", "#E879F9"];
+export const CLASS_PASTELS = ["#60A5FA", "#A78BFA", "#34D399", "#22D3EE", "#D6B08C", "#E879F9"];
 
 /** A class's usual pastel. A teacher's screens take `useClassColor`, so that no two match. */
 export function classColor(classId: string): string {

@@ -16,7 +16,7 @@ export function SettingsPage() {
       <div className="narrow stack loose">
         <Section title={t`Academy`}>
           <AcademyForm />
-          <p className="note">{t`Time zone: ${timeZone}. Commands know this academy as ${id}.`}</p>
+          <p className="note">{t`Time zone: ${timeZone}. The academy's ID in commands: ${id}`}</p>
         </Section>
         <Section title={t`This browser`}>
           <LanguageSelect />

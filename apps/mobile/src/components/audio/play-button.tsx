@@ -16,6 +16,8 @@ interface PlayButtonProps {
   icon?: IconName;
   /** The label is then only read out. */
   iconOnly?: boolean;
+  /** For one of three in a row, where the usual padding would wrap the label. */
+  narrow?: boolean;
   disabled?: boolean;
 }
 
@@ -50,6 +52,7 @@ export function PlayButton(props: PlayButtonProps) {
         variant="secondary"
         icon={icon}
         label={active ? t`Stop` : label}
+        className={props.narrow ? "!px-1" : ""}
       />
       {failed && <PlaybackFailure />}
     </View>

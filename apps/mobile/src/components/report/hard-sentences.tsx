@@ -34,8 +34,8 @@ export function HardSentences({ sentences }: { sentences: HardSentence[] }) {
                 {plural(
                   { takes: failedTakes },
                   {
-                    one: "# speaking take under the pass mark",
-                    other: "# speaking takes under the pass mark",
+                    one: "# speaking take not passed",
+                    other: "# speaking takes not passed",
                   },
                 )}
               </Text>

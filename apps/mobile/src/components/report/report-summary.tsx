@@ -26,7 +26,7 @@ export function ReportSummary({ summary }: { summary: Summary }) {
   return (
     <Card className="gap-3" testID="report-summary">
       <View className="flex-row flex-wrap gap-x-4 gap-y-2">
-        <Figure name={t`Homework finished`} value={formatShare(finished, assigned)} />
+        <Figure name={t`Finished`} value={formatShare(finished, assigned)} />
         <Figure name={t`On time`} value={formatShare(onTime, assigned - stillOpen)} />
         <Figure name={t`Score`} value={averageScore ?? NONE} />
       </View>

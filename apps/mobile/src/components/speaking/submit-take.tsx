@@ -24,8 +24,7 @@ interface SubmitTakeProps {
 }
 
 function explain(delivery: Delivery | undefined, number: number): string {
-  if (!delivery)
-    return t`Sends take ${number} for your teacher to hear. Your score is sent either way.`;
+  if (!delivery) return t`Sends take ${number}. Your score is sent either way.`;
   if (delivery.status === "submitted") return t`Take ${number} is with your teacher.`;
   return delivery.refusal
     ? explainSetAside(delivery.refusal)

@@ -88,13 +88,19 @@ export function TakeResult({ sentence, take, number, sounds }: TakeResultProps) 
         <Text variant="caption">{t`Listen and compare`}</Text>
         <View className="flex-row flex-wrap gap-2">
           <View className="grow basis-24">
-            <PlayButton soundKey={`model ${take.id}`} source={model.source} label={t`Model`} />
+            <PlayButton
+              narrow
+              soundKey={`model ${take.id}`}
+              source={model.source}
+              label={t`Model`}
+            />
           </View>
           <View className="grow basis-24">
-            <PlayButton {...slow} icon={SLOW_ICON} label={t`Slow`} />
+            <PlayButton narrow {...slow} icon={SLOW_ICON} label={t`Slow`} />
           </View>
           <View className="grow basis-24">
             <PlayButton
+              narrow
               soundKey={take.id}
               source={() => takeAudioUri(userId, take.audioName)}
               label={t`My take`}
