@@ -107,6 +107,25 @@ test("a write that isn't waited for fails its transaction with its own error", a
   expect(await storedNames("ahead")).toEqual(["ahead-e", "ahead-f"]);
 });
 
+test("a prepared read sees a long run of writes before it, and gives numbers and nulls", async () => {
+  const storeOne = preparedWrite((trx, slot) =>
+    trx.insertInto("secrets").values({ name: slot("name"), value: slot("value") }),
+  );
+  const summarise = prepared()((trx, slot) =>
+    trx
+      .selectFrom("secrets")
+      .select(({ fn }) => [fn.countAll().as("count"), fn.max("value").as("value")])
+      .where("name", "like", slot("pattern")),
+  );
+  const value = "김's \\ 🍵";
+  const { rows } = await writeTransaction(db, async (trx) => {
+    for (let index = 0; index < 1200; index++) await storeOne(trx, { name: `run-${index}`, value });
+    return summarise(trx, { pattern: "run-%" });
+  });
+  expect(rows).toEqual([{ count: 1200, value }]);
+  expect((await summarise(db, { pattern: "none" })).rows).toEqual([{ count: 0, value: null }]);
+});
+
 test("a database that is up to date opens while another connection writes", async () => {
   await writeTransaction(db, async (trx) => {
     await store(trx, "held");

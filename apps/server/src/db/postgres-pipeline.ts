@@ -1,8 +1,14 @@
 import type { PostgresPoolClient } from "kysely";
 import type pg from "pg";
+import { runBatch, type NamedStatement } from "./postgres-batch";
 
-const keptStatements = new Map<string, { name: string; isUnread: boolean }>();
+const keptStatements = new Map([
+  ["begin", { name: "begin", isUnread: true }],
+  ["commit", { name: "commit", isUnread: false }],
+]);
 const UNREAD = { command: "", rowCount: null, rows: [] };
+/** So that a long run of writes neither piles up nor leaves its transaction idle. */
+const MOST_UNSENT = 500;
 
 /** Has every connection plan this statement once. Nobody looks at an unread one's result. */
 export function keepPrepared(text: string, isUnread: boolean): void {
@@ -12,31 +18,24 @@ export function keepPrepared(text: string, isUnread: boolean): void {
 
 /**
  * A connection as Kysely expects it, which saves round trips: `begin`, and the unread statements of
- * a transaction, go out with the next one. If one of them fails, so does that one, with its error.
+ * a transaction, wait for the next one. If one of them fails, so does that one, with its error.
  */
 export function pipelined(client: pg.PoolClient): PostgresPoolClient {
-  const { stream } = client.connection;
-  let unanswered: Promise<unknown>[] = [];
+  const unsent: NamedStatement[] = [];
   let isInTransaction = false;
 
   async function query(text: string, values: unknown[]) {
-    if (!stream.writableCorked) {
-      stream.cork();
-      process.nextTick(() => stream.uncork());
-    }
-    const kept = keptStatements.get(text);
-    const result = client.query({ name: kept?.name, text, values });
     if (text === "begin") isInTransaction = true;
     if (text === "commit" || text === "rollback") isInTransaction = false;
-    if (text === "begin" || (isInTransaction && kept?.isUnread)) {
-      result.catch(() => {});
-      unanswered.push(result);
-      return UNREAD;
+    if (text === "rollback") unsent.length = 0;
+    const kept = keptStatements.get(text);
+    if (!kept) {
+      if (unsent.length > 0) await runBatch(client, unsent.splice(0));
+      return client.query(text, values);
     }
-    // Replies come in order, so the first to fail is the cause. A rollback already has its own.
-    const earlier = text === "rollback" ? [] : unanswered;
-    unanswered = [];
-    return (await Promise.all([result, ...earlier]))[0];
+    unsent.push({ name: kept.name, text, values });
+    const canWait = isInTransaction && kept.isUnread && unsent.length < MOST_UNSENT;
+    return canWait ? UNREAD : runBatch(client, unsent.splice(0));
   }
   // Kysely's other overload of `query` is for cursors, which we don't use.
   return { query, release: client.release } as unknown as PostgresPoolClient;

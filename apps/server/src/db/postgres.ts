@@ -36,7 +36,6 @@ export function openPool(connectionString: string, options: pg.PoolConfig): pg.P
 export function postgresDialect(url: string): Dialect {
   const pool = openPool(url, {
     max: POOL_SIZE,
-    pipeline: true,
     onConnect: (client) => client.query(END_STALLED_TRANSACTIONS),
   });
   const connect = async () => pipelined(await pool.connect());
