@@ -1,21 +1,34 @@
 import type { FastifyInstance } from "fastify";
+import { LRUCache } from "lru-cache";
 import type { Context } from "../context";
 import { forbidden, unauthorised } from "../http/errors";
+import { sessionIdOf } from "./access-tokens";
 import { toProfile } from "./profiles";
-import { requireSession } from "./sessions";
+import { requireSession, type OpenSession } from "./sessions";
 
 /** Every route needs a valid token unless it opts out. The check comes before the body is read. */
 export function requireAuthentication(app: FastifyInstance, context: Context): void {
+  const recent = new LRUCache<string, OpenSession>({ max: 5_000 });
+
+  async function recentSession(id: string) {
+    const session = recent.get(id) ?? (await requireSession(context, id));
+    recent.set(id, session);
+    return session;
+  }
+
   for (const name of ["user", "admin", "sessionId"]) app.decorateRequest(name);
   app.addHook("onRequest", async (request) => {
-    const { access } = request.routeOptions.config;
+    const { access, checksSession } = request.routeOptions.config;
     if (access === "public" || request.is404) return;
     const token = /^Bearer (\S+)$/i.exec(request.headers.authorization ?? "")?.[1];
     if (!token) throw unauthorised();
-    const session = await requireSession(context, token);
-    if (access && access !== session.role) throw forbidden();
+    const id = await sessionIdOf(context, token);
+    const session = await (id && checksSession ? recentSession(id) : requireSession(context, id));
     request.sessionId = session.sessionId;
+    if (access && access !== session.role) throw forbidden();
     if (access === "admin") request.admin = session;
     else request.user = toProfile(session);
   });
+  // So an ended session gets no more than one body read.
+  app.addHook("onError", async ({ sessionId }) => void recent.delete(sessionId));
 }

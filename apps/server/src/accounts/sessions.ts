@@ -1,12 +1,13 @@
 import { createHash, randomBytes, randomUUID } from "node:crypto";
 import type { Profile, Session } from "@english-homework/core";
+import type { Expression } from "kysely";
 import type { Context } from "../context";
 import type { Database } from "../db/database";
 import { prepared } from "../db/prepared";
 import { writeTransaction } from "../db/transactions";
 import { ApiError, unauthorised } from "../http/errors";
 import { recordChange } from "../events/changes";
-import { sessionIdOf, signAccessToken } from "./access-tokens";
+import { signAccessToken } from "./access-tokens";
 import { requireAnyAcademy } from "./empty-server";
 import { isActive, selectAccounts, toProfile } from "./profiles";
 
@@ -37,25 +38,33 @@ const findSession = prepared<{ id: string }>()((db, slot) =>
   selectSessions(db).where("sessions.id", "=", slot("id")),
 );
 
+export type OpenSession = Awaited<ReturnType<typeof requireSession>>;
+
 /** Reads the session, account and academy afresh, so that a change applies to the next request. */
-export async function requireSession(context: Context, accessToken: string) {
-  const id = await sessionIdOf(context, accessToken);
-  const session = id && (await findSession(context.db, { id })).rows[0];
-  if (!session) await requireAnyAcademy(context.db);
+export async function requireSession({ db, now }: Pick<Context, "db" | "now">, id?: string) {
+  const session = id && (await findSession(db, { id })).rows[0];
+  if (!session) await requireAnyAcademy(db);
   if (session && session.erasedAt !== null) throw accountErased();
-  if (!session || !isActive(session) || session.expiresAt <= context.now().toISOString()) {
+  if (!session || !isActive(session) || session.expiresAt <= now().toISOString()) {
     throw unauthorised();
   }
   return session;
 }
 
-/** Those of the sessions that `requireSession` would still let in. */
+/** The sessions that `requireSession` would let in at that time. */
+export function selectOpenSessions(db: Database, time: string | Expression<string>) {
+  return selectSessions(db)
+    .clearSelect()
+    .select("sessions.id")
+    .where("sessions.expiresAt", ">", time)
+    .where("users.active", "=", 1)
+    .where("users.erasedAt", "is", null)
+    .where("academies.active", "=", 1);
+}
+
 export async function validSessionIds({ db, now }: Context, ids: string[]): Promise<Set<string>> {
-  const sessions = await selectSessions(db)
-    .where("sessions.id", "in", ids)
-    .where("sessions.expiresAt", ">", now().toISOString())
-    .execute();
-  return new Set(sessions.filter(isActive).map((session) => session.sessionId));
+  const open = selectOpenSessions(db, now().toISOString()).where("sessions.id", "in", ids);
+  return new Set((await open.execute()).map(({ id }) => id));
 }
 
 export async function startSession(

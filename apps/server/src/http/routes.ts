@@ -9,6 +9,8 @@ declare module "fastify" {
   interface FastifyContextConfig {
     /** Left out, the route is open to any student or teacher. */
     access?: "public" | AccountRole;
+    /** The handler reads the session in its own transaction, so a recent one is not read first. */
+    checksSession?: boolean;
   }
 
   interface FastifyRequest {

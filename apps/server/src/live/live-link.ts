@@ -3,6 +3,7 @@ import type { FastifyBaseLogger, FastifyInstance } from "fastify";
 import { Server } from "socket.io";
 import { z } from "zod";
 import { toProfile } from "../accounts/profiles";
+import { sessionIdOf } from "../accounts/access-tokens";
 import { requireSession } from "../accounts/sessions";
 import { selectTaughtClasses } from "../accounts/class-access";
 import type { Context } from "../context";
@@ -63,7 +64,8 @@ export async function attachLiveLink(app: FastifyInstance, context: Context): Pr
 
 async function admit(context: Context, socket: LiveSocket): Promise<void> {
   const token: unknown = socket.handshake.auth.token;
-  const session = await requireSession(context, typeof token === "string" ? token : "");
+  const sessionId = await sessionIdOf(context, typeof token === "string" ? token : "");
+  const session = await requireSession(context, sessionId);
   const { id, role } = toProfile(session);
   socket.data = { user: { id, role }, sessionId: session.sessionId };
 }

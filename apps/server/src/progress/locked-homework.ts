@@ -26,6 +26,7 @@ import {
   saveFinishedOn,
   saveFinishing,
   saveProgress,
+  type Sender,
 } from "./queries";
 import { rejected } from "./rejections";
 import { withUntouched } from "../assignments/progress-rows";
@@ -45,13 +46,15 @@ interface HomeworkState {
   closedAt: string | null;
   withdrawnAt: string | null;
   leftAt: string | null;
+  openSessionId: string | null;
 }
 
-interface BatchIds {
+interface Batch {
   /** The attempts that are about to be recorded. */
   sent: string[];
   /** Those known to be stored. The whole batch shares this, since an id can come twice. */
   stored: Set<string>;
+  sender?: Sender;
 }
 
 /** One student's work on one assignment, locked for the length of a transaction. */
@@ -73,10 +76,10 @@ export class LockedHomework {
     trx: Database,
     student: Student,
     key: AssignmentKey,
-    { sent, stored }: BatchIds = { sent: [], stored: new Set() },
+    { sent, stored, sender }: Batch = { sent: [], stored: new Set() },
   ) {
     const ids = { assignmentId: key.id, studentId: student.id };
-    const found = await lockAndReadHomework(trx, ids, sent);
+    const found = await lockAndReadHomework(trx, ids, sent, sender);
     if (!found) return undefined;
     for (const id of found.storedIds) stored.add(id);
     const activities = withUntouched(key, student.id, found.started);
@@ -86,6 +89,10 @@ export class LockedHomework {
   /** The answer key, if a correction has outdated it. Then nothing may be recorded by it. */
   get outdatedKey(): AssignmentKey | undefined {
     return this.key.version === this.state.keyVersion ? undefined : this.key;
+  }
+
+  get isSenderSignedIn(): boolean {
+    return this.state.openSessionId !== null;
   }
 
   async record(attempt: MarkedAttempt): Promise<AttemptOutcome> {

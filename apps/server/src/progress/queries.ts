@@ -1,5 +1,6 @@
 import type { Day, StudentProgress } from "@english-homework/core";
 import { sql, type Insertable, type RawBuilder } from "kysely";
+import { selectOpenSessions } from "../accounts/sessions";
 import { selectHomework } from "../assignments/select-homework";
 import { isPostgres, type Database } from "../db/database";
 import { prepared, preparedWrite } from "../db/prepared";
@@ -30,7 +31,15 @@ function sentBefore(db: Database, studentId: RawBuilder<string>, ids: RawBuilder
   )`;
 }
 
-const findHomework = prepared<HomeworkKey & { attemptIds: string }>()((db, slot) =>
+/** The session from which answers came, and when. */
+export interface Sender {
+  sessionId: string;
+  time: string;
+}
+
+const NO_SENDER: Sender = { sessionId: "", time: "" };
+
+const findHomework = prepared<HomeworkKey & Sender & { attemptIds: string }>()((db, slot) =>
   selectHomework(db)
     .innerJoin("units", "units.id", "assignments.unitId")
     .leftJoin("progress", (join) =>
@@ -49,16 +58,28 @@ const findHomework = prepared<HomeworkKey & { attemptIds: string }>()((db, slot)
       "units.keyVersion",
       "enrolments.leftAt",
       sentBefore(db, slot("studentId"), slot("attemptIds")).as("storedIds"),
+      selectOpenSessions(db, slot("time"))
+        .where("sessions.id", "=", slot("sessionId"))
+        .as("openSessionId"),
     ])
     .where("homework.assignmentId", "=", slot("assignmentId"))
     .where("homework.studentId", "=", slot("studentId")),
 );
 
 /** Whoever changes a student's progress holds their homework row, so two phones take turns. */
-export async function lockAndReadHomework(trx: Database, key: HomeworkKey, attemptIds: string[]) {
+export async function lockAndReadHomework(
+  trx: Database,
+  key: HomeworkKey,
+  attemptIds: string[],
+  sender = NO_SENDER,
+) {
   // Two statements, because one would show the progress from before any wait for the lock.
   if (isPostgres(trx)) await lockHomework(trx, key);
-  const { rows } = await findHomework(trx, { attemptIds: JSON.stringify(attemptIds), ...key });
+  const { rows } = await findHomework(trx, {
+    attemptIds: JSON.stringify(attemptIds),
+    ...sender,
+    ...key,
+  });
   const [state] = rows;
   if (!state) return undefined;
   const started = rows
@@ -69,6 +90,7 @@ export async function lockAndReadHomework(trx: Database, key: HomeworkKey, attem
         withdrawnAt,
         leftAt,
         storedIds,
+        openSessionId,
         excused,
         excusedActivities,
         closedAt,

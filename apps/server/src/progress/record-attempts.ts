@@ -5,15 +5,23 @@ import {
   type AttemptReceipt,
 } from "@english-homework/core";
 import type { Actor } from "../accounts/profiles";
+import { requireSession } from "../accounts/sessions";
 import { forgetAnswerKey } from "../assignments/answer-keys";
 import type { Context } from "../context";
 import type { Database } from "../db/database";
 import { sharedTransaction } from "../db/transactions";
 import { announceProgress } from "./announce";
 import { markAttempts, type MarkedAttempt } from "./marking";
-import { findAttempt } from "./queries";
+import { findAttempt, type Sender } from "./queries";
 import { rejected } from "./rejections";
 import { LockedHomework } from "./locked-homework";
+
+interface Origin {
+  /** How far the clock that stamped the attempts is behind the server's. */
+  clockBehindMs?: number;
+  /** Nothing is stored or told unless this session is still open. */
+  sessionId?: string;
+}
 
 /**
  * Scores a student's attempts again, then in one transaction stores the new ones in order and
@@ -23,16 +31,22 @@ export async function recordAttempts<Sent extends { id: string }>(
   context: Context,
   student: Actor,
   sent: readonly Sent[],
-  /** How far the clock that stamped them is behind the server's. */
-  clockBehindMs = 0,
+  origin: Origin = {},
 ): Promise<AttemptReceipt> {
+  const { clockBehindMs = 0, sessionId } = origin;
+  const sender = sessionId ? { sessionId, time: context.now().toISOString() } : undefined;
   const batch = await markAttempts(context, student.id, sent, clockBehindMs);
   const outcome = await sharedTransaction(context.db, async (trx) => {
     const locked = await lockEachHomework(
       trx,
       student,
       batch.filter((entry) => "key" in entry),
+      sender,
     );
+    // Reading the homework has usually shown that already, with no round trip of its own.
+    if (sender && ![...locked.values()].some((homework) => homework.isSenderSignedIn)) {
+      await requireSession({ db: trx, now: context.now }, sessionId);
+    }
     const outdatedKeys = [...locked.values()].flatMap((homework) => homework.outdatedKey ?? []);
     if (outdatedKeys.length > 0) return { outdatedKeys };
 
@@ -49,21 +63,26 @@ export async function recordAttempts<Sent extends { id: string }>(
 
   if (outcome.outdatedKeys) {
     for (const key of outcome.outdatedKeys) forgetAnswerKey(context, key);
-    return recordAttempts(context, student, sent, clockBehindMs);
+    return recordAttempts(context, student, sent, origin);
   }
   announceProgress(context.live, outcome.updates);
   return { results: outcome.results, progress: outcome.updates.map(({ event }) => event) };
 }
 
 /** Always in the same order, so that two batches never wait for each other's locks. */
-async function lockEachHomework(trx: Database, student: Actor, attempts: MarkedAttempt[]) {
+async function lockEachHomework(
+  trx: Database,
+  student: Actor,
+  attempts: MarkedAttempt[],
+  sender?: Sender,
+) {
   const byAssignment = [...groupBy(attempts, ({ key }) => key.id)];
   const stored = new Set<string>();
   const locked = new Map<string, LockedHomework>();
   for (const [assignmentId, own] of byAssignment.sort(([a], [b]) => compareText(a, b))) {
     const sent = own.map(({ id }) => id);
     // The first attempt has the oldest copy of the key.
-    const homework = await LockedHomework.lock(trx, student, own[0].key, { sent, stored });
+    const homework = await LockedHomework.lock(trx, student, own[0].key, { sent, stored, sender });
     if (homework) locked.set(assignmentId, homework);
   }
   return locked;

@@ -14,10 +14,12 @@ export const progressRoutes: Routes = async (app, { context }) => {
   const serve = serving(app, progressEndpoints);
   serve(
     "POST /attempts",
-    ({ user, body }) => recordAttempts(context, user, body.attempts, msSince(body.sentAt)),
-    {
-      bodyLimit: MAX_BATCH_BYTES,
-    },
+    ({ user, sessionId, body }) =>
+      recordAttempts(context, user, body.attempts, {
+        sessionId,
+        clockBehindMs: msSince(body.sentAt),
+      }),
+    { bodyLimit: MAX_BATCH_BYTES, config: { checksSession: true } },
   );
 
   serve("PUT /progress/:id", async ({ user, params: { id } }) => {
