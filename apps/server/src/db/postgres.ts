@@ -3,6 +3,8 @@ import pg from "pg";
 import { pipelined } from "./postgres-pipeline";
 
 const POOL_SIZE = 10;
+/** A new connection plans every statement again, which the first answers after a lull would wait for. */
+const KEEP_IDLE_MS = 10 * 60_000;
 export const CONNECTION_OPTIONS = {
   connectionTimeoutMillis: 5_000,
   keepAlive: true,
@@ -36,6 +38,7 @@ export function openPool(connectionString: string, options: pg.PoolConfig): pg.P
 export function postgresDialect(url: string): Dialect {
   const pool = openPool(url, {
     max: POOL_SIZE,
+    idleTimeoutMillis: KEEP_IDLE_MS,
     onConnect: (client) => client.query(END_STALLED_TRANSACTIONS),
   });
   const connect = async () => pipelined(await pool.connect());
