@@ -12,9 +12,11 @@ export async function describeRoutes(app: FastifyInstance): Promise<void> {
     },
     transform(document) {
       const { schema, route } = document;
-      const security = route.config?.access === "public" ? [] : [{ accessToken: [] }];
+      const access = route.config?.access;
+      const tags = access ? [access] : ["student", "teacher"];
+      const security = access === "public" ? [] : [{ accessToken: [] }];
       const response = Object.assign({ default: apiErrorSchema }, schema?.response);
-      return jsonSchemaTransform({ ...document, schema: { ...schema, security, response } });
+      return jsonSchemaTransform({ ...document, schema: { ...schema, tags, security, response } });
     },
   });
 }

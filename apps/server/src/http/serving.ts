@@ -23,9 +23,10 @@ function idsIn(path: string) {
 }
 
 function schemaOf(path: string, { summary, params = idsIn(path), ...endpoint }: Endpoint) {
-  const { query, body, form, reply } = endpoint;
+  const { description, query, body, form, reply } = endpoint;
   return {
     summary,
+    ...(description && { description }),
     ...(params && { params }),
     ...(query && { querystring: query }),
     ...(body && { body }),

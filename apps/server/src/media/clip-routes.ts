@@ -38,6 +38,7 @@ export const clipRoutes: MediaRoutes = async (app, { context, workers }) => {
       {
         schema: {
           summary: `A ${kind}'s clip: the academy's own, or else a synthesised one`,
+          description: "With `for=later` it yields to other clips, and may get 503 `busy`.",
           params: idParamsSchema,
           querystring: clipQuerySchema,
         },

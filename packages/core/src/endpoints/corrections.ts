@@ -16,6 +16,8 @@ import type { Endpoints } from "./endpoint";
 export const correctionEndpoints = {
   "POST /assignments/:id/accepted-answers": {
     summary: "Accept an answer, and re-mark everyone who gave it in this assignment",
+    description:
+      "A repeat gets the same `id`. Refused with 400 `not_typed` for a flip card or a reading, 400 `empty_answer`, or 422 `too_many_accepted` past 100 for the item. A result that is right by a teacher's word carries `accepted`.",
     access: "teacher",
     body: judgedAnswerSchema,
     reply: correctionReceiptSchema,
@@ -58,12 +60,15 @@ export const correctionEndpoints = {
   },
   "PATCH /sentences/:id": {
     summary: "Correct a sentence in the textbook, and in the homework that holds it",
+    description:
+      "For a teacher of a class that was given it. Brackets are optional. Refused with 422 `bad_blanks` for brackets that mark no whole word, `not_english`, or `blank_count_changed` if a blank's word is gone or assigned homework would get another number of blanks.",
     access: "teacher",
     body: itemChangeSchema,
     reply: sentenceSchema,
   },
   "PATCH /words/:id": {
     summary: "Correct a word in the textbook, and in the homework that holds it",
+    description: "For a teacher of a class that was given it.",
     access: "teacher",
     body: itemChangeSchema,
     reply: vocabWordSchema,

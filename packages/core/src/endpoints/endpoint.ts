@@ -6,6 +6,8 @@ export type Method = "GET" | "POST" | "PUT" | "PATCH" | "DELETE";
 /** One route of the API. The server checks requests by it, and its callers take their types from it. */
 export interface Endpoint {
   summary: string;
+  /** What a caller needs to know beyond the schemas. */
+  description?: string;
   /** Left out, the route is open to any student or teacher. */
   access?: "public" | AccountRole;
   /** Left out, each `:name` in the path is an id. */

@@ -16,6 +16,8 @@ export const planEndpoints = {
   },
   "POST /plans": {
     summary: "Assign a run of units to one or several classes, all or nothing",
+    description:
+      "Each class gets the units in order, one for each lesson day from `firstDate` on, up to 500 assignments. Weekdays run from 1, Monday, to 7. Repeating a plan's `id` returns its assignments that are not withdrawn; with no `id`, it assigns again.",
     access: "teacher",
     body: newPlanSchema,
     reply: z.array(assignmentSchema),
@@ -27,6 +29,7 @@ export const planEndpoints = {
   },
   "PATCH /classes/:id/assignments": {
     summary: "Move, withdraw or restore several assignments, all or nothing",
+    description: "Takes up to 500.",
     access: "teacher",
     body: rescheduleSchema,
     reply: z.array(assignmentSchema),

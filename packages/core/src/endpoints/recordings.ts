@@ -13,6 +13,7 @@ import { filePart, type Endpoints } from "./endpoint";
 export const recordingEndpoints = {
   "POST /recordings": {
     summary: "Submit a take to the teacher. Repeating an id makes no second one",
+    description: "For 30 days, a leaver can send takes whose `recordedAt` is before they left.",
     access: "student",
     form: recordingFieldsSchema.extend({ audio: filePart }),
     reply: recordingSchema,
@@ -39,6 +40,8 @@ export const recordingEndpoints = {
   "GET /recordings/:id": { summary: "One recording", reply: recordingSchema },
   "PATCH /recordings/:id": {
     summary: "Comment on a recording and mark it reviewed",
+    description:
+      "`replaces` is the comment as last seen. Removing a comment needs it, and a stale one gets 409 `comment_changed`.",
     access: "teacher",
     body: reviewSchema,
     reply: recordingSchema,

@@ -11,6 +11,8 @@ import type { Endpoints } from "./endpoint";
 export const reportEndpoints = {
   "GET /students/:id/report": {
     summary: "One student's scores, wrong items, hard sentences and trend",
+    description:
+      "Covers the classes in which this teacher teaches the student, and those that the student has left. A range is at most two years. Without one, `assignments` pages back to the first, and the rest looks at 180 days. `wrongItems` are the latest 30 in the teacher's own classes, without practice, and `hardSentences` at most 10. `trend` is the mean score of the activities finished on each day.",
     access: "teacher",
     query: reportQuerySchema,
     reply: studentReportSchema,
