@@ -53,7 +53,9 @@ describe("sending", () => {
     const texts = Array.from({ length: 10_000 }, (_, index) => `${index} ${"x".repeat(60)}`);
     // Each answer waits for a timer, so they are given a hundred at a time.
     for (let start = 0; start < texts.length; start += 100) {
-      await Promise.all(texts.slice(start, start + 100).map((text, index) => answer(index, text)));
+      await Promise.all(
+        texts.slice(start, start + 100).map((text, index) => answer(start + index, text)),
+      );
     }
     const bytes = outboxKeys().reduce((sum, key) => sum + asyncStorage.values.get(key).length, 0);
     expect(bytes).toBeGreaterThan(2 * 1024 * 1024);

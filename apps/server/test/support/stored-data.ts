@@ -30,7 +30,8 @@ export async function contentsReader({ db, files }: Context): Promise<() => Prom
   const selects = tables
     .filter(({ name }) => !BOOKKEEPING.includes(name))
     .map(({ name, columns }) => {
-      const cells = columns.flatMap((column) => [sql.lit(` ${column.name}=`), sql.id(column.name)]);
+      // A null takes its label with it, and so differs from empty text.
+      const cells = columns.map(({ name }) => sql`${sql.lit(` ${name}=`)} || ${sql.id(name)}`);
       return sql`select concat(${sql.lit(name)}, ${sql.join(cells)}) as line from ${sql.id(name)}`;
     });
   const query = sql<{ line: string }>`${sql.join(selects, sql` union all `)}`.compile(db);
