@@ -82,20 +82,21 @@ export async function removeCorrection(
   });
 }
 
-/** The same judgement of the same answer, in whichever assignment it was made. */
-async function findCopies(
-  trx: Database,
-  { unitId, kind, itemId, activityType, answer }: CorrectionsTable,
-) {
+/** Whichever assignments they were made in. Both must be of one kind, item and activity. */
+const isSameJudgement = (a: CorrectionsTable, b: CorrectionsTable) =>
+  a.studentId === b.studentId &&
+  answerIdentity(a.activityType, a.answer) === answerIdentity(b.activityType, b.answer);
+
+async function findCopies(trx: Database, correction: CorrectionsTable) {
+  const { unitId, kind, itemId, activityType } = correction;
   const ofItem = await trx
     .selectFrom("corrections")
     .selectAll()
     .where((row) => row.and({ unitId, kind, itemId, activityType }))
     .execute();
-  const identity = answerIdentity(activityType, answer);
   // In the order in which a batch of answers locks its homework.
   return ofItem
-    .filter((other) => answerIdentity(activityType, other.answer) === identity)
+    .filter((other) => isSameJudgement(other, correction))
     .sort((a, b) => compareText(a.assignmentId, b.assignmentId));
 }
 
@@ -129,17 +130,13 @@ async function refuseUnsound(db: Database, assignment: AssignmentsTable, request
 }
 
 async function findEarlier(trx: Database, correction: CorrectionsTable) {
-  const { assignmentId, kind, itemId, activityType, studentId } = correction;
+  const { assignmentId, kind, itemId, activityType } = correction;
   const others = await trx
     .selectFrom("corrections")
-    .select(["id", "answer", "studentId"])
+    .selectAll()
     .where((row) => row.and({ assignmentId, kind, itemId, activityType }))
     .execute();
-  const identity = answerIdentity(activityType, correction.answer);
-  const same = others.find(
-    (other) =>
-      other.studentId === studentId && answerIdentity(activityType, other.answer) === identity,
-  );
+  const same = others.find((other) => isSameJudgement(other, correction));
   if (!same && kind === "accepted" && others.length >= MAX_ACCEPTED_ANSWERS) {
     const message = `An assignment's item takes at most ${MAX_ACCEPTED_ANSWERS} accepted answers`;
     throw new ApiError(422, "too_many_accepted", message);
