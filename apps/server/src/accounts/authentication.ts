@@ -11,7 +11,9 @@ export function requireAuthentication(app: FastifyInstance, context: Context): v
   const recent = new LRUCache<string, OpenSession>({ max: 5_000 });
 
   async function recentSession(id: string) {
-    const session = recent.get(id) ?? (await requireSession(context, id));
+    const known = recent.get(id);
+    if (known) return known;
+    const session = await requireSession(context, id);
     recent.set(id, session);
     return session;
   }
@@ -29,6 +31,6 @@ export function requireAuthentication(app: FastifyInstance, context: Context): v
     if (access === "admin") request.admin = session;
     else request.user = toProfile(session);
   });
-  // So an ended session gets no more than one body read.
+  // Once an ended session has been refused, its next request's body isn't read.
   app.addHook("onError", async ({ sessionId }) => void recent.delete(sessionId));
 }
