@@ -6,7 +6,7 @@ import type { Database } from "../db/database";
 import { recordPersonChange } from "../events/changes";
 import { refuseOwnAccount } from "./accounts";
 import { loggedTransaction, type Admin } from "./admin-log";
-import { requireAccount } from "./people";
+import { lockForErasure } from "./erase-locks";
 import { deleteAnswersOf } from "./upkeep/delete-answers";
 
 // `homework` goes first: answers and recordings lock it, so none can arrive behind the erase.
@@ -33,9 +33,8 @@ export async function eraseAccounts(context: Context, admin: Admin, personIds: s
     await trx.deleteFrom("importSteps").execute();
     await trx.deleteFrom("imports").execute();
     const stubIds = [];
-    for (const personId of personIds) {
+    for (const { id: personId, loginId } of await lockForErasure(trx, admin, personIds)) {
       refuseOwnAccount(admin, personId);
-      const { loginId } = await requireAccount(trx, admin, personId);
       const loginHash = erasedLoginHashOf(context, loginKeyOf(loginId));
       stubIds.push(await reduceToStub(trx, personId, loginHash, context.now()));
       await log("person_erased", { personId });

@@ -15,6 +15,7 @@ export async function settleHomework(trx: Database, assignment: AssignmentsTable
     .selectFrom("homework")
     .selectAll()
     .where("assignmentId", "=", assignment.id)
+    .orderBy("studentId")
     .forNoKeyUpdate()
     .execute();
   const started = await trx

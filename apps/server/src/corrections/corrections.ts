@@ -18,7 +18,7 @@ import { writeTransaction } from "../db/transactions";
 import { recordClassChange } from "../events/changes";
 import { ApiError, forbidden, notFound } from "../http/errors";
 import { announceProgress, type ProgressUpdate } from "../progress/announce";
-import { rebuildProgress } from "../progress/rebuild-progress";
+import { lockAnswered, rebuildProgress } from "../progress/rebuild-progress";
 import { lockUnit, raiseKeyVersion } from "../textbooks/key-version";
 
 type Kind = CorrectionsTable["kind"];
@@ -47,8 +47,7 @@ export async function addCorrection(context: Context, teacher: Profile, request:
   return correct(context, assignment, correction, async (trx) => {
     const earlier = await findEarlier(trx, correction);
     if (earlier) return { id: earlier.id, updates: [] };
-    await trx.insertInto("corrections").values(correction).execute();
-    return { id: correction.id, updates: await remark(trx, assignment, correction) };
+    return { id: correction.id, updates: await writeAndRemark(trx, correction, insertCorrection) };
   });
 }
 
@@ -75,8 +74,7 @@ export async function removeCorrection(
     const copies = await findCopies(trx, correction);
     const updates = [];
     for (const copy of copies.filter((other) => everywhere || other.id === id)) {
-      await trx.deleteFrom("corrections").where("id", "=", copy.id).execute();
-      updates.push(...(await remark(trx, await requireAssignment(trx, copy.assignmentId), copy)));
+      updates.push(...(await writeAndRemark(trx, copy, deleteCorrection)));
     }
     return { id, updates };
   });
@@ -115,14 +113,8 @@ async function refuseUnsound(db: Database, assignment: AssignmentsTable, request
     itemIdsOf(assignment)[itemKindOf(activityType)].includes(itemId);
   if (!isAsked || assignment.withdrawnAt !== null) throw notFound();
 
-  if (request.kind === "passed") {
-    await db
-      .selectFrom("homework")
-      .select("studentId")
-      .where("assignmentId", "=", assignment.id)
-      .where("studentId", "=", request.studentId)
-      .executeTakeFirstOrThrow(notFound);
-  } else if (!isTypedAnswer(request)) {
+  if (request.kind === "passed") return;
+  if (!isTypedAnswer(request)) {
     throw new ApiError(400, "not_typed", "Only a typed answer can be accepted or kept as wrong");
   } else if (request.kind === "accepted" && !hasWords(request.answer)) {
     throw new ApiError(400, "empty_answer", "An answer with no words cannot be accepted");
@@ -160,11 +152,36 @@ async function correct(
   return { id };
 }
 
-async function remark(trx: Database, assignment: AssignmentsTable, correction: CorrectionsTable) {
+async function insertCorrection(trx: Database, correction: CorrectionsTable) {
+  const { assignmentId, studentId } = correction;
+  if (studentId !== null) {
+    await trx
+      .selectFrom("homework")
+      .select("studentId")
+      .where((row) => row.and({ assignmentId, studentId }))
+      .executeTakeFirstOrThrow(notFound);
+  }
+  await trx.insertInto("corrections").values(correction).execute();
+}
+
+async function deleteCorrection(trx: Database, { id }: CorrectionsTable) {
+  await trx.deleteFrom("corrections").where("id", "=", id).execute();
+}
+
+async function writeAndRemark(
+  trx: Database,
+  correction: CorrectionsTable,
+  write: (trx: Database, correction: CorrectionsTable) => Promise<void>,
+) {
   const { kind, unitId, assignmentId, itemId, studentId } = correction;
+  // The homework before the correction's row, which is the order of an erasure.
+  await lockAnswered(trx, [assignmentId], [itemId]);
+  await write(trx, correction);
   if (kind === "kept") return [];
   await raiseKeyVersion(trx, unitId);
   // The class's phones fetch the new key, so that they mark by it offline too.
-  if (kind === "accepted") await recordClassChange(trx, assignment.classId);
+  if (kind === "accepted") {
+    await recordClassChange(trx, (await requireAssignment(trx, assignmentId)).classId);
+  }
   return rebuildProgress(trx, { assignmentId, itemId, studentId: studentId ?? undefined });
 }
