@@ -129,3 +129,21 @@ test("an edit reaches assigned homework and the log, and outlasts the old file",
   const { body: log } = await call(desk, "GET", "/admin/api/log");
   expect(log[1]).toMatchObject({ action: "item_edited", particulars: { unit: "One" } });
 });
+
+test("the log names each textbook of an import, as the academy spells it", async () => {
+  async function logged(...titles) {
+    const rows = titles.map((title) => `${title},One,word,cat,고양이`);
+    const text = ["textbook,unit,type,english,translation", ...rows].join("\n");
+    await send("imports/textbook", { file: new File([text], "books.csv") });
+    return (await call(desk, "GET", `/admin/api/log?limit=${titles.length}`)).body.toReversed();
+  }
+  const action = "textbook_imported";
+  expect(await logged("Pets")).toMatchObject([
+    { action, particulars: { textbook: "Pets", newUnits: 1, words: 1, sentences: 0 } },
+  ]);
+  expect(await logged("동물 2", "PETS", "Zoo")).toMatchObject([
+    { action, particulars: { textbook: "동물 2", newUnits: 1, words: 1 } },
+    { action, particulars: { textbook: "Pets", newUnits: 0, words: 0 } },
+    { action, particulars: { textbook: "Zoo", newUnits: 1, words: 1 } },
+  ]);
+});

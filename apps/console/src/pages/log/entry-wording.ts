@@ -30,8 +30,11 @@ const SENTENCES: Record<LogAction, (values: Values) => string> = {
   co_teacher_removed: ({ name, className }) => t`Removed ${name} as a co-teacher of ${className}`,
   roster_imported: ({ newAccounts = "", newClasses = "", newEnrolments = "" }) =>
     t`Imported a roster. New accounts: ${newAccounts}, classes: ${newClasses}, enrolments: ${newEnrolments}`,
-  textbook_imported: ({ newUnits = "", words = "", sentences = "" }) =>
-    t`Imported a textbook. New units: ${newUnits}, words: ${words}, sentences: ${sentences}`,
+  // Entries written by 0.2.0 have no title.
+  textbook_imported: ({ textbook, newUnits = "", words = "", sentences = "" }) =>
+    textbook
+      ? t`Imported the textbook ${textbook}. New units: ${newUnits}, words: ${words}, sentences: ${sentences}`
+      : t`Imported a textbook. New units: ${newUnits}, words: ${words}, sentences: ${sentences}`,
   track_imported: ({ unit = "", clips = "" }) => t`Added audio to ${unit}. Clips: ${clips}`,
   unit_removed: ({ unit = "", textbook = "" }) => t`Removed ${unit} from ${textbook}`,
   item_edited: ({ unit = "", english = "" }) => t`Edited "${english}" in ${unit}`,

@@ -6,7 +6,9 @@ import { applyTextbookStep, type TextbookStep } from "../textbook/apply-textbook
 
 /** A few milliseconds of an import's writing, as plain data that can be stored until its turn. */
 export type Step =
-  { roster: RosterStep } | { textbook: TextbookStep } | { action: LogAction; counts: Particulars };
+  | { roster: RosterStep }
+  | { textbook: TextbookStep }
+  | { action: LogAction; counts: Particulars | Particulars[] };
 
 export function applyStep(trx: Database, log: Log, step: Step, now: Date): Promise<void> {
   if ("roster" in step) return applyRosterStep(trx, log, step.roster, now);

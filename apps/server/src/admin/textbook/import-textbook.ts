@@ -1,10 +1,12 @@
 import { academyDay, type Remark } from "@english-homework/core";
 import { countOpenAssignmentsOf } from "../../assignments/open-assignments";
 import type { Context } from "../../context";
+import { chunksOf } from "../../db/chunks";
 import type { Database } from "../../db/database";
 import { requireAcademy } from "../academies";
 import type { Admin } from "../admin-log";
 import { readTable, type ImportOptions, type TableFile } from "../spreadsheets/read-table";
+import { STEP_ROWS } from "../steps/pack";
 import { writeImport } from "../steps/write-import";
 import { textbookSteps } from "./apply-textbooks";
 import { planTextbooks, type ClipOf } from "./plan-textbooks";
@@ -35,7 +37,10 @@ export async function importTextbook(
       plan,
       stepsOf: (plan) => [
         ...textbookSteps(plan).map((textbook) => ({ textbook })),
-        { action: "textbook_imported", counts: plan.counts },
+        ...chunksOf(plan.shares, STEP_ROWS).map((counts) => ({
+          action: "textbook_imported" as const,
+          counts,
+        })),
       ],
       onProgress: clips.keyByName.size > 0 ? undefined : options.onProgress,
     });

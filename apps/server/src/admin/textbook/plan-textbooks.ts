@@ -19,6 +19,8 @@ export interface TextbookPlan {
   /** Units of which phones may hold a clip that is replaced. */
   unitsWithNewSound: Set<string>;
   counts: Record<"newTextbooks" | "newUnits" | "words" | "sentences" | "kept" | "retired", number>;
+  /** Each textbook in the file, with its share of what is new. */
+  shares: { textbook: string; newUnits: number; words: number; sentences: number }[];
   changes: ImportChange[];
   notes: Remark[];
 }
@@ -57,6 +59,7 @@ export async function planTextbooks(
     changedItems: [],
     unitsWithNewSound: new Set(),
     counts: { newTextbooks: 0, newUnits: 0, words: 0, sentences: 0, kept: 0, retired: 0 },
+    shares: [],
     changes: [],
     notes: [],
   };
@@ -71,6 +74,7 @@ export async function planTextbooks(
     const units = existing ? await loadUnits(db, textbook.id) : [];
     if (!units.some(({ isInUse }) => isInUse)) plan.counts.newTextbooks++;
 
+    const earlier = { ...plan.counts };
     for (const { unit, before, unitRows } of planUnits(plan, textbook.id, units, bookRows)) {
       if (!before?.isInUse) {
         plan.counts.newUnits++;
@@ -83,6 +87,12 @@ export async function planTextbooks(
       const edits = unit.keyVersion > 0 ? await loadEdits(db, unit.id) : [];
       planItems(plan, { ...unit, items, edits }, unitRows, clipOf);
     }
+    plan.shares.push({
+      textbook: textbook.title,
+      newUnits: plan.counts.newUnits - earlier.newUnits,
+      words: plan.counts.words - earlier.words,
+      sentences: plan.counts.sentences - earlier.sentences,
+    });
   }
   return plan;
 }
