@@ -101,7 +101,10 @@ test("a teacher works through flagged compositions, removes an acceptance and fi
       answer,
     });
   }
-  const [desk, phone] = await Promise.all([openApp(teacher), openApp(students[4])]);
+  const [desk, phone] = await Promise.all([
+    openApp(teacher, { serviceWorkers: "block" }),
+    openApp(students[4]),
+  ]);
   await openActivity(phone, unit.title, "Composition");
   await openTab(desk, "Review");
   await press(desk, /Flagged compositions.*3 waiting/);
@@ -139,10 +142,15 @@ test("a teacher works through flagged compositions, removes an acceptance and fi
   await answerItem(phone, VALID);
   await expect(feedback(phone)).toContainText("Correct");
 
-  // Accepted in two assignments, it is listed once and removed from both.
+  // Accepted in two assignments, it is listed once and removed from both, even after an Undo.
   const again = { activityType: "composition", itemId: unit.sentences[0].id, answer: VALID };
   const second = await assign({ activityTypes: ["composition"] });
-  await server.call(teacher, "POST", `/assignments/${second.id}/accepted-answers`, again);
+  const latest = await server.call(
+    teacher,
+    "POST",
+    `/assignments/${second.id}/accepted-answers`,
+    again,
+  );
   await button(desk, "Back").click();
   await press(desk, "Accepted answers");
   await expect(shown(desk, "accepted-answer")).toHaveText([
@@ -150,6 +158,10 @@ test("a teacher works through flagged compositions, removes an acceptance and fi
   ]);
   await expectAccessible(desk);
   await press(desk, /^Remove/);
+  await desk.route(/\/accepted-answers\//, async (route) => {
+    await server.call(teacher, "DELETE", `/accepted-answers/${latest.body.id}`);
+    await route.continue();
+  });
   await desk.getByRole("alertdialog").getByRole("button", { name: "Remove" }).click();
   await expect(desk.getByText("No accepted answers yet")).toBeVisible();
 });

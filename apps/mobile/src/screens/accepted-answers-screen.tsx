@@ -1,4 +1,4 @@
-import { answerIdentity, groupBy, type AcceptedAnswer } from "@english-homework/core";
+import { groupBy } from "@english-homework/core";
 import { t } from "@lingui/core/macro";
 import { AcceptedCard } from "@/components/corrections/accepted-card";
 import { EmptyState } from "@/components/shared/empty-state";
@@ -8,9 +8,6 @@ import { Screen } from "@/components/ui/screen";
 import { ScreenHeader } from "@/components/ui/screen-header";
 import { Text } from "@/components/ui/text";
 import { useApiPages } from "@/hooks/use-api-pages";
-
-const identityOf = ({ item, activityType, answer }: AcceptedAnswer) =>
-  `${item.id} ${activityType} ${answerIdentity(activityType, answer)}`;
 
 export function AcceptedAnswersScreen() {
   const list = useApiPages("GET /accepted-answers", {});
@@ -28,7 +25,7 @@ export function AcceptedAnswersScreen() {
           ) : (
             <>
               <Text variant="caption">{t`These count as right in every class of your academy.`}</Text>
-              {[...groupBy(items, identityOf)].map(([identity, [latest]]) => (
+              {[...groupBy(items, ({ identity }) => identity)].map(([identity, [latest]]) => (
                 <AcceptedCard key={identity} accepted={latest} />
               ))}
               <ShowMore label={t`Show more`} more={list.more} />

@@ -4,7 +4,7 @@ import { correctedClass } from "../../test/support/corrected-class";
 import { overlap } from "../../test/support/overlap";
 import { startTestServer } from "../../test/support/test-server";
 import { reschedule, setClosed } from "../assignments/change-assignment";
-import { addCorrection, removeCorrection } from "../corrections/corrections";
+import { addCorrection, removeAccepted, removeCorrection } from "../corrections/corrections";
 import { commandLineAdmin } from "./admin-log";
 import { eraseAccounts } from "./erase";
 import { deleteAnswersOf } from "./upkeep/delete-answers";
@@ -26,7 +26,7 @@ const holding = (table, values) => (trx) => matching(trx, table, values).forNoKe
 const rowsOf = (table, { id }) => matching(db, table, { studentId: id }).execute();
 
 describe.runIf(process.env.TEST_DATABASE_URL)("an erasure takes turns with", () => {
-  let group, teacher, student, assignments, first, second, atSecond, accepted;
+  let group, teacher, student, assignments, first, second, atSecond;
   const erase =
     (...people) =>
     () =>
@@ -35,8 +35,12 @@ describe.runIf(process.env.TEST_DATABASE_URL)("an erasure takes turns with", () 
         commandLineAdmin(group.academy.id),
         people.map(({ id }) => id),
       );
-  const removeAccepted = () =>
-    removeCorrection(context, teacher, "accepted", accepted.id, { everywhere: true });
+  const removal = () =>
+    removeAccepted(context, teacher, {
+      activityType: "composition",
+      itemId: group.tea.id,
+      answer: VALID,
+    });
   const pass = () =>
     addCorrection(context, teacher, {
       kind: "passed",
@@ -61,13 +65,13 @@ describe.runIf(process.env.TEST_DATABASE_URL)("an erasure takes turns with", () 
     for (const prefix of "fedcba") assignments.unshift(await answeredAssignment(prefix));
     [first, second] = assignments;
     for (const each of assignments) {
-      accepted = await group.on(each, teacher).accept("composition", group.tea, VALID);
+      await group.on(each, teacher).accept("composition", group.tea, VALID);
     }
     atSecond = holding("assignments", { id: second.id });
   });
 
   test("the removal of an answer that was accepted in several assignments", async () => {
-    expect(await overlap(db, atSecond, removeAccepted, erase(student))).toEqual(BOTH_DONE);
+    expect(await overlap(db, atSecond, removal, erase(student))).toEqual(BOTH_DONE);
     expect((await server.call(teacher, "GET", "/accepted-answers")).body).toEqual([]);
     expect(await rowsOf("progress", student)).toEqual([]);
   });
@@ -75,7 +79,7 @@ describe.runIf(process.env.TEST_DATABASE_URL)("an erasure takes turns with", () 
   test("that removal, when classmates are erased together", async () => {
     const [low, middle, high] = group.students.toSorted((a, b) => compareText(a.id, b.id));
     const atMiddle = holding("homework", { assignmentId: first.id, studentId: middle.id });
-    expect(await overlap(db, atMiddle, removeAccepted, erase(high, low))).toEqual(BOTH_DONE);
+    expect(await overlap(db, atMiddle, removal, erase(high, low))).toEqual(BOTH_DONE);
   });
 
   test("that removal, when only the student's answers are left to delete", async () => {
@@ -83,7 +87,7 @@ describe.runIf(process.env.TEST_DATABASE_URL)("an erasure takes turns with", () 
       await db.deleteFrom(table).where("studentId", "=", student.id).execute();
     }
     const deleteAnswers = () => deleteAnswersOf(db, [student.id]);
-    expect(await overlap(db, atSecond, removeAccepted, deleteAnswers)).toEqual(BOTH_DONE);
+    expect(await overlap(db, atSecond, removal, deleteAnswers)).toEqual(BOTH_DONE);
     expect(await rowsOf("attempts", student)).toEqual([]);
   });
 

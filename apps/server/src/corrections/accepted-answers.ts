@@ -2,6 +2,7 @@ import type { AcceptedAnswer, PageQuery } from "@english-homework/core";
 import type { Database } from "../db/database";
 import { badRequest } from "../http/errors";
 import { withQuotedItems } from "../textbooks/items";
+import { identityOf, selectAccepted } from "./copies";
 
 /** All of an academy's, latest first. */
 export async function listAcceptedAnswers(
@@ -9,15 +10,11 @@ export async function listAcceptedAnswers(
   academyId: string,
   { limit, before }: PageQuery,
 ): Promise<AcceptedAnswer[]> {
-  const accepted = db
-    .selectFrom("corrections")
-    .selectAll("corrections")
-    .where("corrections.academyId", "=", academyId)
-    .where("corrections.kind", "=", "accepted");
+  const accepted = selectAccepted(db).where("corrections.academyId", "=", academyId);
   const last =
     before &&
     (await accepted
-      .where("id", "=", before)
+      .where("corrections.id", "=", before)
       .executeTakeFirstOrThrow(() => badRequest("`before` is not an accepted answer")));
   const rows = await accepted
     .innerJoin("users", "users.id", "corrections.teacherId")
@@ -39,6 +36,7 @@ export async function listAcceptedAnswers(
     db,
     rows.map((row) => ({
       ...row,
+      identity: identityOf(row),
       acceptedBy: { id: row.teacherId, displayName: row.displayName },
     })),
   );

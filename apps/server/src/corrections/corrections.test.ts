@@ -94,14 +94,15 @@ describe("accepting an answer", () => {
     const [first, second, third] = [group, await again(), await again()];
     for (const each of [first, second]) await each.answer(student, "composition", [tea, VALID]);
     const other = await first.accept("composition", tea, "Dogs bark.");
-    const { id } = await first.accept("composition", tea, VALID);
+    await first.accept("composition", tea, VALID);
     await second.accept("composition", tea, VALID.toLowerCase());
     const undone = await third.accept("composition", tea, VALID);
     const listed = async () => (await call(teacher, "GET", "/accepted-answers")).body;
 
     await call(teacher, "DELETE", `/accepted-answers/${undone.id}`);
     expect(await listed()).toHaveLength(3);
-    await call(teacher, "DELETE", `/accepted-answers/${id}?everywhere=true`);
+    const judged = { activityType: "composition", itemId: tea.id, answer: VALID };
+    await call(teacher, "POST", "/accepted-answers/remove", judged);
     expect(await listed()).toMatchObject([{ id: other.id }]);
     for (const each of [first, second]) {
       expect(await each.result(student, "composition", tea)).toMatchObject({ correct: false });

@@ -1,7 +1,6 @@
 import { randomUUID } from "node:crypto";
 import {
   answerIdentity,
-  compareText,
   isTypedAnswer,
   itemKindOf,
   MAX_ACCEPTED_ANSWERS,
@@ -11,6 +10,7 @@ import {
 } from "@english-homework/core";
 import { requireTeacherOf } from "../accounts/class-access";
 import { itemIdsOf, toAssignment } from "../assignments/rows";
+import { requireAcademyItem } from "../audio/academy-item";
 import type { Context } from "../context";
 import type { Database } from "../db/database";
 import type { AssignmentsTable, CorrectionsTable } from "../db/tables";
@@ -20,6 +20,7 @@ import { ApiError, forbidden, notFound } from "../http/errors";
 import { announceProgress, type ProgressUpdate } from "../progress/announce";
 import { lockAnswered, rebuildProgress } from "../progress/rebuild-progress";
 import { lockUnit, raiseKeyVersion } from "../textbooks/key-version";
+import { identityOf, selectAccepted } from "./copies";
 
 type Kind = CorrectionsTable["kind"];
 
@@ -44,21 +45,17 @@ export async function addCorrection(context: Context, teacher: Profile, request:
     createdAt: context.now().toISOString(),
   };
 
-  return correct(context, assignment, correction, async (trx) => {
+  const { id } = await correct(context, assignment.unitId, async (trx) => {
     const earlier = await findEarlier(trx, correction);
     if (earlier) return { id: earlier.id, updates: [] };
     return { id: correction.id, updates: await writeAndRemark(trx, correction, insertCorrection) };
   });
+  tellTeachers(context, assignment, request.kind);
+  return { id };
 }
 
 /** An accepted answer holds in the whole academy, so any of its teachers may remove one. */
-export async function removeCorrection(
-  context: Context,
-  teacher: Profile,
-  kind: Kind,
-  id: string,
-  { everywhere = false } = {},
-) {
+export async function removeCorrection(context: Context, teacher: Profile, kind: Kind, id: string) {
   const { db } = context;
   const correction = await db
     .selectFrom("corrections")
@@ -70,32 +67,34 @@ export async function removeCorrection(
   const assignment = await requireAssignment(db, correction.assignmentId);
   if (kind !== "accepted") await requireTeacherOf(db, assignment.classId, teacher.id);
 
-  return correct(context, assignment, correction, async (trx) => {
-    const copies = await findCopies(trx, correction);
-    const updates = [];
-    for (const copy of copies.filter((other) => everywhere || other.id === id)) {
-      updates.push(...(await writeAndRemark(trx, copy, deleteCorrection)));
-    }
-    return { id, updates };
-  });
+  await correct(context, correction.unitId, async (trx) => ({
+    updates: await writeAndRemark(trx, correction, deleteCorrection),
+  }));
+  tellTeachers(context, assignment, kind);
+  return { id };
 }
 
-/** Whichever assignments they were made in. Both must be of one kind, item and activity. */
-const isSameJudgement = (a: CorrectionsTable, b: CorrectionsTable) =>
-  a.studentId === b.studentId &&
-  answerIdentity(a.activityType, a.answer) === answerIdentity(b.activityType, b.answer);
+/**
+ * Removes every copy of an accepted answer. It is named by its words, since a colleague may have
+ * undone the copy that the teacher was shown. Repeating it changes nothing.
+ */
+export async function removeAccepted(context: Context, teacher: Profile, judged: JudgedAnswer) {
+  const name = { id: judged.itemId, kind: itemKindOf(judged.activityType) };
+  const item = await requireAcademyItem(context.db, name, teacher.academyId);
+  const identity = identityOf({ ...item, ...judged });
 
-async function findCopies(trx: Database, correction: CorrectionsTable) {
-  const { unitId, kind, itemId, activityType } = correction;
-  const ofItem = await trx
-    .selectFrom("corrections")
-    .selectAll()
-    .where((row) => row.and({ unitId, kind, itemId, activityType }))
-    .execute();
-  // In the order in which a batch of answers locks its homework.
-  return ofItem
-    .filter((other) => isSameJudgement(other, correction))
-    .sort((a, b) => compareText(a.assignmentId, b.assignmentId));
+  await correct(context, item.unitId, async (trx) => {
+    const inUnit = await selectAccepted(trx)
+      .where("corrections.unitId", "=", item.unitId)
+      // The order in which a batch of answers locks its homework.
+      .orderBy("corrections.assignmentId")
+      .execute();
+    const updates = [];
+    for (const copy of inUnit.filter((other) => identityOf(other) === identity)) {
+      updates.push(...(await writeAndRemark(trx, copy, deleteCorrection)));
+    }
+    return { updates };
+  });
 }
 
 export function requireAssignment(db: Database, id: string) {
@@ -121,6 +120,11 @@ async function refuseUnsound(db: Database, assignment: AssignmentsTable, request
   }
 }
 
+/** Both must be of one kind, assignment, item and activity. */
+const isSameJudgement = (a: CorrectionsTable, b: CorrectionsTable) =>
+  a.studentId === b.studentId &&
+  answerIdentity(a.activityType, a.answer) === answerIdentity(b.activityType, b.answer);
+
 async function findEarlier(trx: Database, correction: CorrectionsTable) {
   const { assignmentId, kind, itemId, activityType } = correction;
   const others = await trx
@@ -136,20 +140,23 @@ async function findEarlier(trx: Database, correction: CorrectionsTable) {
   return same;
 }
 
-async function correct(
+async function correct<Outcome extends { updates: ProgressUpdate[] }>(
   { db, live }: Context,
-  { unitId, classId }: AssignmentsTable,
-  { kind }: CorrectionsTable,
-  work: (trx: Database) => Promise<{ id: string; updates: ProgressUpdate[] }>,
+  unitId: string,
+  work: (trx: Database) => Promise<Outcome>,
 ) {
-  const { id, updates } = await writeTransaction(db, async (trx) => {
+  const outcome = await writeTransaction(db, async (trx) => {
     await lockUnit(trx, unitId);
     return work(trx);
   });
-  announceProgress(live, updates);
-  if (kind !== "accepted") live.send({ classId }, "classes:changed");
+  announceProgress(live, outcome.updates);
   live.deliverChanges();
-  return { id };
+  return outcome;
+}
+
+/** They hear of an accepted answer with the rest of the class. */
+function tellTeachers({ live }: Context, { classId }: AssignmentsTable, kind: Kind) {
+  if (kind !== "accepted") live.send({ classId }, "classes:changed");
 }
 
 async function insertCorrection(trx: Database, correction: CorrectionsTable) {

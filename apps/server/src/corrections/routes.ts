@@ -4,7 +4,7 @@ import { serving } from "../http/serving";
 import { toSentence, toVocabWord } from "../textbooks/items";
 import { listAcceptedAnswers } from "./accepted-answers";
 import { listAssignedItems } from "./assigned-items";
-import { addCorrection, removeCorrection } from "./corrections";
+import { addCorrection, removeAccepted, removeCorrection } from "./corrections";
 import { fixAssignedItem } from "./edit-item";
 import { listFlaggedAnswers } from "./flagged-answers";
 import { setPassed } from "./pass-recording";
@@ -17,9 +17,10 @@ export const correctionRoutes: Routes = async (app, { context }) => {
       addCorrection(context, user, { ...body, kind, assignmentId: params.id }),
     );
   }
-  serve("DELETE /accepted-answers/:id", ({ user, params, query }) =>
-    removeCorrection(context, user, "accepted", params.id, query),
+  serve("DELETE /accepted-answers/:id", ({ user, params }) =>
+    removeCorrection(context, user, "accepted", params.id),
   );
+  serve("POST /accepted-answers/remove", ({ user, body }) => removeAccepted(context, user, body));
   serve("DELETE /kept-answers/:id", ({ user, params }) =>
     removeCorrection(context, user, "kept", params.id),
   );

@@ -1,4 +1,9 @@
-import { groupBy, type AcceptedAnswerKey, type FormerText } from "@english-homework/core";
+import {
+  groupBy,
+  type AcceptedAnswerKey,
+  type ActivityType,
+  type FormerText,
+} from "@english-homework/core";
 import type { Database } from "../db/database";
 import type { ItemsTable } from "../db/tables";
 import { loadEdits, originOf, type ItemEdit } from "./item-text";
@@ -64,9 +69,14 @@ function asAsked(accepted: Accepted, edits: ItemEdit[]): Accepted {
 
 /** After an import or a fix changed the item, an answer holds only if it answers the same question. */
 function stillHolds(accepted: Accepted, item: ItemsTable) {
-  if (accepted.activityType === "composition") return true;
-  const hasSameBlanks = accepted.blankWordIndexes === item.blankWordIndexes;
-  return (
-    accepted.english === item.english && (accepted.activityType !== "fillBlank" || hasSameBlanks)
-  );
+  return questionOf(accepted.activityType, accepted) === questionOf(accepted.activityType, item);
+}
+
+export type AskedItem = Pick<ItemsTable, "id" | "originId" | "english" | "blankWordIndexes">;
+
+/** The same for those versions of an item that ask the same thing in this activity. */
+export function questionOf(activityType: ActivityType, item: AskedItem): string {
+  const english = activityType === "composition" ? null : item.english;
+  const blanks = activityType === "fillBlank" ? item.blankWordIndexes : null;
+  return JSON.stringify([originOf(item), activityType, english, blanks]);
 }

@@ -31,10 +31,14 @@ export const correctionEndpoints = {
   "DELETE /accepted-answers/:id": {
     summary: "Remove an accepted answer, and re-mark the assignment in which it was accepted",
     access: "teacher",
-    query: z.object({
-      everywhere: z.stringbool().optional().describe("Also wherever else it was accepted"),
-    }),
     reply: correctionReceiptSchema,
+  },
+  "POST /accepted-answers/remove": {
+    summary: "Remove an accepted answer wherever it was accepted, and re-mark those assignments",
+    description:
+      "Reaches the item's earlier and later imports too, where they ask the same thing. Succeeds if none is left.",
+    access: "teacher",
+    body: judgedAnswerSchema,
   },
   "GET /flagged-answers": {
     summary: "Compositions that differ from the book and await the teacher, grouped by answer",

@@ -18,6 +18,9 @@ export const acceptedAnswerSchema = z.object({
   activityType: activityTypeSchema,
   item: quotedItemSchema,
   answer: z.string(),
+  identity: z
+    .string()
+    .describe("The same for copies of one answer, accepted in several assignments."),
   acceptedBy: z.object({ id: idSchema, displayName: z.string() }),
   createdAt: instantSchema,
 });

@@ -58,7 +58,7 @@ export function AcceptedCard({ accepted }: { accepted: AcceptedAnswer }) {
         busy={busy}
         error={error}
         onCancel={() => setAsking(false)}
-        onConfirm={() => send((api) => removeAcceptedAnswer(api, accepted.id), onRemoved)}
+        onConfirm={() => send((api) => removeAcceptedAnswer(api, accepted), onRemoved)}
       />
     </Card>
   );

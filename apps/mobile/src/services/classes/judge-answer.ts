@@ -1,4 +1,4 @@
-import type { JudgedAnswer } from "@english-homework/core";
+import type { AcceptedAnswer, JudgedAnswer } from "@english-homework/core";
 import type { Api } from "@/services/api/api";
 import { toApiError } from "@/services/api/api-error";
 
@@ -22,10 +22,10 @@ export async function judgeAnswer(
 }
 
 /** From every assignment in which it was accepted. */
-export const removeAcceptedAnswer = (api: Api, id: string): Promise<void> =>
-  unlessGone(
-    api.call("DELETE /accepted-answers/:id", { params: { id }, query: { everywhere: true } }),
-  );
+export function removeAcceptedAnswer(api: Api, { activityType, item, answer }: AcceptedAnswer) {
+  const body = { activityType, itemId: item.id, answer };
+  return api.call("POST /accepted-answers/remove", { body });
+}
 
 async function unlessGone(removal: Promise<unknown>): Promise<void> {
   try {

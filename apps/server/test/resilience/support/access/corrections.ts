@@ -8,7 +8,7 @@ const judgement: Example = ({ assignment, sentence }) => ({
 });
 
 const judged =
-  (kind: "accepted" | "kept"): Example =>
+  (kind: "accepted" | "kept", namedBy: "id" | "words" = "id"): Example =>
   async ({ server, people, assignment, sentence }, caller) => {
     // A colleague may remove anyone's accepted answer. Here it is their own, since the table
     // also checks that they leave the owner's class alone.
@@ -26,7 +26,8 @@ const judged =
       itemId: sentence.id,
       answer: randomUUID(),
     } as const;
-    return { params: await addCorrection(server.context, by, { ...answer, kind, assignmentId }) };
+    const params = await addCorrection(server.context, by, { ...answer, kind, assignmentId });
+    return namedBy === "id" ? { params } : { body: answer };
   };
 
 const assignedWord: Example = async ({ server, people, unit, word, class: group }) => {
@@ -43,6 +44,7 @@ export const rows: AccessRows = {
   "POST /assignments/:id/accepted-answers":  [[401, 403, 403, 200, 403, 403, 403, 401], judgement],
   "GET /accepted-answers":                   [[401, 403, 403, 200, 200, 403, 200, 401], plain],
   "DELETE /accepted-answers/:id":            [[401, 403, 403, 200, 200, 403, 403, 401], judged("accepted")],
+  "POST /accepted-answers/remove":           [[401, 403, 403, 204, 204, 403, 403, 401], judged("accepted", "words")],
   "GET /flagged-answers":                    [[401, 403, 403, 200, 200, 403, 200, 401], plain],
   "POST /assignments/:id/kept-answers":      [[401, 403, 403, 200, 403, 403, 403, 401], judgement],
   "DELETE /kept-answers/:id":                [[401, 403, 403, 200, 403, 403, 403, 401], judged("kept")],
