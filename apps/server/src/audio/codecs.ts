@@ -31,7 +31,7 @@ export async function* decodeChannels(
   container: AudioFacts["container"],
   track: InputAudioTrack,
 ): AsyncGenerator<Channels> {
-  if (container === "m4a" || container === "webm") {
+  if (container === "m4a" || container === "webm" || container === "ogg") {
     yield* decodeEach(await packetDecoderFor(track), packetsOf(track));
     return;
   }

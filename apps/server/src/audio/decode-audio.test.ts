@@ -19,6 +19,7 @@ describe.each([
   ["bare AAC", fixture("bare.aac"), "mp3"],
   ["Chrome's WebM, which has no duration", fixture("chrome.webm"), "mp3"],
   ["Chrome's Opus in MP4", fixture("chrome-opus.mp4"), "mp3"],
+  ["an .opus file", fixture("ogg.opus"), "mp3"],
   ["WAV", wav, "wav"],
   ["MP3", mp3, "mp3"],
 ])("%s", (_, bytes, servedAs) => {

@@ -15,7 +15,7 @@ export const isOrdinaryRate = (rate: number) =>
   rate >= SAMPLE_RATES.lowest && rate <= SAMPLE_RATES.highest;
 
 export interface AudioFacts {
-  container: "m4a" | "aac" | "webm" | "mp3" | "wav";
+  container: "m4a" | "aac" | "webm" | "ogg" | "mp3" | "wav";
   /** How the file can be served as it is, or `null` where some platform would not play it. */
   playableAs: PlayableExtension | null;
   /** The length that the file's header or index claims, where it has one. */
@@ -29,13 +29,15 @@ export async function inspectAudio(
 ): Promise<{ facts: AudioFacts; track: InputAudioTrack }> {
   // Imported here so that only the processes that handle audio hold it in memory.
   const media = await import("mediabunny");
-  const { ADTS, BufferSource, EncodedPacketSink, Input, MATROSKA, MP3, MP4, WAVE, WEBM } = media;
+  const { ADTS, BufferSource, EncodedPacketSink, Input, MATROSKA, MP3, MP4, OGG, WAVE, WEBM } =
+    media;
   media.Logging.level = media.LogLevel.Silent;
   const containers = [
     { format: MP4, container: "m4a", codecs: /^(aac|opus)$/, playable: "aac" },
     { format: ADTS, container: "aac", codecs: /^aac$/, playable: null },
     { format: WEBM, container: "webm", codecs: /^opus$/, playable: null },
     { format: MATROSKA, container: "webm", codecs: /^opus$/, playable: null },
+    { format: OGG, container: "ogg", codecs: /^opus$/, playable: null },
     { format: WAVE, container: "wav", codecs: /^pcm-/, playable: "pcm-s16" },
     { format: MP3, container: "mp3", codecs: /^mp3$/, playable: "mp3" },
   ] as const;

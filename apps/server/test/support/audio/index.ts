@@ -1,6 +1,7 @@
 // Sounds for tests and benchmarks. The files beside this one hold silence or Flite saying
 // FIXTURE_SENTENCE, encoded by FFmpeg or, where named so, recorded by Chromium's MediaRecorder.
 // short-packets.webm imitates Safari: `ffmpeg -c:a libopus -frame_duration 2.5 -live 1`.
+// ogg.opus is from `opusenc`.
 import { readFileSync } from "node:fs";
 import { join } from "node:path";
 import { seededRandom } from "../../../src/demo/sample-answers";
