@@ -30,7 +30,7 @@ const SENTENCES: Record<LogAction, (values: Values) => string> = {
   co_teacher_removed: ({ name, className }) => t`Removed ${name} as a co-teacher of ${className}`,
   roster_imported: ({ newAccounts = "", newClasses = "", newEnrolments = "" }) =>
     t`Imported a roster. New accounts: ${newAccounts}, classes: ${newClasses}, enrolments: ${newEnrolments}`,
-  // Entries written by 0.2.0 have no title.
+  // A stored entry may have no title.
   textbook_imported: ({ textbook, newUnits = "", words = "", sentences = "" }) =>
     textbook
       ? t`Imported the textbook ${textbook}. New units: ${newUnits}, words: ${words}, sentences: ${sentences}`
