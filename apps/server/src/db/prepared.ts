@@ -12,7 +12,7 @@ class Slot<Values> {
   constructor(readonly name: keyof Values) {}
 }
 
-type SlotFor<Values> = <Name extends keyof Values>(name: Name) => RawBuilder<Values[Name]>;
+export type SlotFor<Values> = <Name extends keyof Values>(name: Name) => RawBuilder<Values[Name]>;
 
 type Build<Values, Row> = (db: Database, slot: SlotFor<Values>) => Compilable<Row>;
 

@@ -7,10 +7,19 @@ interface Audience {
   classId?: string | undefined;
 }
 
-export interface LiveMessage {
-  rooms: string[];
-  event: keyof ServerEvents;
-  payload: Parameters<ServerEvents[keyof ServerEvents]>;
+export type LiveMessage = {
+  [Event in keyof ServerEvents]: {
+    rooms: string[];
+    event: Event;
+    payload: Parameters<ServerEvents[Event]>;
+  };
+}[keyof ServerEvents];
+
+interface NotifierEvents {
+  message: [LiveMessage];
+  /** One that another server process sent. */
+  peerMessage: [LiveMessage];
+  changes: [];
 }
 
 export const userRoom = (userId: string) => `user:${userId}`;
@@ -18,7 +27,7 @@ export const CLASS_ROOM_PREFIX = "class:";
 export const classRoom = (classId: string) => CLASS_ROOM_PREFIX + classId;
 
 /** How the rest of the server reaches sockets. In a process that has none, nobody listens. */
-export class LiveNotifier extends EventEmitter<{ message: [LiveMessage]; changes: [] }> {
+export class LiveNotifier extends EventEmitter<NotifierEvents> {
   /** Call it after the commit. */
   send<Event extends keyof ServerEvents>(
     { userIds = [], classId }: Audience,
@@ -27,7 +36,7 @@ export class LiveNotifier extends EventEmitter<{ message: [LiveMessage]; changes
   ): void {
     const rooms = [...userIds.map(userRoom), ...(classId ? [classRoom(classId)] : [])];
     // To Socket.IO, no rooms would mean everyone.
-    if (rooms.length > 0) this.emit("message", { rooms, event, payload });
+    if (rooms.length > 0) this.emit("message", { rooms, event, payload } as LiveMessage);
   }
 
   /** Delivers committed changes to this process's sockets now, ahead of the next poll. */

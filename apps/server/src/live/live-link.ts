@@ -29,7 +29,9 @@ export async function attachLiveLink(app: FastifyInstance, context: Context): Pr
   const deliver = ({ rooms, event, payload }: LiveMessage) =>
     io.local.to(rooms).emit(event, ...payload);
   const { databaseUrl } = context.settings;
-  const peers = databaseUrl ? await linkPeers(io, databaseUrl, deliver, app.log) : undefined;
+  const hear = (message: LiveMessage) => context.live.emit("peerMessage", message);
+  context.live.on("peerMessage", deliver);
+  const peers = databaseUrl ? await linkPeers(io, databaseUrl, hear, app.log) : undefined;
   context.live.on("message", (message) => {
     deliver(message);
     peers?.send(message);

@@ -6,7 +6,6 @@ import {
   untouchedProgress,
   type ActivityType,
   type AttemptOutcome,
-  type Day,
   type StudentProgress,
 } from "@english-homework/core";
 import type { Selectable } from "kysely";
@@ -20,14 +19,13 @@ import { flag, type AttemptsTable, type Flag } from "../db/tables";
 import type { ProgressUpdate } from "./announce";
 import { correctedMark, toScoredAnswer } from "./corrected-marks";
 import type { MarkedAttempt } from "./marking";
+import { insertAttempt, saveFinishedOn, saveFinishing, saveProgress } from "./queries";
 import {
-  insertAttempt,
   lockAndReadHomework,
-  saveFinishedOn,
-  saveFinishing,
-  saveProgress,
-  type Sender,
-} from "./queries";
+  type HomeworkState,
+  type KnownHomework,
+  type Reading,
+} from "./read-homework";
 import { rejected } from "./rejections";
 import { withUntouched } from "../assignments/progress-rows";
 
@@ -37,24 +35,9 @@ const ATTEMPT_ROW_BYTES = 450;
 export type StoredAttempt = Selectable<AttemptsTable>;
 type Student = Pick<Actor, "id" | "timeZone">;
 
-interface HomeworkState {
-  keyVersion: number;
-  dueDate: Day;
-  finishedOn: Day | null;
-  excused: Flag;
-  excusedActivities: string;
-  closedAt: string | null;
-  withdrawnAt: string | null;
-  leftAt: string | null;
-  openSessionId: string | null;
-}
-
-interface Batch {
-  /** The attempts that are about to be recorded. */
-  sent: string[];
-  /** Those known to be stored. The whole batch shares this, since an id can come twice. */
+interface Batch extends Reading {
+  /** Attempts known to be stored. The whole batch shares this, since an id can come twice. */
   stored: Set<string>;
-  sender?: Sender;
 }
 
 /** One student's work on one assignment, locked for the length of a transaction. */
@@ -76,14 +59,14 @@ export class LockedHomework {
     trx: Database,
     student: Student,
     key: AssignmentKey,
-    { sent, stored, sender }: Batch = { sent: [], stored: new Set() },
+    batch: Batch = { sent: [], stored: new Set() },
   ) {
     const ids = { assignmentId: key.id, studentId: student.id };
-    const found = await lockAndReadHomework(trx, ids, sent, sender);
+    const found = await lockAndReadHomework(trx, ids, batch);
     if (!found) return undefined;
-    for (const id of found.storedIds) stored.add(id);
-    const activities = withUntouched(key, student.id, found.started);
-    return new LockedHomework(trx, student, key, found.state, activities, stored);
+    for (const id of found.state.storedIds?.split(",") ?? []) batch.stored.add(id);
+    const activities = withUntouched(key, student.id, found.activities);
+    return new LockedHomework(trx, student, key, found.state, activities, batch.stored);
   }
 
   /** The answer key, if a correction has outdated it. Then nothing may be recorded by it. */
@@ -93,6 +76,12 @@ export class LockedHomework {
 
   get isSenderSignedIn(): boolean {
     return this.state.openSessionId !== null;
+  }
+
+  /** How the next batch should find it, once this one is saved. */
+  get afterwards(): KnownHomework {
+    const state = { ...this.state, finishedOn: this.finishedOn, storedIds: null };
+    return { assignmentId: this.key.id, state, activities: this.activities };
   }
 
   async record(attempt: MarkedAttempt): Promise<AttemptOutcome> {
@@ -163,7 +152,7 @@ export class LockedHomework {
   async save(): Promise<ProgressUpdate[]> {
     const { trx, student, key, state, activities } = this;
     for (const row of activities) if (this.changed.has(row.id)) await saveProgress(trx, row);
-    const day = finishedOn(owedOf(activities, state), student.timeZone);
+    const day = this.finishedOn;
     if (day !== state.finishedOn) {
       const ids = { assignmentId: key.id, studentId: student.id };
       const shownUntil = lastDayShown({ ...state, finishedOn: day });
@@ -181,6 +170,10 @@ export class LockedHomework {
   private hasRoomFor({ answer, takes, receivedAt: at }: MarkedAttempt): Promise<boolean> {
     const bytes = ATTEMPT_ROW_BYTES + Buffer.byteLength(answer + (takes ?? ""));
     return spendAllowance(this.trx, { studentId: this.student.id, kind: "practice", bytes, at });
+  }
+
+  private get finishedOn() {
+    return finishedOn(owedOf(this.activities, this.state), this.student.timeZone);
   }
 
   private get deadline() {

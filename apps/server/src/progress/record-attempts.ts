@@ -8,11 +8,14 @@ import type { Actor } from "../accounts/profiles";
 import { requireSession } from "../accounts/sessions";
 import { forgetAnswerKey } from "../assignments/answer-keys";
 import type { Context } from "../context";
+import { isWrongAssumption } from "../db/assumptions";
 import type { Database } from "../db/database";
 import { sharedTransaction } from "../db/transactions";
 import { announceProgress } from "./announce";
 import { markAttempts, type MarkedAttempt } from "./marking";
-import { findAttempt, type Sender } from "./queries";
+import { findAttempt } from "./queries";
+import type { Reading } from "./read-homework";
+import type { RecentHomework } from "./recent-homework";
 import { rejected } from "./rejections";
 import { LockedHomework } from "./locked-homework";
 
@@ -21,6 +24,7 @@ interface Origin {
   clockBehindMs?: number;
   /** Nothing is stored or told unless this session is still open. */
   sessionId?: string;
+  recent?: RecentHomework;
 }
 
 /**
@@ -33,15 +37,18 @@ export async function recordAttempts<Sent extends { id: string }>(
   sent: readonly Sent[],
   origin: Origin = {},
 ): Promise<AttemptReceipt> {
-  const { clockBehindMs = 0, sessionId } = origin;
+  const { clockBehindMs = 0, sessionId, recent } = origin;
   const sender = sessionId ? { sessionId, time: context.now().toISOString() } : undefined;
   const batch = await markAttempts(context, student.id, sent, clockBehindMs);
+  const assumed = recent?.get(student.id);
+  // A batch that overtakes this one, or a second try, reads for itself.
+  recent?.delete(student.id);
   const outcome = await sharedTransaction(context.db, async (trx) => {
     const locked = await lockEachHomework(
       trx,
       student,
       batch.filter((entry) => "key" in entry),
-      sender,
+      { sender, assumed },
     );
     // Reading the homework has usually shown that already, with no round trip of its own.
     if (sender && ![...locked.values()].some((homework) => homework.isSenderSignedIn)) {
@@ -58,14 +65,17 @@ export async function recordAttempts<Sent extends { id: string }>(
     }
     const updates = [];
     for (const homework of locked.values()) updates.push(...(await homework.save()));
-    return { results, updates };
+    return { results, updates, locked };
+  }).catch((error: unknown) => {
+    if (!assumed || !isWrongAssumption(error)) throw error;
   });
 
-  if (outcome.outdatedKeys) {
-    for (const key of outcome.outdatedKeys) forgetAnswerKey(context, key);
+  if (!outcome?.results) {
+    for (const key of outcome?.outdatedKeys ?? []) forgetAnswerKey(context, key);
     return recordAttempts(context, student, sent, origin);
   }
   announceProgress(context.live, outcome.updates);
+  for (const homework of outcome.locked.values()) recent?.set(student.id, homework.afterwards);
   return { results: outcome.results, progress: outcome.updates.map(({ event }) => event) };
 }
 
@@ -74,7 +84,7 @@ async function lockEachHomework(
   trx: Database,
   student: Actor,
   attempts: MarkedAttempt[],
-  sender?: Sender,
+  reading: Omit<Reading, "sent">,
 ) {
   const byAssignment = [...groupBy(attempts, ({ key }) => key.id)];
   const stored = new Set<string>();
@@ -82,7 +92,11 @@ async function lockEachHomework(
   for (const [assignmentId, own] of byAssignment.sort(([a], [b]) => compareText(a, b))) {
     const sent = own.map(({ id }) => id);
     // The first attempt has the oldest copy of the key.
-    const homework = await LockedHomework.lock(trx, student, own[0].key, { sent, stored, sender });
+    const homework = await LockedHomework.lock(trx, student, own[0].key, {
+      sent,
+      stored,
+      ...reading,
+    });
     if (homework) locked.set(assignmentId, homework);
   }
   return locked;

@@ -4,6 +4,7 @@ import { loadHomework } from "../assignments/homework";
 import { forbidden, notFound } from "../http/errors";
 import type { Routes } from "../http/routes";
 import { serving } from "../http/serving";
+import { rememberHomework } from "./recent-homework";
 import { recordAttempts } from "./record-attempts";
 
 /** Holds a full batch in which every answer and take is as long as it may be. */
@@ -11,12 +12,14 @@ const MAX_BATCH_BYTES = 6 * 1024 * 1024;
 
 export const progressRoutes: Routes = async (app, { context }) => {
   const msSince = (time?: string) => (time ? context.now().getTime() - Date.parse(time) : 0);
+  const recent = rememberHomework(context);
   const serve = serving(app, progressEndpoints);
   serve(
     "POST /attempts",
     ({ user, sessionId, body }) =>
       recordAttempts(context, user, body.attempts, {
         sessionId,
+        recent,
         clockBehindMs: msSince(body.sentAt),
       }),
     { bodyLimit: MAX_BATCH_BYTES, config: { checksSession: true } },
