@@ -33,6 +33,7 @@ test("the desk's jobs, from a joiner to an erasure, each reach the log", async (
     await press(page, "New student");
     await field(page, "Name").fill("typed");
     await page.keyboard.press("Escape");
+    await press(page, "Keep editing");
     await expect(field(page, "Name")).toHaveValue("typed");
     await expectAccessible(page);
     const { password } = await addPerson(page, {

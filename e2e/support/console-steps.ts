@@ -1,7 +1,8 @@
 import { expect, type Page } from "@playwright/test";
 import type { Credentials } from "@english-homework/core";
 
-export const dialog = (page: Page) => page.getByRole("dialog");
+/** The topmost dialog. */
+export const dialog = (page: Page) => page.getByRole("dialog").last();
 export const field = (page: Page, label: string) => page.getByLabel(label, { exact: true });
 export const goTo = (page: Page, name: string) =>
   page.getByRole("navigation").getByRole("link", { name }).click();

@@ -7,17 +7,19 @@ import { useSession } from "../services/session";
 import { Button } from "../ui/button";
 import { Icon } from "../ui/icon";
 import { PAGES } from "./pages";
+import { useLeaveGuard } from "./use-leave-guard";
 
 export function Shell() {
   const [location] = useLocation();
   const { academy, displayName } = useProfile();
+  const { question, guardLinks } = useLeaveGuard();
   const section = `/${location.split("/")[1]}`;
   const signOut = useAction(() =>
     call("POST /admin/api/logout").finally(() => useSession.setState({ accessToken: null })),
   );
 
   return (
-    <div className="shell">
+    <div className="shell" onClickCapture={guardLinks}>
       <header className="sidebar">
         <div className="identity">
           <strong>{academy.name}</strong>
@@ -46,6 +48,7 @@ export function Shell() {
           <Redirect to="/" replace />
         </Switch>
       </main>
+      {question}
     </div>
   );
 }

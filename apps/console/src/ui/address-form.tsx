@@ -1,9 +1,8 @@
 import { t } from "@lingui/core/macro";
 import { useProfile } from "../hooks/use-server";
 import { call } from "../services/api";
-import { Button } from "./button";
 import { TextField } from "./fields";
-import { Form } from "./form";
+import { FormDialog } from "./form-dialog";
 
 /** Edits `publicUrl`. */
 export function AddressField({ optional }: { optional?: boolean }) {
@@ -26,18 +25,18 @@ export function AddressField({ optional }: { optional?: boolean }) {
 }
 
 /** For where leaving for Settings would lose passwords that are shown only once. */
-export function AddressForm({ onClose }: { onClose(): void }) {
+export function AddressDialog({ onClose }: { onClose(): void }) {
   const { name } = useProfile().academy;
   return (
-    <Form
+    <FormDialog
+      title={t`Set the public address`}
       initial={{ name, publicUrl: "" }}
       submit={(body) => call("PUT /admin/api/academy", { body })}
       submitLabel={t`Save`}
       fieldFor={{ bad_address: "publicUrl" }}
-      onDone={onClose}
-      otherButtons={<Button variant="plain" onClick={onClose}>{t`Cancel`}</Button>}
+      onClose={onClose}
     >
       <AddressField />
-    </Form>
+    </FormDialog>
   );
 }

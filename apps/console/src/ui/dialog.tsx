@@ -1,29 +1,25 @@
-import { t } from "@lingui/core/macro";
 import {
   useId,
   useLayoutEffect,
   useRef,
   useState,
+  type ComponentProps,
   type ReactNode,
   type SyntheticEvent,
 } from "react";
-import type { FieldValues } from "react-hook-form";
 import { Button } from "./button";
-import { Form, type FormProps } from "./form";
 
-interface DialogProps {
-  title: string;
-  onClose(): void;
-  children?: ReactNode;
+function pressCancel(event: SyntheticEvent<HTMLDialogElement>): void {
+  const dialog = event.currentTarget;
+  event.preventDefault();
+  event.stopPropagation();
+  // A browser may close it unasked, as at a phone's Back gesture.
+  if (!dialog.open) dialog.showModal();
+  dialog.querySelector<HTMLElement>("[data-cancel]")?.click();
 }
 
-/** Escape must not lose what was typed, or passwords that are shown only once. */
-function keepOpen(event: SyntheticEvent<HTMLDialogElement>): void {
-  if (event.currentTarget.querySelector("[data-unsaved=true]")) event.preventDefault();
-}
-
-/** Open for as long as it is rendered. */
-export function Dialog({ title, onClose, children }: DialogProps) {
+/** Open for as long as it is rendered. Escape presses its `CancelButton`, if it has one. */
+export function Dialog({ title, children }: { title: string; children: ReactNode }) {
   const element = useRef<HTMLDialogElement>(null);
   const id = useId();
   useLayoutEffect(() => {
@@ -37,10 +33,10 @@ export function Dialog({ title, onClose, children }: DialogProps) {
     <dialog
       ref={element}
       aria-labelledby={id}
-      onClose={onClose}
-      onCancel={keepOpen}
-      // A browser lets a second Escape through `cancel`.
-      onKeyDown={(event) => event.key === "Escape" && keepOpen(event)}
+      onClose={pressCancel}
+      onKeyDown={(event) => {
+        if (event.key === "Escape" && !event.nativeEvent.isComposing) pressCancel(event);
+      }}
     >
       <div className="stack">
         <h2 id={id}>{title}</h2>
@@ -50,15 +46,8 @@ export function Dialog({ title, onClose, children }: DialogProps) {
   );
 }
 
-/** A form in a dialog, which closes once it is submitted. With no fields, it asks to confirm. */
-export function FormDialog<Values extends FieldValues>(props: DialogProps & FormProps<Values>) {
-  const { title, onClose, ...form } = props;
-  const cancel = <Button variant="plain" onClick={onClose}>{t`Cancel`}</Button>;
-  return (
-    <Dialog title={title} onClose={onClose}>
-      <Form onDone={onClose} otherButtons={cancel} {...form} />
-    </Dialog>
-  );
+export function CancelButton(button: ComponentProps<typeof Button>) {
+  return <Button variant="plain" data-cancel {...button} />;
 }
 
 /** One dialog at a time: render `dialog`, and call `open((close) => <SomeDialog onClose={close} />)`. */

@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import type { ReactNode } from "react";
 import {
   FormProvider,
@@ -11,6 +12,8 @@ import { refusalOf } from "../services/api";
 import { describeFailure } from "../services/failure-wording";
 import { showToast } from "../services/toasts";
 import { Button } from "./button";
+import { CancelButton } from "./dialog";
+import { useLeaveQuestion } from "./leave-question";
 import { Banner } from "./status";
 
 export interface FormProps<Values extends FieldValues> {
@@ -24,19 +27,23 @@ export interface FormProps<Values extends FieldValues> {
   /** Goes back to `initial` once submitted, as a password form should. */
   clears?: boolean;
   onDone?: () => void;
-  otherButtons?: ReactNode;
+  onCancel?: () => void;
   children?: ReactNode;
 }
 
 export function Form<Values extends FieldValues>(props: FormProps<Values>) {
   const form = useForm<Values>({ defaultValues: props.initial as DefaultValues<Values> });
   const { errors, isSubmitting, isDirty } = form.formState;
+  const { onCancel } = props;
+  const [question, ask] = useLeaveQuestion();
+  // What is typed only to confirm isn't worth a question.
+  const isUnsaved = isDirty && !props.destructive;
 
   async function send(values: Values) {
     try {
       const message = await props.submit(values).finally(refreshAll);
       if (message) showToast(message);
-      if (props.clears) form.reset();
+      form.reset(props.clears ? undefined : values);
       props.onDone?.();
     } catch (error) {
       const field = props.fieldFor?.[refusalOf(error)?.code ?? ""] ?? "root";
@@ -46,11 +53,22 @@ export function Form<Values extends FieldValues>(props: FormProps<Values>) {
 
   return (
     <FormProvider {...form}>
-      <form className="stack" noValidate data-unsaved={isDirty} onSubmit={form.handleSubmit(send)}>
+      <form
+        className="stack"
+        noValidate
+        data-unsaved={isUnsaved}
+        onSubmit={form.handleSubmit(send)}
+      >
         {props.children}
         {errors.root && <Banner tone="danger">{errors.root.message}</Banner>}
         <div className="form-buttons">
-          {props.otherButtons}
+          {onCancel && (
+            <CancelButton
+              // The change would still be made, and a new password never shown.
+              disabled={isSubmitting}
+              onClick={() => (isUnsaved ? ask(onCancel) : onCancel())}
+            >{t`Cancel`}</CancelButton>
+          )}
           <Button
             type="submit"
             variant={props.destructive ? "danger" : "primary"}
@@ -60,6 +78,7 @@ export function Form<Values extends FieldValues>(props: FormProps<Values>) {
           </Button>
         </div>
       </form>
+      {question}
     </FormProvider>
   );
 }

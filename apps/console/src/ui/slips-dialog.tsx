@@ -3,7 +3,7 @@ import { plural, t } from "@lingui/core/macro";
 import { useEffect, useState, type ReactNode } from "react";
 import { useProfile } from "../hooks/use-server";
 import { discardSlips, printSlips } from "../services/print-slips";
-import { AddressForm } from "./address-form";
+import { AddressDialog } from "./address-form";
 import { Button } from "./button";
 import { Dialog } from "./dialog";
 import { Banner } from "./status";
@@ -19,12 +19,10 @@ export function SlipsDialog({ slips, onClose, otherButtons }: SlipsDialogProps) 
   const { academy } = useProfile();
   const [isAddressing, setAddressing] = useState(false);
   useEffect(() => discardSlips, []);
+  if (isAddressing) return <AddressDialog onClose={() => setAddressing(false)} />;
   const count = slips.length;
   return (
-    <Dialog
-      title={plural(count, { one: "New password", other: "# new passwords" })}
-      onClose={onClose}
-    >
+    <Dialog title={plural(count, { one: "New password", other: "# new passwords" })}>
       <p className="secondary">{t`Passwords are shown only this once. Print them before you close this.`}</p>
       <div
         className="stack scrolling"
@@ -45,28 +43,18 @@ export function SlipsDialog({ slips, onClose, otherButtons }: SlipsDialogProps) 
           </div>
         ))}
       </div>
-      {isAddressing ? (
-        <AddressForm onClose={() => setAddressing(false)} />
-      ) : (
-        <>
-          {!academy.address && (
-            <Banner action={<Button onClick={() => setAddressing(true)}>{t`Set it now`}</Button>}>
-              {t`Slips show no address or QR code until you set the public address.`}
-            </Banner>
-          )}
-          <div className="form-buttons">
-            <Button variant="plain" onClick={onClose}>{t`Close`}</Button>
-            {otherButtons}
-            <Button
-              variant="primary"
-              icon="print-outline"
-              onClick={() => printSlips(academy, slips)}
-            >
-              {t`Print`}
-            </Button>
-          </div>
-        </>
+      {!academy.address && (
+        <Banner action={<Button onClick={() => setAddressing(true)}>{t`Set it now`}</Button>}>
+          {t`Slips show no address or QR code until you set the public address.`}
+        </Banner>
       )}
+      <div className="form-buttons">
+        <Button variant="plain" onClick={onClose}>{t`Close`}</Button>
+        {otherButtons}
+        <Button variant="primary" icon="print-outline" onClick={() => printSlips(academy, slips)}>
+          {t`Print`}
+        </Button>
+      </div>
     </Dialog>
   );
 }

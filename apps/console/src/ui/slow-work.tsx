@@ -29,8 +29,8 @@ export function useSlowWork<Input, Result>({ title, hint, run, onDone }: SlowWor
 
   const label = stage === "sending" ? t`Sending…` : t`Working…`;
   const dialog = work.isPending && (
-    <Dialog title={title} onClose={() => {}}>
-      <div className="stack" data-edited>
+    <Dialog title={title}>
+      <div className="stack" data-unsaved>
         <p className="row" role="status">
           <span className="spinner" aria-hidden />
           {label}

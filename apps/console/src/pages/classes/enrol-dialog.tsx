@@ -4,7 +4,7 @@ import { useState } from "react";
 import { useController } from "react-hook-form";
 import { call } from "../../services/api";
 import { dotted } from "../../services/wording";
-import { FormDialog } from "../../ui/dialog";
+import { FormDialog } from "../../ui/form-dialog";
 import { Loaded, ShowMore } from "../../ui/loaded";
 import { classNamesOf, SearchBox } from "../people/person-parts";
 import { usePeople } from "../people/use-people";

@@ -3,7 +3,8 @@ import { plural, t } from "@lingui/core/macro";
 import { call } from "../../services/api";
 import { formatList } from "../../services/wording";
 import { Button } from "../../ui/button";
-import { FormDialog, type useDialog } from "../../ui/dialog";
+import type { useDialog } from "../../ui/dialog";
+import { FormDialog } from "../../ui/form-dialog";
 import { JoinFields } from "./class-fields";
 
 interface Leavers {

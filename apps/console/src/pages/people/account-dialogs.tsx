@@ -5,8 +5,8 @@ import { useState } from "react";
 import { useLocation } from "wouter";
 import { call } from "../../services/api";
 import { formatList } from "../../services/wording";
-import { FormDialog } from "../../ui/dialog";
 import { TextField } from "../../ui/fields";
+import { FormDialog } from "../../ui/form-dialog";
 import { SlipsDialog } from "../../ui/slips-dialog";
 import { NameFields, slipOf } from "./person-parts";
 

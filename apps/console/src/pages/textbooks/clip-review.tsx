@@ -55,7 +55,7 @@ export function ClipReview({ unit: { id, items }, clips, onChange }: ClipReviewP
     <>
       <Section title={t`Check the clips`}>
         <p className="secondary">{t`Hear each one, and drop any that is wrong. Nothing has changed yet.`}</p>
-        <ul className="rows clips">
+        <ul className="rows clips" data-unsaved>
           {clips.map((clip, index) => {
             const { file, itemId } = clip;
             const { name } = file;

@@ -1,8 +1,8 @@
 import { MAX_ALTERNATIVES, MAX_ITEM_LENGTH, type ManagedItem } from "@english-homework/core";
 import { t } from "@lingui/core/macro";
 import { call } from "../../services/api";
-import { FormDialog } from "../../ui/dialog";
 import { CheckField, TextField } from "../../ui/fields";
+import { FormDialog } from "../../ui/form-dialog";
 import { columnName } from "../imports/column-names";
 import { PROBLEMS } from "../imports/problem-wording";
 

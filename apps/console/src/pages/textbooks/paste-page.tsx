@@ -28,7 +28,7 @@ export function PastePage() {
 
   return (
     <Page title={t`Add a unit`} back="/textbooks">
-      <div className="stack">
+      <div className="stack" data-unsaved={Object.values(typed).some(Boolean)}>
         <div className="choices">
           <Labelled label={t`Textbook`} hint={t`An existing one, or a new title.`}>
             {(connection) => (

@@ -2,7 +2,7 @@ import type { ManagedUnit } from "@english-homework/core";
 import { t } from "@lingui/core/macro";
 import { useLocation } from "wouter";
 import { call } from "../../services/api";
-import { FormDialog } from "../../ui/dialog";
+import { FormDialog } from "../../ui/form-dialog";
 
 export function RemoveUnitDialog({ unit, onClose }: { unit: ManagedUnit; onClose(): void }) {
   const [, navigate] = useLocation();
