@@ -99,3 +99,35 @@ test("an import's progress stays on show through Escape", async ({ desk }) => {
   await escapeTwice(desk);
   await expect(dialog(desk)).toHaveAccessibleName("Importing");
 });
+
+test("a long form keeps its buttons, its focused field and its failure in view", async ({
+  desk,
+}) => {
+  const whole = { ratio: 1 };
+  await press(desk, "Add a person");
+  const add = dialog(desk).getByRole("button", { name: "Add" });
+  await expect(add).toBeInViewport(whole);
+  await field(desk, "Name").fill("Sora");
+  await field(desk, "ID").fill("sora");
+  for (const label of ["Role", "Class"]) {
+    await desk.keyboard.press("Tab");
+    await expect(dialog(desk).getByLabel(label)).toBeFocused();
+  }
+  const edgeOf = (selector: string, edge: "top" | "bottom") =>
+    desk.locator(selector).evaluate((element, side) => element.getBoundingClientRect()[side], edge);
+  expect(await edgeOf(":focus", "bottom")).toBeLessThan(await edgeOf(".form-footer", "top"));
+
+  await desk.route("**/api/people", (route) => route.abort());
+  await add.click();
+  await expect(dialog(desk).getByRole("alert")).toBeInViewport(whole);
+  await expect(add).toBeInViewport(whole);
+});
+
+test("a list has the focus before its choices arrive", async ({ desk, school }) => {
+  await openLink(desk, school.student.displayName);
+  const release = await hold(desk, "**/api/classes");
+  await press(desk, "Add to a class");
+  await expect(field(desk, "Class")).toBeFocused();
+  release();
+  await expect(field(desk, "Class")).toHaveAccessibleDescription(/no class to choose/);
+});

@@ -37,6 +37,7 @@ test("a roster's encoding and columns are mended, and a move waits for its tick"
   const text = "Code,Kid,Group\n0042,\xb1\xe8\xb9\xce\xbe\xc6,Maple\njun,Jun,Maple";
   await choose(page, "Choose a roster", { "roster.csv": Buffer.from(text, "latin1") });
   await expect(page.getByText("The text isn't in this encoding")).toBeVisible();
+  await expect(page.getByRole("heading", { name: "Import a roster" })).toBeFocused();
   await press(page, "Read it as Korean Excel's CSV");
   await expect(field(page, "Encoding")).toHaveValue("euc-kr");
   await expect(page.getByRole("cell", { name: "김민아" })).toBeVisible();
@@ -53,6 +54,7 @@ test("a roster's encoding and columns are mended, and a move waits for its tick"
   const signedIn = await server.call(null, "POST", "/auth/login", { loginId: "0042", password });
   expect(signedIn.status).toBe(200);
   await confirm(page, "Close");
+  await expect(page.getByRole("heading", { name: "Imports" })).toBeFocused();
 
   await choose(page, "Choose a roster", {
     "next.csv": "아이디,학생,반\n0042,김민아,Pine\njun,Jun,Pine",

@@ -33,7 +33,10 @@
   border-radius: 12px;
 }
 .banner .grow {
-  flex-basis: 10rem;
+  flex-basis: 11rem;
+}
+.banner > :is(.button, .row) {
+  margin-left: auto;
 }
 
 .empty {
@@ -116,32 +119,6 @@ a.row-text:hover strong {
   content: "";
   position: absolute;
   inset: 0;
-}
-
-.slip dl {
-  display: grid;
-  grid-template-columns: auto 1fr;
-  align-items: baseline;
-  gap: 4px 16px;
-  margin-top: 8px;
-}
-.slip dt {
-  color: var(--secondary);
-  font-size: 0.875rem;
-}
-.slip dd {
-  font:
-    600 1.125rem ui-monospace,
-    Consolas,
-    monospace;
-  user-select: all;
-}
-
-/* Keeps its height while a search narrows it, and has room for the focus ring. */
-.picker {
-  height: 34vh;
-  margin-inline: -4px;
-  padding-inline: 4px;
 }
 
 /* Stays within reach while a long class is ticked. */

@@ -56,17 +56,16 @@
   cursor: default;
 }
 
+.form-footer {
+  margin-top: 4px;
+}
 .form-buttons {
   display: flex;
   flex-wrap: wrap;
   gap: 8px;
-  margin-top: 4px;
 }
 .form-buttons > .button {
   min-width: 5.5rem;
-}
-dialog .form-buttons {
-  justify-content: end;
 }
 
 .field {

@@ -4,4 +4,5 @@
 @import "./layout.css";
 @import "./controls.css";
 @import "./content.css";
+@import "./dialogs.css";
 @import "./imports.css";

@@ -27,10 +27,6 @@ h2.grow {
   grid-template-columns: repeat(auto-fill, minmax(min(100%, 16rem), 1fr));
   gap: 12px;
 }
-.scrolling {
-  max-height: 40vh;
-  overflow-y: auto;
-}
 
 main {
   display: flex;
@@ -157,21 +153,6 @@ main.entry {
     padding-inline: 12px;
     font-size: 1rem;
   }
-}
-
-dialog {
-  width: min(30rem, 100vw - 24px);
-  max-width: none;
-  max-height: calc(100dvh - 24px);
-  margin: auto;
-  padding: 20px;
-  border: 1px solid var(--outline);
-  border-radius: 16px;
-  background: var(--background);
-  color: inherit;
-}
-dialog::backdrop {
-  background: var(--scrim);
 }
 
 .toasts {

@@ -25,6 +25,8 @@ export function Dialog({ title, children }: { title: string; children: ReactNode
   useLayoutEffect(() => {
     const dialog = element.current;
     dialog?.showModal();
+    // It would start at whatever took the focus, past its title.
+    dialog?.scrollTo(0, 0);
     // Closing it, unlike removing it, gives the focus back to what opened it.
     return () => dialog?.close();
   }, []);

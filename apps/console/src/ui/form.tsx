@@ -13,8 +13,8 @@ import { describeFailure } from "../services/failure-wording";
 import { showToast } from "../services/toasts";
 import { Button } from "./button";
 import { CancelButton } from "./dialog";
+import { FormFooter } from "./form-footer";
 import { useLeaveQuestion } from "./leave-question";
-import { Banner } from "./status";
 
 export interface FormProps<Values extends FieldValues> {
   initial: Values;
@@ -60,8 +60,7 @@ export function Form<Values extends FieldValues>(props: FormProps<Values>) {
         onSubmit={form.handleSubmit(send)}
       >
         {props.children}
-        {errors.root && <Banner tone="danger">{errors.root.message}</Banner>}
-        <div className="form-buttons">
+        <FormFooter failure={errors.root?.message}>
           {onCancel && (
             <CancelButton
               // The change would still be made, and a new password never shown.
@@ -76,7 +75,7 @@ export function Form<Values extends FieldValues>(props: FormProps<Values>) {
           >
             {props.submitLabel}
           </Button>
-        </div>
+        </FormFooter>
       </form>
       {question}
     </FormProvider>

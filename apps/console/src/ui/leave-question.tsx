@@ -2,6 +2,7 @@ import { t } from "@lingui/core/macro";
 import { flushSync } from "react-dom";
 import { Button } from "./button";
 import { CancelButton, Dialog, useDialog } from "./dialog";
+import { FormFooter } from "./form-footer";
 
 /** Asks before changes are lost: render `question`, and call `ask` with the way to leave. */
 export function useLeaveQuestion() {
@@ -10,7 +11,7 @@ export function useLeaveQuestion() {
     open((close) => (
       <Dialog title={t`Leave without saving?`}>
         <p>{t`Your changes will be lost.`}</p>
-        <div className="form-buttons">
+        <FormFooter>
           <CancelButton onClick={close}>{t`Keep editing`}</CancelButton>
           <Button
             variant="danger"
@@ -20,7 +21,7 @@ export function useLeaveQuestion() {
               leave();
             }}
           >{t`Leave`}</Button>
-        </div>
+        </FormFooter>
       </Dialog>
     ));
   return [question, ask] as const;

@@ -1,5 +1,5 @@
 import { t } from "@lingui/core/macro";
-import { useEffect, useId, useRef, type ReactNode } from "react";
+import { useEffect, useId, useLayoutEffect, useRef, type ReactNode } from "react";
 import { Link } from "wouter";
 import { Icon, type IconName } from "./icon";
 
@@ -17,7 +17,7 @@ export function Page({ title, subtitle, back, actions, children }: PageProps) {
   useEffect(() => {
     document.title = `${title} · ${t`English Homework`}`;
   });
-  useEffect(() => {
+  useLayoutEffect(() => {
     // Tells screen readers of the new page, unless one of its fields has taken the focus.
     if (!document.activeElement?.closest("main")) heading.current?.focus();
   }, []);

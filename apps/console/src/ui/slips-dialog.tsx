@@ -6,6 +6,7 @@ import { discardSlips, printSlips } from "../services/print-slips";
 import { AddressDialog } from "./address-form";
 import { Button } from "./button";
 import { Dialog } from "./dialog";
+import { FormFooter } from "./form-footer";
 import { Banner } from "./status";
 
 interface SlipsDialogProps {
@@ -25,14 +26,14 @@ export function SlipsDialog({ slips, onClose, otherButtons }: SlipsDialogProps) 
     <Dialog title={plural(count, { one: "New password", other: "# new passwords" })}>
       <p className="secondary">{t`Passwords are shown only this once. Print them before you close this.`}</p>
       <div
-        className="stack scrolling"
+        className="scrolling"
         role="group"
         data-unsaved
         aria-label={t`Sign-in slips`}
         tabIndex={0}
       >
         {slips.map(({ name, loginId, password }) => (
-          <div key={loginId} className="card slip">
+          <div key={loginId} className="slip">
             <h3>{name}</h3>
             <dl>
               <dt>{t`ID`}</dt>
@@ -48,13 +49,13 @@ export function SlipsDialog({ slips, onClose, otherButtons }: SlipsDialogProps) 
           {t`Slips show no address or QR code until you set the public address.`}
         </Banner>
       )}
-      <div className="form-buttons">
+      <FormFooter>
         <Button variant="plain" onClick={onClose}>{t`Close`}</Button>
         {otherButtons}
         <Button variant="primary" icon="print-outline" onClick={() => printSlips(academy, slips)}>
           {t`Print`}
         </Button>
-      </div>
+      </FormFooter>
     </Dialog>
   );
 }

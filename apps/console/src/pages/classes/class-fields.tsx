@@ -3,8 +3,8 @@ import { plural, t } from "@lingui/core/macro";
 import { useWatch } from "react-hook-form";
 import { useRead } from "../../hooks/use-server";
 import { dotted, formatList } from "../../services/wording";
-import { CheckField, SelectField } from "../../ui/fields";
-import { Loaded } from "../../ui/loaded";
+import { CheckField, SelectField, type Choice } from "../../ui/fields";
+import { LoadFailure, type Query } from "../../ui/loaded";
 
 interface ChoiceProps {
   label: string;
@@ -13,10 +13,27 @@ interface ChoiceProps {
   except?: string[];
 }
 
-const noChoice = (optional: boolean | undefined) => ({
-  value: "",
-  label: optional ? t`None yet` : t`Choose…`,
-});
+interface FetchedSelectProps extends Omit<ChoiceProps, "except"> {
+  name: string;
+  query: Query<unknown>;
+  choices: Choice[] | undefined;
+  whenNone: string;
+}
+
+/** Shows before its choices arrive, so that it takes the focus and its dialog doesn't jump. */
+function FetchedSelect({ query, choices, whenNone, ...field }: FetchedSelectProps) {
+  const noChoice = { value: "", label: field.optional ? t`None yet` : t`Choose…` };
+  return (
+    <>
+      <SelectField
+        {...field}
+        hint={choices?.length === 0 ? whenNone : undefined}
+        choices={choices ? [noChoice, ...choices] : [{ value: "", label: t`Loading` }]}
+      />
+      <LoadFailure query={query} />
+    </>
+  );
+}
 
 export function SkipTodayField() {
   return <CheckField name="skipToday" label={t`Leave out the homework that is due today`} />;
@@ -26,30 +43,18 @@ export function SkipTodayField() {
 export function JoinFields({ label, optional, except = [] }: ChoiceProps) {
   const query = useRead("GET /admin/api/classes");
   const classId: string = useWatch({ name: "classId" });
+  const choices = query.data
+    ?.filter(({ id, archived }) => !archived && !except.includes(id))
+    .map(({ id, name }) => ({ value: id, label: name }));
   return (
-    <Loaded query={query}>
-      {(classes) => {
-        const others = classes.filter(({ id, archived }) => !archived && !except.includes(id));
-        return (
-          <>
-            <SelectField
-              name="classId"
-              {...{ label, optional }}
-              hint={
-                others.length === 0
-                  ? t`There is no class to choose. Add one in Classes.`
-                  : undefined
-              }
-              choices={[
-                noChoice(optional),
-                ...others.map(({ id, name }) => ({ value: id, label: name })),
-              ]}
-            />
-            {classId && <SkipTodayField />}
-          </>
-        );
-      }}
-    </Loaded>
+    <>
+      <FetchedSelect
+        name="classId"
+        {...{ label, optional, query, choices }}
+        whenNone={t`There is no class to choose. Add one in Classes.`}
+      />
+      {classId && <SkipTodayField />}
+    </>
   );
 }
 
@@ -58,29 +63,15 @@ export function TeacherField({ label, optional, except = [] }: ChoiceProps) {
   const query = useRead("GET /admin/api/people", {
     query: { role: "teacher", status: "active", limit: MAX_PAGE_SIZE },
   });
+  const choices = query.data?.people
+    .filter(({ id }) => !except.includes(id))
+    .map((teacher) => ({ value: teacher.id, label: dotted(fullName(teacher), teacher.loginId) }));
   return (
-    <Loaded query={query}>
-      {({ people }) => {
-        const choices = people
-          .filter(({ id }) => !except.includes(id))
-          .map((teacher) => ({
-            value: teacher.id,
-            label: dotted(fullName(teacher), teacher.loginId),
-          }));
-        return (
-          <SelectField
-            name="teacherId"
-            {...{ label, optional }}
-            hint={
-              choices.length === 0
-                ? t`There is no teacher to choose. Add one in People.`
-                : undefined
-            }
-            choices={[noChoice(optional), ...choices]}
-          />
-        );
-      }}
-    </Loaded>
+    <FetchedSelect
+      name="teacherId"
+      {...{ label, optional, query, choices }}
+      whenNone={t`There is no teacher to choose. Add one in People.`}
+    />
   );
 }
 

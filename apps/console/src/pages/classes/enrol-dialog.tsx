@@ -6,6 +6,7 @@ import { call } from "../../services/api";
 import { dotted } from "../../services/wording";
 import { FormDialog } from "../../ui/form-dialog";
 import { Loaded, ShowMore } from "../../ui/loaded";
+import { Empty } from "../../ui/page";
 import { classNamesOf, SearchBox } from "../people/person-parts";
 import { usePeople } from "../people/use-people";
 import { SkipTodayField } from "./class-fields";
@@ -51,7 +52,7 @@ function StudentPicker({ classId }: { classId: string }) {
               ({ classes }) => !classes.some(({ id }) => id === classId),
             );
             if (outside.length === 0 && !query.hasNextPage) {
-              return <p className="secondary">{t`No other student matches.`}</p>;
+              return <Empty icon="search-outline">{t`No other student matches.`}</Empty>;
             }
             return outside.map((student) => (
               <label key={student.id} className="check">

@@ -56,8 +56,8 @@ function MoveDialog({ from, students, onClose }: Leavers & { onClose(): void }) 
       submitLabel={t`Move`}
       onClose={onClose}
     >
-      <p className="secondary">{formatList(students.map(fullName))}</p>
       <JoinFields label={t`Move to`} except={[from.id]} />
+      <p className="note">{formatList(students.map(fullName))}</p>
     </FormDialog>
   );
 }
@@ -81,8 +81,8 @@ function RemoveDialog({ from, students, onClose }: Leavers & { onClose(): void }
       destructive
       onClose={onClose}
     >
-      <p className="secondary">{formatList(students.map(fullName))}</p>
       <p>{t`They get no more of this class's homework. Their accounts and past work stay.`}</p>
+      <p className="note">{formatList(students.map(fullName))}</p>
     </FormDialog>
   );
 }

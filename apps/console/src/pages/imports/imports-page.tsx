@@ -53,6 +53,7 @@ export function ImportsPage() {
     const { kind, preset } = chosen;
     return (
       <Page
+        key={kind}
         title={kind === "roster" ? t`Import a roster` : t`Import a textbook`}
         subtitle={preset.file.name}
         actions={
@@ -82,33 +83,36 @@ export function ImportsPage() {
   );
   const primary = { variant: "primary", icon: "document-outline" } as const;
   return (
-    <Page
-      title={t`Imports`}
-      subtitle={t`Excel or CSV files. You see every change before it is made.`}
-    >
-      {done && (
-        <Banner tone="done" icon="checkmark-circle" action={slips}>
-          {t`Imported.`} {summaryOf(done.kind, done.report)}
-        </Banner>
-      )}
-      {held.length > 0 && (
-        <Section title={t`Held back, and not done`}>
-          <RemarkList remarks={held} />
-        </Section>
-      )}
-      <div className="choices">
-        <div className="card stack">
-          <h2>{t`Roster`}</h2>
-          <p className="secondary grow">{t`A row for each person, with their ID, name, role and class. New classes and passwords are made for you.`}</p>
-          {chooser("roster", t`Choose a roster`, primary)}
+    <>
+      <Page
+        title={t`Imports`}
+        subtitle={t`Excel or CSV files. You see every change before it is made.`}
+      >
+        {done && (
+          <Banner tone="done" icon="checkmark-circle" action={slips}>
+            {t`Imported.`} {summaryOf(done.kind, done.report)}
+          </Banner>
+        )}
+        {held.length > 0 && (
+          <Section title={t`Held back, and not done`}>
+            <RemarkList remarks={held} />
+          </Section>
+        )}
+        <div className="choices">
+          <div className="card stack">
+            <h2>{t`Roster`}</h2>
+            <p className="secondary grow">{t`A row for each person, with their ID, name, role and class. New classes and passwords are made for you.`}</p>
+            {chooser("roster", t`Choose a roster`, primary)}
+          </div>
+          <div className="card stack">
+            <h2>{t`Textbook`}</h2>
+            <p className="secondary grow">{t`A row for each word or sentence, with its translation. A word book may add an example, and have a sheet for each unit.`}</p>
+            {chooser("textbook", t`Choose a textbook`, primary)}
+          </div>
         </div>
-        <div className="card stack">
-          <h2>{t`Textbook`}</h2>
-          <p className="secondary grow">{t`A row for each word or sentence, with its translation. A word book may add an example, and have a sheet for each unit.`}</p>
-          {chooser("textbook", t`Choose a textbook`, primary)}
-        </div>
-      </div>
+      </Page>
+      {/* After the page, so that closing it gives the focus to the heading. */}
       {dialog}
-    </Page>
+    </>
   );
 }

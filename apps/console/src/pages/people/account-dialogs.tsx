@@ -61,8 +61,8 @@ export function NewPasswordsDialog({ people, onClose }: { people: Person[]; onCl
       onDone={() => setDone(true)}
       onClose={slips.length > 0 ? () => setDone(true) : onClose}
     >
-      {count > 1 && <p className="secondary">{names}</p>}
       <p>{t`The old password stops working, and they are signed out everywhere. You get a new one to print.`}</p>
+      {count > 1 && <p className="note">{names}</p>}
     </FormDialog>
   );
 }

@@ -51,7 +51,7 @@ function UnitDetails({ unit }: { unit: ManagedUnit }) {
   const heading = { title: unit.title, subtitle: unit.textbook, back: "/textbooks" };
   if (clips.length > 0) {
     return (
-      <Page {...heading}>
+      <Page key="clips" {...heading}>
         <ClipReview unit={unit} clips={clips} onChange={setClips} />
       </Page>
     );
