@@ -96,6 +96,11 @@
 .field :is(input, select, textarea):focus-visible {
   outline-offset: -1px;
 }
+.field .long-text {
+  padding-block: 13px;
+  field-sizing: content;
+  resize: none;
+}
 .field ::placeholder {
   color: var(--secondary);
 }

@@ -1,6 +1,6 @@
 import { t } from "@lingui/core/macro";
-import { useId, type ComponentProps, type ReactElement } from "react";
-import { useFormContext, useFormState } from "react-hook-form";
+import { useId, type ComponentProps, type KeyboardEvent, type ReactElement } from "react";
+import { useFormContext, useFormState, type RegisterOptions } from "react-hook-form";
 
 interface Labels {
   label: string;
@@ -61,11 +61,15 @@ interface FieldProps extends Omit<Labels, "error"> {
   check?: (value: string, others: Record<string, unknown>) => true | string;
 }
 
-function useField({ name, optional, check }: Omit<FieldProps, "label">, missing: string) {
+function useField(
+  { name, optional, check }: Omit<FieldProps, "label">,
+  missing: string,
+  options?: Pick<RegisterOptions, "setValueAs">,
+) {
   const { register } = useFormContext();
   const { errors } = useFormState({ name });
   const filled = (value: string | undefined) => optional || Boolean(value?.trim()) || missing;
-  const control = register(name, { validate: { filled, ...(check && { check }) } });
+  const control = register(name, { ...options, validate: { filled, ...(check && { check }) } });
   return { control, error: errors[name]?.message?.toString() };
 }
 
@@ -87,6 +91,37 @@ export function TextField(props: FieldProps & ComponentProps<"input">) {
       )}
     </Labelled>
   );
+}
+
+/** One line of text, such as a sentence, that wraps so that all of it can be read. */
+export function LongTextField(props: FieldProps & ComponentProps<"textarea">) {
+  const { label, hint, optional, check, ...textarea } = props;
+  const { control, error } = useField(props, t`Fill this in.`, {
+    setValueAs: (text: string) => text.replace(/\s*\n\s*/g, " "),
+  });
+  return (
+    <Labelled {...{ label, hint, error }}>
+      {(connection) => (
+        <textarea
+          className="long-text"
+          autoCapitalize="none"
+          spellCheck={false}
+          aria-required={!optional}
+          onKeyDown={submitOnEnter}
+          {...connection}
+          {...textarea}
+          {...control}
+        />
+      )}
+    </Labelled>
+  );
+}
+
+function submitOnEnter(event: KeyboardEvent<HTMLTextAreaElement>): void {
+  if (event.key !== "Enter" || event.nativeEvent.isComposing) return;
+  event.preventDefault();
+  // Through the button, which ignores presses while it is busy.
+  event.currentTarget.form?.querySelector<HTMLElement>("[type=submit]")?.click();
 }
 
 export function SelectField({ choices, ...props }: FieldProps & { choices: Choice[] }) {

@@ -1,7 +1,7 @@
 import { MAX_ALTERNATIVES, MAX_ITEM_LENGTH, type ManagedItem } from "@english-homework/core";
 import { t } from "@lingui/core/macro";
 import { call } from "../../services/api";
-import { CheckField, TextField } from "../../ui/fields";
+import { CheckField, LongTextField } from "../../ui/fields";
 import { FormDialog } from "../../ui/form-dialog";
 import { columnName } from "../imports/column-names";
 import { PROBLEMS } from "../imports/problem-wording";
@@ -52,20 +52,20 @@ export function ItemDialog({ item, onClose }: { item: ManagedItem; onClose(): vo
         bad_say_as: "sayAs",
       }}
     >
-      <TextField
+      <LongTextField
         {...field("english")}
         lang="en"
         hint={kind === "sentence" ? t`Brackets mark a blank: I [like] tea.` : undefined}
       />
-      <TextField {...field("translation")} />
-      <TextField
+      <LongTextField {...field("translation")} />
+      <LongTextField
         {...field("alternatives")}
         maxLength={undefined}
         optional
         check={checkAlternatives}
         hint={t`Other right answers, with | between them.`}
       />
-      <TextField
+      <LongTextField
         {...field("sayAs")}
         optional
         hint={t`The whole text as the voice should say it: respelt, or with phonetics as in /riːd/.`}
