@@ -30,6 +30,23 @@ const test = base.extend<{ link: URL }>({
   },
 });
 
+test("the set-up page's errors don't outlast their cause or their language", async ({
+  openApp,
+}) => {
+  const desk = await openApp(undefined, { path: "/admin/setup" });
+  await field(desk, "Password").fill("a long secre");
+  await field(desk, "Type it again").fill("a long secret");
+  await press(desk, "Create the academy");
+  await expect(desk.getByText("The two passwords differ.")).toBeVisible();
+  await field(desk, "Password").fill("a long secret");
+  await expect(desk.getByText("The two passwords differ.")).toBeHidden();
+
+  await expect(desk.getByText("Fill this in.")).toHaveCount(3);
+  await field(desk, "Language").selectOption("ko");
+  await expect(field(desk, "비밀번호")).toHaveValue("a long secret");
+  await expect(desk.getByText("Fill this in.")).toHaveCount(0);
+});
+
 test("from an empty server's link to a child's first finished homework", async ({
   link,
   openApp,

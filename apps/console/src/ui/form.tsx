@@ -1,5 +1,6 @@
+import { i18n } from "@lingui/core";
 import { t } from "@lingui/core/macro";
-import type { ReactNode } from "react";
+import { useEffect, type ReactNode } from "react";
 import {
   FormProvider,
   useForm,
@@ -38,6 +39,12 @@ export function Form<Values extends FieldValues>(props: FormProps<Values>) {
   const [question, ask] = useLeaveQuestion();
   // What is typed only to confirm isn't worth a question.
   const isUnsaved = isDirty && !props.destructive;
+
+  const { locale } = i18n;
+  useEffect(() => {
+    // Errors are kept as text, which would stay in the language just left.
+    form.clearErrors();
+  }, [form, locale]);
 
   async function send(values: Values) {
     try {
