@@ -38,6 +38,8 @@ test("a roster's encoding and columns are mended, and a move waits for its tick"
   await choose(page, "Choose a roster", { "roster.csv": Buffer.from(text, "latin1") });
   await expect(page.getByText("The text isn't in this encoding")).toBeVisible();
   await expect(page.getByRole("heading", { name: "Import a roster" })).toBeFocused();
+  await expect(page.getByRole("main").getByRole("status")).toHaveText("1 problem");
+  await expect(page.getByRole("button", { name: "Import", exact: true })).toBeDisabled();
   await press(page, "Read it as Korean Excel's CSV");
   await expect(field(page, "Encoding")).toHaveValue("euc-kr");
   await expect(page.getByRole("cell", { name: "김민아" })).toBeVisible();

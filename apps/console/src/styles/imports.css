@@ -70,6 +70,11 @@
   flex-basis: 12rem;
 }
 
+.held .row-text {
+  gap: 6px;
+  padding-block: 4px;
+}
+
 /* Stays within reach under a long list. */
 .apply-bar {
   position: sticky;
@@ -79,6 +84,11 @@
   padding-block: 12px;
   border-top: 1px solid var(--border);
   background: var(--background);
+}
+@media (max-width: 30rem) {
+  .apply-bar {
+    font-size: 0.875rem;
+  }
 }
 html:has(.apply-bar) {
   scroll-padding-bottom: 6rem;

@@ -20,23 +20,28 @@ interface ImportFlowProps {
   onDone(report: ImportReport): void;
 }
 
+/** Keeps each figure on the line of what it counts. */
+const tieFigures = (text: string) => text.replace(/ (?=\d)/g, "\u00a0");
+
 export function summaryOf(kind: ImportKind, { counts, changes }: ImportReport): string {
   const countOf = (wanted: ChangeCode) =>
     changes.filter(({ code, held }) => code === wanted && !held).length;
   const [moving, leaving, disabled] = [countOf("moves"), countOf("leaves"), countOf("disabled")];
   const { newAccounts = 0, newClasses = 0, newEnrolments = 0 } = counts;
   const { newUnits = 0, words = 0, sentences = 0, retired = 0 } = counts;
-  return kind === "roster"
-    ? dotted(
-        t`New accounts: ${newAccounts}, classes: ${newClasses}, enrolments: ${newEnrolments}`,
-        moving > 0 && t`Moves: ${moving}`,
-        leaving > 0 && t`Leavers: ${leaving}`,
-        disabled > 0 && t`Disabled: ${disabled}`,
-      )
-    : dotted(
-        t`New units: ${newUnits}, words: ${words}, sentences: ${sentences}`,
-        retired > 0 && t`Removed: ${retired}`,
-      );
+  const summary =
+    kind === "roster"
+      ? dotted(
+          t`New accounts: ${newAccounts}, classes: ${newClasses}, enrolments: ${newEnrolments}`,
+          moving > 0 && t`Moves: ${moving}`,
+          leaving > 0 && t`Leavers: ${leaving}`,
+          disabled > 0 && t`Disabled: ${disabled}`,
+        )
+      : dotted(
+          t`New units: ${newUnits}, words: ${words}, sentences: ${sentences}`,
+          retired > 0 && t`Removed: ${retired}`,
+        );
+  return tieFigures(summary);
 }
 
 /** From a file to its import: how it is read, what it would change, and the button that does it. */
@@ -71,6 +76,7 @@ export function ImportFlow({ kind, preset, onDone }: ImportFlowProps) {
         const asking = report?.changes.filter(({ key }) => key !== undefined) ?? [];
         const changes = report?.changes.filter(({ key }) => key === undefined) ?? [];
         const count = problems.length;
+        const problemCount = plural(count, { one: "# problem", other: "# problems" });
         const held = asking.filter((change) => change.held).length;
         return (
           <>
@@ -81,7 +87,7 @@ export function ImportFlow({ kind, preset, onDone }: ImportFlowProps) {
               />
             </Section>
             {count > 0 && (
-              <Section title={plural(count, { one: "# problem", other: "# problems" })}>
+              <Section title={problemCount}>
                 <Banner
                   tone="danger"
                   action={isUndecoded(problems) && readAsKorean}
@@ -109,19 +115,24 @@ export function ImportFlow({ kind, preset, onDone }: ImportFlowProps) {
                 <RemarkList remarks={changes} />
               </Section>
             )}
-            {report && (
-              <div className="apply-bar">
-                {apply.error && <Banner tone="danger">{describeFailure(apply.error)}</Banner>}
-                <div className="row">
-                  <p className="grow" role="status">
-                    {dotted(summaryOf(kind, report), held > 0 && t`Held back: ${held}`)}
-                  </p>
-                  <Button variant="primary" busy={!isCurrent} onClick={() => apply.start()}>
-                    {t`Import`}
-                  </Button>
-                </div>
+            <div className="apply-bar">
+              {apply.error && <Banner tone="danger">{describeFailure(apply.error)}</Banner>}
+              <div className="row">
+                <p className={report ? "grow" : "note error grow"} role="status">
+                  {report
+                    ? dotted(summaryOf(kind, report), held > 0 && tieFigures(t`Held back: ${held}`))
+                    : problemCount}
+                </p>
+                <Button
+                  variant="primary"
+                  disabled={!report}
+                  busy={!isCurrent}
+                  onClick={() => apply.start()}
+                >
+                  {t`Import`}
+                </Button>
               </div>
-            )}
+            </div>
             {apply.dialog}
           </>
         );

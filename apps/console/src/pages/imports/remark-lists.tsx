@@ -53,7 +53,7 @@ export function HeldChanges({ changes, confirmed, onChange }: HeldChangesProps) 
           <strong>{t`Tick all`}</strong>
         </label>
       )}
-      <ul className="rows">
+      <ul className="rows held">
         {[...people].map(([key, ofPerson]) => (
           <li key={key}>
             <label className="check grow">
