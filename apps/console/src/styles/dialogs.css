@@ -14,6 +14,9 @@ dialog {
   /* A focused field and its note stay clear of the footer. */
   scroll-padding-bottom: 9rem;
 }
+dialog dialog {
+  width: min(22rem, 100vw - 56px);
+}
 dialog > .stack {
   padding: var(--inset);
 }
@@ -21,20 +24,21 @@ dialog::backdrop {
   background: var(--scrim);
 }
 
-/* Stays within reach while a long dialog scrolls. */
 dialog .form-footer {
-  position: sticky;
-  bottom: 0;
   margin: 4px calc(-1 * var(--inset)) calc(-1 * var(--inset));
   padding: 12px var(--inset);
   border-top: 1px solid var(--border);
   background: var(--background);
 }
+/* Stays within reach while a long dialog scrolls, where that leaves room for the fields. */
+@media (min-height: 22rem) {
+  dialog .form-footer {
+    position: sticky;
+    bottom: 0;
+  }
+}
 dialog .form-buttons {
   justify-content: end;
-}
-dialog .form-buttons > .plain {
-  min-width: 48px;
 }
 dialog .banner p {
   font-size: 0.875rem;
@@ -88,5 +92,8 @@ dialog .banner p {
   dialog {
     --inset: 16px;
     width: calc(100vw - 16px);
+  }
+  dialog .form-buttons > .button {
+    min-width: 4rem;
   }
 }

@@ -164,5 +164,6 @@ main.entry {
 }
 .toasts .banner {
   flex-wrap: nowrap;
+  max-width: 40rem;
   box-shadow: 0 4px 16px #0003;
 }

@@ -28,7 +28,7 @@ function FetchedSelect({ query, choices, whenNone, ...field }: FetchedSelectProp
       <SelectField
         {...field}
         hint={choices?.length === 0 ? whenNone : undefined}
-        choices={choices ? [noChoice, ...choices] : [{ value: "", label: t`Loading` }]}
+        choices={[noChoice, ...(choices ?? [])]}
       />
       <LoadFailure query={query} />
     </>
