@@ -52,6 +52,7 @@ test("a link or closing the tab asks about what is unsaved, and only that", asyn
     await press(desk, "Save");
     await expect(desk.getByRole("banner")).toContainText(name);
   }
+  await field(desk, "Current password").fill("from a password manager");
   await goTo(desk, "Textbooks");
   await openLink(desk, "Add a unit");
   await field(desk, "Rows from a spreadsheet").fill("rain\t비");

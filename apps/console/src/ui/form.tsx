@@ -37,8 +37,8 @@ export function Form<Values extends FieldValues>(props: FormProps<Values>) {
   const { errors, isSubmitting, isDirty } = form.formState;
   const { onCancel } = props;
   const [question, ask] = useLeaveQuestion();
-  // What is typed only to confirm isn't worth a question.
-  const isUnsaved = isDirty && !props.destructive;
+  // No question for a name typed to confirm, or a password, which the browser may have filled in.
+  const isUnsaved = isDirty && !props.destructive && !props.clears;
 
   const { locale } = i18n;
   useEffect(() => {
