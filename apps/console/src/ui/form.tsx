@@ -1,4 +1,6 @@
-import type { ReactNode } from "react";
+import { i18n } from "@lingui/core";
+import { t } from "@lingui/core/macro";
+import { useEffect, type ReactNode } from "react";
 import {
   FormProvider,
   useForm,
@@ -11,7 +13,9 @@ import { refusalOf } from "../services/api";
 import { describeFailure } from "../services/failure-wording";
 import { showToast } from "../services/toasts";
 import { Button } from "./button";
-import { Banner } from "./status";
+import { CancelButton } from "./dialog";
+import { FormFooter } from "./form-footer";
+import { useLeaveQuestion } from "./leave-question";
 
 export interface FormProps<Values extends FieldValues> {
   initial: Values;
@@ -24,19 +28,29 @@ export interface FormProps<Values extends FieldValues> {
   /** Goes back to `initial` once submitted, as a password form should. */
   clears?: boolean;
   onDone?: () => void;
-  otherButtons?: ReactNode;
+  onCancel?: () => void;
   children?: ReactNode;
 }
 
 export function Form<Values extends FieldValues>(props: FormProps<Values>) {
   const form = useForm<Values>({ defaultValues: props.initial as DefaultValues<Values> });
   const { errors, isSubmitting, isDirty } = form.formState;
+  const { onCancel } = props;
+  const [question, ask] = useLeaveQuestion();
+  // No question for a name typed to confirm, or a password, which the browser may have filled in.
+  const isUnsaved = isDirty && !props.destructive && !props.clears;
+
+  const { locale } = i18n;
+  useEffect(() => {
+    // Errors are kept as text, which would stay in the language just left.
+    form.clearErrors();
+  }, [form, locale]);
 
   async function send(values: Values) {
     try {
       const message = await props.submit(values).finally(refreshAll);
       if (message) showToast(message);
-      if (props.clears) form.reset();
+      form.reset(props.clears ? undefined : values);
       props.onDone?.();
     } catch (error) {
       const field = props.fieldFor?.[refusalOf(error)?.code ?? ""] ?? "root";
@@ -46,11 +60,21 @@ export function Form<Values extends FieldValues>(props: FormProps<Values>) {
 
   return (
     <FormProvider {...form}>
-      <form className="stack" noValidate data-unsaved={isDirty} onSubmit={form.handleSubmit(send)}>
+      <form
+        className="stack"
+        noValidate
+        data-unsaved={isUnsaved}
+        onSubmit={form.handleSubmit(send)}
+      >
         {props.children}
-        {errors.root && <Banner tone="danger">{errors.root.message}</Banner>}
-        <div className="form-buttons">
-          {props.otherButtons}
+        <FormFooter failure={errors.root?.message}>
+          {onCancel && (
+            <CancelButton
+              // The change would still be made, and a new password never shown.
+              disabled={isSubmitting}
+              onClick={() => (isUnsaved ? ask(onCancel) : onCancel())}
+            >{t`Cancel`}</CancelButton>
+          )}
           <Button
             type="submit"
             variant={props.destructive ? "danger" : "primary"}
@@ -58,8 +82,9 @@ export function Form<Values extends FieldValues>(props: FormProps<Values>) {
           >
             {props.submitLabel}
           </Button>
-        </div>
+        </FormFooter>
       </form>
+      {question}
     </FormProvider>
   );
 }

@@ -3,7 +3,8 @@ import { plural, t } from "@lingui/core/macro";
 import { call } from "../../services/api";
 import { formatList } from "../../services/wording";
 import { Button } from "../../ui/button";
-import { FormDialog, type useDialog } from "../../ui/dialog";
+import type { useDialog } from "../../ui/dialog";
+import { FormDialog } from "../../ui/form-dialog";
 import { JoinFields } from "./class-fields";
 
 interface Leavers {
@@ -55,8 +56,8 @@ function MoveDialog({ from, students, onClose }: Leavers & { onClose(): void }) 
       submitLabel={t`Move`}
       onClose={onClose}
     >
-      <p className="secondary">{formatList(students.map(fullName))}</p>
       <JoinFields label={t`Move to`} except={[from.id]} />
+      <p className="note">{formatList(students.map(fullName))}</p>
     </FormDialog>
   );
 }
@@ -80,8 +81,8 @@ function RemoveDialog({ from, students, onClose }: Leavers & { onClose(): void }
       destructive
       onClose={onClose}
     >
-      <p className="secondary">{formatList(students.map(fullName))}</p>
       <p>{t`They get no more of this class's homework. Their accounts and past work stay.`}</p>
+      <p className="note">{formatList(students.map(fullName))}</p>
     </FormDialog>
   );
 }

@@ -5,8 +5,8 @@ import { useState } from "react";
 import { useLocation } from "wouter";
 import { call } from "../../services/api";
 import { formatList } from "../../services/wording";
-import { FormDialog } from "../../ui/dialog";
 import { TextField } from "../../ui/fields";
+import { FormDialog } from "../../ui/form-dialog";
 import { SlipsDialog } from "../../ui/slips-dialog";
 import { NameFields, slipOf } from "./person-parts";
 
@@ -61,8 +61,8 @@ export function NewPasswordsDialog({ people, onClose }: { people: Person[]; onCl
       onDone={() => setDone(true)}
       onClose={slips.length > 0 ? () => setDone(true) : onClose}
     >
-      {count > 1 && <p className="secondary">{names}</p>}
       <p>{t`The old password stops working, and they are signed out everywhere. You get a new one to print.`}</p>
+      {count > 1 && <p className="note">{names}</p>}
     </FormDialog>
   );
 }
