@@ -14,7 +14,7 @@ export type SlipWords = Record<"language" | "title" | "loginId" | "password" | "
 const STYLE = `
   @page { margin: 10mm }
   body { font: 12pt system-ui, sans-serif; margin: 0; display: grid; grid-template-columns: 1fr 1fr; color: #000; background: #fff }
-  section { border: 1px dashed #737373; padding: 6mm; break-inside: avoid; overflow-wrap: anywhere }
+  section { border: 1px dashed #737373; padding: 6mm; break-inside: avoid; word-break: keep-all; overflow-wrap: anywhere }
   h2 { font-size: 15pt; margin: 0 }
   p { margin: 1mm 0 4mm; color: #525252 }
   .code { float: right; width: 24mm; height: 24mm; margin: -3mm -3mm 1mm 2mm }
