@@ -2,10 +2,12 @@ import type { Particulars, ProblemCode } from "@english-homework/core";
 import { oneLine } from "./cell-text";
 import type { Fault, Synonyms } from "./grid";
 
-const QUOTED_LENGTH = 40;
-
-/** As much of a cell as a message shows. */
-export const quoted = (text: string) => oneLine(text).slice(0, QUOTED_LENGTH);
+/** As much of a cell as a message shows: 40 characters, and a mark if there are more. */
+export function quoted(text: string): string {
+  const line = oneLine(text);
+  const start = /^.{40}(?=.)/u.exec(line);
+  return start ? `${start[0]}…` : line;
+}
 
 /** One row's cells by column. Reading them gathers what is wrong, and goes on. */
 export class Cells<Column extends string = string> {

@@ -128,6 +128,8 @@ describe("what can't be read is refused with file, line and cause", () => {
     [`${HEADER}\n1,???,student,A`, {}, /line 2: name is only question marks/],
     [`${HEADER}\n2.02701E+11,A,student,A`, {}, /line 2: loginId .* Excel has rounded/],
     [`${HEADER}\n1,${"a".repeat(201)},student,A`, {}, /name is longer than 200/],
+    [`${HEADER}\n1,Mina,${"a".repeat(40)},A`, {}, /"a{40}"/],
+    [`${HEADER}\n1,Mina,a${"😀".repeat(40)},A`, {}, /"a😀{39}…"/u],
     [CLEAN, xlsx, /can't be read as an \.xlsx workbook/],
     [CLEAN, { name: "roster.xls" }, /Save it as \.xlsx/],
     [sheet([{ number: 42, shown: "padded" }, "A", "student", "B"]), xlsx, /line 2: loginId .*0042/],
