@@ -1,10 +1,12 @@
 import { compareText } from "@english-homework/core";
 import { afterAll, beforeEach, describe, expect, test } from "vitest";
+import { addHistory } from "../../test/support/admin/history";
 import { correctedClass } from "../../test/support/corrected-class";
-import { overlap } from "../../test/support/overlap";
+import { holding, overlap } from "../../test/support/overlap";
 import { startTestServer } from "../../test/support/test-server";
 import { reschedule, setClosed } from "../assignments/change-assignment";
 import { addCorrection, removeAccepted, removeCorrection } from "../corrections/corrections";
+import { reviewRecording } from "../recordings/review-recording";
 import { commandLineAdmin } from "./admin-log";
 import { eraseAccounts } from "./erase";
 import { deleteAnswersOf } from "./upkeep/delete-answers";
@@ -17,13 +19,8 @@ const { db } = context;
 const VALID = "Green tea pleases me.";
 const BOTH_DONE = ["done", "done"];
 
-const matching = (trx, table, values) =>
-  trx
-    .selectFrom(table)
-    .selectAll()
-    .where((row) => row.and(values));
-const holding = (table, values) => (trx) => matching(trx, table, values).forNoKeyUpdate().execute();
-const rowsOf = (table, { id }) => matching(db, table, { studentId: id }).execute();
+const rowsOf = (table, { id }) =>
+  db.selectFrom(table).selectAll().where("studentId", "=", id).execute();
 
 describe.runIf(process.env.TEST_DATABASE_URL)("an erasure takes turns with", () => {
   let group, teacher, student, assignments, first, second, atSecond;
@@ -112,6 +109,13 @@ describe.runIf(process.env.TEST_DATABASE_URL)("an erasure takes turns with", () 
   test("a change by a teacher who is erased too", async () => {
     const close = () => setClosed(context, teacher, second.id, true);
     expect(await overlap(db, atSecond, close, erase(student, teacher))).toEqual(BOTH_DONE);
+  });
+
+  test("a review by a teacher who is erased too", async () => {
+    const { id } = await addHistory(server, group, student, VALID);
+    const review = () => reviewRecording(context, teacher, id, { status: "reviewed" });
+    const atProgress = holding("progress", { studentId: student.id });
+    expect(await overlap(db, atProgress, erase(teacher, student), review)).toEqual(BOTH_DONE);
   });
 
   test("new homework, which the erased student is not given", async () => {

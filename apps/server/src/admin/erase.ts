@@ -32,9 +32,14 @@ export async function eraseAccounts(context: Context, admin: Admin, personIds: s
     // An import that is still being stored, or was abandoned then, may name them.
     await trx.deleteFrom("importSteps").execute();
     await trx.deleteFrom("imports").execute();
+    const accounts = await lockForErasure(trx, admin, personIds);
+    for (const { id } of accounts) {
+      refuseOwnAccount(admin, id);
+      await deleteRowsOf(trx, id);
+    }
+    // Stubs come last: a new login ID holds back every write that refers to the account.
     const stubIds = [];
-    for (const { id: personId, loginId } of await lockForErasure(trx, admin, personIds)) {
-      refuseOwnAccount(admin, personId);
+    for (const { id: personId, loginId } of accounts) {
       const loginHash = erasedLoginHashOf(context, loginKeyOf(loginId));
       stubIds.push(await reduceToStub(trx, personId, loginHash, context.now()));
       await log("person_erased", { personId });
@@ -45,7 +50,7 @@ export async function eraseAccounts(context: Context, admin: Admin, personIds: s
   return stubs;
 }
 
-async function reduceToStub(trx: Database, id: string, loginHash: string, now: Date) {
+async function deleteRowsOf(trx: Database, id: string) {
   await recordPersonChange(trx, id);
   for (const table of STUDENT_TABLES) {
     await trx.deleteFrom(table).where("studentId", "=", id).execute();
@@ -56,7 +61,9 @@ async function reduceToStub(trx: Database, id: string, loginHash: string, now: D
     .where("personId", "=", id)
     .where("action", "!=", "person_erased")
     .execute();
+}
 
+async function reduceToStub(trx: Database, id: string, loginHash: string, now: Date) {
   // A login ID is often a name, so it goes too.
   const loginId = `erased-${id.toLowerCase()}`;
   await trx

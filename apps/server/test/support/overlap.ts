@@ -1,6 +1,7 @@
 import { sql } from "kysely";
 import { vi } from "vitest";
 import type { Database } from "../../src/db/database";
+import type { Tables } from "../../src/db/tables";
 
 async function countWaiting(db: Database): Promise<number> {
   const { rows } = await sql`
@@ -9,6 +10,15 @@ async function countWaiting(db: Database): Promise<number> {
   `.execute(db);
   return rows.length;
 }
+
+/** For `overlap`: locks the rows that have these values. */
+export const holding = (table: keyof Tables, values: Record<string, string>) => (trx: Database) =>
+  trx
+    .selectFrom(table)
+    .selectAll()
+    .where((row) => row.and(values))
+    .forNoKeyUpdate()
+    .execute();
 
 /**
  * Makes operations overlap on PostgreSQL in a known way. While `hold` keeps a row locked, each
