@@ -1,7 +1,9 @@
 import { afterAll, beforeEach, expect, test } from "vitest";
 import { runAdmin, scratchFile } from "../../test/support/admin/admin-console";
 import { correctedClass } from "../../test/support/corrected-class";
+import { holding, overlap } from "../../test/support/overlap";
 import { startTestServer } from "../../test/support/test-server";
+import { editItem } from "./edit-item";
 
 const server = await startTestServer();
 afterAll(server.close);
@@ -87,4 +89,21 @@ test("a removal reaches the other copies after the listed one was undone, and ca
     expect(await each.result(student, "composition", tea)).toMatchObject({ correct: false });
   }
   expect((await remove(shown)).status).toBe(204);
+});
+
+test.runIf(process.env.TEST_DATABASE_URL)("a removal outlasts a fix to its sentence", async () => {
+  const { teacher, student, tea, unit } = group;
+  const { context } = server;
+  await group.answer(student, "dictation", [tea, VALID]);
+  await group.accept("dictation", tea, VALID);
+  const [shown] = await listed();
+
+  const outcomes = await overlap(
+    context.db,
+    holding("units", { id: unit.id }),
+    () => editItem(context, teacher, { id: tea.id, kind: "sentence" }, { english: "I like tea." }),
+    () => remove(shown),
+  );
+  expect(outcomes).toEqual(["done", "done"]);
+  expect(await listed()).toEqual([]);
 });

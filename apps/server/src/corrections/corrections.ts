@@ -18,7 +18,7 @@ import { writeTransaction } from "../db/transactions";
 import { recordClassChange } from "../events/changes";
 import { ApiError, forbidden, notFound } from "../http/errors";
 import { announceProgress, type ProgressUpdate } from "../progress/announce";
-import { lockAnswered, rebuildProgress } from "../progress/rebuild-progress";
+import { lockAllHomework, rebuildProgress } from "../progress/rebuild-progress";
 import { lockUnit, raiseKeyVersion } from "../textbooks/key-version";
 import { identityOf, selectAccepted } from "./copies";
 
@@ -80,12 +80,14 @@ export async function removeCorrection(context: Context, teacher: Profile, kind:
  */
 export async function removeAccepted(context: Context, teacher: Profile, judged: JudgedAnswer) {
   const name = { id: judged.itemId, kind: itemKindOf(judged.activityType) };
-  const item = await requireAcademyItem(context.db, name, teacher.academyId);
-  const identity = identityOf({ ...item, ...judged });
+  const readItem = (db: Database) => requireAcademyItem(db, name, teacher.academyId);
+  const { unitId } = await readItem(context.db);
 
-  await correct(context, item.unitId, async (trx) => {
+  await correct(context, unitId, async (trx) => {
+    // Until the unit is locked, a colleague can change the item's text.
+    const identity = identityOf({ ...(await readItem(trx)), ...judged });
     const inUnit = await selectAccepted(trx)
-      .where("corrections.unitId", "=", item.unitId)
+      .where("corrections.unitId", "=", unitId)
       // The order in which a batch of answers locks its homework.
       .orderBy("corrections.assignmentId")
       .execute();
@@ -182,7 +184,7 @@ async function writeAndRemark(
 ) {
   const { kind, unitId, assignmentId, itemId, studentId } = correction;
   // The homework before the correction's row, which is the order of an erasure.
-  await lockAnswered(trx, [assignmentId], [itemId]);
+  await lockAllHomework(trx, [assignmentId]);
   await write(trx, correction);
   if (kind === "kept") return [];
   await raiseKeyVersion(trx, unitId);

@@ -74,7 +74,7 @@ export async function lockAnswered(trx: Database, assignmentIds: string[], itemI
 }
 
 /** Waits for answers under way and holds back new ones. Returns the academy's time zone. */
-async function lockAllHomework(trx: Database, assignmentIds: string[]): Promise<string> {
+export async function lockAllHomework(trx: Database, assignmentIds: string[]): Promise<string> {
   // The assignments first, as for every other change to all of their homework.
   const { timeZone } = await trx
     .selectFrom("assignments")
