@@ -1,5 +1,8 @@
 import { afterAll, beforeEach, describe, expect, test } from "vitest";
+import { startSession } from "../accounts/sessions";
 import { enrol, unenrol } from "../classes/roster";
+import { recordAttempts } from "../progress/record-attempts";
+import { holding, overlap } from "../../test/support/overlap";
 import { startTestServer } from "../../test/support/test-server";
 
 // 01:00 on 10 March in Seoul, and still 9 March in UTC.
@@ -148,6 +151,26 @@ describe("joining and leaving", () => {
       { dueDate: "2027-03-12" },
     ]);
   });
+
+  test.runIf(process.env.TEST_DATABASE_URL)(
+    "homework stays with a rejoiner whose first answer to it is just arriving",
+    async () => {
+      const school = await make.school();
+      const { student } = school;
+      const assignment = await school.assign({ dueDate: "2027-03-11" });
+      const attempts = [make.attempt(assignment, "dictation", school.unit.sentences[0], "Hello")];
+      await move(unenrol, school, student);
+      server.setTime("2027-03-12T03:00:00Z");
+      await overlap(
+        context.db,
+        holding("homework", { assignmentId: assignment.id }),
+        () => recordAttempts(context, student, attempts),
+        () => move(enrol, school, student),
+      );
+      const back = { ...student, ...(await startSession(context, student)) };
+      expect(await list(back)).toMatchObject([{ id: assignment.id, itemsDone: 1 }]);
+    },
+  );
 
   test("an assignment created as a student joins reaches them either way", async () => {
     const school = await make.school();

@@ -41,12 +41,20 @@ export async function takeBackMissed(
   { classId, studentIds }: { classId: string; studentIds: string[] },
   away: { leftOn: Day; backOn: Day },
 ): Promise<void> {
-  await trx
-    .deleteFrom("homework")
+  const missed = trx
+    .selectFrom("homework")
+    .select(["assignmentId", "studentId"])
     .where("classId", "=", classId)
     .where("studentId", "in", studentIds)
     .where("dueDate", ">", away.leftOn)
-    .where("dueDate", "<", away.backOn)
+    .where("dueDate", "<", away.backOn);
+  // Two statements, because one would miss the progress of an answer that it had waited for.
+  await missed.orderBy("assignmentId").orderBy("studentId").forUpdate().execute();
+  await trx
+    .deleteFrom("homework")
+    .where(({ eb, refTuple }) =>
+      eb(refTuple("assignmentId", "studentId"), "in", missed.$asTuple("assignmentId", "studentId")),
+    )
     .where(({ not, exists, selectFrom }) =>
       not(
         exists(
