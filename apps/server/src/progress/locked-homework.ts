@@ -61,8 +61,8 @@ export class LockedHomework {
     key: AssignmentKey,
     batch: Batch = { sent: [], stored: new Set() },
   ) {
-    const ids = { assignmentId: key.id, studentId: student.id };
-    const found = await lockAndReadHomework(trx, ids, batch);
+    const wanted = { assignmentId: key.id, studentId: student.id, keyVersion: key.version };
+    const found = await lockAndReadHomework(trx, wanted, batch);
     if (!found) return undefined;
     for (const id of found.state.storedIds?.split(",") ?? []) batch.stored.add(id);
     const activities = withUntouched(key, student.id, found.activities);

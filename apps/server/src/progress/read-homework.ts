@@ -148,13 +148,15 @@ export interface Reading {
 /** Whoever changes a student's progress holds their homework row, so two phones take turns. */
 export async function lockAndReadHomework(
   trx: Database,
-  key: HomeworkKey,
+  { keyVersion, ...key }: HomeworkKey & { keyVersion: number },
   { sent, sender = NO_SENDER, assumed }: Reading,
 ) {
   // Two statements, because one would show the progress from before any wait for the lock.
   if (isPostgres(trx)) await lockHomework(trx, key);
   const asked = { attemptIds: JSON.stringify(sent), ...sender, ...key };
-  return assumed?.assignmentId === key.assignmentId
-    ? assumeHomework(trx, asked, assumed)
-    : readHomework(trx, asked);
+  const mayHold =
+    assumed?.assignmentId === key.assignmentId &&
+    assumed.state.keyVersion === keyVersion &&
+    assumed.state.openSessionId === sender.sessionId;
+  return mayHold ? assumeHomework(trx, asked, assumed) : readHomework(trx, asked);
 }

@@ -1,9 +1,11 @@
 import pg from "pg";
 import { afterAll, describe, expect, test, vi } from "vitest";
 import { homeworkSteps } from "../../test/support/homework-steps";
-import { overlap } from "../../test/support/overlap";
+import { holding, overlap } from "../../test/support/overlap";
 import { startTestServer } from "../../test/support/test-server";
+import { startSession } from "../accounts/sessions";
 import { isPostgres } from "../db/database";
+import { raiseKeyVersion } from "../textbooks/key-version";
 import { recordAttempts } from "./record-attempts";
 
 const server = await startTestServer();
@@ -13,7 +15,7 @@ const { context } = server;
 /** Overdue homework with one answer in, and the others still to be sent. */
 async function begun() {
   server.setTime("2027-03-10T03:00:00Z");
-  const school = await server.make.school();
+  const school = await server.make.school({ students: 2 });
   const activityTypes = ["dictation", "composition"];
   const assignment = await school.assign({ activityTypes, dueDate: "2027-03-09" });
   const { answers, send } = homeworkSteps(server, school);
@@ -90,6 +92,22 @@ describe.runIf(isPostgres(context.db))("on PostgreSQL", () => {
     expect(await roundTripsOf(() => t.send([third]))).toBe(2);
   });
 
+  test("there is no wrong try once a classmate's answer has shown a correction", async () => {
+    const t = await begun();
+    await raiseKeyVersion(context.db, t.school.unit.id);
+    await t.send(t.rest(), t.school.students[1]);
+    expect(await roundTripsOf(() => t.send(t.rest()))).toBe(2);
+  });
+
+  test("there is no wrong try after an answer from the student's other phone", async () => {
+    const t = await begun();
+    const { student } = t.school;
+    const otherPhone = { ...student, ...(await startSession(context, student)) };
+    const [second, third] = t.rest();
+    await t.send([second], otherPhone);
+    expect(await roundTripsOf(() => t.send([third]))).toBe(2);
+  });
+
   test("an answer that waited for the lock sees the one that it waited for", async () => {
     const t = await begun();
     const { student } = t.school;
@@ -97,13 +115,7 @@ describe.runIf(isPostgres(context.db))("on PostgreSQL", () => {
     let receipt;
     await overlap(
       context.db,
-      (trx) =>
-        trx
-          .selectFrom("homework")
-          .selectAll()
-          .where("studentId", "=", student.id)
-          .forUpdate()
-          .execute(),
+      holding("homework", { studentId: student.id }),
       () => recordAttempts(context, student, [second]),
       async () => (receipt = await t.send([third])),
     );

@@ -15,6 +15,7 @@ export function rememberHomework({ db, live }: Context): RecentHomework | undefi
   const recent: RecentHomework = new LRUCache({
     maxSize: REMEMBERED_ITEMS,
     ttl: REMEMBERED_MS,
+    ttlAutopurge: true,
     sizeCalculation: ({ activities }) => activities.reduce((sum, row) => sum + row.itemsTotal, 1),
   });
   // Otherwise, behind a load balancer, most assumptions would be wrong.
