@@ -5,6 +5,7 @@ import { APP_FOLDER, exportApp } from "./expo";
 import { digestOfContents, filesUnder } from "./files";
 import { precompress } from "./web/compress";
 import { addIconFont } from "./web/icon-font";
+import { requireNarrowScripts } from "./web/narrow-scripts";
 import { addStartScript } from "./web/start-script";
 
 /** For all that a first visit fetches, the service worker's lazy chunks included. */
@@ -29,6 +30,7 @@ async function writeServiceWorker() {
 
 await exportApp(outDir, ["-p", "web"]);
 rmSync(join(outDir, "metadata.json"));
+requireNarrowScripts(outDir);
 await addIconFont(outDir);
 await addStartScript(outDir);
 await writeServiceWorker();

@@ -1,7 +1,7 @@
 const { getDefaultConfig } = require("expo/metro-config");
 const { withNativeWind } = require("nativewind/metro");
 const { readdirSync } = require("node:fs");
-const { join } = require("node:path");
+const { basename, join } = require("node:path");
 
 const config = getDefaultConfig(__dirname);
 
@@ -10,13 +10,11 @@ config.resolver.sourceExts.push("po");
 
 // A module runs when it is first used, not at the start. Stores are the exception: each must exist
 // before a session opens, which is when it is filled from the disk.
-const EAGER = [
-  ...readdirSync(join(__dirname, "src/stores")).map((name) => `stores/${name}`),
-  "app/features.ts",
-];
-const blockList = Object.fromEntries(EAGER.map((file) => [join(__dirname, "src", file), true]));
+const nonInlinedRequires = readdirSync(join(__dirname, "src/stores"))
+  .map((file) => basename(file, ".ts"))
+  .flatMap((name) => [`@/stores/${name}`, `./${name}`]);
 config.transformer.getTransformOptions = async () => ({
-  transform: { experimentalImportSupport: true, inlineRequires: { blockList } },
+  transform: { experimentalImportSupport: true, inlineRequires: true, nonInlinedRequires },
 });
 
 // Paper reaches for a Material icon font of over 1 MB. The app draws Ionicons only.

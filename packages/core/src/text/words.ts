@@ -21,9 +21,11 @@ export interface Word extends Span {
 const LETTERS = String.raw`[\p{L}\p{N}][\p{L}\p{N}\p{M}]*(?:'[\p{L}\p{N}]+)*`;
 const INITIALS = String.raw`[a-z](?:\.[a-z](?![\p{L}\p{N}']))+`;
 const PER_UNIT = String.raw`k?m/[hs]\b`;
-const SIGN_AFTER = String.raw`°(?:[cf]\b)?|[%¢]|[$£€₩¥](?! ?\d)`;
+// Not raw text, so that the web build can escape ₩ (see scripts/web/narrow-scripts.ts).
+const CURRENCY = "[$£€₩¥]";
+const SIGN_AFTER = String.raw`°(?:[cf]\b)?|[%¢]|${CURRENCY}(?! ?\d)`;
 const NUMERAL =
-  String.raw`(?:[$£€₩¥] ?|[#\\])?\d+(?:,\d{3}(?!\d))*(?:[.:/]\d+)*` +
+  String.raw`(?:${CURRENCY} ?|[#\\])?\d+(?:,\d{3}(?!\d))*(?:[.:/]\d+)*` +
   `(?:${SIGN_AFTER}|${INITIALS}|${PER_UNIT}|'?${LETTERS})?`;
 const WORD = new RegExp(
   [NUMERAL, INITIALS, PER_UNIT, LETTERS, SIGN_AFTER, "[&+=@×÷]"].join("|"),
