@@ -12,7 +12,7 @@ const MOST_SEGMENTS = 20;
 const MOST_KEYED_SEGMENTS = 10;
 
 const Segment = memo(function Segment({ done, total }: { done: number; total: number }) {
-  return <ProgressBar value={done} max={total} className="flex-1" />;
+  return <ProgressBar still value={done} max={total} className="flex-1" />;
 });
 
 /** One segment for each activity. */

@@ -33,6 +33,24 @@ interface ScopeSummaryProps {
   onChooseScope: () => void;
 }
 
+interface StatusChipProps extends Pick<ScopeSummaryProps, "filter" | "onFilter"> {
+  status: ProgressStatus;
+  count: number;
+  compact: boolean;
+}
+
+/** Apart from the summary, so that an answer redraws it only if its count changes. */
+function StatusChip({ status, count, compact, filter, onFilter }: StatusChipProps) {
+  return (
+    <Chip
+      compact={compact}
+      label={STATUS_COUNTS[status](count)}
+      selected={status === filter}
+      onPress={() => onFilter(status === filter ? undefined : status)}
+    />
+  );
+}
+
 export function ScopeSummary({
   classId,
   title,
@@ -52,11 +70,10 @@ export function ScopeSummary({
     <View className={`flex-row flex-wrap ${spacing}`}>
       {STATUSES.map((status) => (
         <View key={status} className={`max-w-full ${narrow ? "grow" : ""}`}>
-          <Chip
+          <StatusChip
+            {...{ status, filter, onFilter }}
+            count={summary.counts[status]}
             compact={!wide}
-            label={STATUS_COUNTS[status](summary.counts[status])}
-            selected={status === filter}
-            onPress={() => onFilter(status === filter ? undefined : status)}
           />
         </View>
       ))}

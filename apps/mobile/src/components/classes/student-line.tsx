@@ -35,7 +35,7 @@ export const StudentLine = memo(function StudentLine({ summary }: { summary: Stu
           />
         )}
       </View>
-      <ProgressBar value={completion ?? 0} className="flex-1" />
+      <ProgressBar still value={completion ?? 0} className="flex-1" />
       <Text variant="label" weight="bold" tabular className="min-w-11 text-right">
         {formatPercent(completion)}
       </Text>
