@@ -8,7 +8,7 @@ import { paced } from "@/utils/paced";
 
 /** After this long without the link, the figures' age is more use than "Reconnecting". */
 export const RECONNECTING_MS = 20_000;
-/** The first event shows at once. Those that follow it closely are shown together, once a frame. */
+/** A burst's first events show at once. The rest are shown together, once a frame. */
 export const BATCH_MS = 16;
 const FIRST_RETRY_MS = 1000;
 const LONGEST_RETRY_MS = 30_000;
