@@ -1,4 +1,4 @@
-import type { StudentProgress } from "@english-homework/core";
+import { sumOf, type StudentProgress } from "@english-homework/core";
 import { sql, type InferResult, type RawBuilder } from "kysely";
 import { selectOpenSessions } from "../accounts/sessions";
 import { toStudentProgress } from "../assignments/progress-rows";
@@ -132,7 +132,7 @@ const assumeState = preparedWrite<Asked & { expected: string }>((db, slot) => {
 });
 
 async function assumeHomework(trx: Database, asked: Asked, assumed: KnownHomework) {
-  const revisions = assumed.activities.reduce((sum, row) => sum + row.revision, 0);
+  const revisions = sumOf(assumed.activities, (row) => row.revision);
   await assumeState(trx, { expected: JSON.stringify({ revisions, ...assumed.state }), ...asked });
   return assumed;
 }
