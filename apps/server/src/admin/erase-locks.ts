@@ -1,3 +1,4 @@
+import { homeworkInLockOrder } from "../assignments/select-homework";
 import type { Database } from "../db/database";
 import type { UsersTable } from "../db/tables";
 import { requireAcademy } from "./academies";
@@ -25,13 +26,6 @@ export async function lockForErasure(trx: Database, admin: Admin, personIds: str
     .orderBy("id")
     .forNoKeyUpdate()
     .execute();
-  await trx
-    .selectFrom("homework")
-    .select("studentId")
-    .where("studentId", "in", personIds)
-    .orderBy("assignmentId")
-    .orderBy("studentId")
-    .forUpdate()
-    .execute();
+  await homeworkInLockOrder(trx).where("studentId", "in", personIds).forUpdate().execute();
   return accounts;
 }

@@ -1,6 +1,7 @@
 import type { Day } from "@english-homework/core";
 import { sql } from "kysely";
 import type { Database } from "../db/database";
+import { homeworkInLockOrder } from "./select-homework";
 import { UNTIL_FINISHED } from "./shown-until";
 
 type Recipients =
@@ -41,15 +42,13 @@ export async function takeBackMissed(
   { classId, studentIds }: { classId: string; studentIds: string[] },
   away: { leftOn: Day; backOn: Day },
 ): Promise<void> {
-  const missed = trx
-    .selectFrom("homework")
-    .select(["assignmentId", "studentId"])
+  const missed = homeworkInLockOrder(trx)
     .where("classId", "=", classId)
     .where("studentId", "in", studentIds)
     .where("dueDate", ">", away.leftOn)
     .where("dueDate", "<", away.backOn);
   // Two statements, because one would miss the progress of an answer that it had waited for.
-  await missed.orderBy("assignmentId").orderBy("studentId").forUpdate().execute();
+  await missed.forUpdate().execute();
   await trx
     .deleteFrom("homework")
     .where(({ eb, refTuple }) =>

@@ -39,3 +39,12 @@ export function isOfCountedWork(db: Database) {
 
 /** The `|| ''` keeps the planner off the due-date indexes, whose past side is the whole history. */
 export const UNINDEXED_DUE_DATE = sql<Day>`${sql.ref("homework.dueDate")} || ''`;
+
+/** Whoever locks homework across assignments takes it in this order, so that none deadlock. */
+export function homeworkInLockOrder(db: Database) {
+  return db
+    .selectFrom("homework")
+    .select(["assignmentId", "studentId"])
+    .orderBy("assignmentId")
+    .orderBy("studentId");
+}

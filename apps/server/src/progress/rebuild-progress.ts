@@ -1,5 +1,6 @@
 import { bestMark, groupBy } from "@english-homework/core";
 import { readAnswerKey, type KeyItem } from "../assignments/answer-keys";
+import { homeworkInLockOrder } from "../assignments/select-homework";
 import type { Database } from "../db/database";
 import { notFound } from "../http/errors";
 import type { ProgressUpdate } from "./announce";
@@ -85,12 +86,8 @@ export async function lockAllHomework(trx: Database, assignmentIds: string[]): P
     .orderBy("assignments.id")
     .forNoKeyUpdate("assignments")
     .executeTakeFirstOrThrow(notFound);
-  await trx
-    .selectFrom("homework")
-    .select("studentId")
+  await homeworkInLockOrder(trx)
     .where("assignmentId", "in", assignmentIds)
-    .orderBy("assignmentId")
-    .orderBy("studentId")
     .forNoKeyUpdate()
     .execute();
   return timeZone;
